@@ -1,0 +1,4 @@
+export const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_NM = 1852;
+export const METERS_PER_STATUTE_MILE = 1609.344;
+export const KT_PER_METER_PER_SECOND = 3600 / METERS_PER_NM;

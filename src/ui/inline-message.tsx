@@ -1,0 +1,35 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+const MESSAGE_KINDS = {
+  info: { icon: Info, color: 'textSecondary' },
+  caution: { icon: TriangleAlert, color: 'caution' },
+  error: { icon: CircleAlert, color: 'warning' },
+} as const;
+
+interface InlineMessageProps {
+  message: string;
+  kind?: keyof typeof MESSAGE_KINDS;
+}
+
+export function InlineMessage({ message, kind = 'info' }: InlineMessageProps) {
+  const { icon, color } = MESSAGE_KINDS[kind];
+  return (
+    <View accessible role={kind === 'error' ? 'alert' : undefined} style={styles.row}>
+      <Icon icon={icon} color={color} size={18} />
+      <Text variant="caption" color={color} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from './text';
+import type { ColorName } from './tokens';
+
+const MIN_METRIC_WIDTH = 76;
+
+interface MetricProps {
+  label: string;
+  /** Null when the value is unknown. */
+  value: string | null;
+  unit?: string;
+  caption?: string;
+  color?: ColorName;
+}
+
+export function Metric({ label, value, unit, caption, color }: MetricProps) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View accessible style={[styles.metric, { minWidth: MIN_METRIC_WIDTH * fontScale }]}>
+      <Text variant="overline" color="textSecondary">
+        {label}
+      </Text>
+      {value === null ? (
+        <Text color="textSecondary" style={styles.unknown}>
+          Unknown
+        </Text>
+      ) : (
+        <Text variant="metric" color={color} isNumeric>
+          {value}
+          {unit !== undefined && <Text variant="caption" color="textSecondary">{` ${unit}`}</Text>}
+        </Text>
+      )}
+      {caption !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Lays out metrics in equal columns, which wrap at large text sizes. */
+export function MetricRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  metric: { flex: 1 },
+  unknown: { paddingVertical: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});

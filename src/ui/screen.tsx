@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from './theme';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Set on a screen without the tab bar, which otherwise covers the bottom safe area. */
+  hasBottomInset?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a screen. Its child is a `ScreenScrollView` or a virtualized list. */
+export function Screen({ header, footer, hasBottomInset = false, children }: ScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasBottomInset ? insets.bottom : 0,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.fill, safeAreaPadding]}>
+        <View style={styles.column}>{header}</View>
+        <View style={styles.fill}>{children}</View>
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScreenScrollViewProps {
+  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  children: ReactNode;
+}
+
+export function ScreenScrollView({ refresh, children }: ScreenScrollViewProps) {
+  const { colors } = useTheme();
+  return (
+    <ScrollView
+      contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.scrollContent]}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        refresh && (
+          <RefreshControl
+            refreshing={refresh.isRefreshing}
+            onRefresh={refresh.onRefresh}
+            tintColor={colors.textSecondary}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surfaceRaised}
+          />
+        )
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  content: { paddingTop: 4, paddingBottom: 24 },
+  scrollContent: { gap: 12 },
+  footer: { paddingTop: 8, paddingBottom: 16, gap: 8 },
+});
+
+/** The `contentContainerStyle` of a virtualized list in a `Screen`. */
+export const SCREEN_CONTENT_STYLE = [styles.column, styles.content];

@@ -1,0 +1,78 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { Text } from './text';
+import { useTheme } from './theme';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, TEXT_VARIANTS } from './tokens';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
+  accessibilityLabel: string;
+  /** Shown after the text, which is then aligned as a number. */
+  unit?: string;
+  isInvalid?: boolean;
+  onBlur?: () => void;
+}
+
+export function TextField({
+  accessibilityLabel,
+  unit,
+  isInvalid,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const { name: themeName, colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.surfaceRaised;
+  const borderColor = isInvalid ? colors.warning : validBorderColor;
+
+  return (
+    <View style={[styles.field, { backgroundColor: colors.surfaceRaised, borderColor }]}>
+      <TextInput
+        aria-label={accessibilityLabel}
+        keyboardAppearance={themeName}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.stale}
+        selectionColor={colors.accent}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[
+          styles.input,
+          { color: colors.text },
+          unit !== undefined && styles.numberInput,
+          props.multiline && styles.multilineInput,
+        ]}
+        {...props}
+      />
+      {unit !== undefined && (
+        <Text variant="caption" weight="medium" color="textSecondary">
+          {unit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_VARIANTS.rowTitle.fontSize,
+  },
+  numberInput: { fontFamily: FONT_FAMILIES.semibold, textAlign: 'right' },
+  multilineInput: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
+});

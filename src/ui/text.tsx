@@ -1,0 +1,38 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from './theme';
+import { FONT_FAMILIES, TEXT_VARIANTS, type ColorName } from './tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  color?: ColorName;
+  weight?: keyof typeof FONT_FAMILIES;
+  align?: 'left' | 'center' | 'right';
+  /** Uses tabular figures, so that a changing number keeps its width. */
+  isNumeric?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isNumeric = false,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isNumeric && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
