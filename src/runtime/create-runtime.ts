@@ -1,0 +1,32 @@
+import type { Services } from '../services/services';
+import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
+import { loadSettingsStore, type SettingsStore } from './settings-store';
+import { startTrafficMonitor } from './traffic/start-traffic-monitor';
+import type { TrafficMonitor } from './traffic/traffic-monitor';
+
+/** The long-lived part of the app. It runs whether or not a screen is mounted. */
+export interface Runtime {
+  settings: SettingsStore;
+  device: DeviceMonitor;
+  traffic: TrafficMonitor;
+  stop: () => void;
+}
+
+/** Waits only for what alerts need: the settings and the permission statuses. */
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const [settings, device] = await Promise.all([
+    loadSettingsStore(services),
+    startDeviceMonitor(services),
+  ]);
+  const traffic = startTrafficMonitor({ services, settings, device });
+
+  return {
+    settings,
+    device,
+    traffic,
+    stop() {
+      traffic.stop();
+      device.stop();
+    },
+  };
+}

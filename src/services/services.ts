@@ -1,0 +1,26 @@
+import type { MapComponents } from './map';
+import type { AlertAudio, Dialogs, Haptics, Notifications, Speech } from './outputs';
+import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
+import type { AppLifecycle, Clock, Connectivity, KeyValueStore, Permissions } from './system';
+
+/** Everything outside the app's own code. Each entry point builds one and registers the app. */
+export interface Services {
+  clock: Clock;
+  permissions: Permissions;
+  connectivity: Connectivity;
+  lifecycle: AppLifecycle;
+  keyValueStore: KeyValueStore;
+
+  remoteIdScanner: RemoteIdScanner;
+  udpListener: UdpListener;
+  location: LocationSource;
+  compass: Compass;
+  barometer: Barometer;
+
+  audio: AlertAudio;
+  haptics: Haptics;
+  speech: Speech;
+  notifications: Notifications;
+  dialogs: Dialogs;
+  map: MapComponents;
+}

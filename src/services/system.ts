@@ -1,0 +1,47 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** Never jumps, and counts the time that the device sleeps. The origin is arbitrary. */
+  getMonotonicMs: () => number;
+  getEpochMs: () => number;
+  /** Android pauses both kinds of timer in the background. */
+  startInterval: (callback: () => void, intervalMs: number) => Unsubscribe;
+  startTimeout: (callback: () => void, delayMs: number) => Unsubscribe;
+}
+
+export const PERMISSION_NAMES = ['location', 'bluetooth', 'motion', 'notifications'] as const;
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface Permissions {
+  getStatus: (name: PermissionName) => Promise<PermissionStatus>;
+  requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
+  /** iOS can open only the app's own page, whichever page is requested. */
+  openSystemSettings: (page: 'app' | 'bluetooth' | 'location' | 'wifi') => void;
+}
+
+export interface ConnectivityState {
+  /** False on a receiver's Wi-Fi. */
+  isInternetReachable: boolean;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state, then on every network change. */
+  watchConnectivity: (listener: (state: ConnectivityState) => void) => Unsubscribe;
+}
+
+export interface AppLifecycle {
+  /** Calls `listener` with the current state, then on every change. */
+  watchForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
+  setKeepScreenAwake: (isEnabled: boolean) => void;
+  /**
+   * Keeps the process running in the background, where `LocationSource` then continues to deliver
+   * fixes. Requires the location permission, and must be enabled from the foreground.
+   */
+  setBackgroundOperation: (isEnabled: boolean) => Promise<void>;
+}
+
+export interface KeyValueStore {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+}
