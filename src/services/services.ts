@@ -1,3 +1,4 @@
+import type { AlertDevice } from './alert-device';
 import type { MapComponents } from './map';
 import type { AlertAudio, Dialogs, Haptics, Notifications, Speech } from './outputs';
 import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
@@ -16,6 +17,7 @@ export interface Services {
   location: LocationSource;
   compass: Compass;
   barometer: Barometer;
+  alertDevice: AlertDevice;
 
   audio: AlertAudio;
   haptics: Haptics;
