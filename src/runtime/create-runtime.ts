@@ -1,4 +1,5 @@
 import type { Services } from '../services/services';
+import { createAppDatabase, type AppDatabase } from '../storage/app-database';
 import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { startTrafficMonitor } from './traffic/start-traffic-monitor';
@@ -9,6 +10,7 @@ export interface Runtime {
   settings: SettingsStore;
   device: DeviceMonitor;
   traffic: TrafficMonitor;
+  database: AppDatabase;
   stop: () => void;
 }
 
@@ -19,11 +21,13 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     startDeviceMonitor(services),
   ]);
   const traffic = startTrafficMonitor({ services, settings, device });
+  const database = createAppDatabase(services);
 
   return {
     settings,
     device,
     traffic,
+    database,
     stop() {
       traffic.stop();
       device.stop();

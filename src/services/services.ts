@@ -1,4 +1,6 @@
 import type { AlertDevice } from './alert-device';
+import type { DatabaseDriver } from './database';
+import type { Files } from './files';
 import type { MapComponents } from './map';
 import type { AlertAudio, Dialogs, Haptics, Notifications, Speech } from './outputs';
 import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
@@ -11,6 +13,8 @@ export interface Services {
   connectivity: Connectivity;
   lifecycle: AppLifecycle;
   keyValueStore: KeyValueStore;
+  database: DatabaseDriver;
+  files: Files;
 
   remoteIdScanner: RemoteIdScanner;
   udpListener: UdpListener;

@@ -1,0 +1,123 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { unzip } from 'react-native-zip-archive';
+
+import {
+  CorruptPackageError,
+  DownloadError,
+  StorageFullError,
+  type Files,
+} from '../services/files';
+
+/**
+ * Neither library has an error code for a full disk, and iOS localizes its messages. A write that
+ * fails with less free space than this has failed for that reason.
+ */
+const LOW_FREE_SPACE_BYTES = 20_000_000;
+
+function getUri(path: string): string {
+  return Paths.join(Paths.document, path);
+}
+
+/** react-native-zip-archive strips the scheme from a URI, but does not decode it. */
+function getDecodedUri(path: string): string {
+  return decodeURIComponent(getUri(path));
+}
+
+function findEntry(path: string): File | Directory | null {
+  const uri = getUri(path);
+  const { exists, isDirectory } = Paths.info(uri);
+  if (!exists) return null;
+  return isDirectory ? new Directory(uri) : new File(uri);
+}
+
+function createParentDirectory(path: string): void {
+  new File(getUri(path)).parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+/** Turns an exception of expo-file-system's synchronous API into a rejection. */
+function runAsync<Result>(operation: () => Result): Promise<Result> {
+  return Promise.resolve().then(operation);
+}
+
+async function runWrite(operation: () => unknown): Promise<void> {
+  try {
+    await operation();
+  } catch (cause) {
+    const freeBytes = Paths.availableDiskSpace;
+    if (freeBytes >= LOW_FREE_SPACE_BYTES) throw cause;
+    throw new StorageFullError(`A write failed with ${freeBytes} bytes free`, { cause });
+  }
+}
+
+/** Both platforms report an error status only in the message, as "HTTP 404". */
+function parseHttpStatus(error: unknown): number | null {
+  const match = /HTTP (\d{3})/.exec(String(error));
+  return match ? Number(match[1]) : null;
+}
+
+export function createFiles(): Files {
+  return {
+    getUri,
+
+    downloadFile: (url, path, { signal, onProgress } = {}) =>
+      runWrite(async () => {
+        createParentDirectory(path);
+        const task = File.createDownloadTask(url, new File(getUri(path)), {
+          signal,
+          // An iOS background session waits for connectivity instead of failing.
+          sessionType: 'foreground',
+          onProgress: ({ bytesWritten, totalBytes }) =>
+            onProgress?.(bytesWritten, totalBytes < 0 ? null : totalBytes),
+        });
+        try {
+          await task.downloadAsync();
+        } catch (cause) {
+          throw new DownloadError(parseHttpStatus(cause), `Download of ${url} failed`, { cause });
+        }
+      }),
+
+    unzipArchive: (archivePath, directoryPath) =>
+      runWrite(async () => {
+        createParentDirectory(directoryPath);
+        try {
+          await unzip(getDecodedUri(archivePath), getDecodedUri(directoryPath));
+        } catch (cause) {
+          throw new CorruptPackageError(`${archivePath} is not a valid ZIP archive`, { cause });
+        }
+      }),
+
+    async readText(path) {
+      const file = new File(getUri(path));
+      return file.exists ? await file.text() : null;
+    },
+
+    writeFile: (path, content) =>
+      runWrite(() => {
+        createParentDirectory(path);
+        new File(getUri(path)).write(content);
+      }),
+
+    movePath: (sourcePath, destinationPath) =>
+      runWrite(async () => {
+        const source = findEntry(sourcePath);
+        if (source === null) throw new Error(`sourcePath ${sourcePath} does not exist`);
+        // A move onto an existing directory would nest the source inside it.
+        findEntry(destinationPath)?.delete();
+        createParentDirectory(destinationPath);
+        const uri = getUri(destinationPath);
+        await source.move(source instanceof Directory ? new Directory(uri) : new File(uri));
+      }),
+
+    deletePath: (path) => runAsync(() => findEntry(path)?.delete()),
+
+    listDirectory: (path) =>
+      runAsync(() => {
+        const entry = findEntry(path);
+        return entry instanceof Directory ? entry.list().map((child) => child.name) : [];
+      }),
+
+    getSizeBytes: (path) => runAsync(() => findEntry(path)?.size ?? null),
+
+    getFreeBytes: () => runAsync(() => Paths.availableDiskSpace),
+  };
+}
