@@ -6,3 +6,7 @@ export * from './altitude-limit';
 export * from './catalog';
 export * from './cell-grid';
 export * from './geometry';
+export * from './tfr';
+export * from './tfr-schedule';
+export * from './tile-grid';
+export * from './weather';
