@@ -10,6 +10,10 @@ export type MapStyle = (typeof MAP_STYLES)[number];
 export const MAP_ORIENTATIONS = ['northUp', 'trackUp'] as const;
 export type MapOrientation = (typeof MAP_ORIENTATIONS)[number];
 
+/** Permissions that are requested when first needed, instead of during onboarding. */
+export const OPTIONAL_PERMISSIONS = ['motion', 'notifications'] as const;
+export type OptionalPermission = (typeof OPTIONAL_PERMISSIONS)[number];
+
 export interface Settings {
   alerts: AlertSettings;
   units: Units;
@@ -25,6 +29,7 @@ export interface Settings {
   windLimitKt: number;
   historyRetentionDays: number;
   hasCompletedOnboarding: boolean;
+  dismissedPermissionPrompts: OptionalPermission[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -41,4 +46,5 @@ export const DEFAULT_SETTINGS: Settings = {
   windLimitKt: 21,
   historyRetentionDays: 30,
   hasCompletedOnboarding: false,
+  dismissedPermissionPrompts: [],
 };
