@@ -22,6 +22,7 @@ export const DARK_COLORS = {
   airspaceMagenta: '#E560A8',
   restriction: '#FF7A45',
   controlThumb: '#FFFFFF',
+  ownship: '#1E88FF',
 };
 
 export type ColorName = keyof typeof DARK_COLORS;
@@ -49,6 +50,7 @@ export const LIGHT_COLORS: Colors = {
   airspaceMagenta: '#B0226E',
   restriction: '#B8400C',
   controlThumb: '#FFFFFF',
+  ownship: '#1E88FF',
 };
 
 export const FONT_FAMILIES = {

@@ -1,0 +1,17 @@
+import { Tabs } from 'expo-router/js-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+
+import { createTabOptions, TabBar } from '../../features/shell/tab-bar';
+import { renderScreenLayout } from '../../providers/screen-visibility';
+
+export default function TabLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="(map)" options={createTabOptions('Map', MapIcon)} />
+    </Tabs>
+  );
+}

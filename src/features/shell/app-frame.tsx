@@ -1,0 +1,54 @@
+import { DarkTheme, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useAppFonts, useTheme, type Theme } from '../../ui';
+
+void SplashScreen.preventAutoHideAsync();
+
+function createNavigationTheme({ name, colors }: Theme): typeof DarkTheme {
+  return {
+    dark: name === 'dark',
+    fonts: DarkTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.warning,
+    },
+  };
+}
+
+/** Applies the theme to the system's views, and keeps the splash screen until the fonts load. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  const theme = useTheme();
+  const backgroundColor = theme.colors.background;
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const areFontsReady = useAppFonts();
+
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(backgroundColor);
+  }, [backgroundColor]);
+
+  useEffect(() => {
+    if (areFontsReady) SplashScreen.hide();
+  }, [areFontsReady]);
+
+  if (!areFontsReady) return null;
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor }]}>
+      <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
+      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,152 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from './icon';
+import { closeSheet } from './sheet-navigation';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { RADIUS, SCREEN_MARGIN } from './tokens';
+import { Touchable } from './touchable';
+import { useLayoutClass, useSidePanelWidth } from './use-layout';
+
+const INITIAL_HEIGHT_RATIO = 0.6;
+
+/** Returns how far a newly opened sheet extends from the left and bottom edges of the window. */
+export function useSheetCoverage(): { left: number; bottom: number } {
+  const { height } = useWindowDimensions();
+  const sidePanelWidth = useSidePanelWidth();
+  return useLayoutClass() === 'portrait'
+    ? { left: 0, bottom: Math.round(height * INITIAL_HEIGHT_RATIO) }
+    : { left: sidePanelWidth, bottom: 0 };
+}
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** A tile before the title. */
+  leading?: ReactNode;
+  /** A badge after the title. */
+  badge?: ReactNode;
+  children: ReactNode;
+}
+
+/** The content of a sheet route: a bottom sheet, or a side panel in landscape and on a tablet. */
+export function Sheet({ children, ...headerProps }: SheetProps) {
+  const Frame = useLayoutClass() === 'portrait' ? BottomFrame : SideFrame;
+  return <Frame header={<SheetHeader {...headerProps} />}>{children}</Frame>;
+}
+
+function SheetHeader({ title, subtitle, leading, badge }: Omit<SheetProps, 'children'>) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.titles}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            {title}
+          </Text>
+          {badge}
+        </View>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <Touchable aria-label="Close" onPress={closeSheet} style={styles.closeButton}>
+        <View style={[styles.closeCircle, { backgroundColor: colors.surfaceRaised }]}>
+          <Icon icon={X} color="textSecondary" size={18} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+interface FrameProps {
+  header: ReactNode;
+  children: ReactNode;
+}
+
+function BottomFrame({ header, children }: FrameProps) {
+  const insets = useSafeAreaInsets();
+  const initialHeight = useSheetCoverage().bottom;
+  const snapPoints = useMemo(() => [initialHeight, '100%'], [initialHeight]);
+  return (
+    <BottomSheet
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      snapPoints={snapPoints}
+      topInset={insets.top + 8}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      onClose={closeSheet}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      {header}
+      <BottomSheetScrollView>
+        <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function SheetBackground({ style }: Pick<ViewProps, 'style'>) {
+  return (
+    <View style={[style, styles.background, { backgroundColor: useTheme().colors.surface }]} />
+  );
+}
+
+function SheetHandle() {
+  return <View style={[styles.handle, { backgroundColor: useTheme().colors.border }]} />;
+}
+
+function SideFrame({ header, children }: FrameProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const panelStyle = {
+    width: useSidePanelWidth(),
+    paddingTop: insets.top + 12,
+    paddingLeft: insets.left,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+  };
+  return (
+    <View style={[styles.sidePanel, panelStyle]}>
+      {header}
+      <ScrollView>
+        <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.28)',
+    pointerEvents: 'none',
+  },
+  handle: { alignSelf: 'center', width: 36, height: 5, marginVertical: 7, borderRadius: 3 },
+  sidePanel: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRightWidth: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 12,
+  },
+  titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  title: { flexShrink: 1 },
+  closeButton: { alignItems: 'flex-end', marginLeft: -12 },
+  closeCircle: { padding: 7, borderRadius: 16 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 },
+});
