@@ -1,0 +1,79 @@
+/** Screen values are in points, with the origin at the top left. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The coordinate of each edge. */
+export interface Rect {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** The distance inward from each edge. */
+export type EdgeInsets = Rect;
+
+export const NO_INSETS: EdgeInsets = { left: 0, top: 0, right: 0, bottom: 0 };
+
+export function createInsetRect({ width, height }: Size, insets = NO_INSETS): Rect {
+  const { left, top } = insets;
+  return { left, top, right: width - insets.right, bottom: height - insets.bottom };
+}
+
+export function createCenteredRect({ x, y }: Point, { width, height }: Size): Rect {
+  return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+export function getRectCenter({ left, top, right, bottom }: Rect): Point {
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+/** A negative `margin` shrinks `rect`, at most to its center. */
+export function expandRect(rect: Rect, margin: number): Rect {
+  return createCenteredRect(getRectCenter(rect), {
+    width: Math.max(0, rect.right - rect.left + 2 * margin),
+    height: Math.max(0, rect.bottom - rect.top + 2 * margin),
+  });
+}
+
+export function computeBoundingRect(points: readonly Point[]): Rect {
+  const xValues = points.map((point) => point.x);
+  const yValues = points.map((point) => point.y);
+  return {
+    left: Math.min(...xValues),
+    top: Math.min(...yValues),
+    right: Math.max(...xValues),
+    bottom: Math.max(...yValues),
+  };
+}
+
+export function containsPoint(rect: Rect, { x, y }: Point): boolean {
+  return x >= rect.left && x <= rect.right && y >= rect.top && y <= rect.bottom;
+}
+
+export function containsRect(outer: Rect, { left, top, right, bottom }: Rect): boolean {
+  return left >= outer.left && right <= outer.right && top >= outer.top && bottom <= outer.bottom;
+}
+
+export function intersectsRect(rect: Rect, { left, top, right, bottom }: Rect): boolean {
+  return rect.left < right && left < rect.right && rect.top < bottom && top < rect.bottom;
+}
+
+/** Returns where the line from the center of `rect` to `outsidePoint` crosses its edge. */
+export function computeEdgeIntersection(rect: Rect, outsidePoint: Point): Point {
+  const center = getRectCenter(rect);
+  const deltaX = outsidePoint.x - center.x;
+  const deltaY = outsidePoint.y - center.y;
+  const fraction = Math.min(
+    deltaX === 0 ? 1 : (rect.right - center.x) / Math.abs(deltaX),
+    deltaY === 0 ? 1 : (rect.bottom - center.y) / Math.abs(deltaY),
+  );
+  return { x: center.x + deltaX * fraction, y: center.y + deltaY * fraction };
+}

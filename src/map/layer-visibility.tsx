@@ -1,0 +1,34 @@
+import { useRuntime } from '../providers/app-context';
+import { useSettings } from '../providers/use-runtime-state';
+import { SwitchRow } from '../ui';
+
+export interface MapLayer {
+  /** The key in the `mapLayerVisibility` setting. */
+  id: string;
+  title: string;
+  subtitle?: string;
+  isVisibleByDefault: boolean;
+}
+
+export function useIsLayerVisible({ id, isVisibleByDefault }: MapLayer): boolean {
+  return useSettings((settings) => settings.mapLayerVisibility[id] ?? isVisibleByDefault);
+}
+
+export function LayerSwitchRow({ layer }: { layer: MapLayer }) {
+  const { updateSettings } = useRuntime().settings;
+
+  function setVisibility(isVisible: boolean): void {
+    void updateSettings(({ mapLayerVisibility }) => ({
+      mapLayerVisibility: { ...mapLayerVisibility, [layer.id]: isVisible },
+    }));
+  }
+
+  return (
+    <SwitchRow
+      title={layer.title}
+      subtitle={layer.subtitle}
+      isOn={useIsLayerVisible(layer)}
+      onChange={setVisibility}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { BoundingBox } from '@drone-airspace/contract';
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+import type { MapCamera } from '../core/geo/coordinate';
+import type { Viewport } from '../core/geo/projection';
+import type { ReadonlyStore } from '../runtime/store';
+import type { MapComponents } from '../services/map';
+
+export interface MapViewport extends Viewport {
+  bounds: BoundingBox;
+}
+
+export interface CullingRegion {
+  /** Contains the visible area, with a margin. */
+  bounds: BoundingBox;
+  /** Within half a level of the camera's zoom. */
+  zoom: number;
+}
+
+export interface MapState {
+  isLoaded: boolean;
+  /** Changes on every frame of a camera movement. */
+  liveViewport: Viewport;
+  /** Changes when the camera stops, and at intervals during a long movement. */
+  viewport: MapViewport;
+  /** Changes only when the view leaves it, so that large layers seldom render. */
+  cullingRegion: CullingRegion;
+}
+
+export interface MapControl {
+  state: ReadonlyStore<MapState>;
+  moveCamera: (camera: MapCamera, durationMs: number) => void;
+}
+
+export const MapContext = createContext<{ components: MapComponents; control: MapControl } | null>(
+  null,
+);
+
+function useMapContext() {
+  const value = use(MapContext);
+  if (value === null) throw new Error('MapContext is missing: mount BaseMap above this hook');
+  return value;
+}
+
+export function useMapComponents(): MapComponents {
+  return useMapContext().components;
+}
+
+export function useMapControl(): MapControl {
+  return useMapContext().control;
+}
+
+export function useMapState<Value>(selector: (state: MapState) => Value): Value {
+  return useStore(useMapControl().state, selector);
+}
+
+export function useViewport(): MapViewport {
+  return useMapState((state) => state.viewport);
+}
+
+export function useCullingRegion(): CullingRegion {
+  return useMapState((state) => state.cullingRegion);
+}

@@ -1,0 +1,92 @@
+import type { BoundingBox } from '@drone-airspace/contract';
+import { createStore } from 'zustand/vanilla';
+
+import type { MapCamera } from '../core/geo/coordinate';
+import { normalizeSignedAngleDeg } from '../core/geo/geodesy';
+import { computeViewportBounds, projectCoordinate, type Viewport } from '../core/geo/projection';
+import type { Size } from '../core/geo/screen-geometry';
+import type { CullingRegion, MapState, MapViewport } from './map-context';
+
+const CULLING_SCALE = 2;
+const CULLING_ZOOM_TOLERANCE = 0.5;
+
+export interface CameraTolerance {
+  /** In points. */
+  distance: number;
+  zoom: number;
+  headingDeg: number;
+}
+
+/** A camera that follows a moving ownship may never stop, so this much movement also counts. */
+const VIEWPORT_TOLERANCE: CameraTolerance = { distance: 96, zoom: 0.75, headingDeg: 20 };
+
+export function isCameraNear(
+  viewport: Viewport,
+  camera: MapCamera,
+  tolerance: CameraTolerance,
+): boolean {
+  const { x, y } = projectCoordinate(viewport, camera.center);
+  const turnDeg = normalizeSignedAngleDeg(camera.headingDeg - viewport.camera.headingDeg);
+  return (
+    Math.hypot(x - viewport.width / 2, y - viewport.height / 2) < tolerance.distance &&
+    Math.abs(camera.zoom - viewport.camera.zoom) < tolerance.zoom &&
+    Math.abs(turnDeg) < tolerance.headingDeg
+  );
+}
+
+function createMapViewport(viewport: Viewport): MapViewport {
+  return { ...viewport, bounds: computeViewportBounds(viewport) };
+}
+
+function createCullingRegion({ camera, width, height }: Viewport): CullingRegion {
+  const side = Math.max(width, height) * CULLING_SCALE;
+  // A north-up square contains the view at every heading.
+  const square = { camera: { ...camera, headingDeg: 0 }, width: side, height: side };
+  return { bounds: computeViewportBounds(square), zoom: camera.zoom };
+}
+
+function containsBounds([west, south, east, north]: BoundingBox, inner: BoundingBox): boolean {
+  return inner[0] >= west && inner[1] >= south && inner[2] <= east && inner[3] <= north;
+}
+
+/** Holds the state of one map view, and updates it from that view's events. */
+export function createMapStore(initialViewport: Viewport) {
+  const state = createStore<MapState>(() => ({
+    isLoaded: false,
+    liveViewport: initialViewport,
+    viewport: createMapViewport(initialViewport),
+    cullingRegion: createCullingRegion(initialViewport),
+  }));
+
+  function commitViewport(change: Partial<Viewport>): void {
+    const { cullingRegion, liveViewport: previousViewport } = state.getState();
+    const liveViewport = { ...previousViewport, ...change };
+    const viewport = createMapViewport(liveViewport);
+    const isRegionValid =
+      containsBounds(cullingRegion.bounds, viewport.bounds) &&
+      Math.abs(cullingRegion.zoom - viewport.camera.zoom) < CULLING_ZOOM_TOLERANCE;
+    state.setState({
+      liveViewport,
+      viewport,
+      cullingRegion: isRegionValid ? cullingRegion : createCullingRegion(viewport),
+    });
+  }
+
+  return {
+    state,
+    handleLoad: () => state.setState({ isLoaded: true }),
+    handleCameraIdle: (camera: MapCamera) => commitViewport({ camera }),
+    handleCameraMove: (camera: MapCamera) => {
+      const { viewport, liveViewport } = state.getState();
+      if (isCameraNear(viewport, camera, VIEWPORT_TOLERANCE)) {
+        state.setState({ liveViewport: { ...liveViewport, camera } });
+      } else {
+        commitViewport({ camera });
+      }
+    },
+    handleResize: ({ width, height }: Size) => {
+      // A hidden screen can report a size of zero.
+      if (width > 0 && height > 0) commitViewport({ width, height });
+    },
+  };
+}
