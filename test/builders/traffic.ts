@@ -22,6 +22,7 @@ export function buildTarget(overrides: Partial<Target> = {}): Target {
     category: 'lightAircraft',
     isTisB: false,
     icao: 'AB4549',
+    isAddressTemporary: false,
     callsign: 'N825V',
     uasId: null,
     secondaryUasId: null,

@@ -68,7 +68,10 @@ export interface Target {
   kind: 'drone' | 'aircraft';
   category: TargetCategory;
   isTisB: boolean;
+  /** The 24-bit address, as six uppercase hexadecimal digits. */
   icao: string | null;
+  /** True when `icao` is a track file number or self-assigned, and so may pass to another aircraft. */
+  isAddressTemporary: boolean;
   callsign: string | null;
   /** The serial number, or another ID of a drone that broadcasts no serial number. */
   uasId: string | null;
