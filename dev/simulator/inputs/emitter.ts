@@ -40,3 +40,9 @@ export function createStateEmitter<Value>(
     getValue: () => currentValue,
   };
 }
+
+export function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}

@@ -1,0 +1,18 @@
+export const FAULT_LABELS = {
+  heartbeatTimeout: 'Heartbeat timeout',
+  noReceiver: 'No receiver',
+  portInUse: 'Port in use',
+  bluetoothOff: 'Bluetooth off',
+  gpsLost: 'GPS lost',
+  offline: 'Offline',
+  lowVolume: 'Low volume',
+  locationDenied: 'Location denied',
+  bluetoothDenied: 'Bluetooth denied',
+  motionDenied: 'Motion denied',
+  notificationsDenied: 'Notifications denied',
+  alertDeviceDisconnected: 'Alert device disconnected',
+  alertDeviceTimeout: 'Alert device timeout',
+};
+
+export type FaultName = keyof typeof FAULT_LABELS;
+export const FAULT_NAMES = Object.keys(FAULT_LABELS) as FaultName[];
