@@ -1,5 +1,6 @@
 import type { Services } from '../services/services';
 import { createAppDatabase, type AppDatabase } from '../storage/app-database';
+import { createAlertDeviceStore, type AlertDeviceStore } from './alert-device-store';
 import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { startTrafficMonitor } from './traffic/start-traffic-monitor';
@@ -10,6 +11,7 @@ export interface Runtime {
   settings: SettingsStore;
   device: DeviceMonitor;
   traffic: TrafficMonitor;
+  alertDevice: AlertDeviceStore;
   database: AppDatabase;
   stop: () => void;
 }
@@ -27,6 +29,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     settings,
     device,
     traffic,
+    alertDevice: createAlertDeviceStore(services),
     database,
     stop() {
       traffic.stop();

@@ -14,6 +14,7 @@ export interface DeviceState {
 
 export interface DeviceMonitor {
   state: ReadonlyStore<DeviceState>;
+  /** Never rejects: a request that fails leaves the status as it was. */
   requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
   stop: () => void;
 }
@@ -68,7 +69,9 @@ export async function startDeviceMonitor(
   return {
     state,
     async requestPermission(name) {
-      const status = await services.permissions.requestPermission(name);
+      const status = await services.permissions
+        .requestPermission(name)
+        .catch(() => state.getState().permissions[name]);
       setPermissionStatus(name, status);
       return status;
     },

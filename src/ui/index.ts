@@ -14,6 +14,7 @@ export * from './quantity-field';
 export * from './screen';
 export * from './screen-header';
 export * from './segmented-control';
+export * from './segmented-row';
 export * from './sheet';
 export * from './sheet-navigation';
 export * from './slider-row';

@@ -3,6 +3,7 @@ import {
   get,
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
   type Resolver,
@@ -33,6 +34,8 @@ interface QuantityFieldProps<Input extends FieldValues, Output> extends Pick<
 > {
   control: Control<Input, unknown, Output>;
   name: FieldPathByValue<Input, QuantityInput | undefined>;
+  /** A field whose rules depend on this one, and which is validated with it. */
+  dependentName?: FieldPath<Input>;
   accessibilityLabel: string;
   unit: InputUnit;
 }
@@ -41,6 +44,7 @@ interface QuantityFieldProps<Input extends FieldValues, Output> extends Pick<
 export function QuantityField<Input extends FieldValues, Output>({
   control,
   name,
+  dependentName,
   unit,
   ...textFieldProps
 }: QuantityFieldProps<Input, Output>) {
@@ -48,7 +52,7 @@ export function QuantityField<Input extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
     formState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   const initialInput = get(formState.defaultValues, name, null) as QuantityInput;
 
   return (
