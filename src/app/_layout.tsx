@@ -2,14 +2,21 @@ import { Stack } from 'expo-router';
 
 import { AppFrame } from '../features/shell/app-frame';
 import { renderScreenLayout } from '../providers/screen-visibility';
+import { useSettings } from '../providers/use-runtime-state';
 
 export { RecoveryScreen as ErrorBoundary } from '../features/shell/recovery-screen';
 
 export default function RootLayout() {
+  const hasCompletedOnboarding = useSettings((settings) => settings.hasCompletedOnboarding);
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={hasCompletedOnboarding}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasCompletedOnboarding}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
       </Stack>
     </AppFrame>
   );

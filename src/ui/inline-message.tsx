@@ -29,7 +29,17 @@ export function InlineMessage({ message, kind = 'info' }: InlineMessageProps) {
   );
 }
 
+/** An `InlineMessage` under a row of a `ListCard`. */
+export function RowMessage(props: InlineMessageProps) {
+  return (
+    <View style={styles.rowMessage}>
+      <InlineMessage {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   message: { flex: 1 },
+  rowMessage: { paddingBottom: 12 },
 });

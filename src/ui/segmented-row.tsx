@@ -4,22 +4,31 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedControl } from './segmented-control';
 import { Text } from './text';
 
-const TITLE_WIDTH = 72;
-const MIN_CONTROL_WIDTH = 172;
+const TITLE_WIDTH = 80;
+const MIN_CONTROL_WIDTH = 168;
 
 type SegmentedRowProps<Value> = Omit<
   ComponentProps<typeof SegmentedControl<Value>>,
   'accessibilityLabel'
-> & { title: string };
+> & { title: string; subtitle?: string };
 
 /** A list row with a one-word title and a few short choices, which wrap at large text sizes. */
-export function SegmentedRow<Value>({ title, ...controlProps }: SegmentedRowProps<Value>) {
+export function SegmentedRow<Value>({
+  title,
+  subtitle,
+  ...controlProps
+}: SegmentedRowProps<Value>) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Text weight="medium" style={[styles.column, { flexBasis: TITLE_WIDTH * fontScale }]}>
-        {title}
-      </Text>
+      <View style={[styles.column, { flexBasis: TITLE_WIDTH * fontScale }]}>
+        <Text weight="medium">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View style={[styles.column, { flexBasis: MIN_CONTROL_WIDTH * fontScale }]}>
         <SegmentedControl accessibilityLabel={title} {...controlProps} />
       </View>

@@ -27,6 +27,11 @@ export const aircraftAddressSchema = string()
     excludeEmptyString: true,
   });
 
+export const sitePositionSchema = object({
+  lat: number().required().min(-90).max(90),
+  lon: number().required().min(-180).max(180),
+}).required('Choose an airport or a position on the map.');
+
 function createRangeSchemas(units: Units) {
   const unit = getDistanceInputUnit(units);
   const cautionRule = { label: 'Caution range', unit, ...CAUTION_RANGE_LIMITS_NM };
@@ -71,10 +76,7 @@ export function createFixedSiteSchema(units: Units): ObjectSchema<FixedSite> {
       .trim()
       .required('Give the site a name.')
       .max(MAX_SITE_NAME_LENGTH, `A site name has at most ${MAX_SITE_NAME_LENGTH} characters.`),
-    position: object({
-      lat: number().required().min(-90).max(90),
-      lon: number().required().min(-180).max(180),
-    }).required(),
+    position: sitePositionSchema,
     elevationMslFt: createQuantitySchema({
       label: 'Elevation',
       unit: getLengthInputUnit(units),

@@ -1,0 +1,1 @@
+export { AlertDeviceScreen as default } from '../../../features/receivers/alert-device-screen';

@@ -1,0 +1,1 @@
+export { SitePositionScreen as default } from '../../../../features/alerts/site-position-screen';

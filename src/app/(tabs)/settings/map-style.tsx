@@ -1,0 +1,1 @@
+export { MapStyleScreen as default } from '../../../features/settings/map-style-screen';

@@ -1,0 +1,57 @@
+import { useController, useFormState, type FieldPathByValue } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { InputUnit } from '../../core/units/quantity-input';
+import { ListRow, QuantityField, RowMessage, SwitchRow } from '../../ui';
+import { useAlertForm } from './alert-form';
+import type { AlertFormInput } from './alert-form-values';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+}
+
+/** Returns the width at which a quantity field shows "1,500 ft" whole at the user's text size. */
+export function useQuantityFieldWidth(): number {
+  return 48 + 56 * Math.min(useWindowDimensions().fontScale, 2);
+}
+
+export function FieldErrorMessage({ name }: { name: keyof AlertFormInput }) {
+  const { errors } = useFormState({ control: useAlertForm().control });
+  const message = errors[name]?.message;
+  if (message === undefined) return null;
+  return <RowMessage kind="error" message={message} />;
+}
+
+export function AlertSwitchRow({
+  name,
+  ...rowProps
+}: RowProps & { name: FieldPathByValue<AlertFormInput, boolean> }) {
+  const { value, onChange } = useController({ control: useAlertForm().control, name }).field;
+  return <SwitchRow {...rowProps} isOn={value} onChange={onChange} />;
+}
+
+interface AlertQuantityRowProps extends RowProps {
+  name: 'rangeRingSpacingNm' | 'plannedHeightFt';
+  unit: InputUnit;
+  placeholder?: string;
+}
+
+export function AlertQuantityRow({ title, subtitle, ...fieldProps }: AlertQuantityRowProps) {
+  const { control } = useAlertForm();
+  const width = useQuantityFieldWidth();
+  return (
+    <View>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <View style={{ width }}>
+            <QuantityField control={control} accessibilityLabel={title} {...fieldProps} />
+          </View>
+        }
+      />
+      <FieldErrorMessage name={fieldProps.name} />
+    </View>
+  );
+}

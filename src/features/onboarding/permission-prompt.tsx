@@ -1,0 +1,75 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+
+import { OPTIONAL_PERMISSIONS, type OptionalPermission } from '../../core/settings/settings';
+import { useRuntime } from '../../providers/app-context';
+import {
+  useDeviceState,
+  useReceiverStatus,
+  useSettings,
+  useTraffic,
+} from '../../providers/use-runtime-state';
+import { Button, FloatingCard, IconButton, ListRow } from '../../ui';
+import { PERMISSION_DESCRIPTIONS } from './permission-row';
+
+/** Returns the first optional permission that is useful now and that the user has not answered. */
+function useNeededPermission(): OptionalPermission | undefined {
+  const statuses = useDeviceState((state) => state.permissions);
+  const dismissedNames = useSettings((settings) => settings.dismissedPermissionPrompts);
+  const isBackgroundEnabled = useSettings((settings) => settings.backgroundMonitoringEnabled);
+  const isReceiverConnected = useReceiverStatus((status) => status.linkState === 'connected');
+  const isNeeded: Record<OptionalPermission, boolean> = {
+    motion: isReceiverConnected,
+    notifications: isBackgroundEnabled,
+  };
+  // Both permissions serve alerts, which need the location first.
+  if (statuses.location !== 'granted') return undefined;
+  return OPTIONAL_PERMISSIONS.find(
+    (name) => isNeeded[name] && statuses[name] === 'undetermined' && !dismissedNames.includes(name),
+  );
+}
+
+/** A card over the Map that offers an optional permission once. It hides during an alert banner. */
+export function PermissionPrompt() {
+  const { device, settings } = useRuntime();
+  const name = useNeededPermission();
+  const isAlerting = useTraffic(({ targets }) =>
+    targets.some(
+      ({ alertLevel, timeToWarningS }) => alertLevel === 'warning' || timeToWarningS !== null,
+    ),
+  );
+  if (name === undefined || isAlerting) return null;
+  const { icon, title, reason } = PERMISSION_DESCRIPTIONS[name];
+
+  const dismissPrompt = () =>
+    settings.updateSettings(({ dismissedPermissionPrompts }) => ({
+      dismissedPermissionPrompts: [...dismissedPermissionPrompts, name],
+    }));
+
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        label="Allow"
+        accessibilityLabel={`Allow ${title}`}
+        variant="link"
+        onPress={() => void device.requestPermission(name).then(dismissPrompt)}
+      />
+      <IconButton
+        icon={X}
+        color="textSecondary"
+        accessibilityLabel="Not now"
+        onPress={() => void dismissPrompt()}
+      />
+    </View>
+  );
+  return (
+    <FloatingCard style={styles.card}>
+      <ListRow icon={icon} title={title} subtitle={reason} trailing={actions} />
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: 12, boxShadow: [] },
+  actions: { flexDirection: 'row' },
+});

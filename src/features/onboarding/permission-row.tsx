@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Gauge from 'lucide-react-native/icons/gauge';
+import MapPin from 'lucide-react-native/icons/map-pin';
+
+import { useRuntime, useServices } from '../../providers/app-context';
+import { useDeviceState } from '../../providers/use-runtime-state';
+import type { PermissionName } from '../../services/system';
+import { Button, ListRow } from '../../ui';
+
+export const PERMISSION_DESCRIPTIONS: Record<
+  PermissionName,
+  { icon: LucideIcon; title: string; reason: string }
+> = {
+  location: { icon: MapPin, title: 'Location', reason: 'Measures how far traffic is' },
+  bluetooth: { icon: Bluetooth, title: 'Bluetooth', reason: 'Detects nearby drones' },
+  motion: {
+    icon: Gauge,
+    title: 'Motion',
+    reason: 'Reads the barometer to compare aircraft altitudes',
+  },
+  notifications: { icon: Bell, title: 'Notifications', reason: 'Shows alerts on the lock screen' },
+};
+
+/** Returns the button that obtains a permission: its prompt, or the system settings after a denial. */
+export function usePermissionAction(name: PermissionName): { label: string; onPress: () => void } {
+  const { permissions } = useServices();
+  const { device } = useRuntime();
+  const status = useDeviceState((state) => state.permissions[name]);
+  return status === 'undetermined'
+    ? { label: 'Allow', onPress: () => void device.requestPermission(name) }
+    : { label: 'Settings', onPress: () => permissions.openSystemSettings('app') };
+}
+
+export function PermissionRow({ name }: { name: PermissionName }) {
+  const isGranted = useDeviceState((state) => state.permissions[name] === 'granted');
+  const action = usePermissionAction(name);
+  const { icon, title, reason } = PERMISSION_DESCRIPTIONS[name];
+  if (isGranted) {
+    return (
+      <ListRow icon={icon} iconColor="success" title={title} subtitle={reason} value="Allowed" />
+    );
+  }
+  return (
+    <ListRow
+      icon={icon}
+      iconColor="caution"
+      title={title}
+      subtitle={reason}
+      trailing={
+        <Button
+          label="Allow"
+          accessibilityLabel={`Allow ${title}`}
+          variant="link"
+          onPress={action.onPress}
+        />
+      }
+    />
+  );
+}

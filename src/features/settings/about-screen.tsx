@@ -1,0 +1,104 @@
+import Constants from 'expo-constants';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Eye from 'lucide-react-native/icons/eye';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserX from 'lucide-react-native/icons/user-x';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../providers/app-context';
+import {
+  BackHeader,
+  Icon,
+  ListCard,
+  ListRow,
+  RadarSweep,
+  Screen,
+  ScreenScrollView,
+  SectionHeader,
+  Text,
+} from '../../ui';
+import { DATA_SOURCES, type DataSource } from './data-sources';
+
+function AppIdentity() {
+  const version = Constants.expoConfig?.version;
+  return (
+    <View style={styles.identity}>
+      <RadarSweep size={112} hasTraffic />
+      <Text variant="heading" align="center" style={styles.name}>
+        Drone Airspace Awareness
+      </Text>
+      <Text selectable variant="caption" color="textSecondary">
+        {`Version ${version ?? 'unknown'}`}
+      </Text>
+    </View>
+  );
+}
+
+function DataSourceRow({ title, attribution, url }: DataSource) {
+  const { dialogs } = useServices();
+  if (url === undefined) return <ListRow title={title} subtitle={attribution} />;
+  return (
+    <ListRow
+      title={title}
+      subtitle={attribution}
+      trailing={<Icon icon={ExternalLink} color="accent" size={18} />}
+      onPress={() => {
+        Linking.openURL(url).catch(() => dialogs.showToast('Could not open the browser', 'error'));
+      }}
+    />
+  );
+}
+
+function PrivacyCard() {
+  return (
+    <ListCard>
+      <ListRow
+        icon={UserX}
+        title="No account, no tracking"
+        subtitle="The app sends no identifier and collects no analytics."
+      />
+      <ListRow
+        icon={MapPinOff}
+        title="Your exact position stays with you"
+        subtitle="Weather requests round it to 0.02°, and airspace comes in 1° squares. Our server logs neither. The map provider sees the area that you view."
+      />
+      <ListRow
+        icon={Smartphone}
+        title="Stored on this phone"
+        subtitle="Settings, history, sightings and downloads are never sent to our server."
+      />
+    </ListCard>
+  );
+}
+
+export function AboutScreen() {
+  return (
+    <Screen header={<BackHeader title="About" />}>
+      <ScreenScrollView>
+        <AppIdentity />
+        <ListCard>
+          <ListRow
+            icon={Eye}
+            iconColor="caution"
+            title="Advisory only"
+            subtitle="Not everything that flies broadcasts, and data can be late or wrong. This app isn't certified for navigation or collision avoidance, and doesn't authorize a flight. Seeing and avoiding traffic is up to you."
+          />
+        </ListCard>
+        <SectionHeader title="Privacy" />
+        <PrivacyCard />
+        <SectionHeader title="Data sources" />
+        <ListCard>
+          {DATA_SOURCES.map((source) => (
+            <DataSourceRow key={source.title} {...source} />
+          ))}
+        </ListCard>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingBottom: 8 },
+  name: { marginTop: 12 },
+});
