@@ -1,0 +1,47 @@
+import cors from '@fastify/cors';
+
+import { runCommand } from '../../scripts/command';
+import { createApp } from '../../server/src/create-app';
+import { SCHEDULED_JOBS } from '../../server/src/jobs/scheduled-jobs';
+import { openServerContext } from '../../server/src/server-context';
+import { registerShutdownHandler, startServer } from '../../server/src/start-server';
+import { parseLoopbackConfig, startFakeUpstreams } from './fake-upstreams';
+import { createTemporaryDatabase } from './temporary-database';
+
+/** In the reverse order of acquisition. */
+const cleanupSteps: (() => Promise<void>)[] = [];
+
+async function releaseResources(): Promise<void> {
+  for (const runStep of cleanupSteps) await runStep();
+}
+
+async function resolveDatabaseUrl(): Promise<string> {
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+  const database = await createTemporaryDatabase();
+  cleanupSteps.unshift(database.drop);
+  return database.url;
+}
+
+async function startDevelopmentServer(): Promise<void> {
+  const databaseUrl = await resolveDatabaseUrl();
+  const upstreams = await startFakeUpstreams();
+  cleanupSteps.unshift(upstreams.close);
+  const context = await openServerContext(
+    parseLoopbackConfig({ ...process.env, ...upstreams.environment, DATABASE_URL: databaseUrl }),
+  );
+
+  const app = createApp(context);
+  app.register(cors);
+  const server = await startServer(context, app, SCHEDULED_JOBS);
+  cleanupSteps.unshift(server.close);
+  registerShutdownHandler(context.logger, releaseResources);
+}
+
+runCommand(async () => {
+  try {
+    await startDevelopmentServer();
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
+});

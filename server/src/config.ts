@@ -1,0 +1,58 @@
+import { boolean, number, object, string, ValidationError, type InferType } from 'yup';
+
+function createIntegerSchema(min: number, max: number) {
+  const message = `\${path} must be an integer from ${min} to ${max}, received \${originalValue}`;
+  return number().typeError(message).integer(message).min(min, message).max(max, message);
+}
+
+/** The message omits the value, because a URL can contain a password. */
+function createUrlSchema(schemes = ['http://', 'https://']) {
+  return string().test(
+    'url',
+    `\${path} must be a URL that starts with ${schemes.join(' or ')}`,
+    (value) =>
+      value === undefined ||
+      (URL.canParse(value) && schemes.some((scheme) => value.startsWith(scheme))),
+  );
+}
+
+/** Each key is an environment variable, and is described in docs/server.md. */
+const configSchema = object({
+  DATABASE_URL: createUrlSchema(['postgresql://', 'postgres://']).required(
+    'DATABASE_URL is required, such as postgresql://user:password@localhost/drone_airspace',
+  ),
+  HOST: string().default('127.0.0.1'),
+  PORT: createIntegerSchema(0, 65_535).default(8080),
+  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXIES: string(),
+  RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(600),
+  RUN_JOBS: boolean()
+    .typeError('RUN_JOBS must be true or false, received ${originalValue}')
+    .default(true),
+  UPSTREAM_USER_AGENT: string().default('drone-airspace-awareness'),
+  FAA_FEATURE_SERVICES_URL: createUrlSchema().default(
+    'https://services6.arcgis.com/ssFJjBXIUyZDrSYZ/arcgis/rest/services',
+  ),
+  FAA_OBSTACLES_URL: createUrlSchema().default(
+    'https://aeronav.faa.gov/Obst_Data/DAILY_DOF_CSV.ZIP',
+  ),
+});
+
+export type Config = InferType<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Validates the environment. A blank variable counts as unset. The error lists every problem. */
+export function parseConfig(environment: Environment): Config {
+  const entries = Object.entries(environment)
+    .map(([name, value = '']) => [name, value.trim()] as const)
+    .filter(([, value]) => value !== '');
+  try {
+    return configSchema.validateSync(Object.fromEntries(entries), {
+      abortEarly: false,
+      stripUnknown: true,
+    });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new Error(['Invalid configuration:', ...new Set(error.errors)].join('\n  '));
+  }
+}

@@ -1,0 +1,38 @@
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+
+import { healthRoutes } from './http/health-routes';
+import { HttpError, sendError } from './http/http-error';
+import type { ServerContext } from './server-context';
+
+/** No route reads a request body. */
+const MAX_BODY_BYTES = 1_024;
+/** Limits the time in which a client must send its request, not the time to answer it. */
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export function createApp(context: ServerContext): FastifyInstance {
+  const { config } = context;
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUSTED_PROXIES ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, 'No route matches the method and path');
+  });
+  app.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
+    request.log.info({ req: request, statusCode, durationMs: Math.round(elapsedTime) }, 'Request');
+    done();
+  });
+  app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
+
+  app.register(healthRoutes, context);
+
+  return app;
+}

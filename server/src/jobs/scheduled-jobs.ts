@@ -1,0 +1,3 @@
+import type { ScheduledJob } from './scheduler';
+
+export const SCHEDULED_JOBS: ScheduledJob[] = [];
