@@ -1,6 +1,7 @@
 import type { Services } from '../services/services';
 import { createAppDatabase, type AppDatabase } from '../storage/app-database';
 import { createAlertDeviceStore, type AlertDeviceStore } from './alert-device-store';
+import { startBackgroundOperation } from './background-operation';
 import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { startTrafficMonitor } from './traffic/start-traffic-monitor';
@@ -23,6 +24,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     startDeviceMonitor(services),
   ]);
   const traffic = startTrafficMonitor({ services, settings, device });
+  const stopBackgroundOperation = startBackgroundOperation({ services, settings, device });
   const database = createAppDatabase(services);
 
   return {
@@ -32,6 +34,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     alertDevice: createAlertDeviceStore(services),
     database,
     stop() {
+      stopBackgroundOperation();
       traffic.stop();
       device.stop();
     },

@@ -55,10 +55,9 @@ export async function startDeviceMonitor(
 
   const subscriptions = [
     services.lifecycle.watchForeground((isForeground) => {
-      const hasResumed = isForeground && !state.getState().isForeground;
       state.setState({ isForeground });
-      // The user may have changed a permission in the system settings.
-      if (hasResumed) void refreshPermissions();
+      // The user may have changed a permission in the system settings or the quick settings.
+      if (isForeground) void refreshPermissions();
     }),
     services.connectivity.watchConnectivity(({ isInternetReachable }) => {
       state.setState({ isInternetReachable });

@@ -14,9 +14,10 @@ export type PermissionName = (typeof PERMISSION_NAMES)[number];
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export interface Permissions {
+  /** Location is also `denied` while it is approximate, or switched off for the whole phone. */
   getStatus: (name: PermissionName) => Promise<PermissionStatus>;
   requestPermission: (name: PermissionName) => Promise<PermissionStatus>;
-  /** iOS can open only the app's own page, whichever page is requested. */
+  /** Opens the app's own page instead on iOS, and while the permission for `page` is missing. */
   openSystemSettings: (page: 'app' | 'bluetooth' | 'location' | 'wifi') => void;
 }
 
@@ -31,7 +32,7 @@ export interface Connectivity {
 }
 
 export interface AppLifecycle {
-  /** Calls `listener` with the current state, then on every change. */
+  /** Calls `listener` with the current state, on every change, and when a system overlay closes. */
   watchForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
   setKeepScreenAwake: (isEnabled: boolean) => void;
   /**

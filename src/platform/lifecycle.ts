@@ -1,0 +1,31 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Platform } from 'react-native';
+
+import type { AppLifecycle } from '../services/system';
+import { setBackgroundOperation } from './background-task';
+
+const KEEP_AWAKE_TAG = 'traffic-monitoring';
+
+export function createLifecycle(): AppLifecycle {
+  return {
+    watchForeground(listener) {
+      // An `inactive` app is still visible, behind a system prompt or Control Center.
+      const reportState = () => listener(AppState.currentState !== 'background');
+      const subscriptions = [AppState.addEventListener('change', reportState)];
+      // Android's quick settings can switch location on without changing the app state.
+      if (Platform.OS === 'android') {
+        subscriptions.push(AppState.addEventListener('focus', reportState));
+      }
+      reportState();
+      return () => {
+        for (const subscription of subscriptions) subscription.remove();
+      };
+    },
+    setKeepScreenAwake(isEnabled) {
+      const applySetting = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
+      // Android rejects while it has no activity, and so no screen to keep awake.
+      applySetting(KEEP_AWAKE_TAG).catch(() => undefined);
+    },
+    setBackgroundOperation,
+  };
+}

@@ -1,0 +1,82 @@
+import { Paths } from 'expo-file-system';
+import { useMemo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
+import { Polygon as NativePolygon, Polyline as NativePolyline, UrlTile } from 'react-native-maps';
+
+import type { PolygonProps, PolylineProps, TileOverlayProps } from '../../services/map';
+import { useDrawOrderKey } from './draw-order';
+import { convertToLatLng } from './lat-lng';
+
+/** Google Maps draws every polygon at z-index 0. */
+const TILE_Z_INDEX = -1;
+const MIN_POLYLINE_Z_INDEX = 1;
+
+export function Polyline({ coordinates, color, width, dashPattern, zIndex = 0 }: PolylineProps) {
+  const drawOrderKey = useDrawOrderKey('polyline');
+  const nativeCoordinates = useMemo(() => coordinates.map(convertToLatLng), [coordinates]);
+  // Android takes dash lengths in physical pixels.
+  const dashScale = Platform.OS === 'android' ? PixelRatio.get() : 1;
+
+  return (
+    <NativePolyline
+      key={drawOrderKey}
+      coordinates={nativeCoordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      // With a round cap, Android draws each dash as a dot.
+      lineCap={dashPattern ? 'butt' : 'round'}
+      lineDashPattern={dashPattern?.map((length) => length * dashScale)}
+      zIndex={Platform.OS === 'android' ? MIN_POLYLINE_Z_INDEX + zIndex : undefined}
+    />
+  );
+}
+
+export function Polygon({ coordinates, holes, fillColor }: PolygonProps) {
+  const drawOrderKey = useDrawOrderKey('polygon');
+  const nativeCoordinates = useMemo(() => coordinates.map(convertToLatLng), [coordinates]);
+  const nativeHoles = useMemo(() => holes?.map((hole) => hole.map(convertToLatLng)), [holes]);
+
+  return (
+    <NativePolygon
+      key={drawOrderKey}
+      coordinates={nativeCoordinates}
+      holes={nativeHoles}
+      fillColor={fillColor}
+      strokeColor="transparent"
+      strokeWidth={0}
+    />
+  );
+}
+
+/** Unlike `LocalTile`, an offline `UrlTile` enlarges tiles beyond the highest stored zoom. */
+function buildOfflineTileProps(directoryUri: string) {
+  const baseUri = directoryUri.replace(/\/$/, '');
+  return {
+    offlineMode: true,
+    tileCachePath: decodeURIComponent(baseUri.replace(/^file:\/\//, '')),
+    // Never requested in offline mode, but Android requires a valid URL.
+    urlTemplate: `${baseUri}/{z}/{x}/{y}`,
+    tileSize: 256,
+    zIndex: TILE_Z_INDEX,
+  };
+}
+
+function StoredTiles({ directoryUri, maxZoom }: TileOverlayProps) {
+  const drawOrderKey = useDrawOrderKey('tile');
+  return (
+    <UrlTile key={drawOrderKey} {...buildOfflineTileProps(directoryUri)} maximumNativeZ={maxZoom} />
+  );
+}
+
+export function TileOverlay(props: TileOverlayProps) {
+  // Android reads both values only at mount.
+  return <StoredTiles key={`${props.directoryUri}:${props.maxZoom}`} {...props} />;
+}
+
+/** Apple Maps has no map type `none`. An overlay without tiles replaces its content instead. */
+export function BlankBaseMap() {
+  useDrawOrderKey('blank');
+  return (
+    <UrlTile {...buildOfflineTileProps(`${Paths.cache.uri}blank-tiles`)} shouldReplaceMapContent />
+  );
+}
