@@ -1,0 +1,37 @@
+import type { Services } from '../../src/services/services';
+import type { Clock } from '../../src/services/system';
+import { createLokiDriver } from '../fakes/loki-driver';
+import { createMemoryFiles, MEMORY_URI_PREFIX } from '../fakes/memory-files';
+import { createSimulatedAlertDevice } from '../simulator/faults/create-simulated-alert-device';
+import { injectFaults } from '../simulator/faults/inject-faults';
+import type { SimulatedInputs } from '../simulator/inputs/simulated-inputs';
+import type { Simulator } from '../simulator/simulator';
+import { createFilePersistence } from './file-persistence';
+import { createMapComponents } from './map/create-map-components';
+import { createAudio } from './stand-ins/audio';
+import { dialogs, notifications } from './stand-ins/dialogs';
+import { haptics, keyValueStore, speech } from './stand-ins/web-apis';
+import { createPermissions } from './stand-ins/permissions';
+
+export function createBrowserServices(
+  simulator: Simulator,
+  clock: Clock,
+  inputs: SimulatedInputs,
+): Services {
+  const files = createMemoryFiles(createFilePersistence());
+  return injectFaults(simulator, {
+    ...inputs,
+    clock,
+    permissions: createPermissions(inputs.lifecycle, window.automationOptions?.permissions),
+    keyValueStore,
+    database: createLokiDriver({ isPersistent: true }),
+    files,
+    alertDevice: createSimulatedAlertDevice(simulator, clock),
+    audio: createAudio(),
+    haptics,
+    speech,
+    notifications,
+    dialogs,
+    map: createMapComponents((uri) => files.contents.get(uri.slice(MEMORY_URI_PREFIX.length))),
+  });
+}

@@ -1,0 +1,49 @@
+const GRID_SIZE_PX = 32;
+const TERRAIN_SIZE_PX = 256;
+const TERRAIN_PATCH_COUNT = 5000;
+const TERRAIN_COLORS = ['#2F4029', '#46532F', '#5E5B41', '#6B675C', '#37452F', '#847B63'];
+
+function drawTexture(sizePx: number, draw: (context: OffscreenCanvasRenderingContext2D) => void) {
+  const context = new OffscreenCanvas(sizePx, sizePx).getContext('2d', {
+    willReadFrequently: true,
+  });
+  if (context === null) throw new Error('OffscreenCanvas has no 2d context');
+  draw(context);
+  return context.getImageData(0, 0, sizePx, sizePx);
+}
+
+export function createGridTexture(backgroundColor: string, lineColor: string): ImageData {
+  return drawTexture(GRID_SIZE_PX, (context) => {
+    context.fillStyle = lineColor;
+    context.fillRect(0, 0, GRID_SIZE_PX, GRID_SIZE_PX);
+    context.fillStyle = backgroundColor;
+    context.fillRect(1, 1, GRID_SIZE_PX, GRID_SIZE_PX);
+  });
+}
+
+/** Has the colors and the clutter of aerial imagery, against which symbols must stay legible. */
+export function createTerrainTexture(): ImageData {
+  // A Lehmer generator with a fixed seed keeps screenshots identical.
+  let seed = 1;
+  function getRandomInteger(limit: number): number {
+    seed = (seed * 48_271) % 2_147_483_647;
+    return seed % limit;
+  }
+
+  return drawTexture(TERRAIN_SIZE_PX, (context) => {
+    context.fillStyle = '#454C36';
+    context.fillRect(0, 0, TERRAIN_SIZE_PX, TERRAIN_SIZE_PX);
+    context.globalAlpha = 0.45;
+    for (let count = 0; count < TERRAIN_PATCH_COUNT; count += TERRAIN_COLORS.length) {
+      for (const color of TERRAIN_COLORS) {
+        context.fillStyle = color;
+        context.fillRect(
+          getRandomInteger(TERRAIN_SIZE_PX + 4) - 4,
+          getRandomInteger(TERRAIN_SIZE_PX + 4) - 4,
+          1 + getRandomInteger(7),
+          1 + getRandomInteger(7),
+        );
+      }
+    }
+  });
+}

@@ -1,0 +1,36 @@
+import type { Haptics, Speech } from '../../../src/services/outputs';
+import type { KeyValueStore } from '../../../src/services/system';
+
+export const keyValueStore: KeyValueStore = {
+  getItem: (key) => Promise.resolve(localStorage.getItem(key)),
+  setItem: (key, value) => Promise.resolve().then(() => localStorage.setItem(key, value)),
+};
+
+export const speech: Speech = {
+  speakText(text, onEnd) {
+    const utterance = new SpeechSynthesisUtterance(text);
+    utterance.lang = 'en-US';
+    // Other voices send the text to a remote service.
+    utterance.voice =
+      speechSynthesis
+        .getVoices()
+        .find(({ localService, lang }) => localService && lang.startsWith('en')) ?? null;
+    utterance.onend = onEnd;
+    utterance.onerror = onEnd;
+    speechSynthesis.cancel();
+    speechSynthesis.speak(utterance);
+  },
+  stopSpeaking: () => speechSynthesis.cancel(),
+};
+
+/** Shakes the device frame, when the app runs inside one. */
+export const haptics: Haptics = {
+  playHaptic(strength) {
+    if (matchMedia('(prefers-reduced-motion)').matches) return;
+    const amplitudePx = strength === 'strong' ? 2 : 1;
+    window.frameElement?.parentElement?.animate(
+      { translate: ['0', `${amplitudePx}px`, `-${amplitudePx}px`, '0'] },
+      { duration: 70, iterations: 2 },
+    );
+  },
+};

@@ -1,0 +1,102 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { Browser } from 'playwright-core';
+
+import { getErrorMessage, runCommand } from '../../scripts/command';
+import type { ThemeName } from '../../src/core/settings/settings';
+import { launchChromium } from '../automation/launch-chromium';
+import { findAccessibilityProblems } from '../automation/page-problems';
+import { openPreviewPage } from '../automation/preview-page';
+import { startPreviewServer } from '../automation/preview-server';
+import { parseOptions, type VariantName } from './parse-options';
+import type { ScreenshotState } from './screenshot-state';
+
+const STATES_DIRECTORY = path.join(__dirname, 'states');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+
+interface Capture {
+  state: ScreenshotState;
+  themeName: ThemeName;
+  variantName: VariantName;
+  outputPath: string;
+  isAxeEnabled: boolean;
+}
+
+async function loadStates(namePattern: RegExp): Promise<ScreenshotState[]> {
+  const states: ScreenshotState[] = [];
+  for (const fileName of await readdir(STATES_DIRECTORY)) {
+    const fileUrl = pathToFileURL(path.join(STATES_DIRECTORY, fileName)).href;
+    states.push(...((await import(fileUrl)) as { states: ScreenshotState[] }).states);
+  }
+  const matchingStates = states.filter(({ name }) => namePattern.test(name));
+  if (matchingStates.length === 0) {
+    const names = states.map(({ name }) => name).join(', ');
+    throw new Error(`No state matches ${namePattern.source}. The states are: ${names}`);
+  }
+  return matchingStates;
+}
+
+/** Returns the problems that the page had. A failed interaction still leaves an image. */
+async function captureState(browser: Browser, previewUrl: string, capture: Capture) {
+  const { state, themeName, variantName } = capture;
+  const preview = await openPreviewPage(browser, previewUrl, {
+    ...state,
+    ...(variantName === 'large-text' ? { fontScale: 2 } : { device: variantName }),
+    settings: { ...state.settings, theme: themeName },
+    pixelRatio: variantName === 'tablet' ? 1.5 : 2,
+  });
+  const { page, problems } = preview;
+  try {
+    await preview.waitUntilSettled();
+    if (state.interact) {
+      await state
+        .interact(preview)
+        .catch((error: unknown) => problems.push(getErrorMessage(error)));
+      await preview.waitUntilSettled();
+    }
+    await page.screenshot({ path: capture.outputPath, animations: 'disabled' });
+    if (capture.isAxeEnabled) problems.push(...(await findAccessibilityProblems(page)));
+    return problems;
+  } finally {
+    await page.close();
+  }
+}
+
+async function captureAll(captures: Capture[], previewUrl: string): Promise<void> {
+  const browser = await launchChromium();
+  let failureCount = 0;
+  for (const capture of captures) {
+    const problems = await captureState(browser, previewUrl, capture).catch((error: unknown) => [
+      `Not captured: ${getErrorMessage(error)}`,
+    ]);
+    console.log(capture.outputPath);
+    for (const problem of new Set(problems)) console.log(`  ${problem}`);
+    if (problems.length > 0) failureCount += 1;
+  }
+  await browser.close();
+  if (failureCount > 0) {
+    throw new Error(`${failureCount} of ${captures.length} screenshots had problems`);
+  }
+}
+
+runCommand(async () => {
+  const options = parseOptions(process.argv.slice(2));
+  const states = await loadStates(options.namePattern);
+  const captures = states.flatMap((state) =>
+    options.variantNames.flatMap((variantName) =>
+      options.themeNames.map((themeName) => ({
+        state,
+        themeName,
+        variantName,
+        outputPath: path.join(OUTPUT_DIRECTORY, `${state.name}.${variantName}.${themeName}.png`),
+        isAxeEnabled: options.isAxeEnabled,
+      })),
+    ),
+  );
+
+  if (options.previewUrl !== undefined) return captureAll(captures, options.previewUrl);
+  const server = await startPreviewServer();
+  await captureAll(captures, server.url).finally(server.close);
+});
