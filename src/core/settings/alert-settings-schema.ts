@@ -112,7 +112,7 @@ export function createAlertSettingsSchema(units: Units): ObjectSchema<AlertSetti
     plannedHeightFt: createQuantitySchema({
       label: 'Planned height',
       unit: getLengthInputUnit(units),
-      min: 10,
+      min: 0,
       max: 5000,
     }).nullable(),
     fixedSite: createFixedSiteSchema(units).nullable().defined(),

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 
-import type { AlertSettings } from '../../core/alerts/alert-settings';
+import type { AlertSettings, AlertThresholds } from '../../core/alerts/alert-settings';
 import { createAlertSettingsSchema } from '../../core/settings/alert-settings-schema';
 import { useRuntime } from '../../providers/app-context';
 import { useDiscardPrompt } from '../../providers/use-discard-prompt';
@@ -48,23 +48,23 @@ export function useAlertForm() {
   return useFormContext<AlertFormInput, unknown, AlertFormOutput>();
 }
 
-/** Returns the settings as edited. A field without a positive number yields its saved value. */
+/** Returns the settings as edited. A threshold without a positive number yields its saved value. */
 export function useEditedAlertSettings(): AlertSettings {
   const savedAlerts = useSettings((settings) => settings.alerts);
   const units = useUnits();
   const schema = useMemo(() => createAlertSettingsSchema(units), [units]);
   const edited = schema.cast(useWatch({ control: useAlertForm().control }), { assert: false });
 
-  function getQuantity<Name extends keyof AlertSettings>(name: Name): AlertSettings[Name] {
-    return Number(edited[name]) > 0 ? edited[name] : savedAlerts[name];
+  function getThreshold(name: keyof AlertThresholds): number {
+    return edited[name] > 0 ? edited[name] : savedAlerts[name];
   }
 
   return {
     ...edited,
-    cautionRangeNm: getQuantity('cautionRangeNm'),
-    cautionAltFt: getQuantity('cautionAltFt'),
-    warningRangeNm: getQuantity('warningRangeNm'),
-    warningAltFt: getQuantity('warningAltFt'),
-    plannedHeightFt: edited.plannedHeightFt === null ? null : getQuantity('plannedHeightFt'),
+    cautionRangeNm: getThreshold('cautionRangeNm'),
+    cautionAltFt: getThreshold('cautionAltFt'),
+    warningRangeNm: getThreshold('warningRangeNm'),
+    warningAltFt: getThreshold('warningAltFt'),
+    plannedHeightFt: Number(edited.plannedHeightFt) > 0 ? edited.plannedHeightFt : null,
   };
 }

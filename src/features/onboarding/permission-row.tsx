@@ -13,7 +13,7 @@ export const PERMISSION_DESCRIPTIONS: Record<
   PermissionName,
   { icon: LucideIcon; title: string; reason: string }
 > = {
-  location: { icon: MapPin, title: 'Location', reason: 'Measures how far traffic is' },
+  location: { icon: MapPin, title: 'Precise location', reason: 'Measures how far traffic is' },
   bluetooth: { icon: Bluetooth, title: 'Bluetooth', reason: 'Detects nearby drones' },
   motion: {
     icon: Gauge,
@@ -28,9 +28,10 @@ export function usePermissionAction(name: PermissionName): { label: string; onPr
   const { permissions } = useServices();
   const { device } = useRuntime();
   const status = useDeviceState((state) => state.permissions[name]);
+  const settingsPage = name === 'location' || name === 'bluetooth' ? name : 'app';
   return status === 'undetermined'
     ? { label: 'Allow', onPress: () => void device.requestPermission(name) }
-    : { label: 'Settings', onPress: () => permissions.openSystemSettings('app') };
+    : { label: 'Settings', onPress: () => permissions.openSystemSettings(settingsPage) };
 }
 
 export function PermissionRow({ name }: { name: PermissionName }) {

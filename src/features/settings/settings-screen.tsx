@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatInputQuantity, getDistanceInputUnit } from '../../core/units/quantity-input';
@@ -13,7 +14,6 @@ import {
   useUnits,
 } from '../../providers/use-runtime-state';
 import { LOAD_FAILURE_MESSAGES } from '../../runtime/settings-store';
-import { PERMISSION_NAMES } from '../../services/system';
 import {
   Card,
   InlineMessage,
@@ -86,9 +86,10 @@ export function SettingsScreen() {
         <MonitoringSection />
         <SectionHeader title="Permissions" />
         <ListCard>
-          {PERMISSION_NAMES.map((name) => (
-            <PermissionRow key={name} name={name} />
-          ))}
+          <PermissionRow name="location" />
+          <PermissionRow name="bluetooth" />
+          {Platform.OS === 'ios' && <PermissionRow name="motion" />}
+          <PermissionRow name="notifications" />
         </ListCard>
         <ListCard>
           <ListRow
