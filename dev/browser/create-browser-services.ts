@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services/services';
 import type { Clock } from '../../src/services/system';
+import { createDevSources } from '../fakes/create-dev-sources';
 import { createLokiDriver } from '../fakes/loki-driver';
 import { createMemoryFiles, MEMORY_URI_PREFIX } from '../fakes/memory-files';
 import { createSimulatedAlertDevice } from '../simulator/faults/create-simulated-alert-device';
@@ -19,6 +20,9 @@ export function createBrowserServices(
   inputs: SimulatedInputs,
 ): Services {
   const files = createMemoryFiles(createFilePersistence());
+  const apiUrl =
+    new URLSearchParams(window.parent.location.search).get('apiUrl') ??
+    process.env.EXPO_PUBLIC_API_URL;
   return injectFaults(simulator, {
     ...inputs,
     clock,
@@ -26,6 +30,7 @@ export function createBrowserServices(
     keyValueStore,
     database: createLokiDriver({ isPersistent: true }),
     files,
+    ...createDevSources({ apiUrl, clock, files, isFaultActive: simulator.isFaultActive }),
     alertDevice: createSimulatedAlertDevice(simulator, clock),
     audio: createAudio(),
     haptics,

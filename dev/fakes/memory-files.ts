@@ -1,3 +1,5 @@
+import { md5 } from '@noble/hashes/legacy';
+import { bytesToHex } from '@noble/hashes/utils';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 
 import {
@@ -20,6 +22,10 @@ export interface FilePersistence {
   loadFiles: () => Promise<[path: string, content: Uint8Array][]>;
   saveFile: (path: string, content: Uint8Array) => Promise<void>;
   deleteFile: (path: string) => Promise<void>;
+}
+
+export function computeMd5Hex(content: Uint8Array): string {
+  return bytesToHex(md5(content));
 }
 
 function unzipEntries(archive: Uint8Array): [string, Uint8Array][] {
@@ -127,6 +133,11 @@ export function createMemoryFiles(persistence?: FilePersistence): MemoryFiles {
     async getSizeBytes(path) {
       const entries = await findEntries(path);
       return entries.length === 0 ? null : sumSizes(entries);
+    },
+    async computeMd5(path) {
+      await loadPromise;
+      const content = contents.get(path);
+      return content ? computeMd5Hex(content) : null;
     },
     async getFreeBytes() {
       await loadPromise;

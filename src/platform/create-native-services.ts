@@ -1,3 +1,4 @@
+import { createHttpSources } from '../services/http/create-http-sources';
 import { createSkyAlertClient } from '../services/http/sky-alert-client';
 import type { Services } from '../services/services';
 import { createAlertAudio } from './audio';
@@ -38,6 +39,7 @@ export function createNativeServices(): Services {
     keyValueStore,
     database: createSqliteDriver('drone-airspace'),
     files,
+    ...createHttpSources(process.env.EXPO_PUBLIC_API_URL, { clock, files }),
 
     remoteIdScanner: createRemoteIdScanner(clock),
     udpListener: createUdpListener(),

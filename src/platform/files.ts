@@ -118,6 +118,8 @@ export function createFiles(): Files {
 
     getSizeBytes: (path) => runAsync(() => findEntry(path)?.size ?? null),
 
+    computeMd5: (path) => runAsync(() => new File(getUri(path)).md5),
+
     getFreeBytes: () => runAsync(() => Paths.availableDiskSpace),
   };
 }

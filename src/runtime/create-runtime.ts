@@ -1,5 +1,7 @@
 import type { Services } from '../services/services';
 import { createAppDatabase, type AppDatabase } from '../storage/app-database';
+import type { AirspaceMonitor } from './airspace/airspace-monitor';
+import { startAirspaceMonitor } from './airspace/start-airspace-monitor';
 import { createAlertDeviceStore, type AlertDeviceStore } from './alert-device-store';
 import { startBackgroundOperation } from './background-operation';
 import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
@@ -14,6 +16,7 @@ export interface Runtime {
   traffic: TrafficMonitor;
   alertDevice: AlertDeviceStore;
   database: AppDatabase;
+  airspace: AirspaceMonitor;
   stop: () => void;
 }
 
@@ -26,6 +29,12 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const traffic = startTrafficMonitor({ services, settings, device });
   const stopBackgroundOperation = startBackgroundOperation({ services, settings, device });
   const database = createAppDatabase(services);
+  const airspace = startAirspaceMonitor({
+    services,
+    database,
+    deviceState: device.state,
+    trafficSnapshot: traffic.snapshot,
+  });
 
   return {
     settings,
@@ -33,7 +42,9 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     traffic,
     alertDevice: createAlertDeviceStore(services),
     database,
+    airspace,
     stop() {
+      airspace.stop();
       stopBackgroundOperation();
       traffic.stop();
       device.stop();

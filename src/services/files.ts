@@ -44,6 +44,8 @@ export interface Files {
   listDirectory: (path: string) => Promise<string[]>;
   /** Resolves to the size of a file or a directory tree; null when it does not exist. */
   getSizeBytes: (path: string) => Promise<number | null>;
+  /** Resolves to the hexadecimal checksum of a file; null when it does not exist. */
+  computeMd5: (path: string) => Promise<string | null>;
   getFreeBytes: () => Promise<number>;
   /** Returns an absolute URI. It changes with iOS app updates, so it must not be stored. */
   getUri: (path: string) => string;

@@ -1,3 +1,4 @@
+import type { AirspaceSource } from './airspace-source';
 import type { AlertDevice } from './alert-device';
 import type { DatabaseDriver } from './database';
 import type { Files } from './files';
@@ -15,6 +16,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   database: DatabaseDriver;
   files: Files;
+  airspaceSource: AirspaceSource;
 
   remoteIdScanner: RemoteIdScanner;
   udpListener: UdpListener;

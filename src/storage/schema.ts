@@ -1,7 +1,11 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-import { AirspaceCellModel, AirspaceChunkModel } from './airspace/airspace-models';
+import {
+  AirspaceCellModel,
+  AirspaceDocumentModel,
+  AirspaceHoldModel,
+} from './airspace/airspace-models';
 
 /**
  * A change to a released schema increments `version` and adds a step to `migrations`. Without that
@@ -13,20 +17,27 @@ export const schema = appSchema({
     tableSchema({
       name: 'airspace_cells',
       columns: [
-        { name: 'cell_id', type: 'string' },
-        { name: 'manifest_json', type: 'string' },
-        { name: 'holder_ids_json', type: 'string' },
-        { name: 'chunk_count', type: 'number' },
+        { name: 'cell_id', type: 'string', isIndexed: true },
+        { name: 'catalog_key', type: 'string' },
+        { name: 'package_md5', type: 'string', isOptional: true },
+        { name: 'cycle_id', type: 'string' },
         { name: 'size_bytes', type: 'number' },
         { name: 'last_used_at', type: 'number' },
       ],
     }),
     tableSchema({
-      name: 'airspace_chunks',
+      name: 'airspace_documents',
       columns: [
-        { name: 'package_key', type: 'string', isIndexed: true },
-        { name: 'layer', type: 'string' },
-        { name: 'features_json', type: 'string' },
+        { name: 'owner_key', type: 'string', isIndexed: true },
+        { name: 'name', type: 'string' },
+        { name: 'json', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'airspace_holds',
+      columns: [
+        { name: 'holder_id', type: 'string', isIndexed: true },
+        { name: 'cell_id', type: 'string' },
       ],
     }),
   ],
@@ -34,4 +45,4 @@ export const schema = appSchema({
 
 export const migrations = schemaMigrations({ migrations: [] });
 
-export const modelClasses = [AirspaceCellModel, AirspaceChunkModel];
+export const modelClasses = [AirspaceCellModel, AirspaceDocumentModel, AirspaceHoldModel];

@@ -1,3 +1,4 @@
+import { createFakeAirspaceSource } from '../../dev/fakes/airspace/fake-airspace-source';
 import { createFakeAlertDevice } from '../../dev/fakes/fake-alert-device';
 import { createLokiDriver } from '../../dev/fakes/loki-driver';
 import { createMemoryFiles } from '../../dev/fakes/memory-files';
@@ -28,6 +29,7 @@ export function createFakeServices({ permissions }: { permissions?: PermissionSt
     keyValueStore: createFakeKeyValueStore(),
     database: createLokiDriver({ isPersistent: false }),
     files,
+    airspaceSource: createFakeAirspaceSource({ clock, files }),
     audio: createFakeAudio(),
     haptics: createFakeHaptics(),
     speech: createFakeSpeech(),

@@ -5,6 +5,7 @@ export const FAULT_LABELS = {
   bluetoothOff: 'Bluetooth off',
   gpsLost: 'GPS lost',
   offline: 'Offline',
+  serverUnreachable: 'Server unreachable',
   lowVolume: 'Low volume',
   locationDenied: 'Location denied',
   bluetoothDenied: 'Bluetooth denied',

@@ -1,0 +1,158 @@
+import {
+  findNextTfrWindow,
+  getCellId,
+  getFacilityCellIndex,
+  listCellIds,
+  type AirportFeature,
+  type AirspaceFeature,
+  type FacilityMapProperties,
+  type ObstructionFeature,
+} from '@drone-airspace/contract';
+
+import type { Coordinate } from '../geo/coordinate';
+import { computeBearingDeg, computeDistanceNm } from '../geo/geodesy';
+import { findAirspaceAt, getFeaturePosition, searchFeatures, type CellIndex } from './cell-index';
+import { computeCoverage, type AirspaceCell, type AirspaceCoverage } from './coverage';
+import {
+  computeRadiusBounds,
+  containsCoordinate,
+  findNearestCoordinate,
+  getPointBounds,
+} from './feature-geometry';
+import type { SpatialIndex } from './spatial-index';
+import { sortByAltitude } from './vertical-extent';
+import { filterActiveTfrs, type TfrVolume, type Volume } from './volume';
+
+/** Searched in order, so that a city's thousands of obstructions are not all measured. */
+const ELEVATION_SEARCH_RADII_NM = [0.5, 2, 10];
+
+/** The data of a region at one time. */
+export interface AirspaceData {
+  /** Has no entry for a cell that is not on the device. */
+  cells: ReadonlyMap<string, AirspaceCell>;
+  tfrIndex: SpatialIndex<TfrVolume>;
+  epochMs: number;
+}
+
+export interface PointReport {
+  coverage: AirspaceCoverage;
+  /** The airspace and the active TFRs over the point, lowest first. */
+  volumes: Volume[];
+  facilityCell: FacilityMapProperties | null;
+  /**
+   * The elevation of the nearest airport or obstruction base. It orders AGL among MSL limits, and
+   * is too coarse to decide whether a flight is below a floor.
+   */
+  approximateGroundMslFt: number | null;
+}
+
+export interface Nearby<Feature> {
+  feature: Feature;
+  /** To the nearest point of the feature: 0 inside an area. */
+  distanceNm: number;
+  bearingDeg: number;
+}
+
+/** Each list is sorted by distance. */
+export interface NearbyReport {
+  /** False when a part of the radius lies in a cell that is not on the device. */
+  isComplete: boolean;
+  airports: Nearby<AirportFeature>[];
+  obstructions: Nearby<ObstructionFeature>[];
+  stadiums: Nearby<AirspaceFeature>[];
+  /** Active and upcoming. */
+  tfrs: Nearby<TfrVolume>[];
+}
+
+export function listIndexes({ cells }: AirspaceData): CellIndex[] {
+  return [...cells.values()].map((cell) => cell.index);
+}
+
+function findCell({ cells }: AirspaceData, { lat, lon }: Coordinate): AirspaceCell | undefined {
+  return cells.get(getCellId(lat, lon));
+}
+
+export function getCoverage(data: AirspaceData, position: Coordinate): AirspaceCoverage {
+  return computeCoverage(findCell(data, position)?.catalog, position, data.epochMs);
+}
+
+/** Returns the airspace and the active TFRs over `position`, in no particular order. */
+export function listVolumesAt(data: AirspaceData, position: Coordinate): Volume[] {
+  const cell = findCell(data, position);
+  const tfrs = filterActiveTfrs(data.tfrIndex.searchItems(getPointBounds(position)), data.epochMs);
+  return [
+    ...(cell ? findAirspaceAt(cell.index, position) : []),
+    ...tfrs.filter(({ geometry }) => containsCoordinate(geometry, position)),
+  ];
+}
+
+function selectNearby<Feature>(
+  features: Feature[],
+  getPosition: (feature: Feature) => Coordinate,
+  center: Coordinate,
+  radiusNm: number,
+): Nearby<Feature>[] {
+  return features
+    .map((feature) => {
+      const position = getPosition(feature);
+      const distanceNm = computeDistanceNm(center, position);
+      return { feature, distanceNm, bearingDeg: computeBearingDeg(center, position) };
+    })
+    .filter(({ distanceNm }) => distanceNm <= radiusNm)
+    .sort((first, second) => first.distanceNm - second.distanceNm);
+}
+
+export function listNearbyAirports(data: AirspaceData, center: Coordinate, radiusNm: number) {
+  const bounds = computeRadiusBounds(center, radiusNm);
+  const airports = searchFeatures(listIndexes(data), 'airports', bounds);
+  return selectNearby(airports, getFeaturePosition, center, radiusNm);
+}
+
+function listNearbyObstructions(data: AirspaceData, center: Coordinate, radiusNm: number) {
+  const bounds = computeRadiusBounds(center, radiusNm);
+  const obstructions = searchFeatures(listIndexes(data), 'obstructions', bounds);
+  return selectNearby(obstructions, getFeaturePosition, center, radiusNm);
+}
+
+function estimateGroundMslFt(data: AirspaceData, position: Coordinate): number | null {
+  for (const radiusNm of ELEVATION_SEARCH_RADII_NM) {
+    const obstruction = listNearbyObstructions(data, position, radiusNm)[0]?.feature.properties;
+    if (obstruction) return obstruction.heightMslFt - obstruction.heightAglFt;
+    const airport = listNearbyAirports(data, position, radiusNm)[0]?.feature.properties;
+    if (airport && airport.elevationMslFt !== null) return airport.elevationMslFt;
+  }
+  return null;
+}
+
+export function createPointReport(data: AirspaceData, position: Coordinate): PointReport {
+  const approximateGroundMslFt = estimateGroundMslFt(data, position);
+  const facilityIndex = getFacilityCellIndex(position.lat, position.lon);
+  return {
+    coverage: getCoverage(data, position),
+    volumes: sortByAltitude(listVolumesAt(data, position), approximateGroundMslFt),
+    facilityCell: findCell(data, position)?.index.facilityMap.findCell(facilityIndex) ?? null,
+    approximateGroundMslFt,
+  };
+}
+
+export function createNearbyReport(
+  data: AirspaceData,
+  center: Coordinate,
+  radiusNm: number,
+): NearbyReport {
+  const bounds = computeRadiusBounds(center, radiusNm);
+  const getNearestPoint = ({ geometry }: Volume) => findNearestCoordinate(geometry, center);
+  const stadiums = searchFeatures(listIndexes(data), 'airspace', bounds).filter(
+    ({ properties }) => properties.type === 'stadium',
+  );
+  const tfrs = data.tfrIndex
+    .searchItems(bounds)
+    .filter(({ properties }) => findNextTfrWindow(properties.schedules, data.epochMs) !== null);
+  return {
+    isComplete: listCellIds(bounds).every((cellId) => data.cells.has(cellId)),
+    airports: listNearbyAirports(data, center, radiusNm),
+    obstructions: listNearbyObstructions(data, center, radiusNm),
+    stadiums: selectNearby(stadiums, getNearestPoint, center, radiusNm),
+    tfrs: selectNearby(tfrs, getNearestPoint, center, radiusNm),
+  };
+}

@@ -1,0 +1,46 @@
+import type { BoundingBox } from '@drone-airspace/contract';
+import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { nearestPointOnLine } from '@turf/nearest-point-on-line';
+import type { Geometry, MultiPolygon, Polygon, Position } from 'geojson';
+
+import type { Coordinate } from '../geo/coordinate';
+import { computeDestination } from '../geo/geodesy';
+
+export type AreaGeometry = Polygon | MultiPolygon;
+
+export function toCoordinate(position: Position): Coordinate {
+  const [lon, lat] = position as [number, number];
+  return { lat, lon };
+}
+
+export function getPointBounds({ lat, lon }: Coordinate): BoundingBox {
+  return [lon, lat, lon, lat];
+}
+
+export function computeGeometryBounds(geometry: Geometry): BoundingBox {
+  return bbox(geometry) as BoundingBox;
+}
+
+/** Returns the box around a circle, which can cross the antimeridian. */
+export function computeRadiusBounds(center: Coordinate, radiusNm: number): BoundingBox {
+  const getEdge = (bearingDeg: number) => computeDestination(center, radiusNm, bearingDeg);
+  return [getEdge(270).lon, getEdge(180).lat, getEdge(90).lon, getEdge(0).lat];
+}
+
+/** Returns the rings of each polygon, the outer one first. */
+export function listPolygons(geometry: AreaGeometry): Position[][][] {
+  return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+}
+
+export function containsCoordinate(geometry: AreaGeometry, { lat, lon }: Coordinate): boolean {
+  return booleanPointInPolygon([lon, lat], geometry);
+}
+
+/** Returns `position` itself when `geometry` contains it. */
+export function findNearestCoordinate(geometry: AreaGeometry, position: Coordinate): Coordinate {
+  if (containsCoordinate(geometry, position)) return position;
+  const boundary = { type: 'MultiLineString' as const, coordinates: listPolygons(geometry).flat() };
+  const nearestPoint = nearestPointOnLine(boundary, [position.lon, position.lat]);
+  return toCoordinate(nearestPoint.geometry.coordinates);
+}

@@ -1,0 +1,33 @@
+import type { BoundingBox } from '@drone-airspace/contract';
+import Flatbush from 'flatbush';
+
+export interface SpatialIndex<Item> {
+  addItems: (items: readonly Item[]) => void;
+  /** Returns the items whose boxes intersect `bounds`, which must not cross the antimeridian. */
+  searchItems: (bounds: Readonly<BoundingBox>) => Item[];
+}
+
+/** Each `addItems` call packs its own R-tree, so that a large index can be built in short steps. */
+export function createSpatialIndex<Item>(
+  getItemBounds: (item: Item) => BoundingBox,
+): SpatialIndex<Item> {
+  const segments: { tree: Flatbush; items: readonly Item[] }[] = [];
+  return {
+    addItems(items) {
+      if (items.length === 0) return;
+      const tree = new Flatbush(items.length);
+      for (const item of items) tree.add(...getItemBounds(item));
+      tree.finish();
+      segments.push({ tree, items });
+    },
+    searchItems([west, south, east, north]) {
+      const matches: Item[] = [];
+      for (const { tree, items } of segments) {
+        for (const index of tree.search(west, south, east, north)) {
+          matches.push(items[index] as Item);
+        }
+      }
+      return matches;
+    },
+  };
+}

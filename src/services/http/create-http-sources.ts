@@ -1,0 +1,16 @@
+import type { Services } from '../services';
+import { createApiClient } from './api-client';
+import { createHttpAirspaceSource } from './http-airspace-source';
+
+export type ServerSources = Pick<Services, 'airspaceSource'>;
+
+/** Without a `baseUrl` every request fails as `notConfigured`, and the app uses its stored data. */
+export function createHttpSources(
+  baseUrl: string | undefined,
+  { clock, files }: Pick<Services, 'clock' | 'files'>,
+): ServerSources {
+  const client = createApiClient({ baseUrl, clock, files });
+  return {
+    airspaceSource: createHttpAirspaceSource(client),
+  };
+}
