@@ -1,0 +1,66 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Button, FloatingCard, IconButton, Screen, ScreenScrollView, Text } from '../../src/ui';
+import { Chip } from '../simulator/panel/chip';
+import { ControlPanel } from '../simulator/panel/control-panel';
+import type { Simulator } from '../simulator/simulator';
+
+/** A tab at the left edge of every screen, which opens the control panel. */
+export function SimulatorOverlay({ simulator }: { simulator: Simulator }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const closePanel = () => setIsOpen(false);
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="heading">
+        Simulator
+      </Text>
+      <Button label="Done" variant="link" onPress={closePanel} />
+    </View>
+  );
+  const realRadiosChip = (
+    <Chip
+      role="radio"
+      label="Real radios"
+      isChecked={simulator.source.type === 'realRadios'}
+      onPress={() => simulator.restartWithSource({ type: 'realRadios' })}
+    />
+  );
+  return (
+    <>
+      <FloatingCard style={styles.tab}>
+        <IconButton
+          icon={FlaskConical}
+          accessibilityLabel="Simulator"
+          onPress={() => setIsOpen(true)}
+        />
+      </FloatingCard>
+      <Modal
+        visible={isOpen}
+        animationType="slide"
+        supportedOrientations={['portrait', 'landscape']}
+        onRequestClose={closePanel}
+      >
+        <SafeAreaProvider>
+          <Screen header={header} hasBottomInset>
+            <ScreenScrollView>
+              <ControlPanel simulator={simulator} extraSources={realRadiosChip} />
+            </ScreenScrollView>
+          </Screen>
+        </SafeAreaProvider>
+      </Modal>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { position: 'absolute', top: '55%', left: -16, paddingLeft: 14 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 8,
+  },
+});
