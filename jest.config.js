@@ -65,6 +65,9 @@ module.exports = {
     createPlatformProject('ios'),
     createPlatformProject('android'),
     createNodeProject('server', ['{server,dev/server,test/server}/**/*.test.ts']),
-    createNodeProject('browser', ['test/browser/**/*.test.ts']),
+    createNodeProject('browser', ['test/browser/**/*.test.ts'], {
+      globalSetup: '<rootDir>/test/browser/global-setup.ts',
+      globalTeardown: '<rootDir>/test/browser/global-teardown.ts',
+    }),
   ],
 };

@@ -27,7 +27,7 @@ export interface LaunchOptions {
   permissions?: PermissionStatuses;
 }
 
-interface PageOptions extends LaunchOptions {
+export interface PageOptions extends LaunchOptions {
   device?: DeviceName;
   pixelRatio?: number;
   fontScale?: number;

@@ -1,0 +1,3 @@
+export default async function tearDownPreview(): Promise<void> {
+  await globalThis.previewServer?.close();
+}
