@@ -13,6 +13,9 @@ export const FAULT_LABELS = {
   notificationsDenied: 'Notifications denied',
   alertDeviceDisconnected: 'Alert device disconnected',
   alertDeviceTimeout: 'Alert device timeout',
+  alertDeviceSlowRead: 'Alert device reads slowly',
+  alertDeviceClamping: 'Alert device clamps range',
+  alertDeviceUnsupported: 'Wrong alert device',
 };
 
 export type FaultName = keyof typeof FAULT_LABELS;
