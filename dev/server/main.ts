@@ -1,10 +1,13 @@
 import cors from '@fastify/cors';
 
 import { runCommand } from '../../scripts/command';
+import { getCatalogVersion } from '../../server/src/airspace/catalog-store';
 import { createApp } from '../../server/src/create-app';
+import { AIRSPACE_JOB } from '../../server/src/imports/airspace-job';
 import { SCHEDULED_JOBS } from '../../server/src/jobs/scheduled-jobs';
 import { openServerContext } from '../../server/src/server-context';
 import { registerShutdownHandler, startServer } from '../../server/src/start-server';
+import { importSampleAirspace } from './faa/import-sample-airspace';
 import { parseLoopbackConfig, startFakeUpstreams } from './fake-upstreams';
 import { createTemporaryDatabase } from './temporary-database';
 
@@ -30,9 +33,13 @@ async function startDevelopmentServer(): Promise<void> {
     parseLoopbackConfig({ ...process.env, ...upstreams.environment, DATABASE_URL: databaseUrl }),
   );
 
+  // The sample must never replace FAA data that was imported into DATABASE_URL.
+  if ((await getCatalogVersion(context.database)) === null) await importSampleAirspace(context);
+  const jobs = SCHEDULED_JOBS.filter((job) => job !== AIRSPACE_JOB);
+
   const app = createApp(context);
   app.register(cors);
-  const server = await startServer(context, app, SCHEDULED_JOBS);
+  const server = await startServer(context, app, jobs);
   cleanupSteps.unshift(server.close);
   registerShutdownHandler(context.logger, releaseResources);
 }

@@ -1,9 +1,13 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
+import { airspaceRoutes } from './airspace/airspace-routes';
 import { healthRoutes } from './http/health-routes';
 import { HttpError, sendError } from './http/http-error';
 import type { ServerContext } from './server-context';
+import { tfrRoutes } from './tfr/tfr-routes';
+import { tileRoutes } from './tiles/tile-routes';
+import { weatherRoutes } from './weather/weather-routes';
 
 /** No route reads a request body. */
 const MAX_BODY_BYTES = 1_024;
@@ -33,6 +37,10 @@ export function createApp(context: ServerContext): FastifyInstance {
   app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
 
   app.register(healthRoutes, context);
+  app.register(airspaceRoutes, context);
+  app.register(tfrRoutes, context);
+  app.register(tileRoutes, context);
+  app.register(weatherRoutes, context);
 
   return app;
 }

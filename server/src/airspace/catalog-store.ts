@@ -4,12 +4,16 @@ import {
   type Catalog,
   type CatalogDataset,
   type CatalogPackage,
+  type DatasetName,
 } from '@drone-airspace/contract';
 import { aggregateFeature } from '@rapideditor/country-coder';
 import type { MultiPolygon } from 'geojson';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
+
+/** A package combines all datasets, so only one transaction at a time may publish. */
+export const PUBLICATION_LOCK_NAME = 'airspace-publication';
 
 const ATTRIBUTION = 'Federal Aviation Administration. Not for navigation.';
 
@@ -46,6 +50,14 @@ export async function getCatalogVersion(database: Database): Promise<number | nu
 export async function getCatalog(database: Database): Promise<Catalog | null> {
   const row = await database.selectFrom('catalog').select('document').executeTakeFirst();
   return row?.document ?? null;
+}
+
+export async function getCatalogDataset(
+  database: Database,
+  dataset: DatasetName,
+): Promise<CatalogDataset | null> {
+  const catalog = await getCatalog(database);
+  return catalog?.datasets.find(({ name }) => name === dataset) ?? null;
 }
 
 /** Replaces the catalog with its next version, which lists `dataset` and the current packages. */
