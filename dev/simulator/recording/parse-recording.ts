@@ -3,15 +3,13 @@ import { array, boolean, number, object, string, ValidationError } from 'yup';
 import { TONE_SETS, type AlertSettings } from '../../../src/core/alerts/alert-settings';
 import type { LocationFix } from '../../../src/core/traffic/location-fix';
 import type { RemoteIdAdvertisement } from '../../../src/services/sensors';
+import type { InputEvent } from '../inputs/input-event';
 
 /** One line of a recording, in the form that the matching service delivers. */
-export type RecordingEvent = { timeMs: number } & (
-  | { type: 'settings'; alertSettings: Partial<AlertSettings> }
-  | { type: 'location'; fix: LocationFix }
-  | { type: 'barometer'; pressureHpa: number }
-  | { type: 'gdl90'; datagram: Uint8Array }
-  | { type: 'remoteId'; advertisement: RemoteIdAdvertisement }
-);
+export type RecordingEvent =
+  InputEvent | { timeMs: number; type: 'settings'; alertSettings: Partial<AlertSettings> };
+
+const MAX_TIME_MS = 24 * 3_600_000;
 
 const EVENT_TYPES = ['settings', 'location', 'barometer', 'gdl90', 'remoteId'] as const;
 
@@ -24,7 +22,10 @@ const payloadHexField = string()
   .matches(/^(?:[0-9a-f]{2})*$/i, 'payloadHex must be an even number of hexadecimal digits');
 
 const headerSchema = object({
-  timeMs: number().required().min(0).max(Number.MAX_SAFE_INTEGER),
+  timeMs: number()
+    .required()
+    .min(0)
+    .max(MAX_TIME_MS, 'timeMs counts from the start of the recording, up to 24 hours'),
   type: string().required().oneOf(EVENT_TYPES),
 })
   .label('event')

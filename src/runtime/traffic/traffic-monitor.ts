@@ -36,6 +36,8 @@ export interface TrafficMonitor {
   scanStatus: ReadonlyStore<ScanStatus>;
   /** True heading of the top of the screen. */
   compassHeadingDeg: ReadonlyStore<number | null>;
+  /** Assesses all targets and publishes now, ahead of the schedule. */
+  refresh: () => void;
   setTargetMuted: (targetKey: string, isMuted: boolean) => void;
   setAllMuted: (isMuted: boolean) => void;
   setAltimeterSetting: (altimeterSetting: AltimeterSetting) => void;
