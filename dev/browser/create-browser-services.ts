@@ -11,7 +11,7 @@ import { createFilePersistence } from './file-persistence';
 import { createMapComponents } from './map/create-map-components';
 import { createAudio } from './stand-ins/audio';
 import { dialogs, notifications } from './stand-ins/dialogs';
-import { haptics, keyValueStore, speech } from './stand-ins/web-apis';
+import { clipboard, haptics, keyValueStore, speech } from './stand-ins/web-apis';
 import { createPermissions } from './stand-ins/permissions';
 
 export function createBrowserServices(
@@ -37,6 +37,7 @@ export function createBrowserServices(
     speech,
     notifications,
     dialogs,
+    clipboard,
     map: createMapComponents((uri) => files.contents.get(uri.slice(MEMORY_URI_PREFIX.length))),
   });
 }

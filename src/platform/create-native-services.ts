@@ -4,6 +4,7 @@ import type { Services } from '../services/services';
 import { createAlertAudio } from './audio';
 import { createAudioSession } from './audio-session';
 import { createBarometer } from './barometer';
+import { createClipboard } from './clipboard';
 import { createClock } from './clock';
 import { createCompass } from './compass';
 import { createConnectivity } from './connectivity';
@@ -57,6 +58,7 @@ export function createNativeServices(): Services {
     speech: createSpeech(clock, audioSession),
     notifications: createNotifications(),
     dialogs: createDialogs(),
+    clipboard: createClipboard(),
     map: { MapView, Marker, Polyline, Polygon, TileOverlay },
   };
 }

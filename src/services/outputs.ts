@@ -39,3 +39,7 @@ export interface Dialogs {
   showToast: (message: string, kind: 'success' | 'error') => void;
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
 }
+
+export interface Clipboard {
+  copyText: (text: string) => Promise<void>;
+}

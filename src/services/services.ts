@@ -3,7 +3,7 @@ import type { AlertDevice } from './alert-device';
 import type { DatabaseDriver } from './database';
 import type { Files } from './files';
 import type { MapComponents } from './map';
-import type { AlertAudio, Dialogs, Haptics, Notifications, Speech } from './outputs';
+import type { AlertAudio, Clipboard, Dialogs, Haptics, Notifications, Speech } from './outputs';
 import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
 import type { AppLifecycle, Clock, Connectivity, KeyValueStore, Permissions } from './system';
 
@@ -30,5 +30,6 @@ export interface Services {
   speech: Speech;
   notifications: Notifications;
   dialogs: Dialogs;
+  clipboard: Clipboard;
   map: MapComponents;
 }

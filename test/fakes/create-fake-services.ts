@@ -10,6 +10,7 @@ import { createFakeKeyValueStore } from './fake-key-value-store';
 import { createFakeMap } from './fake-map';
 import {
   createFakeAudio,
+  createFakeClipboard,
   createFakeDialogs,
   createFakeHaptics,
   createFakeNotifications,
@@ -35,6 +36,7 @@ export function createFakeServices({ permissions }: { permissions?: PermissionSt
     speech: createFakeSpeech(),
     notifications: createFakeNotifications(),
     dialogs: createFakeDialogs(),
+    clipboard: createFakeClipboard(),
     map: createFakeMap(),
     alertDevice: createFakeAlertDevice(clock),
   } satisfies Services;

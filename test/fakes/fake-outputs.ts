@@ -2,6 +2,7 @@ import { createStateEmitter } from '../../dev/simulator/inputs/emitter';
 import type { ToneSet } from '../../src/core/alerts/alert-settings';
 import type {
   AlertAudio,
+  Clipboard,
   Confirmation,
   Dialogs,
   Haptics,
@@ -111,5 +112,16 @@ export function createFakeDialogs(): FakeDialogs {
     setConfirmationResult(isConfirmed) {
       confirmationResult = isConfirmed;
     },
+  };
+}
+
+export function createFakeClipboard(): Clipboard & { copiedTexts: string[] } {
+  const copiedTexts: string[] = [];
+  return {
+    copyText(text) {
+      copiedTexts.push(text);
+      return Promise.resolve();
+    },
+    copiedTexts,
   };
 }

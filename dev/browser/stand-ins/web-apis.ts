@@ -1,4 +1,4 @@
-import type { Haptics, Speech } from '../../../src/services/outputs';
+import type { Clipboard, Haptics, Speech } from '../../../src/services/outputs';
 import type { KeyValueStore } from '../../../src/services/system';
 
 export const keyValueStore: KeyValueStore = {
@@ -33,4 +33,8 @@ export const haptics: Haptics = {
       { duration: 70, iterations: 2 },
     );
   },
+};
+
+export const clipboard: Clipboard = {
+  copyText: (text) => navigator.clipboard.writeText(text),
 };
