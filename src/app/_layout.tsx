@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { AlertBannerFrame } from '../features/shell/alert-banner-frame';
 import { AppFrame } from '../features/shell/app-frame';
 import { renderScreenLayout } from '../providers/screen-visibility';
 import { useSettings } from '../providers/use-runtime-state';
@@ -10,14 +11,16 @@ export default function RootLayout() {
   const hasCompletedOnboarding = useSettings((settings) => settings.hasCompletedOnboarding);
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-        <Stack.Protected guard={hasCompletedOnboarding}>
-          <Stack.Screen name="(tabs)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!hasCompletedOnboarding}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
+      <AlertBannerFrame>
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+          <Stack.Protected guard={hasCompletedOnboarding}>
+            <Stack.Screen name="(tabs)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!hasCompletedOnboarding}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </AlertBannerFrame>
     </AppFrame>
   );
 }

@@ -50,7 +50,6 @@ export function BaseMap({ children, overlay, ...mapViewProps }: BaseMapProps) {
           ref={mapViewRef}
           mapType={mapType}
           themeName={themeName}
-          onLoad={store.handleLoad}
           onCameraMove={store.handleCameraMove}
           onCameraIdle={store.handleCameraIdle}
           {...mapViewProps}

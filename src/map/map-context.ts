@@ -19,7 +19,6 @@ export interface CullingRegion {
 }
 
 export interface MapState {
-  isLoaded: boolean;
   /** Changes on every frame of a camera movement. */
   liveViewport: Viewport;
   /** Changes when the camera stops, and at intervals during a long movement. */

@@ -52,7 +52,6 @@ function containsBounds([west, south, east, north]: BoundingBox, inner: Bounding
 /** Holds the state of one map view, and updates it from that view's events. */
 export function createMapStore(initialViewport: Viewport) {
   const state = createStore<MapState>(() => ({
-    isLoaded: false,
     liveViewport: initialViewport,
     viewport: createMapViewport(initialViewport),
     cullingRegion: createCullingRegion(initialViewport),
@@ -74,7 +73,6 @@ export function createMapStore(initialViewport: Viewport) {
 
   return {
     state,
-    handleLoad: () => state.setState({ isLoaded: true }),
     handleCameraIdle: (camera: MapCamera) => commitViewport({ camera }),
     handleCameraMove: (camera: MapCamera) => {
       const { viewport, liveViewport } = state.getState();

@@ -1,28 +1,17 @@
 import { Circle, Path } from 'react-native-svg';
 
 import type { Coordinate } from '../core/geo/coordinate';
-import type { Ownship } from '../core/traffic/traffic-snapshot';
 import { useRuntime } from '../providers/app-context';
 import { useLiveStore } from '../providers/screen-visibility';
 import { useTraffic } from '../providers/use-runtime-state';
 import { CenteredSvg, OwnshipGlyph, useTheme } from '../ui';
 import { useMapComponents } from './map-context';
+import { selectOwnshipHeadingDeg } from './ownship-heading';
 import { MARKER_Z_INDEX } from './z-index';
 
 export const OWNSHIP_SIZE = 22;
 const CONE_MARKER_SIZE = 96;
 const CONE_PATH = 'M0 0 L-19.4 -41.7 A46 46 0 0 1 19.4 -41.7 Z';
-/** A GPS track is noise at lower speeds. */
-const MIN_TRACK_SPEED_KT = 5;
-
-/** Returns the GPS track while the ownship moves, and the compass heading otherwise. */
-export function selectOwnshipHeadingDeg(
-  ownship: Ownship | null,
-  compassHeadingDeg: number | null,
-): number | null {
-  const isMoving = ownship !== null && (ownship.speedKt ?? 0) > MIN_TRACK_SPEED_KT;
-  return (isMoving ? ownship.trackDeg : null) ?? compassHeadingDeg;
-}
 
 /** Rounds to 2°, so that compass noise does not cause renders. */
 export function useOwnshipHeadingDeg(): number | null {

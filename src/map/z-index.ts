@@ -1,13 +1,16 @@
 /** Drawing order of polylines. Airspace stays below 10. */
 export const LINE_Z_INDEX = { ring: 10, trail: 11, operatorLine: 12, vector: 13 } as const;
 
-/** Drawing order of markers. Obstructions, airports and airspace labels stay below 10. */
+/**
+ * Drawing order of markers. Obstructions, airports and airspace labels stay below 10. The frame of
+ * a target symbol is one below its glyph.
+ */
 export const MARKER_Z_INDEX = {
   ringLabel: 10,
-  operator: 11,
-  target: 12,
-  ownship: 13,
-  label: 14,
-  caution: 15,
-  warning: 16,
+  operator: 12,
+  target: 14,
+  ownship: 16,
+  label: 18,
+  caution: 20,
+  warning: 22,
 } as const;

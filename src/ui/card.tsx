@@ -43,6 +43,15 @@ export function ListCard({ children }: { children: ReactNode }) {
   );
 }
 
+/** Rows on a sheet, whose own color is that of a card. */
+export function RaisedCard({ children }: { children: ReactNode }) {
+  return (
+    <View style={[styles.raisedCard, { backgroundColor: useTheme().colors.surfaceRaised }]}>
+      <DividedRows>{children}</DividedRows>
+    </View>
+  );
+}
+
 export function SectionHeader({ title }: { title: string }) {
   return (
     <Text role="heading" variant="overline" color="textSecondary" style={styles.sectionHeader}>
@@ -59,6 +68,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)',
   },
   listCard: { paddingVertical: 0 },
+  raisedCard: { borderRadius: RADIUS.card, paddingHorizontal: 12 },
   divider: { height: 1 },
   sectionHeader: { paddingHorizontal: 4, marginTop: 4, marginBottom: -4 },
 });

@@ -13,12 +13,21 @@ interface MetricProps {
   unit?: string;
   caption?: string;
   color?: ColorName;
+  /** Takes a larger share of its row. */
+  isWide?: boolean;
 }
 
-export function Metric({ label, value, unit, caption, color }: MetricProps) {
+export function Metric({ label, value, unit, caption, color, isWide = false }: MetricProps) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={[styles.metric, { minWidth: MIN_METRIC_WIDTH * fontScale }]}>
+    <View
+      accessible
+      style={[
+        styles.metric,
+        isWide && styles.wideMetric,
+        { minWidth: MIN_METRIC_WIDTH * fontScale },
+      ]}
+    >
       <Text variant="overline" color="textSecondary">
         {label}
       </Text>
@@ -48,6 +57,7 @@ export function MetricRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   metric: { flex: 1 },
+  wideMetric: { flex: 1.3 },
   unknown: { paddingVertical: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

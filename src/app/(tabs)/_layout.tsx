@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
+import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { createTabOptions, TabBar } from '../../features/shell/tab-bar';
@@ -13,6 +14,7 @@ export default function TabLayout() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="(map)" options={createTabOptions('Map', MapIcon)} />
+      <Tabs.Screen name="traffic" options={createTabOptions('Traffic', Radar)} />
       <Tabs.Screen name="settings" options={createTabOptions('Settings', Settings)} />
     </Tabs>
   );

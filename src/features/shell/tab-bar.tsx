@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import type { BottomTabBarProps, BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,8 @@ import { Icon, Text, Touchable, useLayoutClass, useTheme, type ColorName } from 
 import { useMapExposure } from './use-map-exposure';
 
 const ICON_SIZE = 24;
+/** This form hides the tabs, which would leave it without the prompt about unsaved edits. */
+const ALERT_SETTINGS_PATH = '/settings/alerts';
 
 function getTabColor(isSelected: boolean): ColorName {
   return isSelected ? 'accent' : 'textSecondary';
@@ -23,7 +26,8 @@ export function createTabOptions(title: string, icon: LucideIcon): BottomTabNavi
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const isLandscape = useLayoutClass() === 'landscape';
-  if (useMapExposure() === 'underSheet') return null;
+  const isFormOpen = usePathname().startsWith(ALERT_SETTINGS_PATH);
+  if (useMapExposure() === 'underSheet' || isFormOpen) return null;
 
   const barStyle = {
     paddingBottom: insets.bottom,

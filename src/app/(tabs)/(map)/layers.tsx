@@ -1,0 +1,1 @@
+export { LayersSheet as default } from '../../../features/live-map/layers-sheet/layers-sheet';

@@ -1,0 +1,1 @@
+export { SelectedTargetSheet as default } from '../../../../features/live-map/selected-target-sheet';

@@ -1,0 +1,1 @@
+export { TrafficScreen as default } from '../../features/traffic/traffic-screen';

@@ -1,0 +1,74 @@
+import type { Emergency, Target, TargetCategory } from '../traffic/target';
+
+const MAX_UNABBREVIATED_ID_LENGTH = 8;
+
+const CATEGORY_LABELS: Record<Exclude<TargetCategory, 'unknown'>, string> = {
+  lightAircraft: 'Light aircraft',
+  smallAircraft: 'Small aircraft',
+  largeAircraft: 'Large aircraft',
+  heavyAircraft: 'Heavy aircraft',
+  highPerformanceAircraft: 'Fast jet',
+  helicopter: 'Helicopter',
+  glider: 'Glider',
+  lighterThanAir: 'Balloon',
+  parachutist: 'Parachutist',
+  ultralight: 'Ultralight',
+  rocket: 'Rocket',
+  multirotor: 'Multirotor',
+  fixedWingDrone: 'Fixed-wing drone',
+  vtolDrone: 'VTOL drone',
+  surfaceVehicle: 'Ground vehicle',
+  obstacle: 'Obstacle',
+};
+
+export const EMERGENCY_LABELS: Record<Emergency, string> = {
+  general: 'Emergency declared',
+  medical: 'Medical emergency',
+  minimumFuel: 'Minimum fuel',
+  communicationsLost: 'Radio failure',
+  unlawfulInterference: 'Unlawful interference',
+  aircraftDown: 'Aircraft down',
+  remoteIdFailure: 'Remote ID failure',
+};
+
+export function getCategoryLabel({ category, kind }: Pick<Target, 'category' | 'kind'>): string {
+  if (category !== 'unknown') return CATEGORY_LABELS[category];
+  return kind === 'drone' ? 'Drone' : 'Aircraft';
+}
+
+export function getSourceLabel({ source, isTisB }: Pick<Target, 'source' | 'isTisB'>): string {
+  if (source === 'remoteId') return 'Remote ID';
+  return isTisB ? 'TIS-B' : 'ADS-B';
+}
+
+type TargetIdentity = Pick<Target, 'kind' | 'callsign' | 'uasId' | 'icao' | 'exemption'>;
+
+function getShortId({ callsign, uasId, icao }: TargetIdentity): string | null {
+  if (uasId === null) return callsign ?? icao;
+  // Serial numbers of one model differ at the end.
+  return uasId.length > MAX_UNABBREVIATED_ID_LENGTH ? `…${uasId.slice(-4)}` : uasId;
+}
+
+/** Returns the short name for map labels and list rows. */
+export function getTargetName(target: TargetIdentity): string {
+  if (target.exemption === 'ownDrone') return 'My drone';
+  if (target.exemption === 'ownshipDuplicate') return 'Probably you';
+  return getShortId(target) ?? `Unidentified ${target.kind}`;
+}
+
+export function getTargetTitle(target: TargetIdentity): string {
+  const isNamedByUasId = target.uasId !== null && target.exemption !== 'ownDrone';
+  return isNamedByUasId ? `Drone ${getTargetName(target)}` : getTargetName(target);
+}
+
+/** Returns what to look for, then its name: "Helicopter N911MH". */
+export function getTargetSubject(target: Target): string {
+  if (target.kind === 'drone') return getTargetTitle(target);
+  return `${getCategoryLabel(target)} ${getShortId(target) ?? ''}`.trim();
+}
+
+export function formatTargetCounts(targets: readonly Target[]): string {
+  const droneCount = targets.filter((target) => target.kind === 'drone').length;
+  const aircraftCount = targets.length - droneCount;
+  return `${aircraftCount} aircraft · ${droneCount} ${droneCount === 1 ? 'drone' : 'drones'}`;
+}

@@ -1,0 +1,99 @@
+import type { AlertExemption, ClosestApproach, Target } from '../traffic/target';
+import { getCompassPoint } from '../units/format-direction';
+import { formatDistance, formatQuantity, formatSpeed } from '../units/format-quantity';
+import { formatAge, formatDuration } from '../units/format-time';
+import type { Units } from '../units/units';
+import { capitalizeText, joinText } from './join-text';
+import { formatRelativeAltitude, getVerticalTrend, toAltitudeQuantity } from './target-altitude';
+import { EMERGENCY_LABELS, getCategoryLabel, getTargetTitle } from './target-identity';
+
+const EXEMPTION_REASONS: Record<AlertExemption, string> = {
+  groundTraffic: 'ground traffic',
+  ownDrone: 'your drone',
+  ownshipDuplicate: 'probably you',
+  kindDisabled: 'turned off in Alerts',
+};
+
+/** A converging target outranks a caution, although its alert level is unchanged. */
+const THREAT_RANKS = { warning: 3, converging: 2, caution: 1 };
+type Threat = keyof typeof THREAT_RANKS;
+
+export function getThreat({ alertLevel, timeToWarningS }: Target): Threat | null {
+  if (alertLevel === 'warning') return 'warning';
+  if (timeToWarningS !== null) return 'converging';
+  return alertLevel === 'caution' ? 'caution' : null;
+}
+
+/** Returns 0 for a target that is no threat, and more for each higher threat. */
+export function getThreatRank(target: Target): number {
+  const threat = getThreat(target);
+  return threat === null ? 0 : THREAT_RANKS[threat];
+}
+
+export function describeAlertLevel({ alertLevel, exemption, separation }: Target): string {
+  if (alertLevel !== 'none') return capitalizeText(alertLevel);
+  if (exemption !== null) return `None (${EXEMPTION_REASONS[exemption]})`;
+  return separation === null ? 'Not assessed' : 'None';
+}
+
+/** Formats the time left as "9:41". */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export function formatSeconds(durationS: number): string {
+  const seconds = Math.round(durationS);
+  return seconds < 120 ? `${seconds} s` : formatDuration(seconds * 1000);
+}
+
+export function describeClosestApproach(
+  { timeS, distanceNm }: ClosestApproach,
+  units: Units,
+): string {
+  return `Closest in ${formatSeconds(timeS)} at ${formatDistance(distanceNm, units)}`;
+}
+
+/** Returns the most important fact about `target`, for the second line of its row. */
+export function describeTargetStatus(target: Target, nowMs: number, units: Units): string {
+  const { closestApproach, mutedUntilMs, speedKt, timeToWarningS } = target;
+  const category = getCategoryLabel(target);
+  if (target.isStale) return `Last seen ${formatAge(nowMs - target.lastSeenAtMs)}`;
+  if (timeToWarningS !== null) return `Warning in ${formatSeconds(timeToWarningS)}`;
+  if (mutedUntilMs !== null) return `Muted for ${Math.ceil((mutedUntilMs - nowMs) / 60_000)} min`;
+  if (target.isOnGround) return `${category} · on ground`;
+  if (target.alertLevel === 'warning' && closestApproach !== null) {
+    return `${category} · closest in ${formatSeconds(closestApproach.timeS)}`;
+  }
+  return joinText([category, speedKt === null ? null : formatSpeed(speedKt, units)]);
+}
+
+/** Returns the relative altitude, or the target's own when there is nothing to compare it with. */
+export function describeTargetAltitude(target: Target, units: Units): string {
+  const { separation } = target;
+  if (separation !== null && separation.relativeAltFt !== null) {
+    return formatRelativeAltitude(separation, target.kind, units);
+  }
+  const altitude = toAltitudeQuantity(target, units);
+  return altitude ? `${formatQuantity(altitude)} ${altitude.datum}` : 'altitude unknown';
+}
+
+/** Returns the text that a screen reader speaks for a marker or a row. */
+export function describeTarget(target: Target, units: Units): string {
+  const { separation, emergency } = target;
+  const bearingDeg = separation?.bearingDeg ?? null;
+  return joinText(
+    [
+      getTargetTitle(target),
+      getThreat(target),
+      emergency && EMERGENCY_LABELS[emergency],
+      separation && formatDistance(separation.distanceNm, units),
+      bearingDeg === null ? null : getCompassPoint(bearingDeg).name,
+      describeTargetAltitude(target, units),
+      getVerticalTrend(target),
+      target.isStale ? 'signal lost' : null,
+      target.mutedUntilMs === null ? null : 'muted',
+    ],
+    ', ',
+  );
+}

@@ -1,0 +1,54 @@
+import type { AlertSettings } from '../../../core/alerts/alert-settings';
+import type { Coordinate } from '../../../core/geo/coordinate';
+import { computeDestination } from '../../../core/geo/geodesy';
+import { getDistanceUnit, type Units } from '../../../core/units/units';
+
+const CIRCLE_SEGMENT_COUNT = 120;
+const MIN_RANGE_RING_COUNT = 5;
+/** Rings that are closer on the screen than this many points are clutter. */
+const MIN_RING_GAP = 24;
+
+export interface Ring {
+  kind: 'warning' | 'caution' | 'range';
+  radiusNm: number;
+  /** Null when there is no room for it. */
+  label: string | null;
+}
+
+/** Returns a closed ring. */
+export function computeCircle(center: Coordinate, radiusNm: number): Coordinate[] {
+  return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) =>
+    computeDestination(center, radiusNm, (index * 360) / CIRCLE_SEGMENT_COUNT),
+  );
+}
+
+type RingSettings = Pick<AlertSettings, 'cautionRangeNm' | 'warningRangeNm' | 'rangeRingSpacingNm'>;
+
+/** Returns the two alert rings, then the range rings that are legible at `pointsPerNm`. */
+export function listRings(settings: RingSettings, pointsPerNm: number, units: Units): Ring[] {
+  const { cautionRangeNm, warningRangeNm, rangeRingSpacingNm } = settings;
+  const { symbol, factor } = getDistanceUnit(units);
+  const formatRadius = (radiusNm: number) => String(Number((radiusNm * factor).toPrecision(2)));
+  const isLegible = (gapNm: number) => Math.abs(gapNm) * pointsPerNm >= MIN_RING_GAP;
+  const createAlertRing = (kind: Ring['kind'], radiusNm: number, gapNm: number): Ring => ({
+    kind,
+    radiusNm,
+    label: isLegible(gapNm) ? `${formatRadius(radiusNm)} ${symbol}` : null,
+  });
+
+  const ringCount = Math.max(MIN_RANGE_RING_COUNT, Math.floor(cautionRangeNm / rangeRingSpacingNm));
+  const rangeRings = Array.from(
+    { length: ringCount },
+    (_, index) => (index + 1) * rangeRingSpacingNm,
+  )
+    .filter((radiusNm) =>
+      [rangeRingSpacingNm, radiusNm - warningRangeNm, radiusNm - cautionRangeNm].every(isLegible),
+    )
+    .map((radiusNm): Ring => ({ kind: 'range', radiusNm, label: formatRadius(radiusNm) }));
+
+  return [
+    createAlertRing('warning', warningRangeNm, warningRangeNm),
+    createAlertRing('caution', cautionRangeNm, cautionRangeNm - warningRangeNm),
+    ...rangeRings,
+  ];
+}

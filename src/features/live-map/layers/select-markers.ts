@@ -1,0 +1,58 @@
+import { getThreatRank } from '../../../core/descriptions/target-status';
+import type { Coordinate } from '../../../core/geo/coordinate';
+import { projectCoordinate, type Viewport } from '../../../core/geo/projection';
+import {
+  containsPoint,
+  createInsetRect,
+  expandRect,
+  type Point,
+} from '../../../core/geo/screen-geometry';
+import type { Target } from '../../../core/traffic/target';
+
+const MAX_MARKER_COUNT = 150;
+/** Symbols this many points outside the view are mounted, so that they move in smoothly. */
+const VIEW_MARGIN = 48;
+
+export interface TargetMarker {
+  target: Target;
+  position: Coordinate;
+  point: Point;
+  /** Zero for ordinary traffic. */
+  priority: number;
+}
+
+function computePriority(target: Target, pinnedKeys: readonly (string | null)[]): number {
+  const isNotable = target.emergency !== null || target.exemption === 'ownDrone';
+  const threatPriority = 2 * getThreatRank(target) + Number(isNotable);
+  // A pinned target ranks just below the warnings, whose priority starts at 6.
+  return pinnedKeys.includes(target.key) ? Math.max(threatPriority + 1, 5) : threatPriority;
+}
+
+/**
+ * Chooses the targets to draw, highest priority first. `targets` is sorted by distance within each
+ * alert level. A target with a priority is drawn outside the view too, since its lines may enter it.
+ */
+export function selectMarkers(
+  targets: readonly Target[],
+  viewport: Viewport,
+  pinnedKeys: readonly (string | null)[],
+): { markers: TargetMarker[]; hiddenCount: number } {
+  const viewRect = createInsetRect(viewport);
+  const mountRect = expandRect(viewRect, VIEW_MARGIN);
+  const candidates: TargetMarker[] = [];
+  for (const target of targets) {
+    const { position } = target;
+    if (position === null) continue;
+    const point = projectCoordinate(viewport, position);
+    const priority = computePriority(target, pinnedKeys);
+    if (priority > 0 || containsPoint(mountRect, point))
+      candidates.push({ target, position, point, priority });
+  }
+
+  candidates.sort((first, second) => second.priority - first.priority);
+  const hiddenMarkers = candidates.slice(MAX_MARKER_COUNT);
+  return {
+    markers: candidates.slice(0, MAX_MARKER_COUNT),
+    hiddenCount: hiddenMarkers.filter(({ point }) => containsPoint(viewRect, point)).length,
+  };
+}

@@ -1,0 +1,61 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Rect } from '../../core/geo/screen-geometry';
+
+export interface LiveMapState {
+  /** The target whose sheet is open. */
+  selectedKey: string | null;
+  /** The camera frames the selection, else follows a target, else follows the alert center. */
+  isFramingSelection: boolean;
+  followedKey: string | null;
+  isFollowingCenter: boolean;
+  /** Null while the zoom fits the caution ring. */
+  userZoom: number | null;
+  /** The part of the map that no banner, card or sheet covers; null before the first layout. */
+  freeArea: Rect | null;
+  hiddenTargetCount: number;
+}
+
+export type LiveMapStore = ReturnType<typeof createLiveMapStore>;
+
+export function createLiveMapStore() {
+  const state = createStore<LiveMapState>(() => ({
+    selectedKey: null,
+    isFramingSelection: false,
+    followedKey: null,
+    isFollowingCenter: true,
+    userZoom: null,
+    freeArea: null,
+    hiddenTargetCount: 0,
+  }));
+
+  return {
+    state,
+    selectTarget: (selectedKey: string | null) => {
+      const isFramingSelection =
+        selectedKey !== null && selectedKey !== state.getState().followedKey;
+      state.setState({ selectedKey, isFramingSelection });
+    },
+    followTarget: (followedKey: string) =>
+      state.setState({ followedKey, isFramingSelection: false }),
+    unfollowTarget: () => {
+      const isFramingSelection = state.getState().selectedKey !== null;
+      state.setState({ followedKey: null, isFramingSelection, isFollowingCenter: true });
+    },
+    recenterCamera: () =>
+      state.setState({
+        isFramingSelection: false,
+        followedKey: null,
+        isFollowingCenter: true,
+        userZoom: null,
+      }),
+    handleUserPan: () =>
+      state.setState({ isFramingSelection: false, followedKey: null, isFollowingCenter: false }),
+    handleUserZoom: (userZoom: number) => {
+      const { isFramingSelection, followedKey } = state.getState();
+      if (isFramingSelection)
+        state.setState({ isFramingSelection: false, followedKey: null, isFollowingCenter: false });
+      else if (followedKey === null) state.setState({ userZoom });
+    },
+  };
+}

@@ -1,0 +1,142 @@
+import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { getTargetName } from '../../../core/descriptions/target-identity';
+import { formatCountdown } from '../../../core/descriptions/target-status';
+import { MapNotice } from '../../../map/map-notice';
+import { useRuntime } from '../../../providers/app-context';
+import { useDeviceState, useSettings, useTraffic } from '../../../providers/use-runtime-state';
+import { RADIUS } from '../../../ui';
+import {
+  useAdsbStatus,
+  useBluetoothStatus,
+  useLocationStatus,
+} from '../../traffic/use-source-status';
+import { useLiveMap, useLiveMapState } from '../live-map-context';
+
+/** Alerts are hard to hear outdoors below this media volume. */
+const MIN_AUDIBLE_VOLUME = 0.2;
+
+const ALERT_SETTINGS_ACTION = {
+  label: 'Change',
+  onPress: () => router.navigate('/settings/alerts', { withAnchor: true }),
+};
+
+/** The banners, most serious first. They scroll when the screen cannot hold them all. */
+export function MapNotices() {
+  return (
+    <ScrollView
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
+    >
+      <SourceNotices />
+      <MuteAllNotice />
+      <LowVolumeNotice />
+      <DisabledAlertsNotice />
+      <FixedSiteNotice />
+      <FollowNotice />
+    </ScrollView>
+  );
+}
+
+function SourceNotices() {
+  const locationStatus = useLocationStatus();
+  const adsbStatus = useAdsbStatus();
+  const bluetoothStatus = useBluetoothStatus();
+  return (
+    <>
+      {locationStatus.color !== 'success' && <MapNotice {...locationStatus} />}
+      {adsbStatus.color === 'warning' && <MapNotice {...adsbStatus} />}
+      {bluetoothStatus.color === 'warning' && <MapNotice {...bluetoothStatus} />}
+    </>
+  );
+}
+
+function MuteAllNotice() {
+  const { setAllMuted } = useRuntime().traffic;
+  const countdown = useTraffic(({ allMutedUntilMs, nowMs }) =>
+    allMutedUntilMs === null ? null : formatCountdown(allMutedUntilMs - nowMs),
+  );
+  if (countdown === null) return null;
+  return (
+    <MapNotice
+      icon={BellOff}
+      color="caution"
+      title="All alerts muted"
+      message={`Sound returns in ${countdown}`}
+      action={{ label: 'Unmute', onPress: () => setAllMuted(false) }}
+    />
+  );
+}
+
+function LowVolumeNotice() {
+  const isVolumeLow = useDeviceState(
+    ({ mediaVolume }) => mediaVolume !== null && mediaVolume < MIN_AUDIBLE_VOLUME,
+  );
+  if (!isVolumeLow) return null;
+  return (
+    <MapNotice
+      icon={VolumeX}
+      color="caution"
+      title="Volume is low"
+      message="Turn it up to hear alerts"
+    />
+  );
+}
+
+function DisabledAlertsNotice() {
+  const hasAlerts = useSettings(({ alerts }) => alerts.aircraftEnabled || alerts.dronesEnabled);
+  if (hasAlerts) return null;
+  return (
+    <MapNotice
+      icon={BellOff}
+      color="caution"
+      title="Alerts are off"
+      message="For both aircraft and drones"
+      action={ALERT_SETTINGS_ACTION}
+    />
+  );
+}
+
+function FixedSiteNotice() {
+  const fixedSite = useSettings((settings) => settings.alerts.fixedSite);
+  if (fixedSite === null) return null;
+  return (
+    <MapNotice
+      icon={MapPin}
+      color="accent"
+      title={`Watching ${fixedSite.name}`}
+      message="Alerts are for this site, not you. Reception depends on where this phone is."
+      action={ALERT_SETTINGS_ACTION}
+    />
+  );
+}
+
+function FollowNotice() {
+  const { unfollowTarget } = useLiveMap();
+  const followedKey = useLiveMapState((state) => state.followedKey);
+  const name = useTraffic(({ targets }) => {
+    const target = targets.find(({ key }) => key === followedKey);
+    return target ? getTargetName(target) : null;
+  });
+  if (name === null) return null;
+  return (
+    <MapNotice
+      icon={Crosshair}
+      color="accent"
+      title={`Following ${name}`}
+      message="The map stays centered on it"
+      action={{ label: 'Stop', accessibilityLabel: 'Stop following', onPress: unfollowTarget }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, borderRadius: RADIUS.card },
+  content: { gap: 6 },
+});

@@ -1,0 +1,85 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Globe from 'lucide-react-native/icons/globe';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime, useServices } from '../../../providers/app-context';
+import { useDeviceState } from '../../../providers/use-runtime-state';
+import { FloatingCard, Icon, Text, Touchable } from '../../../ui';
+import {
+  useAdsbStatus,
+  useBluetoothStatus,
+  useLocationStatus,
+  type SourceStatus,
+} from '../../traffic/use-source-status';
+
+type ItemStatus = Pick<SourceStatus, 'icon' | 'color' | 'shortLabel' | 'title' | 'action'>;
+
+function useInternetStatus(): ItemStatus {
+  const { openSystemSettings } = useServices().permissions;
+  const action = { label: 'Settings', onPress: () => openSystemSettings('wifi') };
+  const isOnline = useDeviceState((state) => state.isInternetReachable);
+  // TFRs are requested every few minutes, so their result is the most recent news of the server.
+  const isServerUnreachable = useStore(
+    useRuntime().airspace.tfrs,
+    ({ failure }) => failure === 'unreachable',
+  );
+
+  if (!isOnline)
+    return {
+      icon: CloudOff,
+      color: 'textSecondary',
+      shortLabel: 'Offline',
+      title: 'Offline',
+      action,
+    };
+  if (isServerUnreachable) {
+    return {
+      icon: CloudOff,
+      color: 'caution',
+      shortLabel: 'No server',
+      title: 'Server unreachable',
+      action,
+    };
+  }
+  return { icon: Globe, color: 'success', shortLabel: 'Online', title: 'Online', action };
+}
+
+export function MapStatusBar() {
+  return (
+    <FloatingCard role="toolbar" aria-label="Status" style={styles.bar}>
+      <StatusItem name="Bluetooth" status={useBluetoothStatus()} />
+      <StatusItem name="ADS-B" status={useAdsbStatus()} />
+      <StatusItem name="GPS" status={useLocationStatus()} />
+      <StatusItem name="Internet" status={useInternetStatus()} />
+    </FloatingCard>
+  );
+}
+
+function StatusItem({ name, status }: { name: string; status: ItemStatus }) {
+  return (
+    <Touchable
+      aria-label={`${name}: ${status.title}`}
+      onPress={status.action.onPress}
+      style={styles.item}
+    >
+      <Icon icon={status.icon} color={status.color} size={16} />
+      <Text variant="caption" weight="semibold" isNumeric maxFontSizeMultiplier={1.3}>
+        {status.shortLabel}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    paddingHorizontal: 6,
+    borderRadius: 23,
+  },
+  item: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import List from 'lucide-react-native/icons/list';
+import { StyleSheet } from 'react-native';
+
+import { formatTargetCounts } from '../../../core/descriptions/target-identity';
+import type { Target } from '../../../core/traffic/target';
+import { useTraffic } from '../../../providers/use-runtime-state';
+import { DividedRows, FloatingCard, Icon, Text, Touchable } from '../../../ui';
+import { hasBannerTarget } from '../../traffic/alert-banner/describe-alert';
+import { TargetRow } from '../../traffic/target-row';
+
+/** Returns undefined while the alert banner already shows the highest threat. */
+function findNearestThreat(targets: readonly Target[]): Target | undefined {
+  if (hasBannerTarget(targets)) return undefined;
+  return targets.find(({ exemption, separation }) => exemption === null && separation !== null);
+}
+
+export function NearestThreatCard() {
+  const target = useTraffic(({ targets }) => findNearestThreat(targets));
+  const summary = useTraffic(({ targets }) =>
+    targets.length === 0 ? 'No traffic detected' : formatTargetCounts(targets),
+  );
+  return (
+    <FloatingCard style={styles.card}>
+      <DividedRows>
+        {target && <TargetRow target={target} />}
+        <Touchable
+          aria-label={`Target list: ${summary}`}
+          onPress={() => router.navigate('/traffic')}
+          style={styles.listButton}
+        >
+          <Icon icon={List} color="textSecondary" size={18} />
+          <Text weight="medium" style={styles.summary}>
+            {summary}
+          </Text>
+          <Icon icon={ChevronRight} color="textSecondary" size={18} />
+        </Touchable>
+      </DividedRows>
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 12, borderRadius: 20 },
+  listButton: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 2 },
+  summary: { flex: 1 },
+});

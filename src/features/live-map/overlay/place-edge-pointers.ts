@@ -1,0 +1,55 @@
+import { getThreat } from '../../../core/descriptions/target-status';
+import { RADIANS_PER_DEGREE } from '../../../core/geo/geodesy';
+import { projectCoordinate, type Viewport } from '../../../core/geo/projection';
+import {
+  computeEdgeIntersection,
+  containsPoint,
+  expandRect,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../../core/geo/screen-geometry';
+import type { Target } from '../../../core/traffic/target';
+
+const MAX_POINTER_COUNT = 6;
+const EDGE_MARGIN = 26;
+const MIN_POINTER_SPACING = 30;
+
+export interface EdgePointerPlacement {
+  target: Target;
+  point: Point;
+  /** The direction to the target, clockwise from the top of the screen. */
+  angleDeg: number;
+}
+
+/**
+ * Places a pointer for each threat outside `freeArea`, unless a higher threat's pointer is there.
+ * `controlsSize` is the corner at the bottom right that pointers stay out of.
+ */
+export function placeEdgePointers(
+  targets: readonly Target[],
+  viewport: Viewport,
+  freeArea: Rect,
+  controlsSize: Size,
+): EdgePointerPlacement[] {
+  const edgeRect = expandRect(freeArea, -EDGE_MARGIN);
+  const placements: EdgePointerPlacement[] = [];
+
+  for (const target of targets) {
+    if (placements.length === MAX_POINTER_COUNT) break;
+    if (target.position === null || getThreat(target) === null) continue;
+    const targetPoint = projectCoordinate(viewport, target.position);
+    if (containsPoint(freeArea, targetPoint)) continue;
+
+    const edgePoint = computeEdgeIntersection(edgeRect, targetPoint);
+    const isBesideControls = edgePoint.y > edgeRect.bottom - controlsSize.height;
+    const x = Math.min(edgePoint.x, edgeRect.right - (isBesideControls ? controlsSize.width : 0));
+    const { y } = edgePoint;
+    if (placements.some(({ point }) => Math.hypot(point.x - x, point.y - y) < MIN_POINTER_SPACING))
+      continue;
+
+    const angleDeg = Math.atan2(targetPoint.x - x, y - targetPoint.y) / RADIANS_PER_DEGREE;
+    placements.push({ target, point: { x, y }, angleDeg });
+  }
+  return placements;
+}

@@ -1,0 +1,54 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTraffic } from '../../providers/use-runtime-state';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../ui';
+import { AlertBanner } from '../traffic/alert-banner/alert-banner';
+import { hasBannerTarget } from '../traffic/alert-banner/describe-alert';
+import { useAlertAnnouncements } from '../traffic/alert-banner/use-alert-announcements';
+import { useMapExposure } from './use-map-exposure';
+
+/**
+ * Docks the alert banner at the top of every screen but the Map, which has its own. The banner
+ * counts as part of the top safe area, so headers and sheets move below it and stay usable.
+ */
+export function AlertBannerFrame({ children }: { children: ReactNode }) {
+  useAlertAnnouncements();
+  const isMapBannerVisible = useMapExposure() === 'full';
+  const isDocked = useTraffic(({ targets }) => hasBannerTarget(targets)) && !isMapBannerVisible;
+  const hasWarning = useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');
+
+  const insets = useSafeAreaInsets();
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const screenInsets = useMemo(
+    () => (isDocked ? { ...insets, top: Math.max(insets.top, bannerHeight) } : insets),
+    [isDocked, insets, bannerHeight],
+  );
+  const contentMargin = (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+  const padding = {
+    paddingTop: insets.top + 8,
+    paddingHorizontal: Math.max(contentMargin, insets.left, insets.right) + SCREEN_MARGIN,
+  };
+
+  return (
+    <>
+      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      {isDocked && (
+        <>
+          <StatusBar style={hasWarning ? 'light' : 'dark'} />
+          <AlertBanner
+            isCompact
+            style={[styles.banner, padding]}
+            onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

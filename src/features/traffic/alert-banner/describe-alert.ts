@@ -1,0 +1,124 @@
+import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
+import {
+  formatRelativeAltitude,
+  getVerticalTrend,
+} from '../../../core/descriptions/target-altitude';
+import {
+  getCategoryLabel,
+  getTargetName,
+  getTargetSubject,
+} from '../../../core/descriptions/target-identity';
+import { describeClosestApproach, formatSeconds } from '../../../core/descriptions/target-status';
+import { normalizeBearingDeg } from '../../../core/geo/geodesy';
+import type { Separation, Target } from '../../../core/traffic/target';
+import type { Ownship } from '../../../core/traffic/traffic-snapshot';
+import { getCompassPoint } from '../../../core/units/format-direction';
+import { formatDistance } from '../../../core/units/format-quantity';
+import { formatAge } from '../../../core/units/format-time';
+import type { Units } from '../../../core/units/units';
+
+export interface AlertContext {
+  nowMs: number;
+  ownship: Ownship | null;
+  fixedSiteName: string | null;
+  units: Units;
+}
+
+export interface AlertDescription {
+  /** "Helicopter" */
+  type: string;
+  /** "Helicopter N911MH" */
+  subject: string;
+  /** "0.8 NM northeast" */
+  position: string;
+  /** "300 ft above, descending" */
+  detail: string;
+  /** "Closest in 36 s at 0.2 NM" */
+  prediction: string | null;
+}
+
+function isBannerTarget(target: Target): boolean {
+  return target.alertLevel === 'warning' || target.timeToWarningS !== null;
+}
+
+export function hasBannerTarget(targets: readonly Target[]): boolean {
+  return targets.some(isBannerTarget);
+}
+
+/**
+ * Returns the warning targets, then the converging ones. Unmuted targets lead each group, so that
+ * the banner's Mute button always acts on one that is sounding.
+ */
+export function selectBannerTargets(targets: readonly Target[]): Target[] {
+  return targets
+    .filter(isBannerTarget)
+    .sort(
+      (first, second) =>
+        Number(second.alertLevel === 'warning') - Number(first.alertLevel === 'warning') ||
+        Number(first.mutedUntilMs !== null) - Number(second.mutedUntilMs !== null) ||
+        Number(first.isStale) - Number(second.isStale) ||
+        (first.timeToWarningS ?? 0) - (second.timeToWarningS ?? 0),
+    );
+}
+
+/** Gives a clock position relative to `trackDeg`, or a compass direction when that is null. */
+function formatPosition(
+  { distanceNm, bearingDeg }: Separation,
+  trackDeg: number | null,
+  units: Units,
+): string {
+  const distance = formatDistance(distanceNm, units);
+  if (bearingDeg === null) return `${distance} away`;
+  if (trackDeg === null) return `${distance} ${getCompassPoint(bearingDeg).name}`;
+  const clockHour = Math.round(normalizeBearingDeg(bearingDeg - trackDeg) / 30) || 12;
+  return `${distance}, ${clockHour} o'clock`;
+}
+
+function describePosition(target: Target, { ownship, fixedSiteName, units }: AlertContext): string {
+  if (target.ownDroneSeparation !== null) return 'near your drone';
+  if (target.separation === null) return 'position unknown';
+  const trackDeg = ownship?.isInFlight && fixedSiteName === null ? ownship.trackDeg : null;
+  return formatPosition(target.separation, trackDeg, units);
+}
+
+function describeOrigin(
+  { ownDroneSeparation }: Target,
+  { fixedSiteName, units }: AlertContext,
+): string | null {
+  if (ownDroneSeparation !== null)
+    return `${formatDistance(ownDroneSeparation.distanceNm, units)} from it`;
+  return fixedSiteName === null ? null : `from ${fixedSiteName}`;
+}
+
+function describePrediction(target: Target, { nowMs, units }: AlertContext): string | null {
+  if (target.isStale) return `Signal lost ${formatAge(nowMs - target.lastSeenAtMs)}`;
+  if (target.position === null) return 'Direction unknown';
+  return target.closestApproach && describeClosestApproach(target.closestApproach, units);
+}
+
+export function describeAlert(target: Target, context: AlertContext): AlertDescription {
+  const separation = target.ownDroneSeparation ?? target.separation;
+  const altitude = separation && formatRelativeAltitude(separation, target.kind, context.units);
+  const detailParts = [describeOrigin(target, context), altitude, getVerticalTrend(target)];
+  return {
+    type: target.kind === 'drone' ? 'Drone' : getCategoryLabel(target),
+    subject: getTargetSubject(target),
+    position: describePosition(target, context),
+    detail: capitalizeText(joinText(detailParts, ', ')),
+    prediction: describePrediction(target, context),
+  };
+}
+
+/** Summarizes the banner targets after the first. Returns null when there are none. */
+export function describeOtherAlerts(
+  [next, ...remaining]: readonly Target[],
+  context: AlertContext,
+): string | null {
+  if (!next) return null;
+  const state =
+    next.alertLevel === 'warning' || next.timeToWarningS === null
+      ? describePosition(next, context)
+      : `warning in ${formatSeconds(next.timeToWarningS)}`;
+  const summary = `Also ${getTargetName(next)}, ${state}`;
+  return remaining.length === 0 ? summary : `${summary}, and ${remaining.length} more`;
+}

@@ -1,0 +1,133 @@
+import { router } from 'expo-router';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import List from 'lucide-react-native/icons/list';
+import Radar from 'lucide-react-native/icons/radar';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { joinText } from '../../../core/descriptions/join-text';
+import {
+  getCategoryLabel,
+  getSourceLabel,
+  getTargetTitle,
+} from '../../../core/descriptions/target-identity';
+import { formatCountdown } from '../../../core/descriptions/target-status';
+import type { Target } from '../../../core/traffic/target';
+import { formatAge } from '../../../core/units/format-time';
+import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
+import { Button, closeSheet, IconTile, InlineMessage, Sheet, Text } from '../../../ui';
+import { TargetTile, ThreatBadge } from '../target-tile';
+import { useTargetMute } from '../use-target-mute';
+import { listIdentityFields, listLiveFields } from './list-target-fields';
+import { OwnershipControl } from './ownership-control';
+import { TargetFields } from './target-fields';
+import {
+  EmergencyHighlight,
+  OperatorHighlight,
+  OwnDroneHighlight,
+  PredictionHighlight,
+} from './target-highlights';
+import { TargetMetrics } from './target-metrics';
+
+interface FollowProps {
+  isFollowed: boolean;
+  onToggleFollow: () => void;
+}
+
+export function TargetDetailSheet({
+  targetKey,
+  ...followProps
+}: FollowProps & { targetKey: string }) {
+  const target = useTraffic(({ targets }) => targets.find(({ key }) => key === targetKey));
+  const [lastKnownTarget, setLastKnownTarget] = useState(target);
+  if (target && target !== lastKnownTarget) setLastKnownTarget(target);
+  const age = useTraffic(({ nowMs }) =>
+    formatAge(nowMs - (lastKnownTarget?.lastSeenAtMs ?? nowMs)),
+  );
+
+  if (target) {
+    return (
+      <Sheet
+        title={getTargetTitle(target)}
+        subtitle={joinText([getCategoryLabel(target), getSourceLabel(target), `seen ${age}`])}
+        leading={<TargetTile target={target} size={48} />}
+        badge={<ThreatBadge target={target} />}
+      >
+        <LiveContent target={target} {...followProps} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title="No longer detected"
+      subtitle={lastKnownTarget && `${getTargetTitle(lastKnownTarget)} · seen ${age}`}
+      leading={<IconTile icon={Radar} color="stale" size={48} />}
+    >
+      <RemovedContent lastKnownTarget={lastKnownTarget} />
+    </Sheet>
+  );
+}
+
+function LiveContent({ target, isFollowed, onToggleFollow }: FollowProps & { target: Target }) {
+  const units = useUnits();
+  const muteButtonProps = useTargetMute(target);
+  const muteCountdown = useTraffic(({ nowMs }) =>
+    target.mutedUntilMs === null ? null : formatCountdown(target.mutedUntilMs - nowMs),
+  );
+  return (
+    <>
+      <EmergencyHighlight target={target} />
+      <View style={styles.actions}>
+        <Button
+          variant={isFollowed ? 'tonal' : 'primary'}
+          icon={Crosshair}
+          label={isFollowed ? 'Unfollow' : 'Follow'}
+          isDisabled={target.position === null}
+          onPress={onToggleFollow}
+          style={styles.action}
+        />
+        <Button variant="secondary" {...muteButtonProps} style={styles.action} />
+      </View>
+      {muteCountdown !== null && <InlineMessage message={`Muted for another ${muteCountdown}`} />}
+      {target.isStale && (
+        <InlineMessage kind="caution" message="Signal lost. These are its last known values." />
+      )}
+      <TargetMetrics target={target} />
+      <OwnDroneHighlight target={target} />
+      <OperatorHighlight target={target} />
+      <PredictionHighlight target={target} />
+      <TargetFields
+        fields={[...listIdentityFields(target), ...listLiveFields(target, units)]}
+        lastSeenAtMs={target.lastSeenAtMs}
+      />
+      <OwnershipControl target={target} />
+    </>
+  );
+}
+
+function openTargetList(): void {
+  closeSheet();
+  router.navigate('/traffic');
+}
+
+function RemovedContent({ lastKnownTarget }: { lastKnownTarget: Target | undefined }) {
+  return (
+    <>
+      <Text color="textSecondary">
+        It may have landed, moved out of range or stopped broadcasting. It could still be nearby.
+      </Text>
+      <Button variant="tonal" icon={List} label="See current traffic" onPress={openTargetList} />
+      {lastKnownTarget && (
+        <TargetFields
+          fields={listIdentityFields(lastKnownTarget)}
+          lastSeenAtMs={lastKnownTarget.lastSeenAtMs}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
+});

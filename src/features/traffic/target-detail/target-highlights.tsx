@@ -1,0 +1,95 @@
+import Drone from 'lucide-react-native/icons/drone';
+import Siren from 'lucide-react-native/icons/siren';
+import Timer from 'lucide-react-native/icons/timer';
+import User from 'lucide-react-native/icons/user';
+
+import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
+import { formatRelativeAltitude } from '../../../core/descriptions/target-altitude';
+import { EMERGENCY_LABELS } from '../../../core/descriptions/target-identity';
+import { describeClosestApproach, formatSeconds } from '../../../core/descriptions/target-status';
+import { computeBearingDeg, computeDistanceNm } from '../../../core/geo/geodesy';
+import type { Operator, Target } from '../../../core/traffic/target';
+import { getCompassPoint } from '../../../core/units/format-direction';
+import { formatDistance } from '../../../core/units/format-quantity';
+import { getTargetColor } from '../../../map/target-appearance';
+import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
+import { ListRow, RaisedCard, type ListRowProps } from '../../../ui';
+
+const OPERATOR_POSITION_TYPES: Record<Operator['positionType'], string> = {
+  live: 'live position',
+  takeoff: 'takeoff point',
+  fixed: 'fixed position',
+  unknown: 'position type unknown',
+};
+
+function Highlight(props: ListRowProps) {
+  return (
+    <RaisedCard>
+      <ListRow {...props} />
+    </RaisedCard>
+  );
+}
+
+export function EmergencyHighlight({ target: { emergency, kind } }: { target: Target }) {
+  if (emergency === null) return null;
+  return (
+    <Highlight
+      icon={Siren}
+      iconColor="warning"
+      title={EMERGENCY_LABELS[emergency]}
+      subtitle={`Broadcast by this ${kind}`}
+    />
+  );
+}
+
+export function OwnDroneHighlight({ target }: { target: Target }) {
+  const units = useUnits();
+  const separation = target.ownDroneSeparation;
+  if (separation === null) return null;
+  const distance = formatDistance(separation.distanceNm, units);
+  return (
+    <Highlight
+      icon={Drone}
+      iconColor={getTargetColor(target)}
+      title="Near your drone"
+      subtitle={`${distance} from it · ${formatRelativeAltitude(separation, target.kind, units)}`}
+    />
+  );
+}
+
+export function PredictionHighlight({ target }: { target: Target }) {
+  const units = useUnits();
+  const { closestApproach, timeToWarningS } = target;
+  const [title, subtitle = 'If it holds its track and speed'] = [
+    timeToWarningS === null ? null : `Warning in ${formatSeconds(timeToWarningS)}`,
+    closestApproach && describeClosestApproach(closestApproach, units),
+  ].filter((line) => line !== null);
+  if (title === undefined) return null;
+  return (
+    <Highlight icon={Timer} iconColor={getTargetColor(target)} title={title} subtitle={subtitle} />
+  );
+}
+
+export function OperatorHighlight({ target: { operator, position } }: { target: Target }) {
+  const units = useUnits();
+  const alertCenter = useTraffic((snapshot) => snapshot.alertCenter);
+  if (operator === null) return null;
+
+  const distance =
+    alertCenter && formatDistance(computeDistanceNm(alertCenter, operator.position), units);
+  const direction =
+    alertCenter && getCompassPoint(computeBearingDeg(alertCenter, operator.position)).abbreviation;
+  const droneDistance =
+    position &&
+    `${formatDistance(computeDistanceNm(position, operator.position), units)} from the drone`;
+  return (
+    <Highlight
+      icon={User}
+      iconColor="drone"
+      title={joinText(['Operator', distance, direction], ' ')}
+      subtitle={capitalizeText(
+        joinText([droneDistance, OPERATOR_POSITION_TYPES[operator.positionType]]),
+      )}
+    />
+  );
+}
