@@ -11,6 +11,7 @@ import { MapNotice } from '../../../map/map-notice';
 import { useRuntime } from '../../../providers/app-context';
 import { useDeviceState, useSettings, useTraffic } from '../../../providers/use-runtime-state';
 import { RADIUS } from '../../../ui';
+import { PermissionPrompt } from '../../onboarding/permission-prompt';
 import {
   useAdsbStatus,
   useBluetoothStatus,
@@ -40,6 +41,7 @@ export function MapNotices() {
       <DisabledAlertsNotice />
       <FixedSiteNotice />
       <FollowNotice />
+      <PermissionPrompt />
     </ScrollView>
   );
 }
