@@ -3,8 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 type Element = Parameters<typeof fireEvent>[0];
 
 /** Fires an event, then waits for the promises that its handler starts. */
-function fireAndSettle(element: Element, eventName: string, ...args: unknown[]): Promise<void> {
-  return act(() => {
+async function fireAndSettle(
+  element: Element,
+  eventName: string,
+  ...args: unknown[]
+): Promise<void> {
+  await act(() => {
     fireEvent(element, eventName, ...args);
     return Promise.resolve();
   });

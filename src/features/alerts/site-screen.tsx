@@ -1,127 +1,53 @@
-import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, type ReactNode } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { AirportFeature } from '@drone-airspace/contract';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
+import { toCoordinate } from '../../core/airspace/feature-geometry';
 import type { FixedSite } from '../../core/alerts/alert-settings';
-import type { Coordinate } from '../../core/geo/coordinate';
 import { createFixedSiteSchema } from '../../core/settings/alert-settings-schema';
-import { formatCoordinate } from '../../core/units/format-direction';
-import { formatLength } from '../../core/units/format-quantity';
-import { getLengthInputUnit, type QuantityInput } from '../../core/units/quantity-input';
+import { useRuntime } from '../../providers/app-context';
 import { useDiscardPrompt } from '../../providers/use-discard-prompt';
-import { useTraffic, useUnits } from '../../providers/use-runtime-state';
+import { useUnits } from '../../providers/use-runtime-state';
 import {
   BackHeader,
   Button,
   createCastingResolver,
-  InlineMessage,
   ListCard,
-  ListRow,
   navigateBack,
-  QuantityField,
-  RowMessage,
   Screen,
   ScreenScrollView,
-  Text,
-  TextField,
+  SectionHeader,
 } from '../../ui';
 import { useAlertForm } from './alert-form';
+import { AirportListMessage, NearbyAirports } from './nearby-airports';
+import {
+  ElevationField,
+  NameField,
+  PositionRow,
+  type SiteFieldProps,
+  type SiteFormInput,
+} from './site-fields';
 import { usePositionParams } from './site-position-screen';
 
-interface SiteFormInput {
-  name: string;
-  position: Coordinate | null;
-  elevationMslFt: QuantityInput;
-}
-
-interface FieldProps {
-  control: Control<SiteFormInput, unknown, FixedSite>;
-}
-
 const EMPTY_SITE: SiteFormInput = { name: '', position: null, elevationMslFt: null };
+const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-interface LabeledFieldProps {
-  label: string;
-  errorMessage: string | undefined;
-  children: ReactNode;
+interface AirportChoiceProps extends SiteFieldProps {
+  onSelect: (airport: AirportFeature) => void;
 }
 
-function LabeledField({ label, errorMessage, children }: LabeledFieldProps) {
-  return (
-    <View style={styles.field}>
-      <Text variant="overline" color="textSecondary">
-        {label}
-      </Text>
-      {children}
-      {errorMessage !== undefined && <InlineMessage kind="error" message={errorMessage} />}
-    </View>
-  );
-}
-
-function PositionRow({ control }: FieldProps) {
-  const {
-    field: { value: position },
-    fieldState: { error },
-  } = useController({ control, name: 'position' });
-  return (
-    <View>
-      <ListRow
-        icon={MapPin}
-        title="Choose on the map"
-        subtitle={position === null ? 'No position yet' : formatCoordinate(position)}
-        onPress={() =>
-          router.navigate({ pathname: '/settings/alerts/site-position', params: { ...position } })
-        }
-      />
-      {error?.message !== undefined && <RowMessage kind="error" message={error.message} />}
-    </View>
-  );
-}
-
-function NameField({ control }: FieldProps) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name: 'name' });
-  return (
-    <LabeledField label="Name" errorMessage={fieldState.error?.message}>
-      <TextField
-        ref={ref}
-        accessibilityLabel="Site name"
-        placeholder="Home field"
-        value={value}
-        isInvalid={fieldState.invalid}
-        autoCapitalize="words"
-        returnKeyType="done"
-        onChangeText={onChange}
-      />
-    </LabeledField>
-  );
-}
-
-function ElevationField({ control }: FieldProps) {
-  const units = useUnits();
-  const { error } = useController({ control, name: 'elevationMslFt' }).fieldState;
-  const ownshipAltMslFt = useTraffic(({ ownship }) => ownship?.altMslFt ?? null);
-  return (
-    <LabeledField label="Elevation above sea level" errorMessage={error?.message}>
-      <QuantityField
-        control={control}
-        name="elevationMslFt"
-        accessibilityLabel="Elevation"
-        unit={getLengthInputUnit(units)}
-        // The decimal keypad has no minus sign.
-        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
-      />
-      {ownshipAltMslFt !== null && (
-        <Text variant="caption" color="textSecondary">
-          {`This phone is at about ${formatLength(ownshipAltMslFt, units)}.`}
-        </Text>
-      )}
-    </LabeledField>
-  );
+/** Selecting an airport does not move the search center, so that the list keeps its order. */
+function AirportChoice({ control, onSelect }: AirportChoiceProps) {
+  const { snapshot } = useRuntime().traffic;
+  const position = useWatch({ control, name: 'position' });
+  const [initialCenter] = useState(() => snapshot.getState().ownship?.position ?? position);
+  const center = usePositionParams() ?? initialCenter;
+  if (center === null) {
+    return (
+      <AirportListMessage message="Choose a position on the map to list the airports near it." />
+    );
+  }
+  return <NearbyAirports center={center} selectedPosition={position} onSelect={onSelect} />;
 }
 
 /** Edits the fixed site of the Alerts form, which saves it with the other alert settings. */
@@ -139,13 +65,19 @@ export function SiteScreen() {
 
   useEffect(() => {
     if (pickedPosition === null) return;
-    setValue('position', pickedPosition, { shouldDirty: true, shouldValidate: true });
+    setValue('position', pickedPosition, EDIT_OPTIONS);
   }, [pickedPosition, setValue]);
 
   // Leaves only after the render that lifts the discard prompt.
   useEffect(() => {
     if (isSubmitSuccessful) navigateBack();
   }, [isSubmitSuccessful]);
+
+  function selectAirport({ properties, geometry }: AirportFeature): void {
+    setValue('name', properties.name, EDIT_OPTIONS);
+    setValue('position', toCoordinate(geometry.coordinates), EDIT_OPTIONS);
+    setValue('elevationMslFt', properties.elevationMslFt, EDIT_OPTIONS);
+  }
 
   const submitForm = handleSubmit((site) =>
     alertForm.setValue('fixedSite', site, { shouldDirty: true }),
@@ -160,11 +92,9 @@ export function SiteScreen() {
           <NameField control={control} />
           <ElevationField control={control} />
         </ListCard>
+        <SectionHeader title="Nearby airports" />
+        <AirportChoice control={control} onSelect={selectAirport} />
       </ScreenScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 8, paddingTop: 12, paddingBottom: 16 },
-});

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { TONE_SETS, type ToneSet } from '../../core/alerts/alert-settings';
 import { useRuntime, useServices } from '../../providers/app-context';
+import { useTraffic } from '../../providers/use-runtime-state';
 import { Button, ListCard, SectionHeader, SegmentedRow } from '../../ui';
 import { useAlertForm } from './alert-form';
 import { AlertSwitchRow } from './alert-form-rows';
@@ -12,8 +13,7 @@ const TONE_OPTIONS = TONE_SETS.map((value) => ({ value, label: TONE_LABELS[value
 
 export function SoundSection() {
   const { audio } = useServices();
-  const { traffic } = useRuntime();
-  const { control, getValues } = useAlertForm();
+  const { control } = useAlertForm();
   const { value: selectedTone, onChange } = useController({ control, name: 'tone' }).field;
 
   function selectTone(tone: ToneSet): void {
@@ -38,12 +38,22 @@ export function SoundSection() {
         />
         <AlertSwitchRow name="haptics" title="Haptics" />
       </ListCard>
-      <Button
-        label="Test alert"
-        variant="secondary"
-        icon={Volume2}
-        onPress={() => traffic.playTestAlert(getValues())}
-      />
     </>
+  );
+}
+
+/** Plays a sample alert with the unsaved settings. It never competes with a real warning. */
+export function TestAlertButton() {
+  const { traffic } = useRuntime();
+  const { getValues } = useAlertForm();
+  const hasWarning = useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');
+  return (
+    <Button
+      label="Test alert"
+      variant="secondary"
+      icon={Volume2}
+      isDisabled={hasWarning}
+      onPress={() => traffic.playTestAlert(getValues())}
+    />
   );
 }

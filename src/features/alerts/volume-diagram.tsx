@@ -9,9 +9,9 @@ const HEIGHT = 124;
 const MAX_RADIUS = 152;
 const MIN_RADIUS = 12;
 /** The height of the taller cylinder's wall. */
-const MAX_WALL_HEIGHT = 88;
+const MAX_WALL_HEIGHT = 95;
 /** The ratio of the axes of a cylinder's top, which sets the viewing angle. */
-const ELLIPSE_RATIO = 0.11;
+const ELLIPSE_RATIO = 0.08;
 const MIN_GLYPH_SPACE = 28;
 
 interface CylinderProps {

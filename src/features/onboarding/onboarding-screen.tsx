@@ -39,7 +39,7 @@ function SourceList() {
         icon={RadioTower}
         iconColor="aircraft"
         title="ADS-B receiver"
-        subtitle="You need one to see aircraft. Connect it any time."
+        subtitle="You need one to see aircraft. Connect it later, over its own Wi-Fi."
       />
     </ListCard>
   );

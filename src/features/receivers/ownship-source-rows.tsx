@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { APPROXIMATE_ALTITUDE_MARGIN_FT } from '../../core/alerts/alert-level';
 import type { AltitudeSource, TrafficSnapshot } from '../../core/traffic/traffic-snapshot';
 import { formatLength } from '../../core/units/format-quantity';
 import { useTraffic, useUnits } from '../../providers/use-runtime-state';
@@ -32,7 +33,7 @@ export function AltitudeSourceRow() {
       <DetailRow label="Altitude from" value={ALTITUDE_SOURCE_LABELS[source ?? 'none']} />
       {source === 'gps' && (
         <RowMessage
-          message={`Without a barometer, aircraft altitudes are approximate and your alert bands widen by ${formatLength(600, units)}.`}
+          message={`Without a barometer, aircraft altitudes are approximate and your alert bands widen by ${formatLength(APPROXIMATE_ALTITUDE_MARGIN_FT, units)}.`}
         />
       )}
       {source === 'none' && (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 
+import { MAX_TARGET_COUNT } from '../../core/traffic/target-table';
 import { formatInteger } from '../../core/units/format-quantity';
 import { useTraffic } from '../../providers/use-runtime-state';
 import {
@@ -23,7 +24,7 @@ function TargetLimitNotice() {
     <Card>
       <InlineMessage
         kind="caution"
-        message={`More than ${formatInteger(2000)} targets are in range. Those without a position are left out first, then the farthest that aren't alerting.`}
+        message={`More than ${formatInteger(MAX_TARGET_COUNT)} targets are in range. Those without a position are left out first, then the farthest that aren't alerting.`}
       />
     </Card>
   );
@@ -57,7 +58,7 @@ export function ReceiversScreen() {
           <AlertDeviceRow />
         </ListCard>
         <Text variant="caption" color="textSecondary" align="center">
-          Not every aircraft transmits ADS-B. Keep watching the sky.
+          Aircraft that don&apos;t transmit ADS-B may not appear.
         </Text>
       </ScreenScrollView>
     </Screen>

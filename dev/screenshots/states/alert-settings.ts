@@ -1,0 +1,58 @@
+import { clickButton, scrollToHeading } from '../page-actions';
+import type { ScreenshotState } from '../screenshot-state';
+
+const route = '/settings/alerts';
+
+export const states: ScreenshotState[] = [
+  { name: 'alerts', route },
+  {
+    name: 'alerts-error',
+    route,
+    async interact({ page }) {
+      await page.getByLabel('Caution range').fill('2.0');
+      await page.getByLabel('Warning range').fill('3.0');
+      await clickButton(page, 'Save');
+    },
+  },
+  {
+    name: 'alerts-well-clear-metric',
+    route,
+    settings: {
+      units: { length: 'm', speed: 'kmh' },
+      alerts: { warningRangeNm: 0.3, warningAltFt: 200, plannedHeightFt: 400 },
+    },
+  },
+  { name: 'alerts-sound', route, interact: ({ page }) => scrollToHeading(page, 'Sound') },
+  {
+    name: 'alerts-own-traffic',
+    route,
+    settings: {
+      alerts: {
+        ownDroneIds: ['1596F35A000042917C21'],
+        plannedHeightFt: 400,
+        fixedSite: { name: 'Quarry', position: { lat: 37.46, lon: -122.11 }, elevationMslFt: 120 },
+      },
+    },
+    async interact({ page }) {
+      await page.getByLabel('ICAO address').fill('N825V');
+      await clickButton(page, 'Add aircraft');
+      await scrollToHeading(page, 'My drones');
+    },
+  },
+  {
+    name: 'alerts-discard',
+    route,
+    async interact({ page }) {
+      await page.getByRole('radio', { name: 'Airport watch' }).click();
+      await clickButton(page, 'Back');
+    },
+  },
+  { name: 'alerts-site', route: `${route}/site` },
+  {
+    name: 'alerts-site-errors',
+    route: `${route}/site`,
+    faults: ['locationDenied'],
+    interact: ({ page }) => clickButton(page, 'Done'),
+  },
+  { name: 'alerts-site-position', route: `${route}/site-position` },
+];

@@ -1,0 +1,21 @@
+import { scrollToHeading } from '../page-actions';
+import type { ScreenshotState } from '../screenshot-state';
+
+export const states: ScreenshotState[] = [
+  { name: 'settings', route: '/settings' },
+  {
+    name: 'settings-permissions',
+    route: '/settings',
+    settings: { backgroundMonitoringEnabled: false },
+    permissions: { notifications: 'denied' },
+    interact: ({ page }) => scrollToHeading(page, 'Monitoring'),
+  },
+  { name: 'settings-damaged', route: '/settings', settings: { gdl90Port: -1 } },
+  { name: 'settings-map-style', route: '/settings/map-style' },
+  { name: 'settings-about', route: '/settings/about' },
+  {
+    name: 'settings-about-sources',
+    route: '/settings/about',
+    interact: ({ page }) => scrollToHeading(page, 'Data sources'),
+  },
+];

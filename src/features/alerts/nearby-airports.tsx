@@ -1,0 +1,91 @@
+import type { AirportFeature } from '@drone-airspace/contract';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { NearbyReport } from '../../core/airspace/airspace-queries';
+import { computeRadiusBounds, toCoordinate } from '../../core/airspace/feature-geometry';
+import type { Coordinate } from '../../core/geo/coordinate';
+import { getCompassPoint } from '../../core/units/format-direction';
+import { formatDistance, formatLength } from '../../core/units/format-quantity';
+import type { Units } from '../../core/units/units';
+import { useRuntime } from '../../providers/app-context';
+import { useUnits } from '../../providers/use-runtime-state';
+import { Card, InlineMessage, ListCard, OptionRow } from '../../ui';
+
+const SEARCH_RADIUS_NM = 25;
+const MAX_AIRPORT_COUNT = 12;
+
+/** Returns null until the first query resolves. Missing cells are downloaded while online. */
+function useNearbyReport(center: Coordinate): NearbyReport | null {
+  const { airspace } = useRuntime();
+  const revision = useStore(airspace.revision);
+  const [report, setReport] = useState<NearbyReport | null>(null);
+
+  useEffect(
+    () => airspace.watchRegion(computeRadiusBounds(center, SEARCH_RADIUS_NM)),
+    [airspace, center],
+  );
+  useEffect(() => {
+    let isCurrent = true;
+    void airspace.queryNearby(center, SEARCH_RADIUS_NM).then((result) => {
+      if (isCurrent) setReport(result);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [airspace, center, revision]);
+  return report;
+}
+
+function describeAirport(airport: NearbyReport['airports'][number], units: Units): string {
+  const { icaoId, faaId, elevationMslFt } = airport.feature.properties;
+  return [
+    icaoId ?? faaId,
+    `${formatDistance(airport.distanceNm, units)} ${getCompassPoint(airport.bearingDeg).abbreviation}`,
+    elevationMslFt === null ? null : `${formatLength(elevationMslFt, units)} MSL`,
+  ]
+    .filter((part) => part !== null)
+    .join(' · ');
+}
+
+export function AirportListMessage({ message }: { message: string }) {
+  return (
+    <Card>
+      <InlineMessage message={message} />
+    </Card>
+  );
+}
+
+interface NearbyAirportsProps {
+  center: Coordinate;
+  selectedPosition: Coordinate | null;
+  onSelect: (airport: AirportFeature) => void;
+}
+
+export function NearbyAirports({ center, selectedPosition, onSelect }: NearbyAirportsProps) {
+  const units = useUnits();
+  const report = useNearbyReport(center);
+  if (report === null) return <AirportListMessage message="Looking for airports" />;
+  if (report.airports.length === 0) {
+    const cause = report.isComplete
+      ? `No airports found within ${formatDistance(SEARCH_RADIUS_NM, units)}.`
+      : 'Airports for this area are not on this phone yet, and need internet.';
+    return <AirportListMessage message={`${cause} Choose the site on the map instead.`} />;
+  }
+  return (
+    <ListCard>
+      {report.airports.slice(0, MAX_AIRPORT_COUNT).map((airport) => {
+        const { lat, lon } = toCoordinate(airport.feature.geometry.coordinates);
+        return (
+          <OptionRow
+            key={airport.feature.id}
+            title={airport.feature.properties.name}
+            subtitle={describeAirport(airport, units)}
+            isSelected={selectedPosition?.lat === lat && selectedPosition.lon === lon}
+            onSelect={() => onSelect(airport.feature)}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
