@@ -52,7 +52,7 @@ function startPlayback(
   const statusSubscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
     if (didJustFinish && !isLooping) stopPlayback();
   });
-  const unsubscribeTicks = watchTicks(() => {
+  const unsubscribeTicks = watchTicks(clock, () => {
     if (clock.getMonotonicMs() >= deadlineMs) stopPlayback();
     else ensurePlaying();
   });

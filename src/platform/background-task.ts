@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
-import type { Unsubscribe } from '../services/system';
+import type { Clock, Unsubscribe } from '../services/system';
 
 const TASK_NAME = 'traffic-monitoring';
 const TICK_INTERVAL_MS = 1000;
@@ -56,11 +56,11 @@ export function watchBackgroundLocation(listener: LocationListener): Unsubscribe
  * Calls `onTick` about once a second or more often. Android pauses timers in the background, where
  * the task's location updates supply the ticks.
  */
-export function watchTicks(onTick: () => void): Unsubscribe {
-  const intervalId = setInterval(onTick, TICK_INTERVAL_MS);
+export function watchTicks(clock: Clock, onTick: () => void): Unsubscribe {
+  const stopInterval = clock.startInterval(onTick, TICK_INTERVAL_MS);
   const unsubscribeLocation = watchBackgroundLocation(onTick);
   return () => {
-    clearInterval(intervalId);
+    stopInterval();
     unsubscribeLocation();
   };
 }

@@ -27,7 +27,7 @@ export function maintainSubscription(
   }
 
   let attempt = startAttempt();
-  const unsubscribeTicks = watchTicks(() => {
+  const unsubscribeTicks = watchTicks(clock, () => {
     const { startedAtMs, hasFailed } = attempt.status;
     if (clock.getMonotonicMs() - startedAtMs < MIN_RESUBSCRIBE_INTERVAL_MS) return;
     if (!hasFailed && !isStalled()) return;

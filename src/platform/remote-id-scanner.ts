@@ -86,6 +86,8 @@ function startScan(clock: Clock, handlers: RemoteIdScanHandlers): Unsubscribe {
       rssi: device.rssi === RSSI_UNAVAILABLE ? null : device.rssi,
       serviceData: toByteArray(serviceDataBase64),
     });
+    // Android's background has no other tick while there is no location fix.
+    checkDeadlines();
   }
 
   function startNativeScan(nowMs: number): void {
@@ -113,7 +115,7 @@ function startScan(clock: Clock, handlers: RemoteIdScanHandlers): Unsubscribe {
     stopNativeScan();
   }
 
-  const unsubscribeTicks = watchTicks(checkDeadlines);
+  const unsubscribeTicks = watchTicks(clock, checkDeadlines);
   const stateSubscription = manager.onStateChange((adapterState) => {
     const unavailableState = SCANNER_STATE_BY_ADAPTER_STATE[adapterState];
     if (unavailableState) {

@@ -31,7 +31,7 @@ export function createSpeech(clock: Clock, session: AudioSession): Speech {
       }
 
       const stopDucking = session.duckOtherAudio();
-      const unsubscribeTicks = watchTicks(() => {
+      const unsubscribeTicks = watchTicks(clock, () => {
         if (clock.getMonotonicMs() >= deadlineMs) handleEnd();
       });
 

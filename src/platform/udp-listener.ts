@@ -5,8 +5,8 @@ import type { UdpListener, UdpSocketHandlers } from '../services/sensors';
 
 /** Every host is already a member of this group, so joining it adds no traffic. */
 const ALL_HOSTS_MULTICAST_ADDRESS = '224.0.0.1';
-/** react-native-udp passes on only the system's message, not its error number. */
-const ADDRESS_IN_USE_PATTERN = /EADDRINUSE|already in use/i;
+/** iOS names only the call that failed, and a wildcard bind has no other likely failure. */
+const ADDRESS_IN_USE_PATTERN = /EADDRINUSE|Error in bind\(\)/;
 
 /** Returns a function that closes the socket and resolves once its port is free. */
 function openSocket(port: number, handlers: UdpSocketHandlers): () => Promise<void> {
