@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useRuntime } from '../providers/app-context';
 import { useSettings } from '../providers/use-runtime-state';
 import { SwitchRow } from '../ui';
@@ -14,7 +16,7 @@ export function useIsLayerVisible({ id, isVisibleByDefault }: MapLayer): boolean
   return useSettings((settings) => settings.mapLayerVisibility[id] ?? isVisibleByDefault);
 }
 
-export function LayerSwitchRow({ layer }: { layer: MapLayer }) {
+export function LayerSwitchRow({ layer, leading }: { layer: MapLayer; leading?: ReactNode }) {
   const { updateSettings } = useRuntime().settings;
 
   function setVisibility(isVisible: boolean): void {
@@ -25,6 +27,7 @@ export function LayerSwitchRow({ layer }: { layer: MapLayer }) {
 
   return (
     <SwitchRow
+      leading={leading}
       title={layer.title}
       subtitle={layer.subtitle}
       isOn={useIsLayerVisible(layer)}

@@ -13,6 +13,8 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: LucideIcon;
   iconColor?: ColorName;
+  /** A symbol for a row without `icon`. */
+  leading?: ReactNode;
   /** The current value of the setting that the row opens. */
   value?: string;
   /** Replaces the chevron. */
@@ -25,12 +27,14 @@ export function ListRow({
   subtitle,
   icon,
   iconColor,
+  leading,
   value,
   trailing,
   onPress,
 }: ListRowProps) {
   const content = (
     <View style={styles.row}>
+      {leading}
       {icon && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.titles}>
         <Text weight={icon ? 'semibold' : 'medium'}>{title}</Text>

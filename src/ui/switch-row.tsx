@@ -3,7 +3,10 @@ import { Switch } from 'react-native';
 import { ListRow, type ListRowProps } from './list-row';
 import { useTheme } from './theme';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'iconColor' | 'leading'
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

@@ -18,6 +18,10 @@ export function getPointBounds({ lat, lon }: Coordinate): BoundingBox {
   return [lon, lat, lon, lat];
 }
 
+export function getBoundsCenter([west, south, east, north]: BoundingBox): Coordinate {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
 export function computeGeometryBounds(geometry: Geometry): BoundingBox {
   return bbox(geometry) as BoundingBox;
 }

@@ -66,3 +66,8 @@ export function filterActiveTfrs<Tfr extends TfrFeature>(
 ): Tfr[] {
   return tfrs.filter((tfr) => isTfrActive(tfr.properties.schedules, epochMs));
 }
+
+/** Returns the ID that all parts of a volume share when it is clipped to cells. */
+export function getVolumeId(volume: Volume): string {
+  return isTfr(volume) ? volume.id : volume.properties.airspaceId;
+}

@@ -7,12 +7,14 @@ import { createInitialCamera } from '../../map/initial-camera';
 import { OwnshipLayer } from '../../map/ownship-marker';
 import { useRuntime } from '../../providers/app-context';
 import { useLayoutClass, useSidePanelWidth, useTheme } from '../../ui';
+import { AirspaceLayers } from '../airspace/map-layers/airspace-layers';
 import { TrafficScreen } from '../traffic/traffic-screen';
 import { RingLayer } from './layers/ring-layer';
 import { TrafficLayer } from './layers/traffic-layer';
 import { LiveMapContext, useLiveMap, useLiveMapState } from './live-map-context';
 import { createLiveMapStore } from './live-map-store';
 import { MapOverlay } from './overlay/map-overlay';
+import { useAirspacePress } from './use-airspace-press';
 
 /** Close to the zoom that fits the default caution ring, which is applied once the map loads. */
 const INITIAL_ZOOM = 12;
@@ -45,6 +47,7 @@ function TrafficPanel() {
 const MapLayers = memo(function MapLayers() {
   return (
     <>
+      <AirspaceLayers />
       <RingLayer />
       <OwnshipLayer />
       <TrafficLayer />
@@ -55,6 +58,7 @@ const MapLayers = memo(function MapLayers() {
 function LiveMap() {
   const { snapshot } = useRuntime().traffic;
   const { handleUserPan } = useLiveMap();
+  const handlePress = useAirspacePress();
   const [initialCamera] = useState(() =>
     createInitialCamera(snapshot.getState().alertCenter, INITIAL_ZOOM),
   );
@@ -67,6 +71,7 @@ function LiveMap() {
         initialCamera={initialCamera}
         attributionInset={Math.max(0, height - freeAreaBottom)}
         onPan={handleUserPan}
+        onPress={handlePress}
         overlay={<MapOverlay />}
       >
         <MapLayers />

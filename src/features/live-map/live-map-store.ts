@@ -1,10 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Coordinate } from '../../core/geo/coordinate';
 import type { Rect } from '../../core/geo/screen-geometry';
 
 export interface LiveMapState {
   /** The target whose sheet is open. */
   selectedKey: string | null;
+  /** The position whose airspace sheet is open. The camera centers it before anything else. */
+  focusPosition: Coordinate | null;
   /** The camera frames the selection, else follows a target, else follows the alert center. */
   isFramingSelection: boolean;
   followedKey: string | null;
@@ -21,6 +24,7 @@ export type LiveMapStore = ReturnType<typeof createLiveMapStore>;
 export function createLiveMapStore() {
   const state = createStore<LiveMapState>(() => ({
     selectedKey: null,
+    focusPosition: null,
     isFramingSelection: false,
     followedKey: null,
     isFollowingCenter: true,
@@ -50,7 +54,12 @@ export function createLiveMapStore() {
         userZoom: null,
       }),
     handleUserPan: () =>
-      state.setState({ isFramingSelection: false, followedKey: null, isFollowingCenter: false }),
+      state.setState({
+        focusPosition: null,
+        isFramingSelection: false,
+        followedKey: null,
+        isFollowingCenter: false,
+      }),
     handleUserZoom: (userZoom: number) => {
       const { isFramingSelection, followedKey } = state.getState();
       if (isFramingSelection)

@@ -73,6 +73,10 @@ function followPosition(center: Coordinate, zoom: number, inputs: CameraInputs):
 /** Returns where the Map's camera should be. */
 export function computeCamera(inputs: CameraInputs): MapCamera {
   const { viewport, liveMap, snapshot } = inputs;
+  if (liveMap.focusPosition) {
+    return followPosition(liveMap.focusPosition, viewport.camera.zoom, inputs);
+  }
+
   const framedCamera = liveMap.isFramingSelection ? frameSelection(inputs) : null;
   if (framedCamera) return framedCamera;
 

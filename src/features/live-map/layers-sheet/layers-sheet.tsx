@@ -3,6 +3,7 @@ import { getMapStyleOption, MAP_STYLE_OPTIONS } from '../../../map/map-style-opt
 import { useRuntime } from '../../../providers/app-context';
 import { useSettings, useUnits } from '../../../providers/use-runtime-state';
 import { InlineMessage, RaisedCard, SectionHeader, SegmentedControl, Sheet } from '../../../ui';
+import { AirspaceLayerSwitches } from '../../airspace/airspace-layer-switches';
 import { TRAFFIC_LAYERS } from '../layers/layer-definitions';
 import { TrafficLegend } from './traffic-legend';
 
@@ -24,6 +25,7 @@ export function LayersSheet() {
           <LayerSwitchRow key={layer.id} layer={layer} />
         ))}
       </RaisedCard>
+      <AirspaceLayerSwitches />
       <SectionHeader title="Legend" />
       <TrafficLegend />
       <InlineMessage

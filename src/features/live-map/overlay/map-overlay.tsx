@@ -16,6 +16,7 @@ import {
   useSheetCoverage,
   useSidePanelWidth,
 } from '../../../ui';
+import { AirspaceNotice } from '../../airspace/status/airspace-notice';
 import { useMapExposure } from '../../shell/use-map-exposure';
 import { AlertBanner } from '../../traffic/alert-banner/alert-banner';
 import { useCameraController } from '../camera/use-camera-controller';
@@ -144,13 +145,16 @@ function FreeAreaControls() {
   const hiddenTargetCount = useLiveMapState((state) => state.hiddenTargetCount);
   return (
     <>
-      {hiddenTargetCount > 0 && (
-        <FloatingCard style={styles.hiddenCount}>
-          <Text variant="caption" weight="medium" isNumeric maxFontSizeMultiplier={1.3}>
-            {`${formatInteger(hiddenTargetCount)} more not shown · zoom in`}
-          </Text>
-        </FloatingCard>
-      )}
+      <View style={styles.chips}>
+        <AirspaceNotice />
+        {hiddenTargetCount > 0 && (
+          <FloatingCard style={styles.hiddenCount}>
+            <Text variant="caption" weight="medium" isNumeric maxFontSizeMultiplier={1.3}>
+              {`${formatInteger(hiddenTargetCount)} more not shown · zoom in`}
+            </Text>
+          </FloatingCard>
+        )}
+      </View>
       <View style={styles.controls}>
         <MapControls />
       </View>
@@ -174,12 +178,18 @@ const styles = StyleSheet.create({
   freeArea: { flexGrow: 1, pointerEvents: 'box-none' },
   withControls: { minHeight: CONTROLS_CORNER.height + 8 },
   controls: { position: 'absolute', right: MARGIN, bottom: MARGIN },
-  hiddenCount: {
+  chips: {
     position: 'absolute',
-    alignSelf: 'center',
-    top: 4,
-    paddingHorizontal: 12,
-    paddingVertical: 5,
+    left: MARGIN,
+    right: MARGIN,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 8,
+    minHeight: 44,
+    pointerEvents: 'box-none',
   },
+  hiddenCount: { paddingHorizontal: 12, paddingVertical: 5 },
   card: { paddingHorizontal: MARGIN, paddingBottom: MARGIN, pointerEvents: 'box-none' },
 });

@@ -1,0 +1,1 @@
+export { AirportSheet as default } from '../../../../features/airspace/feature-sheets';

@@ -1,0 +1,1 @@
+export { AirspaceDataSheet as default } from '../../../features/airspace/status/airspace-data-sheet';

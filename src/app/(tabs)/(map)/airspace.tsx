@@ -1,0 +1,1 @@
+export { AirspaceSheet as default } from '../../../features/airspace/airspace-sheet';

@@ -1,0 +1,1 @@
+export { ObstructionSheet as default } from '../../../../features/airspace/feature-sheets';

@@ -1,0 +1,113 @@
+import { isInBoundingBox } from '@drone-airspace/contract';
+
+import type { Coordinate } from '../../geo/coordinate';
+import {
+  computeViewportBounds,
+  projectCoordinate,
+  unprojectPoint,
+  type Viewport,
+} from '../../geo/projection';
+import {
+  containsRect,
+  createCenteredRect,
+  intersectsRect,
+  type Rect,
+} from '../../geo/screen-geometry';
+import { computeGeometryBounds, containsCoordinate, getBoundsCenter } from '../feature-geometry';
+import { getVolumeType, type Volume, type VolumeType } from '../volume';
+import type { MarkerLayout } from './marker-layout';
+
+const MAX_LABEL_COUNT = 24;
+/** A label with its clearance from the boundary. */
+const LABEL_SIZE = { width: 48, height: 44 };
+const LATTICE_CELLS_PER_TILE = 8;
+/** The status bar and the traffic card cover the rest of the view's height. */
+const USABLE_HEIGHT_RATIO = 0.66;
+/** The ownship and its nearest traffic are usually in the middle of the view. */
+const CENTER_CLEARANCE = { width: 96, height: 96 };
+
+const LABEL_MIN_ZOOMS: Partial<Record<VolumeType, number>> = {
+  tfr: 0,
+  prohibited: 0,
+  restricted: 0,
+  classB: 9,
+  classC: 9,
+  classD: 10,
+};
+
+export interface VolumeLabel {
+  volume: Volume;
+  position: Coordinate;
+}
+
+interface Candidate {
+  position: Coordinate;
+  rect: Rect;
+}
+
+/** Candidates lie on a lattice that is fixed to the ground, so that a pan does not move labels. */
+function listCandidates(viewport: Viewport): Candidate[] {
+  const { camera, width, height } = viewport;
+  const center = { x: width / 2, y: height / 2 };
+  const usableRect = createCenteredRect(center, { width, height: height * USABLE_HEIGHT_RATIO });
+  const centerRect = createCenteredRect(center, CENTER_CLEARANCE);
+  const stepDeg = 360 / 2 ** Math.round(camera.zoom) / LATTICE_CELLS_PER_TILE;
+  const [west, south, east, north] = computeViewportBounds(viewport);
+  const candidates: Candidate[] = [];
+  for (let row = Math.ceil(south / stepDeg); row * stepDeg < north; row++) {
+    for (let column = Math.ceil(west / stepDeg); column * stepDeg < east; column++) {
+      const position = { lat: row * stepDeg, lon: column * stepDeg };
+      const rect = createCenteredRect(projectCoordinate(viewport, position), LABEL_SIZE);
+      if (containsRect(usableRect, rect) && !intersectsRect(centerRect, rect)) {
+        candidates.push({ position, rect });
+      }
+    }
+  }
+  return candidates;
+}
+
+function containsCandidate(
+  { geometry }: Volume,
+  { position, rect }: Candidate,
+  viewport: Viewport,
+) {
+  const containsCorner = (x: number, y: number) =>
+    containsCoordinate(geometry, unprojectPoint(viewport, { x, y }));
+  return (
+    containsCoordinate(geometry, position) &&
+    [rect.left, rect.right].every(
+      (x) => containsCorner(x, rect.top) && containsCorner(x, rect.bottom),
+    )
+  );
+}
+
+/** Returns the free position inside `volume` that is nearest to the middle of its box. */
+function findLabelPosition(volume: Volume, candidates: readonly Candidate[], layout: MarkerLayout) {
+  const bounds = computeGeometryBounds(volume.geometry);
+  const middle = getBoundsCenter(bounds);
+  return candidates
+    .filter(({ position }) => isInBoundingBox(bounds, position.lat, position.lon))
+    .map(({ position, rect }) => {
+      const offsetDeg = Math.hypot(position.lat - middle.lat, position.lon - middle.lon);
+      return { position, rect, offsetDeg };
+    })
+    .sort((first, second) => first.offsetDeg - second.offsetDeg)
+    .find(
+      (candidate) =>
+        layout.isRectFree(candidate.rect) && containsCandidate(volume, candidate, layout.viewport),
+    )?.position;
+}
+
+/** Labels each volume whose visible part has room, in the order of `volumes`. */
+export function placeVolumeLabels(volumes: readonly Volume[], layout: MarkerLayout): VolumeLabel[] {
+  const candidates = listCandidates(layout.viewport);
+  const labels: VolumeLabel[] = [];
+  for (const volume of volumes) {
+    if (labels.length === MAX_LABEL_COUNT) break;
+    if (layout.viewport.camera.zoom < (LABEL_MIN_ZOOMS[getVolumeType(volume)] ?? Infinity))
+      continue;
+    const position = findLabelPosition(volume, candidates, layout);
+    if (position && layout.reserveArea(position, LABEL_SIZE)) labels.push({ volume, position });
+  }
+  return labels;
+}

@@ -1,0 +1,113 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { createPointReport, type PointReport } from '../../core/airspace/airspace-queries';
+import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../core/airspace/format-names';
+import { getVolumeId, getVolumeType, type Volume } from '../../core/airspace/volume';
+import type { Coordinate } from '../../core/geo/coordinate';
+import { IconButton, RaisedCard, Sheet, Text } from '../../ui';
+import { LoadingIndicator, NotFoundSheet } from './details/sheet-states';
+import { VolumeDetails } from './details/volume-details';
+import { usePublishSelection } from './selection-store';
+import { usePositionParams } from './sheet-routes';
+import { FacilityCellRow } from './stack/facility-cell-row';
+import { StackDiagram } from './stack/stack-diagram';
+import { CoverageBadge } from './status/coverage-badge';
+import { DataIssueList } from './status/data-issue-list';
+import { usePointData } from './use-airspace-data';
+import { useRelativePosition } from './use-relative-position';
+
+/** Lists every airspace at the route's position, whichever layers are visible. */
+export function AirspaceSheet() {
+  const position = usePositionParams();
+  return position ? <PointSheet position={position} /> : <NotFoundSheet title="Airspace" />;
+}
+
+interface VolumeChoice {
+  /** A choice applies only to the position at which it was made. */
+  position: Coordinate;
+  volumeId: string;
+  isExpanded: boolean;
+}
+
+function PointSheet({ position }: { position: Coordinate }) {
+  const data = usePointData(position);
+  const report = useMemo(() => data && createPointReport(data, position), [data, position]);
+  const relativePosition = useRelativePosition(position);
+  const [lastChoice, setChoice] = useState<VolumeChoice | null>(null);
+
+  const choice = lastChoice?.position === position ? lastChoice : null;
+  const chosenVolume = report?.volumes.find(({ id }) => id === choice?.volumeId);
+  const selectedVolume = chosenVolume ?? report?.volumes[0];
+  usePublishSelection(position, selectedVolume ? getVolumeId(selectedVolume) : null);
+
+  const badge = report && <CoverageBadge coverage={report.coverage} />;
+  if (chosenVolume && choice?.isExpanded) {
+    const type = getVolumeType(chosenVolume);
+    return (
+      <Sheet
+        title={formatVolumeName(chosenVolume)}
+        subtitle={type.startsWith('class') ? 'Controlled airspace' : VOLUME_TYPE_NAMES[type]}
+        badge={type !== 'tfr' && badge}
+        leading={
+          <IconButton
+            icon={ChevronLeft}
+            accessibilityLabel="Back to all airspace here"
+            onPress={() => setChoice({ ...choice, isExpanded: false })}
+            style={styles.backButton}
+          />
+        }
+      >
+        <VolumeDetails feature={chosenVolume} />
+      </Sheet>
+    );
+  }
+
+  const cycle = report?.coverage.cycle;
+  return (
+    <Sheet
+      title="Airspace here"
+      subtitle={cycle ? `${relativePosition} · cycle ${cycle.id}` : relativePosition}
+      badge={badge}
+    >
+      {report ? (
+        <PointSummary
+          report={report}
+          selectedVolume={selectedVolume}
+          onSelectVolume={({ id }) => setChoice({ position, volumeId: id, isExpanded: true })}
+        />
+      ) : (
+        <LoadingIndicator />
+      )}
+    </Sheet>
+  );
+}
+
+interface PointSummaryProps {
+  report: PointReport;
+  selectedVolume: Volume | undefined;
+  onSelectVolume: (volume: Volume) => void;
+}
+
+function PointSummary(props: PointSummaryProps) {
+  const { volumes, coverage, facilityCell } = props.report;
+  return (
+    <>
+      {volumes.length > 0 && <StackDiagram {...props} />}
+      {volumes.length === 0 && coverage.status !== 'none' && (
+        <Text color="textSecondary">The data on this device lists no airspace at this spot.</Text>
+      )}
+      {facilityCell && (
+        <RaisedCard>
+          <FacilityCellRow cell={facilityCell} />
+        </RaisedCard>
+      )}
+      <DataIssueList coverage={coverage} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  backButton: { marginLeft: -14, marginRight: -14 },
+});

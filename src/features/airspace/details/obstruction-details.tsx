@@ -1,0 +1,60 @@
+import type {
+  ObstructionFeature,
+  ObstructionLighting,
+  ObstructionProperties,
+} from '@drone-airspace/contract';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { getFeaturePosition } from '../../../core/airspace/cell-index';
+import { formatCoordinate } from '../../../core/units/format-direction';
+import { formatLength, toLengthQuantity } from '../../../core/units/format-quantity';
+import { useUnits } from '../../../providers/use-runtime-state';
+import { Metric, MetricRow } from '../../../ui';
+import { DetailList } from './detail-list';
+
+const LIGHTING_NAMES: Record<ObstructionLighting, string> = {
+  red: 'Red',
+  synchronizedRed: 'Synchronized red',
+  mediumWhiteStrobe: 'White strobe',
+  highWhiteStrobe: 'High-intensity white strobe',
+  mediumWhiteStrobeAndRed: 'Red and white strobe',
+  highWhiteStrobeAndRed: 'Red and high-intensity strobe',
+  catenary: 'Catenary lights',
+  flood: 'Floodlights',
+};
+
+function formatLighting({ lit, lighting }: ObstructionProperties): string {
+  if (lighting !== null) return LIGHTING_NAMES[lighting];
+  if (lit === null) return 'Unknown';
+  return lit ? 'Lit' : 'Not lit';
+}
+
+export function ObstructionDetails({ obstruction }: { obstruction: ObstructionFeature }) {
+  const { properties } = obstruction;
+  const units = useUnits();
+  const height = toLengthQuantity(properties.heightAglFt, units);
+  const elevation = toLengthQuantity(properties.heightMslFt, units);
+  const formatAccuracy = (accuracyFt: number | null) =>
+    accuracyFt === null ? 'Unknown' : `±${formatLength(accuracyFt, units)}`;
+  return (
+    <>
+      <MetricRow>
+        <Metric label="Height" value={height.value} unit={`${height.unit} AGL`} />
+        <Metric label="Top" value={elevation.value} unit={`${elevation.unit} MSL`} />
+      </MetricRow>
+      <DetailList
+        values={{
+          Lighting: formatLighting(properties),
+          Structures: properties.quantity > 1 ? String(properties.quantity) : null,
+          Position: formatCoordinate(getFeaturePosition(obstruction)),
+          'Position accuracy': formatAccuracy(properties.horizontalAccuracyFt),
+          'Height accuracy': formatAccuracy(properties.verticalAccuracyFt),
+          Record: `${obstruction.id} · ${properties.isVerified ? 'verified' : 'not verified'}`,
+          'Last changed':
+            properties.actionDate && format(parseISO(properties.actionDate), 'MMM d, yyyy'),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+
+import { getVolumeId } from '../../../core/airspace/volume';
+import { useAirspaceSelection } from '../selection-store';
+import { FacilityPatchShape } from './facility-patch-shape';
+import { AirportMarker, ObstructionMarker, SelectionMarker } from './point-markers';
+import { useMapScene, useSceneViewport } from './use-map-scene';
+import { VolumeLabelMarker } from './volume-label-marker';
+import { VolumeShape } from './volume-shape';
+
+const OBSTRUCTION_CAPTION_MIN_ZOOM = 12.5;
+
+/** Airspace, TFRs, the facility map, airports and obstructions, as children of a `BaseMap`. */
+export const AirspaceLayers = memo(function AirspaceLayers() {
+  const viewport = useSceneViewport();
+  const scene = useMapScene(viewport);
+  const { position, featureId } = useAirspaceSelection();
+  if (scene === null) return null;
+
+  const hasCaptions = viewport.camera.zoom >= OBSTRUCTION_CAPTION_MIN_ZOOM;
+  const isSymbolSelected = [...scene.airports, ...scene.obstructions].some(
+    ({ id }) => id === featureId,
+  );
+  return (
+    <>
+      {scene.facilityPatches.map((patch) => (
+        <FacilityPatchShape key={patch.id} patch={patch} />
+      ))}
+      {scene.volumes.map((volume) => (
+        <VolumeShape
+          key={volume.id}
+          volume={volume}
+          isSelected={getVolumeId(volume) === featureId}
+        />
+      ))}
+      {scene.labels.map((label) => (
+        <VolumeLabelMarker key={label.volume.id} volume={label.volume} {...label.position} />
+      ))}
+      {scene.airports.map((airport) => (
+        <AirportMarker key={airport.id} airport={airport} />
+      ))}
+      {scene.obstructions.map((obstruction) => (
+        <ObstructionMarker
+          key={obstruction.id}
+          obstruction={obstruction}
+          hasCaption={hasCaptions}
+        />
+      ))}
+      {position && <SelectionMarker position={position} hasDot={!isSymbolSelected} />}
+    </>
+  );
+});

@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import type { FacilityPatch } from '../../../core/airspace/scene/facility-grid';
+import { toLengthQuantity } from '../../../core/units/format-quantity';
+import { useMapComponents } from '../../../map/map-context';
+import { useUnits } from '../../../providers/use-runtime-state';
+import { applyOpacity, useTheme } from '../../../ui';
+import { ChartText } from './chart-text';
+import { AIRSPACE_Z_INDEX } from './drawing-order';
+
+export const FacilityPatchShape = memo(
+  function FacilityPatchShape({ patch }: { patch: FacilityPatch }) {
+    const { Marker, Polygon, Polyline } = useMapComponents();
+    const { name: themeName, colors } = useTheme();
+    const ceiling = toLengthQuantity(patch.ceilingAglFt, useUnits()).value;
+    const color = patch.ceilingAglFt === 0 ? 'restriction' : 'airspaceBlue';
+    const [west, south, east, north] = patch.bounds;
+    const ring = [
+      { lat: south, lon: west },
+      { lat: south, lon: east },
+      { lat: north, lon: east },
+      { lat: north, lon: west },
+      { lat: south, lon: west },
+    ];
+    return (
+      <>
+        {patch.ceilingAglFt === 0 && (
+          <Polygon coordinates={ring} fillColor={applyOpacity(colors.restriction, 0.06)} />
+        )}
+        <Polyline
+          coordinates={ring}
+          color={applyOpacity(colors[color], 0.16)}
+          width={1}
+          zIndex={AIRSPACE_Z_INDEX.grid}
+        />
+        <Marker
+          coordinate={patch.labelPosition}
+          width={30}
+          height={16}
+          contentKey={[themeName, ceiling].join()}
+          zIndex={AIRSPACE_Z_INDEX.grid}
+        >
+          <ChartText text={ceiling} color={color} />
+        </Marker>
+      </>
+    );
+  },
+  ({ patch: previous }, { patch: next }) =>
+    previous.id === next.id && shallow(previous.labelPosition, next.labelPosition),
+);

@@ -1,0 +1,121 @@
+import type { AirportFeature, ObstructionFeature } from '@drone-airspace/contract';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle } from 'react-native-svg';
+
+import { getFeaturePosition } from '../../../core/airspace/cell-index';
+import {
+  AIRPORT_TYPE_NAMES,
+  formatFaaName,
+  formatObstructionType,
+} from '../../../core/airspace/format-names';
+import type { Coordinate } from '../../../core/geo/coordinate';
+import { formatQuantity, toLengthQuantity } from '../../../core/units/format-quantity';
+import { useMapComponents } from '../../../map/map-context';
+import { useUnits } from '../../../providers/use-runtime-state';
+import type { MarkerProps } from '../../../services/map';
+import { CenteredSvg, MIN_TOUCH_SIZE, useTheme } from '../../../ui';
+import { openFeatureSheet } from '../sheet-routes';
+import { AirportGlyph, ObstructionGlyph } from '../symbols';
+import { ChartText } from './chart-text';
+import { AIRSPACE_Z_INDEX } from './drawing-order';
+
+interface SymbolMarkerProps extends Pick<
+  MarkerProps,
+  'coordinate' | 'accessibilityLabel' | 'onPress'
+> {
+  caption: string | null;
+  children: ReactNode;
+}
+
+function SymbolMarker({ caption, children, ...markerProps }: SymbolMarkerProps) {
+  const { Marker } = useMapComponents();
+  return (
+    <Marker
+      width={MIN_TOUCH_SIZE}
+      height={MIN_TOUCH_SIZE + 4}
+      contentKey={[useTheme().name, caption].join()}
+      zIndex={AIRSPACE_Z_INDEX.symbol}
+      {...markerProps}
+    >
+      <View style={styles.symbol}>
+        <CenteredSvg size={24}>{children}</CenteredSvg>
+        {caption !== null && (
+          <View style={styles.caption}>
+            <ChartText text={caption} color="stale" />
+          </View>
+        )}
+      </View>
+    </Marker>
+  );
+}
+
+export const ObstructionMarker = memo(function ObstructionMarker({
+  obstruction,
+  hasCaption,
+}: {
+  obstruction: ObstructionFeature;
+  hasCaption: boolean;
+}) {
+  const { type, heightAglFt } = obstruction.properties;
+  const height = toLengthQuantity(heightAglFt, useUnits());
+  return (
+    <SymbolMarker
+      coordinate={getFeaturePosition(obstruction)}
+      caption={hasCaption ? height.value : null}
+      accessibilityLabel={`${formatObstructionType(type)}, ${formatQuantity(height)} AGL`}
+      onPress={() => openFeatureSheet('obstruction', obstruction)}
+    >
+      <ObstructionGlyph color={useTheme().colors.stale} heightAglFt={heightAglFt} />
+    </SymbolMarker>
+  );
+});
+
+export const AirportMarker = memo(function AirportMarker({ airport }: { airport: AirportFeature }) {
+  const { type, name, faaId } = airport.properties;
+  return (
+    <SymbolMarker
+      coordinate={getFeaturePosition(airport)}
+      caption={type === 'heliport' ? null : faaId}
+      accessibilityLabel={`${AIRPORT_TYPE_NAMES[type]}, ${formatFaaName(name)}`}
+      onPress={() => openFeatureSheet('airport', airport)}
+    >
+      <AirportGlyph color={useTheme().colors.stale} type={type} />
+    </SymbolMarker>
+  );
+});
+
+interface SelectionMarkerProps {
+  position: Coordinate;
+  /** False when a symbol already marks the position. */
+  hasDot: boolean;
+}
+
+export function SelectionMarker({ position, hasDot }: SelectionMarkerProps) {
+  const { Marker } = useMapComponents();
+  const { name: themeName, colors } = useTheme();
+  const size = hasDot ? 26 : 56;
+  return (
+    <Marker
+      coordinate={position}
+      width={size}
+      height={size}
+      contentKey={[themeName, hasDot].join()}
+      zIndex={AIRSPACE_Z_INDEX.selection}
+    >
+      <CenteredSvg size={size}>
+        <Circle r={size / 2} fill={hasDot ? colors.text : colors.accent} opacity={0.2} />
+        {hasDot ? (
+          <Circle r={5} fill={colors.text} />
+        ) : (
+          <Circle r={size / 2 - 1} fill="none" stroke={colors.accent} strokeWidth={1.5} />
+        )}
+      </CenteredSvg>
+    </Marker>
+  );
+}
+
+const styles = StyleSheet.create({
+  symbol: { width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
+  caption: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+});

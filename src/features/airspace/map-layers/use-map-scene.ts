@@ -1,0 +1,42 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { buildMapScene, type MapScene } from '../../../core/airspace/scene/map-scene';
+import { useMapControl, type MapViewport } from '../../../map/map-context';
+import { isCameraNear, type CameraTolerance } from '../../../map/map-store';
+import { useSettings } from '../../../providers/use-runtime-state';
+import { useAirspaceSelection } from '../selection-store';
+import { useRegionData } from '../use-airspace-data';
+
+/** The scene's margins cover a smaller movement. */
+const SCENE_TOLERANCE: CameraTolerance = { distance: 48, zoom: 0.15, headingDeg: 15 };
+
+/** Returns the viewport without its small changes, such as those from following the ownship. */
+export function useSceneViewport(): MapViewport {
+  const { state } = useMapControl();
+  const [sceneViewport, setSceneViewport] = useState(state.getState().viewport);
+
+  useEffect(() => {
+    function updateViewport(): void {
+      const { viewport } = state.getState();
+      const isResized =
+        viewport.width !== sceneViewport.width || viewport.height !== sceneViewport.height;
+      if (isResized || !isCameraNear(sceneViewport, viewport.camera, SCENE_TOLERANCE)) {
+        setSceneViewport(viewport);
+      }
+    }
+    updateViewport();
+    return state.subscribe(updateViewport);
+  }, [state, sceneViewport]);
+
+  return sceneViewport;
+}
+
+export function useMapScene(viewport: MapViewport): MapScene | null {
+  const data = useRegionData(viewport.bounds)?.data;
+  const layerVisibility = useSettings((settings) => settings.mapLayerVisibility);
+  const selectedVolumeId = useAirspaceSelection((selection) => selection.featureId);
+  return useMemo(
+    () => (data ? buildMapScene(data, { viewport, layerVisibility, selectedVolumeId }) : null),
+    [data, viewport, layerVisibility, selectedVolumeId],
+  );
+}

@@ -1,0 +1,75 @@
+import { format } from 'date-fns/format';
+
+import type { AirspaceCoverage } from '../../../core/airspace/coverage';
+import { formatDatasetNames } from '../../../core/airspace/format-names';
+import type { AirspaceFailure } from '../../../runtime/airspace/airspace-failure';
+import type { TfrState } from '../../../runtime/airspace/tfr-feed';
+
+/** A reason not to take the displayed airspace as complete. */
+export interface DataIssue {
+  title: string;
+  message: string;
+}
+
+export const FAILURE_MESSAGES: Record<AirspaceFailure | 'offline', string> = {
+  offline: 'You are offline. Airspace and TFRs update when you reconnect.',
+  notConfigured: 'This build has no server address, so it uses only the data on this device.',
+  unreachable: 'The server can’t be reached. The app retries every minute.',
+  badResponse: 'The server could not supply the data. The app retries every minute.',
+  storageFull: 'Storage is full. Free up space to download airspace.',
+  storageFailed: 'Airspace could not be saved on this device.',
+};
+
+export const GAP_ISSUE: DataIssue = {
+  title: 'Partial airspace data',
+  message: 'Part of the map view has no data. An empty map there does not mean clear airspace.',
+};
+
+export function findCoverageIssue(
+  coverage: AirspaceCoverage,
+  isDownloading: boolean,
+): DataIssue | null {
+  const { status, cycle, missingDatasets } = coverage;
+  if (status === 'none') {
+    return {
+      title: isDownloading ? 'Loading airspace' : 'No airspace data here',
+      message: 'An empty map does not mean clear airspace. The app covers the United States.',
+    };
+  }
+  if (status === 'sample' || cycle === null) {
+    return {
+      title: 'Sample airspace',
+      message: 'Simplified and incomplete. Do not plan a flight with it.',
+    };
+  }
+  if (status === 'expired') {
+    return {
+      title: 'Airspace out of date',
+      message: `Cycle ${cycle.id} ended on ${format(cycle.effectiveTo, 'MMM d, yyyy')}.`,
+    };
+  }
+  return missingDatasets.length > 0
+    ? {
+        title: 'Partial airspace data',
+        message: `No data here for ${formatDatasetNames(missingDatasets)}.`,
+      }
+    : null;
+}
+
+export function findTfrIssue(
+  status: TfrState['status'],
+  age: string | null,
+  isDownloading: boolean,
+): DataIssue | null {
+  if (status === 'current') return null;
+  if (age !== null) {
+    return {
+      title: 'TFRs out of date',
+      message: `Last checked ${age}. Newer restrictions are not shown.`,
+    };
+  }
+  return {
+    title: isDownloading ? 'Loading TFRs' : 'TFRs unavailable',
+    message: 'Temporary flight restrictions may be in effect that are not shown.',
+  };
+}
