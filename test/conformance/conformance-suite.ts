@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
 export interface ConformanceCase {
@@ -18,4 +19,21 @@ export function readJsonLines<Row>(filePath: string): Row[] {
     .split('\n')
     .filter((line) => line.trim() !== '')
     .map((line) => JSON.parse(line) as Row);
+}
+
+/** Null agrees only with null. */
+export function assertClose(
+  fieldName: string,
+  actual: number | null,
+  expected: number | null,
+  tolerance: number,
+): void {
+  const isClose =
+    actual === null || expected === null
+      ? actual === expected
+      : Math.abs(actual - expected) <= tolerance;
+  assert.ok(
+    isClose,
+    `${fieldName} is ${String(actual)}, expected ${String(expected)} ± ${tolerance}`,
+  );
 }

@@ -14,11 +14,12 @@ export function spellNumber(value: number): string {
   return NUMBER_WORDS[value] ?? String(value);
 }
 
-/** Rounds to 100 ft or 10 m, without a thousands separator, at which speech engines pause. */
+/** Has no thousands separator, at which speech engines pause. */
 export function formatSpokenLength(lengthFt: number, units: Units): string {
-  const step = units.length === 'ft' ? 100 : 10;
-  const length = Math.max(1, Math.round((lengthFt * getLengthUnit(units).factor) / step)) * step;
-  return `${length} ${units.length === 'ft' ? 'feet' : 'meters'}`;
+  const length = lengthFt * getLengthUnit(units).factor;
+  const step = units.length === 'ft' && length >= 100 ? 100 : 10;
+  const roundedLength = Math.max(1, Math.round(length / step)) * step;
+  return `${roundedLength} ${units.length === 'ft' ? 'feet' : 'meters'}`;
 }
 
 function formatLongDistance(distance: number, unitName: string): string {

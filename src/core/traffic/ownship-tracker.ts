@@ -70,6 +70,8 @@ export function createOwnshipTracker(): OwnshipTracker {
   let isLocationPermitted = true;
   let phoneFix: TimedFix | null = null;
   let receiverFix: TimedFix | null = null;
+  /** From either source. It completes a fix without an altitude, which would alert on range alone. */
+  let lastAltitude = { altMslFt: 0, receivedAtMs: -Infinity };
   let receiver = INITIAL_RECEIVER_STATE;
   let altimeter: AltimeterObservation | null = null;
   /** Infinite while the ownship moves; a deadline once it has slowed down. */
@@ -100,7 +102,8 @@ export function createOwnshipTracker(): OwnshipTracker {
     const selectedFix = selectFix(nowMs);
     if (!selectedFix) return null;
     const { fix, source, receivedAtMs } = selectedFix;
-    const altMslFt = computeAltMslFt(fix);
+    const isLastAltitudeCurrent = receivedAtMs - lastAltitude.receivedAtMs < GPS_TIMEOUT_MS;
+    const altMslFt = computeAltMslFt(fix) ?? (isLastAltitudeCurrent ? lastAltitude.altMslFt : null);
     const measurements = [
       barometer.getPressureAltitude(altMslFt, nowMs),
       getReceiverPressureAltitude(receiver, nowMs),
@@ -136,7 +139,14 @@ export function createOwnshipTracker(): OwnshipTracker {
     }
   }
 
-  function recordFixIfSelected(timedFix: TimedFix, nowMs: number): void {
+  function recordFix(fix: LocationFix, source: TimedFix['source'], receivedAtMs: number): TimedFix {
+    const altMslFt = computeAltMslFt(fix);
+    if (altMslFt !== null && receivedAtMs >= lastAltitude.receivedAtMs)
+      lastAltitude = { altMslFt, receivedAtMs };
+    return { fix, source, receivedAtMs };
+  }
+
+  function updateMotionIfSelected(timedFix: TimedFix, nowMs: number): void {
     const state = selectFix(nowMs) === timedFix ? getState(nowMs) : null;
     if (!state) return;
     // Phones report no speed while they stand still.
@@ -158,8 +168,8 @@ export function createOwnshipTracker(): OwnshipTracker {
       if (!isPermitted) phoneFix = null;
     },
     receivePhoneFix(fix, nowMs) {
-      phoneFix = { fix, source: 'phoneGps', receivedAtMs: nowMs };
-      recordFixIfSelected(phoneFix, nowMs);
+      phoneFix = recordFix(fix, 'phoneGps', nowMs);
+      updateMotionIfSelected(phoneFix, nowMs);
     },
     receivePressure: barometer.receivePressure,
     setReceiverState(receiverState, nowMs) {
@@ -167,8 +177,8 @@ export function createOwnshipTracker(): OwnshipTracker {
       receiver = receiverState;
       const fix = getReceiverFix(receiver);
       if (!fix) return;
-      receiverFix = { fix, source: 'receiver', receivedAtMs: receiver.ownshipReportAtMs };
-      if (hasNewReport) recordFixIfSelected(receiverFix, nowMs);
+      receiverFix = recordFix(fix, 'receiver', receiver.ownshipReportAtMs);
+      if (hasNewReport) updateMotionIfSelected(receiverFix, nowMs);
     },
     setAltimeterObservation(observation) {
       altimeter = observation;

@@ -75,7 +75,6 @@ export function startTrafficMonitor({
       nextAssessmentAtMs = computeNextDueMs(ASSESSMENT_INTERVAL_MS, nowMs);
       nextPublishAtMs = nowMs;
       engine.assessAllTargets(nowMs);
-      sensors.restartSilentLocation(nowMs);
     }
 
     // The sound comes first, so that it never waits for a render.
