@@ -1,5 +1,12 @@
 /** Packages that are published as ES modules only, which Jest has to transform. */
-const ES_MODULE_PACKAGES = ['flatbush', 'flatqueue', 'quick-lru', 'p-limit', 'yocto-queue'];
+const ES_MODULE_PACKAGES = [
+  'cookie',
+  'flatbush',
+  'flatqueue',
+  'quick-lru',
+  'p-limit',
+  'yocto-queue',
+];
 
 /** Name prefixes of the React Native packages, which are published untranspiled. */
 const REACT_NATIVE_PACKAGES = [

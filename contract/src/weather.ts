@@ -16,7 +16,7 @@ export const FLIGHT_CATEGORIES = ['VFR', 'MVFR', 'IFR', 'LIFR'] as const;
 /** A cell is 0.02° wide, about 2 km. */
 const CELLS_PER_DEGREE = 50;
 
-interface Position {
+export interface WeatherPosition {
   lat: number;
   lon: number;
 }
@@ -136,12 +136,12 @@ function roundToCell(degrees: number): number {
 }
 
 /** Rounds to 0.02°, so that no exact position leaves the phone and neighbors share a cache entry. */
-export function roundWeatherPosition({ lat, lon }: Position): Position {
+export function roundWeatherPosition({ lat, lon }: WeatherPosition): WeatherPosition {
   return { lat: roundToCell(lat), lon: roundToCell(lon) };
 }
 
 /** Returns the API path of the snapshot for `position`, which it rounds. */
-export function getWeatherPath(position: Position): string {
+export function getWeatherPath(position: WeatherPosition): string {
   const { lat, lon } = roundWeatherPosition(position);
   return `/v1/weather?lat=${lat.toFixed(2)}&lon=${lon.toFixed(2)}`;
 }

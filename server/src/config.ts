@@ -16,6 +16,13 @@ function createUrlSchema(schemes = ['http://', 'https://']) {
   );
 }
 
+/** Paths are appended to a base URL, so it loses its trailing slash. */
+function createBaseUrlSchema(defaultUrl: string) {
+  return createUrlSchema()
+    .transform((value: string) => value.replace(/\/+$/, ''))
+    .default(defaultUrl);
+}
+
 /** Each key is an environment variable, and is described in docs/server.md. */
 const configSchema = object({
   DATABASE_URL: createUrlSchema(['postgresql://', 'postgres://']).required(
@@ -36,6 +43,21 @@ const configSchema = object({
   FAA_OBSTACLES_URL: createUrlSchema().default(
     'https://aeronav.faa.gov/Obst_Data/DAILY_DOF_CSV.ZIP',
   ),
+  FAA_TFR_URL: createBaseUrlSchema('https://tfr.faa.gov'),
+  OPEN_METEO_URL: createBaseUrlSchema('https://api.open-meteo.com'),
+  OPEN_METEO_API_KEY: string(),
+  NWS_URL: createBaseUrlSchema('https://api.weather.gov'),
+  METAR_URL: createBaseUrlSchema('https://aviationweather.gov'),
+  PIRATE_WEATHER_URL: createBaseUrlSchema('https://api.pirateweather.net'),
+  PIRATE_WEATHER_API_KEY: string(),
+  WEATHER_TIMEOUT_MS: createIntegerSchema(100, 9_000).default(6_000),
+  TILE_URL_TEMPLATE: createUrlSchema()
+    .matches(/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, '${path} must contain {z}, {x} and {y}')
+    .default(
+      'https://basemap.nationalmap.gov/arcgis/rest/services/USGSTopo/MapServer/tile/{z}/{y}/{x}',
+    ),
+  TILE_CACHE_DIRECTORY: string().default('.cache/tiles'),
+  TILE_CACHE_MB: createIntegerSchema(1, 10_000_000).default(2_000),
 });
 
 export type Config = InferType<typeof configSchema>;

@@ -3,10 +3,12 @@ import { Migrator, type Migration } from 'kysely';
 import { getErrorMessage } from '../../../scripts/command';
 import type { Database } from './database';
 import { airspaceMigration } from './migrations/0001-airspace';
+import { tfrMigration } from './migrations/0002-tfr';
 
 /** Migrations run in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-airspace': airspaceMigration,
+  '0002-tfr': tfrMigration,
 };
 
 /** Applies the pending migrations. Kysely locks them, so processes can start at the same time. */

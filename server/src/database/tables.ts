@@ -1,6 +1,9 @@
 import type { Catalog, DatasetName } from '@drone-airspace/contract';
 import type { JSONColumnType } from 'kysely';
 
+import type { TfrListing } from '../tfr/tfr-list';
+import type { TfrDetails } from '../tfr/tfr-notice';
+
 /** Imported records, with one row for each cell that a record intersects. Only imports read it. */
 interface FeatureTable {
   dataset: DatasetName;
@@ -25,8 +28,17 @@ interface CatalogTable {
   document: JSONColumnType<Catalog>;
 }
 
+/** The notices of the last TFR list. All rows have the same `listed_at`. */
+interface TfrNoticeTable {
+  notam_id: string;
+  listing: JSONColumnType<TfrListing>;
+  listed_at: Date;
+  details: JSONColumnType<TfrDetails | null, string | null>;
+}
+
 export interface Tables {
   feature: FeatureTable;
   airspace_package: AirspacePackageTable;
   catalog: CatalogTable;
+  tfr_notice: TfrNoticeTable;
 }

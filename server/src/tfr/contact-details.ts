@@ -1,0 +1,26 @@
+const OMISSION_MARK = '[Contact details omitted.]';
+
+const CONTACT_PATTERNS = [
+  /(?<!\d)\d{3}[-.)/ ]*\d{3}[-. ]+\d{4}(?!\d)/,
+  /\b(?:TEL|TELEPHONE|PHONE)\W{1,3}\d{3}/i,
+  /\w ?@ ?\w/,
+  /\bIS (?:THE POINT OF CONTACT|IN CHARGE)\b/i,
+];
+
+/** A period after a single character ends an initial or a list marker, not a sentence. */
+const SENTENCE_BOUNDARY = /(?<=\S\S\.) /;
+
+/**
+ * Replaces each sentence that has a phone number, an email address or a point of contact. The whole
+ * sentence goes, because no pattern can tell a person's name from the words around it.
+ */
+export function removeContactDetails(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .trim()
+    .split(SENTENCE_BOUNDARY)
+    .map((sentence) =>
+      CONTACT_PATTERNS.some((pattern) => pattern.test(sentence)) ? OMISSION_MARK : sentence,
+    )
+    .join(' ');
+}
