@@ -2,6 +2,7 @@ import { createHttpSources, type ServerSources } from '../../src/services/http/c
 import type { Services } from '../../src/services/services';
 import type { FaultName } from '../simulator/faults/faults';
 import { createFakeAirspaceSource } from './airspace/fake-airspace-source';
+import { createSampleWeatherSource } from './weather/sample-weather-source';
 
 interface DevSourceOptions extends Pick<Services, 'clock' | 'files'> {
   apiUrl: string | undefined;
@@ -16,5 +17,6 @@ export function createDevSources(options: DevSourceOptions): ServerSources {
   const isReachable = () => !isFaultActive('offline') && !isFaultActive('serverUnreachable');
   return {
     airspaceSource: createFakeAirspaceSource(options, isReachable),
+    weatherSource: createSampleWeatherSource(options.clock, isFaultActive, isReachable),
   };
 }

@@ -8,6 +8,8 @@ import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { startTrafficMonitor } from './traffic/start-traffic-monitor';
 import type { TrafficMonitor } from './traffic/traffic-monitor';
+import { startWeatherMonitor } from './weather/start-weather-monitor';
+import type { WeatherMonitor } from './weather/weather-monitor';
 
 /** The long-lived part of the app. It runs whether or not a screen is mounted. */
 export interface Runtime {
@@ -17,6 +19,7 @@ export interface Runtime {
   alertDevice: AlertDeviceStore;
   database: AppDatabase;
   airspace: AirspaceMonitor;
+  weather: WeatherMonitor;
   stop: () => void;
 }
 
@@ -35,6 +38,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     deviceState: device.state,
     trafficSnapshot: traffic.snapshot,
   });
+  const weather = startWeatherMonitor({ services, deviceState: device.state, traffic });
 
   return {
     settings,
@@ -43,7 +47,9 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     alertDevice: createAlertDeviceStore(services),
     database,
     airspace,
+    weather,
     stop() {
+      weather.stop();
       airspace.stop();
       stopBackgroundOperation();
       traffic.stop();

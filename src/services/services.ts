@@ -6,6 +6,7 @@ import type { MapComponents } from './map';
 import type { AlertAudio, Clipboard, Dialogs, Haptics, Notifications, Speech } from './outputs';
 import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
 import type { AppLifecycle, Clock, Connectivity, KeyValueStore, Permissions } from './system';
+import type { WeatherSource } from './weather-source';
 
 /** Everything outside the app's own code. Each entry point builds one and registers the app. */
 export interface Services {
@@ -17,6 +18,7 @@ export interface Services {
   database: DatabaseDriver;
   files: Files;
   airspaceSource: AirspaceSource;
+  weatherSource: WeatherSource;
 
   remoteIdScanner: RemoteIdScanner;
   udpListener: UdpListener;

@@ -16,6 +16,7 @@ import {
   createFakeNotifications,
   createFakeSpeech,
 } from './fake-outputs';
+import { createFakeWeatherSource } from './fake-weather-source';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -31,6 +32,7 @@ export function createFakeServices({ permissions }: { permissions?: PermissionSt
     database: createLokiDriver({ isPersistent: false }),
     files,
     airspaceSource: createFakeAirspaceSource({ clock, files }),
+    weatherSource: createFakeWeatherSource(clock),
     audio: createFakeAudio(),
     haptics: createFakeHaptics(),
     speech: createFakeSpeech(),

@@ -16,6 +16,13 @@ export const FAULT_LABELS = {
   alertDeviceSlowRead: 'Alert device reads slowly',
   alertDeviceClamping: 'Alert device clamps range',
   alertDeviceUnsupported: 'Wrong alert device',
+  calmWeather: 'Calm weather',
+  severeWeather: 'Severe weather',
+  slowWeather: 'Weather loads slowly',
+  forecastUnavailable: 'Forecast unavailable',
+  weatherAlertsUnavailable: 'Weather alerts unavailable',
+  metarUnavailable: 'METAR unavailable',
+  weatherNotCovered: 'No alert or METAR coverage',
 };
 
 export type FaultName = keyof typeof FAULT_LABELS;

@@ -1,8 +1,9 @@
 import type { Services } from '../services';
 import { createApiClient } from './api-client';
 import { createHttpAirspaceSource } from './http-airspace-source';
+import { createHttpWeatherSource } from './http-weather-source';
 
-export type ServerSources = Pick<Services, 'airspaceSource'>;
+export type ServerSources = Pick<Services, 'airspaceSource' | 'weatherSource'>;
 
 /** Without a `baseUrl` every request fails as `notConfigured`, and the app uses its stored data. */
 export function createHttpSources(
@@ -12,5 +13,6 @@ export function createHttpSources(
   const client = createApiClient({ baseUrl, clock, files });
   return {
     airspaceSource: createHttpAirspaceSource(client),
+    weatherSource: createHttpWeatherSource(client),
   };
 }
