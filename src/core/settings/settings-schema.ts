@@ -2,6 +2,7 @@ import { array, boolean, mixed, number, object, string, type ObjectSchema } from
 
 import { createQuantitySchema, getSpeedInputUnit, UNITLESS_INPUT } from '../units/quantity-input';
 import { LENGTH_UNITS, SPEED_UNITS, type Units } from '../units/units';
+import { MAX_WIND_LIMIT_KT, MIN_WIND_LIMIT_KT } from '../weather/wind-limit';
 import { createAlertSettingsSchema } from './alert-settings-schema';
 import {
   DEFAULT_SETTINGS,
@@ -24,8 +25,8 @@ export function createWindLimitSchema(units: Units) {
   return createQuantitySchema({
     label: 'Wind limit',
     unit: getSpeedInputUnit(units),
-    min: 5,
-    max: 60,
+    min: MIN_WIND_LIMIT_KT,
+    max: MAX_WIND_LIMIT_KT,
   });
 }
 

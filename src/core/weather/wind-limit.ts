@@ -4,6 +4,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { getSpeedUnit, type Units } from '../units/units';
 
+export const MIN_WIND_LIMIT_KT = 5;
+export const MAX_WIND_LIMIT_KT = 60;
+
 /** Compares the speeds as they are displayed, so that "21" never exceeds a limit of "21". */
 export function exceedsWindLimit(speedKt: number | null, limitKt: number, units: Units): boolean {
   const { factor } = getSpeedUnit(units);

@@ -1,0 +1,56 @@
+import type { PreviewPage } from '../../automation/preview-page';
+import { clickButton, scrollToHeading } from '../page-actions';
+import type { ScreenshotState } from '../screenshot-state';
+
+function scrollToMetar({ page }: PreviewPage): Promise<void> {
+  return page.getByRole('link', { name: 'Open-Meteo.com' }).scrollIntoViewIfNeeded();
+}
+
+const weatherStates: ScreenshotState[] = [
+  { name: 'weather' },
+  { name: 'weather-metar', interact: scrollToMetar },
+  { name: 'weather-metric', settings: { units: { length: 'm', speed: 'kmh' } } },
+  { name: 'weather-calm', faults: ['calmWeather'] },
+  { name: 'weather-severe', faults: ['severeWeather'] },
+  { name: 'weather-alert', interact: ({ page }) => clickButton(page, /^Wind Advisory/) },
+  { name: 'weather-alert-ended', route: '/weather/alert?id=expired' },
+  {
+    name: 'weather-wind-limit',
+    async interact({ page }) {
+      await clickButton(page, 'Edit wind limit');
+      await scrollToHeading(page, 'Gusts against your 21 kt limit');
+    },
+  },
+  { name: 'weather-loading', faults: ['slowWeather'], timeS: 3 },
+  { name: 'weather-locating', faults: ['gpsLost', 'noReceiver'] },
+  { name: 'weather-location-denied', permissions: { location: 'denied' } },
+  { name: 'weather-offline-empty', faults: ['offline'] },
+  {
+    name: 'weather-offline',
+    async interact({ setFaultActive, advanceTime }) {
+      await setFaultActive('offline', true);
+      await advanceTime(18 * 60_000);
+    },
+  },
+  { name: 'weather-server-unreachable-empty', faults: ['serverUnreachable'] },
+  {
+    name: 'weather-server-unreachable',
+    async interact({ setFaultActive, advanceTime }) {
+      await setFaultActive('serverUnreachable', true);
+      await advanceTime(6 * 60_000);
+    },
+  },
+  { name: 'weather-forecast-unavailable', faults: ['forecastUnavailable'] },
+  {
+    name: 'weather-alerts-unavailable',
+    faults: ['weatherAlertsUnavailable', 'metarUnavailable'],
+    interact: scrollToMetar,
+  },
+  { name: 'weather-not-covered', faults: ['weatherNotCovered'], interact: scrollToMetar },
+];
+
+export const states: ScreenshotState[] = weatherStates.map((state) => ({
+  route: '/weather',
+  scenario: 'noTraffic',
+  ...state,
+}));

@@ -1,0 +1,1 @@
+export { WeatherAlertScreen as default } from '../../../features/weather/weather-alert-screen';

@@ -1,0 +1,99 @@
+import type { WeatherAlert, WeatherSnapshot } from '@drone-airspace/contract';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { formatAlertPeriod } from '../../core/weather/format-weather';
+import {
+  Badge,
+  Icon,
+  IconTile,
+  ListCard,
+  ListRow,
+  Text,
+  Touchable,
+  type ListRowProps,
+} from '../../ui';
+import { SEVERITY_BADGES } from './alert-severity';
+
+const STATUS_ROWS = {
+  ok: { icon: CircleCheck, iconColor: 'success', title: 'No weather alerts' },
+  outdated: {
+    icon: CircleAlert,
+    iconColor: 'stale',
+    title: 'New alerts are unknown',
+    subtitle: 'Others may be in effect where you are now.',
+  },
+  unavailable: {
+    icon: CircleAlert,
+    iconColor: 'caution',
+    title: 'Weather alerts unavailable',
+    subtitle: 'Some may be in effect. Check another source before you fly.',
+  },
+  notCovered: {
+    icon: Info,
+    iconColor: 'stale',
+    title: 'No alert coverage here',
+    subtitle: 'Check the local weather service before you fly.',
+  },
+} satisfies Record<string, ListRowProps>;
+
+interface AlertsCardProps {
+  alerts: readonly WeatherAlert[];
+  alertsStatus: WeatherSnapshot['alertsStatus'];
+  isCurrent: boolean;
+  nowEpochMs: number;
+}
+
+export function AlertsCard({ alerts, alertsStatus, isCurrent, nowEpochMs }: AlertsCardProps) {
+  const status = isCurrent ? alertsStatus : 'outdated';
+  return (
+    <ListCard>
+      {alerts.map((alert) => (
+        <AlertRow key={alert.id} alert={alert} nowEpochMs={nowEpochMs} />
+      ))}
+      {(status !== 'ok' || alerts.length === 0) && <ListRow {...STATUS_ROWS[status]} />}
+    </ListCard>
+  );
+}
+
+function AlertRow({ alert, nowEpochMs }: { alert: WeatherAlert; nowEpochMs: number }) {
+  const badge = SEVERITY_BADGES[alert.severity];
+  const period = formatAlertPeriod(alert, nowEpochMs);
+  return (
+    <Touchable
+      onPress={() => router.navigate({ pathname: '/weather/alert', params: { id: alert.id } })}
+      style={styles.row}
+    >
+      <IconTile icon={TriangleAlert} color={badge.color} />
+      <View style={styles.summary}>
+        <View style={styles.titles}>
+          <Text weight="semibold">{alert.title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {period}
+          </Text>
+        </View>
+        <Badge {...badge} />
+      </View>
+      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 4,
+    marginLeft: 12,
+    marginRight: 4,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatClockTime } from '../../core/units/format-time';
+import { isWeatherNear, isWeatherStale } from '../../core/weather/current-weather';
+import { NoticeRow } from '../../map/map-notice';
+import { useRuntime, useServices } from '../../providers/app-context';
+import { useEpochMs } from '../../providers/use-epoch-ms';
+import { useSettings } from '../../providers/use-runtime-state';
+import {
+  EmptyState,
+  IconTile,
+  InlineMessage,
+  ListCard,
+  Screen,
+  ScreenScrollView,
+  Text,
+  TitleHeader,
+} from '../../ui';
+import { useWeatherNotice } from './use-weather-notice';
+import { WeatherReport } from './weather-report';
+import { WeatherSkeleton } from './weather-skeleton';
+
+/** Tracks only the refreshes that the user starts, so that a scheduled one shows no spinner. */
+function useManualRefresh() {
+  const { weather } = useRuntime();
+  const { dialogs } = useServices();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshWeather(): Promise<void> {
+    setIsRefreshing(true);
+    await weather.refreshWeather();
+    setIsRefreshing(false);
+    if (weather.state.getState().failure !== null) {
+      dialogs.showToast('Could not update the weather', 'error');
+    }
+  }
+
+  return { isRefreshing, onRefresh: () => void refreshWeather() };
+}
+
+export function WeatherScreen() {
+  const weather = useStore(useRuntime().weather.state);
+  const fixedSite = useSettings((settings) => settings.alerts.fixedSite);
+  const nowEpochMs = useEpochMs();
+  const refresh = useManualRefresh();
+  const { position, snapshot, hasStorageFailed } = weather;
+  const isNear = snapshot !== null && position !== null && isWeatherNear(snapshot, position);
+  const isCurrent = isNear && !isWeatherStale(snapshot, nowEpochMs);
+  const notice = useWeatherNotice({ weather, isCurrent, nowEpochMs, onRetry: refresh.onRefresh });
+
+  const updateTime = snapshot && (
+    <Text
+      variant="caption"
+      color={isCurrent ? 'textSecondary' : 'caution'}
+      align="right"
+      maxFontSizeMultiplier={1.3}
+      style={styles.updateTime}
+    >
+      {`Updated ${formatClockTime(Date.parse(snapshot.fetchedAt), nowEpochMs)}`}
+    </Text>
+  );
+
+  return (
+    <Screen header={<TitleHeader title="Weather" trailing={updateTime} />}>
+      <ScreenScrollView refresh={refresh}>
+        {snapshot === null && notice?.isPending === true && <WeatherSkeleton {...notice} />}
+        {snapshot === null && notice?.isPending === false && (
+          <EmptyState
+            {...notice}
+            illustration={<IconTile icon={notice.icon} color={notice.color} size={88} />}
+          />
+        )}
+        {snapshot !== null && (
+          <>
+            {notice && (
+              <ListCard>
+                <NoticeRow {...notice} />
+              </ListCard>
+            )}
+            {fixedSite && isNear && (
+              <InlineMessage
+                message={`This is the weather at your fixed site, ${fixedSite.name}.`}
+              />
+            )}
+            {hasStorageFailed && (
+              <InlineMessage kind="caution" message="Could not save this report for offline use." />
+            )}
+            <WeatherReport snapshot={snapshot} isCurrent={isCurrent} nowEpochMs={nowEpochMs} />
+          </>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  updateTime: { flexShrink: 1 },
+});

@@ -1,0 +1,100 @@
+import type { WeatherConditions } from '@drone-airspace/contract';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { METERS_PER_FOOT } from '../../core/units/conversions';
+import { formatBearing, getCompassPoint } from '../../core/units/format-direction';
+import { toSpeedQuantity } from '../../core/units/format-quantity';
+import { getLengthUnit, type Units } from '../../core/units/units';
+import { exceedsWindLimit } from '../../core/weather/wind-limit';
+import { useSettings, useUnits } from '../../providers/use-runtime-state';
+import { Card, Metric, MetricRow } from '../../ui';
+import { WindCompass } from './wind-compass';
+
+/** The card's width from which two columns of metrics fit beside the compass. */
+const MIN_WIDE_CARD_WIDTH = 340;
+
+/** Rounds to tens, because the forecast's levels are approximate: 80 m reads as 260 ft. */
+function formatHeightLabel(heightM: number, units: Units): string {
+  const { symbol, factor } = getLengthUnit(units);
+  return `At ${Math.round(((heightM / METERS_PER_FOOT) * factor) / 10) * 10} ${symbol}`;
+}
+
+function useIsOverWindLimit(speedKt: number | null): boolean {
+  return useSettings(({ windLimitKt, units }) => exceedsWindLimit(speedKt, windLimitKt, units));
+}
+
+interface WindCardProps {
+  conditions: WeatherConditions;
+  isCurrent: boolean;
+}
+
+export function WindCard({ conditions, isCurrent }: WindCardProps) {
+  const { windKt, windDirDeg, gustKt, wind80mKt, wind120mKt } = conditions;
+  const units = useUnits();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [cardWidth, setCardWidth] = useState(windowWidth);
+  const isWide = cardWidth >= MIN_WIDE_CARD_WIDTH * fontScale;
+  const currentColor = useIsOverWindLimit(windKt) ? 'warning' : 'accent';
+  const isCalm = windKt !== null && Math.round(windKt) === 0;
+  const directionDeg = isCalm ? null : windDirDeg;
+
+  const windsAloft = (
+    <MetricRow>
+      <SpeedMetric label={formatHeightLabel(80, units)} speedKt={wind80mKt} />
+      <SpeedMetric label={formatHeightLabel(120, units)} speedKt={wind120mKt} />
+    </MetricRow>
+  );
+
+  return (
+    <Card
+      style={styles.card}
+      onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
+    >
+      <View style={styles.row}>
+        <WindCompass
+          speed={windKt === null ? null : toSpeedQuantity(windKt, units)}
+          directionDeg={directionDeg}
+          color={isCurrent ? currentColor : 'stale'}
+        />
+        <View style={[styles.metrics, isWide && styles.wideMetrics]}>
+          <MetricRow>
+            {directionDeg === null ? (
+              <Metric label="Direction" value={isCalm ? 'Calm' : null} />
+            ) : (
+              <Metric
+                label="From"
+                value={formatBearing(directionDeg)}
+                unit={getCompassPoint(directionDeg).abbreviation}
+              />
+            )}
+            <SpeedMetric label="Gusts" speedKt={gustKt} />
+          </MetricRow>
+          {isWide && windsAloft}
+        </View>
+      </View>
+      {!isWide && windsAloft}
+    </Card>
+  );
+}
+
+function SpeedMetric({ label, speedKt }: { label: string; speedKt: number | null }) {
+  const units = useUnits();
+  const isOverLimit = useIsOverWindLimit(speedKt);
+  if (speedKt === null) return <Metric label={label} value={null} />;
+  return (
+    <Metric
+      label={label}
+      {...toSpeedQuantity(speedKt, units)}
+      color={isOverLimit ? 'warning' : 'text'}
+      caption={isOverLimit ? 'Over limit' : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  metrics: { flex: 1, gap: 16 },
+  wideMetrics: { marginLeft: 8 },
+});

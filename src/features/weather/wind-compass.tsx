@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+
+import { RADIANS_PER_DEGREE } from '../../core/geo/geodesy';
+import { getCompassPoint } from '../../core/units/format-direction';
+import { formatQuantity, type Quantity } from '../../core/units/format-quantity';
+import { CenteredSvg, FONT_FAMILIES, Text, useTheme, type ColorName } from '../../ui';
+
+export const COMPASS_SIZE = 124;
+
+const CARDINAL_LABELS = ['N', 'E', 'S', 'W'];
+const LABEL_RADIUS = 55;
+const LABEL_FONT_SIZE = 12;
+/** Moves a capital letter's center, not its baseline, to the label's position. */
+const LABEL_BASELINE_OFFSET = 4.4;
+const TICK_ANGLES_DEG = Array.from({ length: 36 }, (_, index) => index * 10).filter(
+  (angleDeg) => angleDeg % 90 !== 0,
+);
+
+interface WindCompassProps {
+  speed: Quantity | null;
+  /** The direction that the wind comes from. */
+  directionDeg: number | null;
+  color: ColorName;
+}
+
+function describeWind(speed: Quantity | null, directionDeg: number | null): string {
+  if (speed === null) return 'Wind unknown';
+  const origin = directionDeg === null ? '' : ` from the ${getCompassPoint(directionDeg).name}`;
+  return `Wind ${formatQuantity(speed)}${origin}`;
+}
+
+/** North is up. The arrow starts at a dot on the upwind side, and points where the wind blows. */
+export function WindCompass({ speed, directionDeg, color }: WindCompassProps) {
+  const { colors } = useTheme();
+  return (
+    <View accessible role="img" aria-label={describeWind(speed, directionDeg)}>
+      <CenteredSvg size={COMPASS_SIZE}>
+        <CompassDial />
+        {directionDeg !== null && (
+          <G transform={`rotate(${directionDeg})`} fill={colors[color]} stroke={colors[color]}>
+            <Circle cy={-44} r={3.5} />
+            <Path d="M0 -44V-29M0 29V38" strokeWidth={2.5} strokeLinecap="round" />
+            <Path d="M0 48L-6 36H6Z" strokeLinejoin="round" />
+          </G>
+        )}
+      </CenteredSvg>
+      <View style={styles.center}>
+        <Text variant="title" isNumeric allowFontScaling={false} style={styles.speed}>
+          {speed?.value ?? '–'}
+        </Text>
+        <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.unit}>
+          {speed?.unit ?? 'Unknown'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function CompassDial() {
+  const { colors } = useTheme();
+  return (
+    <>
+      {TICK_ANGLES_DEG.map((angleDeg) => (
+        <Line
+          key={angleDeg}
+          y1={-58}
+          y2={-52}
+          transform={`rotate(${angleDeg})`}
+          stroke={angleDeg % 30 === 0 ? colors.stale : colors.border}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+        />
+      ))}
+      {CARDINAL_LABELS.map((label, index) => (
+        <SvgText
+          key={label}
+          x={LABEL_RADIUS * Math.sin(index * 90 * RADIANS_PER_DEGREE)}
+          y={LABEL_BASELINE_OFFSET - LABEL_RADIUS * Math.cos(index * 90 * RADIANS_PER_DEGREE)}
+          fill={colors.textSecondary}
+          fontFamily={FONT_FAMILIES.semibold}
+          fontSize={LABEL_FONT_SIZE}
+          textAnchor="middle"
+        >
+          {label}
+        </SvgText>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  speed: { fontSize: 28, lineHeight: 32 },
+  unit: { marginTop: -3 },
+});
