@@ -1,7 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './icon';
@@ -74,9 +81,12 @@ interface FrameProps {
 function BottomFrame({ header, children }: FrameProps) {
   const insets = useSafeAreaInsets();
   const initialHeight = useSheetCoverage().bottom;
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [initialHeight, '100%'], [initialHeight]);
   return (
     <BottomSheet
+      ref={sheetRef}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
       accessibilityRole={null}
@@ -85,10 +95,15 @@ function BottomFrame({ header, children }: FrameProps) {
       topInset={insets.top + 8}
       enableDynamicSizing={false}
       enablePanDownToClose
+      onChange={(index) => setIsExpanded(index === 1)}
       onClose={closeSheet}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      handleComponent={null}
     >
+      <SheetHandle
+        isExpanded={isExpanded}
+        onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+      />
       {header}
       <BottomSheetScrollView>
         <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
@@ -98,13 +113,25 @@ function BottomFrame({ header, children }: FrameProps) {
 }
 
 function SheetBackground({ style }: Pick<ViewProps, 'style'>) {
+  const { surface, border } = useTheme().colors;
   return (
-    <View style={[style, styles.background, { backgroundColor: useTheme().colors.surface }]} />
+    <View style={[style, styles.background, { backgroundColor: surface, borderColor: border }]} />
   );
 }
 
-function SheetHandle() {
-  return <View style={[styles.handle, { backgroundColor: useTheme().colors.border }]} />;
+/** The handle is a button too, for users who cannot drag. */
+function SheetHandle({ isExpanded, onPress }: { isExpanded: boolean; onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={isExpanded ? 'Collapse sheet' : 'Expand sheet'}
+      hitSlop={{ bottom: 25 }}
+      onPress={onPress}
+      style={styles.handleButton}
+    >
+      <View style={[styles.handle, { backgroundColor: useTheme().colors.border }]} />
+    </Pressable>
+  );
 }
 
 function SideFrame({ header, children }: FrameProps) {
@@ -129,12 +156,17 @@ function SideFrame({ header, children }: FrameProps) {
 
 const styles = StyleSheet.create({
   background: {
+    // Only the top of the border is inside the window.
+    marginHorizontal: -1,
+    marginBottom: -1,
+    borderWidth: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.28)',
     pointerEvents: 'none',
   },
-  handle: { alignSelf: 'center', width: 36, height: 5, marginVertical: 7, borderRadius: 3 },
+  handleButton: { alignSelf: 'center', paddingHorizontal: 24, paddingVertical: 7, zIndex: 1 },
+  handle: { width: 36, height: 5, borderRadius: 3 },
   sidePanel: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRightWidth: 1 },
   header: {
     flexDirection: 'row',

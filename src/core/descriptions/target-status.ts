@@ -1,6 +1,11 @@
 import type { AlertExemption, ClosestApproach, Target } from '../traffic/target';
 import { getCompassPoint } from '../units/format-direction';
-import { formatDistance, formatQuantity, formatSpeed } from '../units/format-quantity';
+import {
+  formatDistance,
+  formatQuantity,
+  formatSpeed,
+  toDistanceQuantity,
+} from '../units/format-quantity';
 import { formatAge, formatDuration } from '../units/format-time';
 import type { Units } from '../units/units';
 import { capitalizeText, joinText } from './join-text';
@@ -51,7 +56,12 @@ export function describeClosestApproach(
   { timeS, distanceNm }: ClosestApproach,
   units: Units,
 ): string {
-  return `Closest in ${formatSeconds(timeS)} at ${formatDistance(distanceNm, units)}`;
+  const distance = toDistanceQuantity(distanceNm, units);
+  const prefix = `Closest in ${formatSeconds(timeS)}`;
+  // "At 900 ft" would read as an altitude.
+  return distance.unit === units.length
+    ? `${prefix}, ${formatQuantity(distance)} away`
+    : `${prefix} at ${formatQuantity(distance)}`;
 }
 
 /** Returns the most important fact about `target`, for the second line of its row. */

@@ -10,13 +10,19 @@ import { hasBannerTarget } from '../traffic/alert-banner/describe-alert';
 import { useAlertAnnouncements } from '../traffic/alert-banner/use-alert-announcements';
 import { useMapExposure } from './use-map-exposure';
 
+interface AlertBannerFrameProps {
+  /** Set when `children` do not show the current route. */
+  isAlwaysDocked?: boolean;
+  children: ReactNode;
+}
+
 /**
  * Docks the alert banner at the top of every screen but the Map, which has its own. The banner
  * counts as part of the top safe area, so headers and sheets move below it and stay usable.
  */
-export function AlertBannerFrame({ children }: { children: ReactNode }) {
+export function AlertBannerFrame({ isAlwaysDocked = false, children }: AlertBannerFrameProps) {
   useAlertAnnouncements();
-  const isMapBannerVisible = useMapExposure() === 'full';
+  const isMapBannerVisible = useMapExposure() === 'full' && !isAlwaysDocked;
   const isDocked = useTraffic(({ targets }) => hasBannerTarget(targets)) && !isMapBannerVisible;
   const hasWarning = useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');
 

@@ -3,25 +3,28 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState, IconTile, Screen, SCREEN_CONTENT_STYLE, Text } from '../../ui';
+import { AlertBannerFrame } from './alert-banner-frame';
 import { AppFrame } from './app-frame';
 
 /** Replaces the screens after a render error. The runtime is outside React, so alerts continue. */
 export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
   return (
     <AppFrame>
-      <Screen header={null} hasBottomInset>
-        <ScrollView contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}>
-          <EmptyState
-            illustration={<IconTile icon={TriangleAlert} color="caution" size={64} />}
-            title="This screen stopped working"
-            message="Traffic is still being monitored, and alerts will still sound."
-            action={{ label: 'Try again', onPress: () => void retry() }}
-          />
-          <Text selectable variant="caption" color="textSecondary" align="center">
-            {error.message}
-          </Text>
-        </ScrollView>
-      </Screen>
+      <AlertBannerFrame isAlwaysDocked>
+        <Screen header={null} hasBottomInset>
+          <ScrollView contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}>
+            <EmptyState
+              illustration={<IconTile icon={TriangleAlert} color="caution" size={64} />}
+              title="This screen stopped working"
+              message="Traffic is still being monitored, and alerts will still sound."
+              action={{ label: 'Try again', onPress: () => void retry() }}
+            />
+            <Text selectable variant="caption" color="textSecondary" align="center">
+              {error.message}
+            </Text>
+          </ScrollView>
+        </Screen>
+      </AlertBannerFrame>
     </AppFrame>
   );
 }

@@ -28,7 +28,7 @@ type RingSettings = Pick<AlertSettings, 'cautionRangeNm' | 'warningRangeNm' | 'r
 export function listRings(settings: RingSettings, pointsPerNm: number, units: Units): Ring[] {
   const { cautionRangeNm, warningRangeNm, rangeRingSpacingNm } = settings;
   const { symbol, factor } = getDistanceUnit(units);
-  const formatRadius = (radiusNm: number) => String(Number((radiusNm * factor).toPrecision(2)));
+  const formatRadius = (radiusNm: number) => String(Number((radiusNm * factor).toFixed(2)));
   const isLegible = (gapNm: number) => Math.abs(gapNm) * pointsPerNm >= MIN_RING_GAP;
   const createAlertRing = (kind: Ring['kind'], radiusNm: number, gapNm: number): Ring => ({
     kind,

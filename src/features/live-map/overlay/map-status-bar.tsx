@@ -64,7 +64,7 @@ function StatusItem({ name, status }: { name: string; status: ItemStatus }) {
       style={styles.item}
     >
       <Icon icon={status.icon} color={status.color} size={16} />
-      <Text variant="caption" weight="semibold" isNumeric maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
         {status.shortLabel}
       </Text>
     </Touchable>

@@ -1,0 +1,127 @@
+import type { PreviewPage } from '../../automation/preview-page';
+import type { ScreenshotState } from '../screenshot-state';
+
+const WARNING_TIME_S = 55;
+
+function pressButtons(...names: (string | RegExp)[]) {
+  return async ({ page, waitUntilSettled }: PreviewPage) => {
+    for (const name of names) {
+      await page.getByRole('button', { name }).first().click();
+      await waitUntilSettled();
+    }
+  };
+}
+
+async function panMap({ page }: PreviewPage): Promise<void> {
+  const box = await page.getByLabel('Your position', { exact: true }).boundingBox();
+  if (box === null) throw new Error('The ownship marker is not visible');
+  await page.mouse.move(box.x - 30, box.y);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 150, box.y + 60, { steps: 8 });
+  await page.mouse.up();
+}
+
+function scrollToText(text: string, ...buttonNames: (string | RegExp)[]) {
+  return async (preview: PreviewPage) => {
+    await pressButtons(...buttonNames)(preview);
+    const expandButton = preview.page.getByRole('button', { name: 'Expand sheet' });
+    if (await expandButton.isVisible()) await pressButtons('Expand sheet')(preview);
+    await preview.page.getByText(text).scrollIntoViewIfNeeded();
+  };
+}
+
+const MAP_STATES: ScreenshotState[] = [
+  { name: 'map-default' },
+  { name: 'map-converging', timeS: 30 },
+  { name: 'map-warning', timeS: WARNING_TIME_S },
+  { name: 'map-warning-muted', timeS: WARNING_TIME_S, interact: pressButtons('Mute 10 min') },
+  {
+    name: 'map-several-warnings',
+    timeS: WARNING_TIME_S,
+    settings: { alerts: { warningRangeNm: 2.8 } },
+  },
+  { name: 'map-own-drone', scenario: 'ownDrone', timeS: WARNING_TIME_S },
+  {
+    name: 'map-track-up',
+    scenario: 'inFlight',
+    timeS: WARNING_TIME_S,
+    settings: { mapOrientation: 'trackUp' },
+  },
+  { name: 'map-fixed-site', scenario: 'airportWatch' },
+  { name: 'map-edge-cases', scenario: 'edgeCases' },
+  { name: 'map-dense', scenario: 'dense', timeS: 5, settings: { alerts: { cautionRangeNm: 10 } } },
+  { name: 'map-mute-all', faults: ['lowVolume'], interact: pressButtons('Mute all') },
+  { name: 'map-edge-pointers', timeS: WARNING_TIME_S, interact: panMap },
+  { name: 'map-following', interact: pressButtons(/N738GE/, /^Follow$/, 'Close') },
+  { name: 'map-metric', timeS: WARNING_TIME_S, settings: { units: { length: 'm', speed: 'kmh' } } },
+  {
+    name: 'map-permissions-denied',
+    faults: ['noReceiver'],
+    permissions: { location: 'denied', bluetooth: 'denied' },
+  },
+  { name: 'map-port-in-use', faults: ['portInUse', 'serverUnreachable'] },
+  {
+    name: 'map-sources-lost',
+    async interact({ setFaultActive, advanceTime }) {
+      for (const fault of ['heartbeatTimeout', 'bluetoothOff', 'gpsLost', 'offline'] as const) {
+        await setFaultActive(fault, true);
+      }
+      await advanceTime(17_000);
+    },
+  },
+  { name: 'map-layers', route: '/layers' },
+  { name: 'map-legend', route: '/layers', interact: scrollToText('A label gives the height') },
+];
+
+const TARGET_STATES: ScreenshotState[] = [
+  { name: 'target-drone', route: '/traffic', interact: pressButtons(/7C21/) },
+  {
+    name: 'target-warning',
+    route: '/traffic',
+    timeS: WARNING_TIME_S,
+    interact: pressButtons(/N911MH/),
+  },
+  {
+    name: 'target-emergency',
+    route: '/traffic',
+    scenario: 'edgeCases',
+    interact: pressButtons(/N7700E/),
+  },
+  {
+    name: 'target-unknown-values',
+    route: '/traffic',
+    scenario: 'edgeCases',
+    interact: pressButtons(/Unidentified drone/),
+  },
+  {
+    name: 'target-long-text',
+    route: '/traffic',
+    scenario: 'edgeCases',
+    interact: scrollToText('This is my drone', /Drone …WWWW/),
+  },
+  {
+    name: 'target-removed',
+    route: '/traffic',
+    faults: ['noReceiver'],
+    async interact(preview) {
+      await pressButtons(/7C21/)(preview);
+      await preview.setFaultActive('bluetoothOff', true);
+      await preview.advanceTime(62_000);
+    },
+  },
+];
+
+const TRAFFIC_STATES: ScreenshotState[] = [
+  { name: 'traffic-list', route: '/traffic' },
+  { name: 'traffic-converging', route: '/traffic', timeS: 30 },
+  { name: 'traffic-warning', route: '/traffic', timeS: WARNING_TIME_S },
+  {
+    name: 'traffic-edge-cases',
+    route: '/traffic',
+    scenario: 'edgeCases',
+    interact: pressButtons('Filter traffic'),
+  },
+  { name: 'traffic-empty', route: '/traffic', scenario: 'noTraffic', faults: ['noReceiver'] },
+];
+
+export const states = [...MAP_STATES, ...TARGET_STATES, ...TRAFFIC_STATES];

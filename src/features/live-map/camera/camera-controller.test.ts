@@ -1,0 +1,189 @@
+import { createStore } from 'zustand/vanilla';
+
+import { buildOwnship, buildTarget, buildTrafficSnapshot } from '../../../../test/builders/traffic';
+import { computeDestination } from '../../../core/geo/geodesy';
+import { projectCoordinate } from '../../../core/geo/projection';
+import { DEFAULT_SETTINGS } from '../../../core/settings/settings';
+import { createMapStore } from '../../../map/map-store';
+import { createLiveMapStore } from '../live-map-store';
+import { startCameraController } from './camera-controller';
+
+const CENTER = { lat: 37.49, lon: -122.18 };
+const NORTH = computeDestination(CENTER, 2, 0);
+const OPERATOR_POSITION = computeDestination(CENTER, 1.7, 0);
+const DRONE = buildTarget({
+  key: 'drone',
+  kind: 'drone',
+  position: NORTH,
+  operator: { position: OPERATOR_POSITION },
+});
+
+function startController(settingsOverrides = {}) {
+  const mapStore = createMapStore({
+    camera: { center: CENTER, zoom: 5, headingDeg: 0 },
+    width: 400,
+    height: 800,
+  });
+  const moveCamera = jest.fn(mapStore.handleCameraIdle);
+  const snapshot = createStore(() => buildTrafficSnapshot({ targets: [DRONE] }));
+  const compassHeadingDeg = createStore(() => 70);
+  const settings = { state: createStore(() => ({ ...DEFAULT_SETTINGS, ...settingsOverrides })) };
+  const liveMap = createLiveMapStore();
+  let nowMs = 0;
+  const stop = startCameraController({
+    map: { state: mapStore.state, moveCamera },
+    liveMap,
+    runtime: { traffic: { snapshot, compassHeadingDeg }, settings },
+    clock: { getMonotonicMs: () => nowMs },
+    isMotionReduced: false,
+  });
+  moveCamera.mockClear();
+
+  const getCamera = () => mapStore.state.getState().liveViewport.camera;
+  return {
+    liveMap,
+    moveCamera,
+    stop,
+    getCamera,
+    projectToScreen(coordinate) {
+      const { x, y } = projectCoordinate(mapStore.state.getState().liveViewport, coordinate);
+      return [Math.round(x), Math.round(y)];
+    },
+    reportZoom: (zoom) => mapStore.handleCameraMove({ ...getCamera(), zoom }),
+    publishSnapshot(change, delayMs = 500) {
+      nowMs += delayMs;
+      snapshot.setState(change);
+    },
+  };
+}
+
+it('first fits the caution ring to the view', () => {
+  const { projectToScreen } = startController();
+
+  expect(projectToScreen(computeDestination(CENTER, 3, 90))).toEqual([376, 400]);
+});
+
+it('keeps the alert center in the middle of the free area', () => {
+  const { liveMap, publishSnapshot, projectToScreen } = startController();
+
+  liveMap.state.setState({ freeArea: { left: 0, top: 200, right: 400, bottom: 800 } });
+  publishSnapshot({ alertCenter: NORTH });
+
+  expect(projectToScreen(NORTH)).toEqual([200, 500]);
+});
+
+it('does not move for GPS noise', () => {
+  const { moveCamera, publishSnapshot } = startController();
+
+  publishSnapshot({ alertCenter: computeDestination(CENTER, 0.003, 0) });
+
+  expect(moveCamera).not.toHaveBeenCalled();
+});
+
+it('stops following after a pan', () => {
+  const { liveMap, moveCamera, publishSnapshot } = startController();
+
+  liveMap.handleUserPan();
+  publishSnapshot({ alertCenter: NORTH });
+
+  expect(moveCamera).not.toHaveBeenCalled();
+});
+
+it('keeps the zoom of the user while following', () => {
+  const { getCamera, publishSnapshot, reportZoom } = startController();
+
+  reportZoom(15);
+  publishSnapshot({ alertCenter: NORTH });
+
+  expect(getCamera()).toMatchObject({ center: { lat: expect.closeTo(NORTH.lat, 5) }, zoom: 15 });
+});
+
+it('does not move during a pinch', () => {
+  const { moveCamera, publishSnapshot, reportZoom } = startController();
+
+  reportZoom(15);
+  publishSnapshot({ alertCenter: NORTH }, 100);
+
+  expect(moveCamera).not.toHaveBeenCalled();
+});
+
+it('fits the caution ring again on recenter', () => {
+  const { liveMap, projectToScreen, publishSnapshot, reportZoom } = startController();
+  reportZoom(15);
+  publishSnapshot({});
+
+  liveMap.recenterCamera();
+
+  expect(projectToScreen(computeDestination(CENTER, 3, 90))).toEqual([376, 400]);
+});
+
+it('frames a selected drone with its operator above the sheet', () => {
+  const { liveMap, projectToScreen } = startController();
+
+  liveMap.selectTarget('drone');
+  liveMap.state.setState({ freeArea: { left: 0, top: 0, right: 400, bottom: 320 } });
+
+  expect([projectToScreen(NORTH), projectToScreen(OPERATOR_POSITION)]).toEqual([
+    [200, 64],
+    [200, 256],
+  ]);
+});
+
+it('does not take a frame of its own animation for a pinch', () => {
+  const { liveMap, moveCamera, reportZoom } = startController();
+  moveCamera.mockImplementation(() => undefined);
+  liveMap.selectTarget('drone');
+
+  reportZoom(13);
+
+  expect(liveMap.state.getState().isFramingSelection).toBe(true);
+});
+
+it('returns to the previous view when the selection ends', () => {
+  const { liveMap, getCamera } = startController();
+  const previousCamera = getCamera();
+  liveMap.selectTarget('drone');
+
+  liveMap.selectTarget(null);
+
+  expect(getCamera()).toEqual(previousCamera);
+});
+
+it('centers a followed target as it moves', () => {
+  const { liveMap, projectToScreen, publishSnapshot } = startController();
+
+  liveMap.followTarget('drone');
+  publishSnapshot({ targets: [{ ...DRONE, position: OPERATOR_POSITION }] });
+
+  expect(projectToScreen(OPERATOR_POSITION)).toEqual([200, 400]);
+});
+
+it('returns to the alert center when the followed target is removed', () => {
+  const { liveMap, projectToScreen, publishSnapshot } = startController();
+  liveMap.handleUserPan();
+  liveMap.followTarget('drone');
+
+  publishSnapshot({ targets: [] });
+
+  expect(projectToScreen(CENTER)).toEqual([200, 400]);
+});
+
+it.each([
+  ['the compass at 5 kt', 5, 70],
+  ['the GPS track above 5 kt', 6, 200],
+])('turns a track-up map to %s', (_, speedKt, expectedHeadingDeg) => {
+  const { getCamera, publishSnapshot } = startController({ mapOrientation: 'trackUp' });
+
+  publishSnapshot({ ownship: buildOwnship({ speedKt, trackDeg: 200 }) });
+
+  expect(getCamera().headingDeg).toBe(expectedHeadingDeg);
+});
+
+it('does not move after it is stopped', () => {
+  const { moveCamera, publishSnapshot, stop } = startController();
+
+  stop();
+  publishSnapshot({ alertCenter: NORTH });
+
+  expect(moveCamera).not.toHaveBeenCalled();
+});

@@ -1,0 +1,53 @@
+import { buildTarget } from '../../../../test/builders/traffic';
+import { placeEdgePointers } from './place-edge-pointers';
+
+const CENTER = { lat: 37.49, lon: -122.18 };
+const FAR_EAST = { lat: 37.49, lon: -121 };
+const VIEWPORT = { camera: { center: CENTER, zoom: 12, headingDeg: 0 }, width: 400, height: 800 };
+const WHOLE_VIEW = { left: 0, top: 0, right: 400, bottom: 800 };
+
+function placePointers(
+  targetFields,
+  { freeArea = WHOLE_VIEW, controlsSize = { width: 0, height: 0 } } = {},
+) {
+  return placeEdgePointers(targetFields.map(buildTarget), VIEWPORT, freeArea, controlsSize);
+}
+
+it('points from the edge toward an alerting target outside the view', () => {
+  expect(placePointers([{ alertLevel: 'caution', position: FAR_EAST }])).toMatchObject([
+    { point: { x: 374, y: 400 }, angleDeg: 90 },
+  ]);
+});
+
+it('points toward an alerting target that a sheet covers', () => {
+  const freeArea = { ...WHOLE_VIEW, bottom: 300 };
+
+  expect(placePointers([{ alertLevel: 'warning', position: CENTER }], { freeArea })).toMatchObject([
+    { point: { x: 200, y: 274 }, angleDeg: 180 },
+  ]);
+});
+
+it.each([
+  ['an alerting target in view', { alertLevel: 'warning', position: CENTER }],
+  ['a target that does not alert', { position: FAR_EAST }],
+  ['a bearingless target', { alertLevel: 'warning', position: null }],
+])('has no pointer for %s', (_, fields) => {
+  expect(placePointers([fields])).toEqual([]);
+});
+
+it('stays clear of the map controls', () => {
+  const [pointer] = placePointers([{ alertLevel: 'caution', position: FAR_EAST }], {
+    controlsSize: { width: 60, height: 500 },
+  });
+
+  expect(pointer.point.x).toBe(314);
+});
+
+it('keeps the pointer of the higher threat when two coincide', () => {
+  const pointers = placePointers([
+    { alertLevel: 'warning', position: FAR_EAST },
+    { alertLevel: 'caution', position: FAR_EAST },
+  ]);
+
+  expect(pointers).toMatchObject([{ target: { alertLevel: 'warning' } }]);
+});
