@@ -27,7 +27,11 @@ export function listLinkedPackages(platform: PlatformName): string[] {
 }
 
 export function checkAutolinking(platform: PlatformName, linkedPackages: string[]): void {
-  const unlinkedPackages = Object.keys(dependencies).filter(
+  // On Android, burnt calls `ToastAndroid` and does not use its native directory.
+  const packageNames = Object.keys(dependencies).filter(
+    (name) => platform === 'ios' || name !== 'burnt',
+  );
+  const unlinkedPackages = packageNames.filter(
     (name) => existsSync(getPackagePath(name, platform)) && !linkedPackages.includes(name),
   );
   assert.ok(

@@ -66,6 +66,19 @@ it('starts a tone in the same call stack', () => {
   expect(players).toMatchObject([{ playing: true, loop: false }]);
 });
 
+it.each([
+  ['caution', 499, 1],
+  ['caution', 500, 2],
+  ['sourceLost', 0, 2],
+])('for a %s tone %i ms after a caution tone, plays %i in total', (tone, delayMs, playerCount) => {
+  audio.playTone('pulse', 'caution');
+  clock.advanceTime(delayMs);
+
+  audio.playTone('pulse', tone);
+
+  expect(players).toHaveLength(playerCount);
+});
+
 it('releases the player of a finished tone', () => {
   audio.playTone('pulse', 'caution');
 

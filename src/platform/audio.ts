@@ -11,6 +11,8 @@ import { TONE_ASSETS } from './tone-assets';
 
 /** A single tone that has not finished by then is outdated, and is dropped. */
 const SINGLE_TONE_TIMEOUT_MS = 5000;
+/** Many targets can enter caution in one instant, such as at the first fix. They share one tone. */
+const MIN_TONE_REPEAT_INTERVAL_MS = 500;
 /** On iOS, `getVolume` reads a system slider, which gets its value some time after launch. */
 const IOS_VOLUME_READ_DELAY_MS = 1000;
 
@@ -88,6 +90,7 @@ function watchMediaVolume(clock: Clock, listener: (volume: number) => void): Uns
 }
 
 export function createAlertAudio(clock: Clock, session: AudioSession): AlertAudio {
+  const lastToneAtMs = { caution: -Infinity, sourceLost: -Infinity };
   let warning: { toneSet: ToneSet; stopPlayback: Unsubscribe } | null = null;
 
   function stopWarningTone(): void {
@@ -97,6 +100,9 @@ export function createAlertAudio(clock: Clock, session: AudioSession): AlertAudi
 
   return {
     playTone(toneSet, tone) {
+      const nowMs = clock.getMonotonicMs();
+      if (nowMs - lastToneAtMs[tone] < MIN_TONE_REPEAT_INTERVAL_MS) return;
+      lastToneAtMs[tone] = nowMs;
       startPlayback(clock, session, { assetId: TONE_ASSETS[toneSet][tone], isLooping: false });
     },
     startWarningTone(toneSet) {

@@ -54,7 +54,7 @@ export function createNativeServices(): Services {
     }),
 
     audio: createAlertAudio(clock, audioSession),
-    haptics: createHaptics(),
+    haptics: createHaptics(clock),
     speech: createSpeech(clock, audioSession),
     notifications: createNotifications(),
     dialogs: createDialogs(),

@@ -48,6 +48,11 @@ function emitNativeEvent(testID, handlerName, event) {
   return act(async () => getNativeProps(testID)[handlerName](event));
 }
 
+async function completeNativeMount() {
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
+  await emitNativeEvent('map', 'onMapReady');
+}
+
 async function renderMap({ isReady = true, ...props } = {}) {
   const ref = createRef();
   const baseProps = {
@@ -58,8 +63,7 @@ async function renderMap({ isReady = true, ...props } = {}) {
     ...props,
   };
   render(<MapView {...baseProps} />);
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
-  if (isReady) await emitNativeEvent('map', 'onMapReady');
+  if (isReady) await completeNativeMount();
   return {
     moveCamera: (camera, durationMs) =>
       act(() => ref.current.moveCamera({ ...CAMERA, ...camera }, durationMs)),
@@ -115,7 +119,7 @@ describe('camera', () => {
     const map = await renderMap({ isReady: false });
     map.moveCamera({ headingDeg: 90 }, 300);
 
-    await emitNativeEvent('map', 'onMapReady');
+    await completeNativeMount();
 
     expect(mockCommands.animateCamera.mock.calls).toMatchObject([
       [{ heading: 90 }, { duration: 300 }],

@@ -39,13 +39,19 @@ function getAppearanceProps({ mapType, themeName }: MapViewProps): NativeMapView
   };
 }
 
-function SizedMapView({ size, ...props }: MapViewProps & { size: Size }) {
+/** Mounts the native map once its size is known, on which the altitude for a zoom depends. */
+export function MapView(props: MapViewProps) {
   const { mapType, attributionInset = 0, onLoad, onPan, onPress, children } = props;
   const mapRef = useRef<NativeMapView>(null);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const camera = useNativeCamera(mapRef, size, props);
   const { handleMarkerPress, handleMapPress } = usePressHandlers(onPress);
   // Padding moves the camera's center too, unless it is equal at the top and bottom.
   const padding = Math.min(attributionInset, size.height * MAX_PADDING_RATIO);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  }
 
   function handleMapReady(): void {
     camera.handleMapReady();
@@ -54,45 +60,34 @@ function SizedMapView({ size, ...props }: MapViewProps & { size: Size }) {
   }
 
   return (
-    <NativeMapView
-      ref={mapRef}
-      style={StyleSheet.absoluteFill}
-      {...DISABLED_FEATURES}
-      {...getAppearanceProps(props)}
-      initialCamera={camera.initialNativeCamera}
-      mapPadding={{ top: padding, bottom: padding, left: 0, right: 0 }}
-      // MapKit ignores the camera's heading while rotation is disabled.
-      rotateEnabled={Platform.OS === 'ios' && camera.isRotated}
-      onMapReady={handleMapReady}
-      onMapLoaded={() => onLoad?.()}
-      onRegionChange={camera.handleRegionChange}
-      onRegionChangeComplete={camera.handleRegionChangeComplete}
-      onPanDrag={() => onPan?.()}
-      onPress={handleMapPress}
-    >
-      <MarkerPressContext value={handleMarkerPress}>
-        <CameraHeadingContext value={camera.headingDeg}>
-          <DrawOrderProvider>
-            {Platform.OS === 'ios' && mapType === 'none' && <BlankBaseMap />}
-            {children}
-          </DrawOrderProvider>
-        </CameraHeadingContext>
-      </MarkerPressContext>
-    </NativeMapView>
-  );
-}
-
-/** Mounts the native map once its size is known, on which the altitude for a zoom depends. */
-export function MapView(props: MapViewProps) {
-  const [size, setSize] = useState<Size | null>(null);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
-  }
-
-  return (
     <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
-      {size && <SizedMapView {...props} size={size} />}
+      {size.height > 0 && (
+        <NativeMapView
+          ref={mapRef}
+          style={StyleSheet.absoluteFill}
+          {...DISABLED_FEATURES}
+          {...getAppearanceProps(props)}
+          initialCamera={camera.initialNativeCamera}
+          mapPadding={{ top: padding, bottom: padding, left: 0, right: 0 }}
+          // MapKit ignores the camera's heading while rotation is disabled.
+          rotateEnabled={Platform.OS === 'ios' && camera.isRotated}
+          onMapReady={handleMapReady}
+          onMapLoaded={() => onLoad?.()}
+          onRegionChange={camera.handleRegionChange}
+          onRegionChangeComplete={camera.handleRegionChangeComplete}
+          onPanDrag={() => onPan?.()}
+          onPress={handleMapPress}
+        >
+          <MarkerPressContext value={handleMarkerPress}>
+            <CameraHeadingContext value={camera.headingDeg}>
+              <DrawOrderProvider>
+                {Platform.OS === 'ios' && mapType === 'none' && <BlankBaseMap />}
+                {children}
+              </DrawOrderProvider>
+            </CameraHeadingContext>
+          </MarkerPressContext>
+        </NativeMapView>
+      )}
     </View>
   );
 }

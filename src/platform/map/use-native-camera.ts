@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState, type RefObject } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type RefObject } from 'react';
 import { Platform } from 'react-native';
 import type NativeMapView from 'react-native-maps';
 
@@ -21,8 +21,10 @@ export function useNativeCamera(
 ) {
   const calibrationRef = useRef(estimateCalibration(size));
   const isReadingCameraRef = useRef(false);
-  const [initialNativeCamera] = useState(() =>
-    convertToNativeCamera(initialCamera, estimateCalibration(size)),
+  const [cameraAtMount] = useState(initialCamera);
+  const initialNativeCamera = useMemo(
+    () => convertToNativeCamera(cameraAtMount, estimateCalibration(size)),
+    [cameraAtMount, size],
   );
   const [isReady, setIsReady] = useState(false);
   const [request, setRequest] = useState({ camera: initialCamera, durationMs: 0 });
