@@ -19,6 +19,6 @@ export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     // Phones draw text without hinting or subpixel antialiasing.
-    args: ['--font-render-hinting=none', '--disable-lcd-text', '--disable-quic'],
+    args: ['--font-render-hinting=none', '--disable-lcd-text', '--disable-gpu', '--disable-quic'],
   });
 }

@@ -59,7 +59,7 @@ export function PreviewHost() {
             Simulator
           </Text>
           <Text variant="caption" color="textSecondary">
-            Traffic starts after onboarding. Click the app once to hear alerts.
+            Traffic starts after onboarding. Click the app for sound.
           </Text>
         </View>
         <SegmentedControl

@@ -21,6 +21,21 @@ interface Batch {
   features: Set<Feature>;
 }
 
+/** MapLibre stretches dashes between whole zoom levels, and the native maps do not. */
+function keepDashLength(map: MapLibreMap, layerId: string, dashArray: number[]): void {
+  function applyScale(): void {
+    const scale = 2 ** (map.getZoom() % 1);
+    // Rounding limits the number of patterns in MapLibre's fixed-size dash atlas.
+    map.setPaintProperty(
+      layerId,
+      'line-dasharray',
+      dashArray.map((length) => Math.ceil((4 * length) / scale) / 4),
+    );
+  }
+  applyScale();
+  map.on('zoomend', applyScale);
+}
+
 /**
  * Draws all shapes of one style and z-index from one source, which is updated once per React
  * commit. Static airspace and moving traffic differ in z-index, so only traffic is retiled.
@@ -53,6 +68,8 @@ export function createShapeBatcher(map: MapLibreMap): ShapeBatcher {
       tolerance: 0.1,
     });
     map.addLayer({ ...layerStyle, id, source: id }, batchAbove?.id);
+    const dashArray = layerStyle.type === 'line' && layerStyle.paint?.['line-dasharray'];
+    if (dashArray) keepDashLength(map, id, dashArray as number[]);
     return { id, zIndex, features: new Set() };
   }
 

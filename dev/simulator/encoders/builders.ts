@@ -54,7 +54,7 @@ export function buildDroneBroadcast(overrides: Partial<DroneBroadcast> = {}): Dr
     operatorPosition: offsetFromCenter(1.8, 265),
     status: 'airborne',
     position: offsetFromCenter(2, 270),
-    // Sea level is 106 ft below the ellipsoid at DEFAULT_CENTER.
+    // Sea level is about 106 ft below the ellipsoid at DEFAULT_CENTER.
     altGeoFt: 94,
     pressureAltFt: null,
     heightFt: 200,

@@ -1,28 +1,44 @@
+/** The label of each fault, by the control panel's tab. */
+export const FAULT_GROUPS = {
+  Traffic: {
+    heartbeatTimeout: 'Heartbeat timeout',
+    noReceiver: 'No receiver',
+    portInUse: 'Port in use',
+    bluetoothOff: 'Bluetooth off',
+    gpsLost: 'GPS lost',
+  },
+  Phone: {
+    offline: 'Offline',
+    lowVolume: 'Low volume',
+    locationDenied: 'Location denied',
+    bluetoothDenied: 'Bluetooth denied',
+    motionDenied: 'Motion denied',
+    notificationsDenied: 'Notifications denied',
+  },
+  Server: {
+    serverUnreachable: 'Server unreachable',
+    calmWeather: 'Calm weather',
+    severeWeather: 'Severe weather',
+    slowWeather: 'Weather loads slowly',
+    forecastUnavailable: 'Forecast unavailable',
+    weatherAlertsUnavailable: 'Weather alerts unavailable',
+    metarUnavailable: 'METAR unavailable',
+    weatherNotCovered: 'No alert or METAR coverage',
+  },
+  Device: {
+    alertDeviceDisconnected: 'Alert device disconnected',
+    alertDeviceTimeout: 'Alert device timeout',
+    alertDeviceSlowRead: 'Alert device reads slowly',
+    alertDeviceClamping: 'Alert device clamps range',
+    alertDeviceUnsupported: 'Wrong alert device',
+  },
+};
+
 export const FAULT_LABELS = {
-  heartbeatTimeout: 'Heartbeat timeout',
-  noReceiver: 'No receiver',
-  portInUse: 'Port in use',
-  bluetoothOff: 'Bluetooth off',
-  gpsLost: 'GPS lost',
-  offline: 'Offline',
-  serverUnreachable: 'Server unreachable',
-  lowVolume: 'Low volume',
-  locationDenied: 'Location denied',
-  bluetoothDenied: 'Bluetooth denied',
-  motionDenied: 'Motion denied',
-  notificationsDenied: 'Notifications denied',
-  alertDeviceDisconnected: 'Alert device disconnected',
-  alertDeviceTimeout: 'Alert device timeout',
-  alertDeviceSlowRead: 'Alert device reads slowly',
-  alertDeviceClamping: 'Alert device clamps range',
-  alertDeviceUnsupported: 'Wrong alert device',
-  calmWeather: 'Calm weather',
-  severeWeather: 'Severe weather',
-  slowWeather: 'Weather loads slowly',
-  forecastUnavailable: 'Forecast unavailable',
-  weatherAlertsUnavailable: 'Weather alerts unavailable',
-  metarUnavailable: 'METAR unavailable',
-  weatherNotCovered: 'No alert or METAR coverage',
+  ...FAULT_GROUPS.Traffic,
+  ...FAULT_GROUPS.Phone,
+  ...FAULT_GROUPS.Server,
+  ...FAULT_GROUPS.Device,
 };
 
 export type FaultName = keyof typeof FAULT_LABELS;

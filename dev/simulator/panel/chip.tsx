@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text, Touchable, useTheme, useTint } from '../../../src/ui';
 
@@ -29,7 +29,12 @@ export function Chip({ role, label, isChecked, onPress }: ChipProps) {
   );
 }
 
+export function ChipGroup(props: ViewProps) {
+  return <View style={styles.group} {...props} />;
+}
+
 const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   chip: {
     paddingHorizontal: 12,
     paddingVertical: 8,

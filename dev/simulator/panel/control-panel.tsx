@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, Card, Text } from '../../../src/ui';
-import { FAULT_LABELS, FAULT_NAMES, type FaultName } from '../faults/faults';
 import { SCENARIO_NAMES, SCENARIOS } from '../scenarios';
 import type { Simulator, TrafficSource } from '../simulator';
-import { Chip } from './chip';
+import { Chip, ChipGroup } from './chip';
+import { FaultsCard } from './faults-card';
 
 interface ControlPanelProps {
   simulator: Simulator;
@@ -51,22 +51,13 @@ function PlaybackStatus({ simulator }: { simulator: Simulator }) {
 
 export function ControlPanel({ simulator, extraSources }: ControlPanelProps) {
   const { source } = simulator;
-  const faults = useStore(simulator.state, (state) => state.faults);
-
-  function toggleFault(name: FaultName): void {
-    const isActive = !faults.includes(name);
-    simulator.setFaultActive(name, isActive);
-    // A running app would report a lost receiver, not an absent one.
-    if (name === 'noReceiver' && isActive) simulator.restartWithSource(source);
-  }
-
   return (
     <>
       <Card style={styles.card}>
         <Text role="heading" variant="overline" color="textSecondary">
           Scenario
         </Text>
-        <View role="radiogroup" aria-label="Scenario" style={styles.chips}>
+        <ChipGroup role="radiogroup" aria-label="Scenario">
           {SCENARIO_NAMES.map((name) => (
             <Chip
               key={name}
@@ -77,31 +68,15 @@ export function ControlPanel({ simulator, extraSources }: ControlPanelProps) {
             />
           ))}
           {extraSources}
-        </View>
+        </ChipGroup>
         <PlaybackStatus simulator={simulator} />
       </Card>
-      <Card style={styles.card}>
-        <Text role="heading" variant="overline" color="textSecondary">
-          Faults
-        </Text>
-        <View style={styles.chips}>
-          {FAULT_NAMES.map((name) => (
-            <Chip
-              key={name}
-              role="checkbox"
-              label={FAULT_LABELS[name]}
-              isChecked={faults.includes(name)}
-              onPress={() => toggleFault(name)}
-            />
-          ))}
-        </View>
-      </Card>
+      <FaultsCard simulator={simulator} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 4 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
