@@ -45,24 +45,27 @@ export function SliderRow({
         <Text weight="medium" style={styles.title}>
           {title}
         </Text>
-        {isChanged && (
-          <View style={styles.previousValue}>
-            <Text variant="caption" color="textSecondary" isNumeric>
-              {previousValueText}
-            </Text>
-            <Icon icon={ArrowRight} color="textSecondary" size={14} />
-          </View>
-        )}
-        <Text variant="rowTitle" color={isChanged ? 'accent' : 'text'} isNumeric>
-          {quantity.value}
-          {quantity.unit !== '' && (
-            <Text variant="caption" color="textSecondary">{` ${quantity.unit}`}</Text>
+        <View style={styles.values}>
+          {isChanged && (
+            <View style={styles.previousValue}>
+              <Text variant="caption" color="textSecondary" isNumeric maxFontSizeMultiplier={1.3}>
+                {previousValueText}
+              </Text>
+              <Icon icon={ArrowRight} color="textSecondary" size={14} />
+            </View>
           )}
-        </Text>
+          <Text variant="rowTitle" color={isChanged ? 'accent' : 'text'} isNumeric>
+            {quantity.value}
+            {quantity.unit !== '' && (
+              <Text variant="caption" color="textSecondary">{` ${quantity.unit}`}</Text>
+            )}
+          </Text>
+        </View>
       </View>
       <Slider
         accessibilityLabel={title}
         accessibilityValue={{ text: formatQuantity(quantity).trim() }}
+        aria-valuenow={value}
         value={value}
         minimumValue={min}
         maximumValue={max}
@@ -91,6 +94,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   title: { flexGrow: 1 },
+  values: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
   previousValue: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   slider: { height: MIN_TOUCH_SIZE },
 });

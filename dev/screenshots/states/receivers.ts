@@ -55,12 +55,14 @@ export const states: ScreenshotState[] = [
   {
     name: 'alert-device-clamped',
     route: DEVICE_ROUTE,
+    scenario: 'noTraffic',
     faults: ['alertDeviceClamping'],
     interact: writeAppThresholds,
   },
   {
     name: 'alert-device-timeout',
     route: DEVICE_ROUTE,
+    scenario: 'noTraffic',
     faults: ['alertDeviceTimeout'],
     interact: writeAppThresholds,
   },

@@ -10,7 +10,20 @@ export const states: ScreenshotState[] = [
     permissions: { notifications: 'denied' },
     interact: ({ page }) => scrollToHeading(page, 'Monitoring'),
   },
-  { name: 'settings-damaged', route: '/settings', settings: { gdl90Port: -1 } },
+  {
+    name: 'settings-damaged',
+    route: '/settings',
+    async interact({ page }) {
+      await page.evaluate(() =>
+        window.preview?.services.keyValueStore.setItem(
+          'settings',
+          '{"version":1,"settings":{"gdl90Port":-1}}',
+        ),
+      );
+      await page.reload();
+      await page.getByRole('heading', { name: 'Settings' }).waitFor();
+    },
+  },
   { name: 'settings-map-style', route: '/settings/map-style' },
   { name: 'settings-about', route: '/settings/about' },
   {

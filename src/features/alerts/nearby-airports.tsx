@@ -1,40 +1,24 @@
 import type { AirportFeature } from '@drone-airspace/contract';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { useMemo } from 'react';
 
-import type { NearbyReport } from '../../core/airspace/airspace-queries';
+import { createNearbyReport, type NearbyReport } from '../../core/airspace/airspace-queries';
 import { computeRadiusBounds, toCoordinate } from '../../core/airspace/feature-geometry';
 import type { Coordinate } from '../../core/geo/coordinate';
 import { getCompassPoint } from '../../core/units/format-direction';
 import { formatDistance, formatLength } from '../../core/units/format-quantity';
 import type { Units } from '../../core/units/units';
-import { useRuntime } from '../../providers/app-context';
 import { useUnits } from '../../providers/use-runtime-state';
 import { Card, InlineMessage, ListCard, OptionRow } from '../../ui';
+import { useRegionData } from '../airspace/use-airspace-data';
 
 const SEARCH_RADIUS_NM = 25;
 const MAX_AIRPORT_COUNT = 12;
 
-/** Returns null until the first query resolves. Missing cells are downloaded while online. */
 function useNearbyReport(center: Coordinate): NearbyReport | null {
-  const { airspace } = useRuntime();
-  const revision = useStore(airspace.revision);
-  const [report, setReport] = useState<NearbyReport | null>(null);
-
-  useEffect(
-    () => airspace.watchRegion(computeRadiusBounds(center, SEARCH_RADIUS_NM)),
-    [airspace, center],
-  );
-  useEffect(() => {
-    let isCurrent = true;
-    void airspace.queryNearby(center, SEARCH_RADIUS_NM).then((result) => {
-      if (isCurrent) setReport(result);
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [airspace, center, revision]);
-  return report;
+  const bounds = useMemo(() => computeRadiusBounds(center, SEARCH_RADIUS_NM), [center]);
+  const region = useRegionData(bounds);
+  const data = region?.bounds === bounds ? region.data : null;
+  return useMemo(() => data && createNearbyReport(data, center, SEARCH_RADIUS_NM), [data, center]);
 }
 
 function describeAirport(airport: NearbyReport['airports'][number], units: Units): string {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
@@ -13,32 +14,43 @@ import { useAlertForm, useEditedAlertSettings } from './alert-form';
 import { FieldErrorMessage, useQuantityFieldWidth } from './alert-form-rows';
 
 /** In a narrower window, each level's name moves above its fields. */
-const MIN_INLINE_LABEL_WIDTH = 360;
-const LABEL_WIDTH = 68;
+const MIN_TABLE_WINDOW_WIDTH = 360;
 const LEVEL_LABELS = { caution: 'Caution', warning: 'Warning' };
 const FIELD_NAMES = ['cautionRangeNm', 'cautionAltFt', 'warningRangeNm', 'warningAltFt'] as const;
 
-function useColumnStyles() {
-  const { width, fontScale } = useWindowDimensions();
-  const isLabelInline = width / fontScale >= MIN_INLINE_LABEL_WIDTH;
-  return {
-    isLabelInline,
-    label: isLabelInline ? { flex: 1, minWidth: LABEL_WIDTH * fontScale } : styles.fullWidth,
-    field: { flex: 1, minWidth: useQuantityFieldWidth() },
-  };
+function ColumnHeaders() {
+  return (
+    <View aria-hidden style={styles.row}>
+      <View style={styles.levelColumn} />
+      <FieldColumn label="Range" />
+      <FieldColumn label="Above/below" />
+    </View>
+  );
 }
 
-function ThresholdRow({ level }: { level: 'caution' | 'warning' }) {
+function FieldColumn({ label, children }: { label: string | null; children?: ReactNode }) {
+  return (
+    <View style={[styles.fieldColumn, { minWidth: useQuantityFieldWidth() }]}>
+      {label !== null && (
+        <Text variant="overline" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+function ThresholdRow({ level, isTable }: { level: 'caution' | 'warning'; isTable: boolean }) {
   const { control } = useAlertForm();
   const units = useUnits();
-  const columns = useColumnStyles();
   const label = LEVEL_LABELS[level];
   return (
     <View style={styles.row}>
-      <Text weight="semibold" color={level} style={columns.label}>
+      <Text weight="semibold" color={level} style={isTable ? styles.levelColumn : styles.fullWidth}>
         {label}
       </Text>
-      <View style={columns.field}>
+      <FieldColumn label={isTable ? null : 'Range'}>
         <QuantityField
           control={control}
           name={`${level}RangeNm`}
@@ -46,8 +58,8 @@ function ThresholdRow({ level }: { level: 'caution' | 'warning' }) {
           accessibilityLabel={`${label} range`}
           unit={getDistanceInputUnit(units)}
         />
-      </View>
-      <View style={columns.field}>
+      </FieldColumn>
+      <FieldColumn label={isTable ? null : 'Above/below'}>
         <QuantityField
           control={control}
           name={`${level}AltFt`}
@@ -55,7 +67,7 @@ function ThresholdRow({ level }: { level: 'caution' | 'warning' }) {
           accessibilityLabel={`${label} altitude`}
           unit={getLengthInputUnit(units)}
         />
-      </View>
+      </FieldColumn>
     </View>
   );
 }
@@ -74,21 +86,14 @@ function WellClearNote() {
 }
 
 export function ThresholdsCard() {
-  const columns = useColumnStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isTable = width / fontScale >= MIN_TABLE_WINDOW_WIDTH;
   return (
     <Card style={styles.card}>
       <View style={styles.block}>
-        <View aria-hidden style={styles.row}>
-          {columns.isLabelInline && <View style={columns.label} />}
-          <Text variant="overline" color="textSecondary" style={columns.field}>
-            Range
-          </Text>
-          <Text variant="overline" color="textSecondary" style={columns.field}>
-            Above/below
-          </Text>
-        </View>
-        <ThresholdRow level="caution" />
-        <ThresholdRow level="warning" />
+        {isTable && <ColumnHeaders />}
+        <ThresholdRow level="caution" isTable={isTable} />
+        <ThresholdRow level="warning" isTable={isTable} />
       </View>
       {FIELD_NAMES.map((name) => (
         <FieldErrorMessage key={name} name={name} />
@@ -102,5 +107,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 4 },
   block: { gap: 8, paddingBottom: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  levelColumn: { flex: 1 },
+  fieldColumn: { flex: 1.6, gap: 4 },
   fullWidth: { width: '100%' },
 });

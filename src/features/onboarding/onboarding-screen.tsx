@@ -39,7 +39,7 @@ function SourceList() {
         icon={RadioTower}
         iconColor="aircraft"
         title="ADS-B receiver"
-        subtitle="You need one to see aircraft. Connect it later, over its own Wi-Fi."
+        subtitle="You need one to see aircraft. You can connect it later."
       />
     </ListCard>
   );
@@ -71,7 +71,7 @@ export function OnboardingScreen() {
   const footer = (
     <>
       <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-        Advisory only. Always keep watching the sky.
+        Advisory only. Keep watching the sky.
       </Text>
       <ContinueButton />
     </>

@@ -8,6 +8,8 @@ import {
   Button,
   Card,
   InlineMessage,
+  ListCard,
+  ListRow,
   Screen,
   ScreenScrollView,
   SliderRow,
@@ -93,6 +95,11 @@ export function AlertDeviceScreen() {
     <Screen header={HEADER}>
       <ScreenScrollView>
         <AlertDeviceStatusCard />
+        <ListCard>
+          {Object.values(ALERT_DEVICE_FIELDS).map(({ title }) => (
+            <ListRow key={title} title={title} value="Not read yet" />
+          ))}
+        </ListCard>
       </ScreenScrollView>
     </Screen>
   );

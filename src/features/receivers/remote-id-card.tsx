@@ -55,7 +55,7 @@ function ScanMetrics() {
         unit="/s"
         caption={droppedFrameCount > 0 ? `${formatInteger(droppedFrameCount)} dropped` : undefined}
       />
-      <AgeMetric label="Last heard" eventAtMs={lastMessageAtMs} />
+      <AgeMetric label="Latest" eventAtMs={lastMessageAtMs} />
     </MetricRow>
   );
 }

@@ -8,7 +8,7 @@ import { ALERT_DEVICE_FIELDS, formatDeviceValue, listChangedFields } from './ale
 
 const FAILURE_MESSAGES: Record<AlertDeviceFailure, string> = {
   rejected: 'The device refused these values and kept its old ones. Try other values.',
-  timeout: "The device didn't answer in 5 seconds. Move closer, then write again.",
+  timeout: "The device didn't answer in 5 seconds. Write again once it is connected.",
   unreachable: 'The connection dropped before the device confirmed. Write again once it is back.',
   unsupportedDevice: 'Another kind of device answered, so nothing was written.',
 };
@@ -62,5 +62,14 @@ export function useAlertDeviceForm(deviceSettings: AlertDeviceSettings) {
     }
   }
 
-  return { deviceSettings, editedSettings, changedFields, notice, editSettings, writeSettings };
+  // A later read can show that a write which failed was applied after all.
+  const isNoticeObsolete = notice?.kind === 'error' && changedFields.length === 0;
+  return {
+    deviceSettings,
+    editedSettings,
+    changedFields,
+    notice: isNoticeObsolete ? null : notice,
+    editSettings,
+    writeSettings,
+  };
 }

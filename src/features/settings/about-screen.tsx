@@ -4,9 +4,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserX from 'lucide-react-native/icons/user-x';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../providers/app-context';
+import { useOpenUrl } from '../../providers/use-open-url';
 import {
   BackHeader,
   Icon,
@@ -36,16 +36,14 @@ function AppIdentity() {
 }
 
 function DataSourceRow({ title, attribution, url }: DataSource) {
-  const { dialogs } = useServices();
+  const openUrl = useOpenUrl();
   if (url === undefined) return <ListRow title={title} subtitle={attribution} />;
   return (
     <ListRow
       title={title}
       subtitle={attribution}
       trailing={<Icon icon={ExternalLink} color="accent" size={18} />}
-      onPress={() => {
-        Linking.openURL(url).catch(() => dialogs.showToast('Could not open the browser', 'error'));
-      }}
+      onPress={() => openUrl(url)}
     />
   );
 }

@@ -25,7 +25,7 @@ export const DATA_SOURCES: readonly DataSource[] = [
   },
   {
     title: 'Forecast',
-    attribution: 'Weather data by Open-Meteo.com, under CC BY 4.0.',
+    attribution: 'Weather data by Open-Meteo.com, licensed under CC BY 4.0.',
     url: 'https://open-meteo.com/',
   },
   {

@@ -30,6 +30,11 @@ import { MonitoringSection } from './monitoring-section';
 
 const LINK_SUMMARIES = { waiting: 'No ADS-B', connected: 'ADS-B connected', lost: 'ADS-B lost' };
 
+/** Joins `phrases` so that a line can break only between them. */
+function joinPhrases(...phrases: string[]): string {
+  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00a0')).join(' · ');
+}
+
 function LoadFailureNotice() {
   const loadFailure = useStore(useRuntime().settings.loadFailure);
   if (loadFailure === null) return null;
@@ -52,7 +57,9 @@ function AlertsRow() {
       iconColor="caution"
       title="Alerts"
       subtitle={
-        isAlerting ? `Caution ${cautionRange} · warning ${warningRange}` : 'Off for all traffic'
+        isAlerting
+          ? joinPhrases(`Caution ${cautionRange}`, `warning ${warningRange}`)
+          : 'Off for all traffic'
       }
       onPress={() => router.navigate('/settings/alerts')}
     />
@@ -67,7 +74,7 @@ function ReceiversRow() {
       icon={RadioTower}
       iconColor="aircraft"
       title="Receivers"
-      subtitle={`${LINK_SUMMARIES[linkState]} · drone scan ${isScanning ? 'on' : 'off'}`}
+      subtitle={joinPhrases(LINK_SUMMARIES[linkState], `drone scan ${isScanning ? 'on' : 'off'}`)}
       onPress={() => router.navigate('/settings/receivers')}
     />
   );
