@@ -135,13 +135,20 @@ export function assessEncounter(
     closestApproach: null,
     timeToWarningS: null,
   };
-  if (draft.exemption) return encounter;
+  const { settings } = context;
+  // Most targets are too far away to come near within the lookahead, whatever their track.
+  const maxTravelNm =
+    (((draft.speedKt ?? 0) + reference.motion.speedKt) * CLOSEST_APPROACH_LOOKAHEAD_S) / 3600;
+  const minDistanceNm = separation.distanceNm - maxTravelNm;
+  const isOutOfReach =
+    minDistanceNm > settings.cautionRangeNm && minDistanceNm > settings.warningRangeNm;
+  if (isOutOfReach || draft.exemption) return encounter;
 
-  const alertLevel = computeAlertLevel(separation, context.settings, reference.plannedHeightFt);
+  const alertLevel = computeAlertLevel(separation, settings, reference.plannedHeightFt);
   encounter.alertLevel =
     alertLevel === 'warning' && isLimitedToCaution(draft) ? 'caution' : alertLevel;
   if (encounter.alertLevel === 'warning') encounter.warningDistanceNm = separation.distanceNm;
-  if (context.settings.predictionEnabled && !draft.isStale)
+  if (settings.predictionEnabled && !draft.isStale)
     addPrediction(encounter, draft, reference, context);
   return encounter;
 }

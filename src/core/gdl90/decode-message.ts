@@ -1,4 +1,5 @@
-import { decodeAscii } from '../text/decode-ascii';
+import { decodeAscii } from '../bytes/decode-ascii';
+import { readInt16BE, readInt24BE, readUint16BE, readUint8 } from '../bytes/read-integer';
 import type { Gdl90Message, PositionReport } from './messages';
 
 const MESSAGE_ID = {
@@ -32,25 +33,18 @@ const UNAVAILABLE_SPEED = 0xfff;
 /** Larger magnitudes are the "unavailable" sentinel 0x800, or unused. */
 const MAX_VERTICAL_RATE_UNITS = 0x1fe;
 
-/** Two views of the same bytes. */
-export interface ByteBuffer {
-  bytes: Uint8Array;
-  view: DataView;
-}
-
 function decodePositionReport(
   type: PositionReport['type'],
-  { bytes, view }: ByteBuffer,
+  bytes: Uint8Array,
   offset: number,
 ): PositionReport {
-  const addressField = view.getInt32(offset + 1);
-  const lat = (view.getInt32(offset + 5) >> 8) * DEGREES_PER_UNIT;
-  const lon = (view.getInt32(offset + 8) >> 8) * DEGREES_PER_UNIT;
-  const altitudeAndFlags = view.getUint16(offset + 11);
-  const integrityAndAccuracy = view.getUint8(offset + 13);
-  const speedKt = view.getUint16(offset + 14) >> 4;
+  const lat = readInt24BE(bytes, offset + 5) * DEGREES_PER_UNIT;
+  const lon = readInt24BE(bytes, offset + 8) * DEGREES_PER_UNIT;
+  const altitudeAndFlags = readUint16BE(bytes, offset + 11);
+  const integrityAndAccuracy = readUint8(bytes, offset + 13);
+  const speedKt = readUint16BE(bytes, offset + 14) >> 4;
   // The shifts extend the sign of the 12-bit field.
-  const verticalRateUnits = (view.getUint16(offset + 15) << 20) >> 20;
+  const verticalRateUnits = (readUint16BE(bytes, offset + 15) << 20) >> 20;
 
   const altitudeUnits = altitudeAndFlags >> 4;
   const hasTrack = (altitudeAndFlags & 0b0011) !== 0;
@@ -59,33 +53,33 @@ function decodePositionReport(
   const hasVerticalRate = Math.abs(verticalRateUnits) <= MAX_VERTICAL_RATE_UNITS;
   return {
     type,
-    addressType: (addressField >> 24) & 0x0f,
-    address: addressField & 0xffffff,
+    addressType: readUint8(bytes, offset + 1) & 0x0f,
+    address: readInt24BE(bytes, offset + 2) & 0xffffff,
     position: hasPosition ? { lat, lon } : null,
     pressureAltFt: altitudeUnits === UNAVAILABLE_ALTITUDE ? null : altitudeUnits * 25 - 1000,
     isAirborne: (altitudeAndFlags & 0b1000) !== 0,
     nacp: integrityAndAccuracy & 0x0f,
     speedKt: speedKt === UNAVAILABLE_SPEED ? null : speedKt,
     verticalRateFpm: hasVerticalRate ? verticalRateUnits * 64 : null,
-    trackDeg: hasTrack ? (view.getUint8(offset + 17) * 360) / 256 : null,
-    emitterCategory: view.getUint8(offset + 18),
+    trackDeg: hasTrack ? (readUint8(bytes, offset + 17) * 360) / 256 : null,
+    emitterCategory: readUint8(bytes, offset + 18),
     callsign: decodeAscii(bytes, offset + 19, offset + 27),
-    emergencyCode: view.getUint8(offset + 27) >> 4,
+    emergencyCode: readUint8(bytes, offset + 27) >> 4,
   };
 }
 
-function decodeDeviceId({ bytes, view }: ByteBuffer, offset: number): Gdl90Message {
+function decodeDeviceId(bytes: Uint8Array, offset: number): Gdl90Message {
   return {
     type: 'deviceId',
     name: decodeAscii(bytes, offset + 11, offset + 19),
-    geometricAltitudeDatum: view.getUint8(offset + 38) & 0b1 ? 'msl' : 'ellipsoid',
+    geometricAltitudeDatum: readUint8(bytes, offset + 38) & 0b1 ? 'msl' : 'ellipsoid',
   };
 }
 
 /** Vendors reuse each other's message IDs, so the sub-ID and the length must match too. */
-function decodeExtension(buffer: ByteBuffer, offset: number, length: number): Gdl90Message {
-  const messageId = buffer.view.getUint8(offset);
-  const subId = buffer.bytes[offset + 1];
+function decodeExtension(bytes: Uint8Array, offset: number, length: number): Gdl90Message {
+  const messageId = readUint8(bytes, offset);
+  const subId = bytes[offset + 1];
   if (messageId === MESSAGE_ID.stratuxHeartbeat && length === MESSAGE_LENGTH.stratuxHeartbeat) {
     return { type: 'stratuxHeartbeat' };
   }
@@ -96,7 +90,7 @@ function decodeExtension(buffer: ByteBuffer, offset: number, length: number): Gd
   ) {
     return {
       type: 'stratuxStatus',
-      hasBarometer: (buffer.view.getUint8(offset + 13) & 0b1000) !== 0,
+      hasBarometer: (readUint8(bytes, offset + 13) & 0b1000) !== 0,
     };
   }
   if (
@@ -104,38 +98,38 @@ function decodeExtension(buffer: ByteBuffer, offset: number, length: number): Gd
     subId === DEVICE_ID_SUB_ID &&
     length >= MESSAGE_LENGTH.deviceId
   ) {
-    return decodeDeviceId(buffer, offset);
+    return decodeDeviceId(bytes, offset);
   }
   return { type: 'unsupported', messageId };
 }
 
 /** Decodes the unescaped message at `offset`. Returns null when `length` is wrong for its ID. */
 export function decodeMessage(
-  buffer: ByteBuffer,
+  bytes: Uint8Array,
   offset: number,
   length: number,
 ): Gdl90Message | null {
-  switch (buffer.bytes[offset]) {
+  switch (bytes[offset]) {
     case MESSAGE_ID.traffic:
       return length === MESSAGE_LENGTH.positionReport
-        ? decodePositionReport('traffic', buffer, offset)
+        ? decodePositionReport('traffic', bytes, offset)
         : null;
     case MESSAGE_ID.ownship:
       return length === MESSAGE_LENGTH.positionReport
-        ? decodePositionReport('ownship', buffer, offset)
+        ? decodePositionReport('ownship', bytes, offset)
         : null;
     case MESSAGE_ID.heartbeat:
       // Leading zero bytes do not change the CRC, so only the length identifies a real heartbeat.
       return length === MESSAGE_LENGTH.heartbeat ? { type: 'heartbeat' } : null;
     case MESSAGE_ID.geometricAltitude:
       return length === MESSAGE_LENGTH.geometricAltitude
-        ? { type: 'geometricAltitude', altitudeFt: buffer.view.getInt16(offset + 1) * 5 }
+        ? { type: 'geometricAltitude', altitudeFt: readInt16BE(bytes, offset + 1) * 5 }
         : null;
     case MESSAGE_ID.uplink:
       return length === MESSAGE_LENGTH.uplink
         ? { type: 'unsupported', messageId: MESSAGE_ID.uplink }
         : null;
     default:
-      return decodeExtension(buffer, offset, length);
+      return decodeExtension(bytes, offset, length);
   }
 }

@@ -1,5 +1,6 @@
+import { readUint16LE } from '../bytes/read-integer';
 import { computeCrc } from './crc';
-import { decodeMessage, type ByteBuffer } from './decode-message';
+import { decodeMessage } from './decode-message';
 import type { Gdl90Message } from './messages';
 
 const FLAG_BYTE = 0x7e;
@@ -20,10 +21,6 @@ interface Gdl90Decoder {
   decodeDatagram: (datagram: Uint8Array, senderAddress: string) => DecodedDatagram;
 }
 
-function createByteBuffer(bytes: Uint8Array): ByteBuffer {
-  return { bytes, view: new DataView(bytes.buffer, bytes.byteOffset, bytes.length) };
-}
-
 function concatenateBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
   const bytes = new Uint8Array(first.length + second.length);
   bytes.set(first);
@@ -31,41 +28,36 @@ function concatenateBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
   return bytes;
 }
 
-function decodeFrame(
-  buffer: ByteBuffer,
-  startIndex: number,
-  endIndex: number,
-): Gdl90Message | null {
+function decodeFrame(bytes: Uint8Array, startIndex: number, endIndex: number): Gdl90Message | null {
   const crcIndex = endIndex - CRC_LENGTH;
   const isCrcValid =
     crcIndex > startIndex &&
-    computeCrc(buffer.bytes, startIndex, crcIndex) === buffer.view.getUint16(crcIndex, true);
-  return isCrcValid ? decodeMessage(buffer, startIndex, crcIndex - startIndex) : null;
+    computeCrc(bytes, startIndex, crcIndex) === readUint16LE(bytes, crcIndex);
+  return isCrcValid ? decodeMessage(bytes, startIndex, crcIndex - startIndex) : null;
 }
 
 /** Unescapes `frame` into `scratch`, then decodes it. */
-function decodeEscapedFrame(frame: Uint8Array, scratch: ByteBuffer): Gdl90Message | null {
-  if (frame.length > scratch.bytes.length) return null;
+function decodeEscapedFrame(frame: Uint8Array, scratch: Uint8Array): Gdl90Message | null {
+  if (frame.length > scratch.length) return null;
   let readIndex = 0;
   let writeIndex = 0;
   let escapeIndex = frame.indexOf(ESCAPE_BYTE);
   while (escapeIndex !== -1) {
     const escapedByte = frame[escapeIndex + 1];
     if (escapedByte === undefined) return null;
-    scratch.bytes.set(frame.subarray(readIndex, escapeIndex), writeIndex);
+    scratch.set(frame.subarray(readIndex, escapeIndex), writeIndex);
     writeIndex += escapeIndex - readIndex;
-    scratch.bytes[writeIndex] = escapedByte ^ ESCAPE_MASK;
+    scratch[writeIndex] = escapedByte ^ ESCAPE_MASK;
     writeIndex += 1;
     readIndex = escapeIndex + 2;
     escapeIndex = frame.indexOf(ESCAPE_BYTE, readIndex);
   }
-  scratch.bytes.set(frame.subarray(readIndex), writeIndex);
+  scratch.set(frame.subarray(readIndex), writeIndex);
   return decodeFrame(scratch, 0, writeIndex + frame.length - readIndex);
 }
 
 /** Decodes each frame that a flag terminates. Frames without an escape are read in place. */
-function decodeFrames(bytes: Uint8Array, scratch: ByteBuffer): DecodedDatagram {
-  const buffer = createByteBuffer(bytes);
+function decodeFrames(bytes: Uint8Array, scratch: Uint8Array): DecodedDatagram {
   const decoded: DecodedDatagram = { messages: [], droppedFrameCount: 0 };
   let escapeIndex = bytes.indexOf(ESCAPE_BYTE);
   let startIndex = 0;
@@ -79,7 +71,7 @@ function decodeFrames(bytes: Uint8Array, scratch: ByteBuffer): DecodedDatagram {
       message = decodeEscapedFrame(bytes.subarray(startIndex, endIndex), scratch);
       escapeIndex = bytes.indexOf(ESCAPE_BYTE, endIndex);
     } else {
-      message = decodeFrame(buffer, startIndex, endIndex);
+      message = decodeFrame(bytes, startIndex, endIndex);
     }
     if (message) decoded.messages.push(message);
     else decoded.droppedFrameCount += 1;
@@ -88,7 +80,7 @@ function decodeFrames(bytes: Uint8Array, scratch: ByteBuffer): DecodedDatagram {
 }
 
 export function createGdl90Decoder(): Gdl90Decoder {
-  const scratch = createByteBuffer(new Uint8Array(MAX_FRAME_LENGTH));
+  const scratch = new Uint8Array(MAX_FRAME_LENGTH);
   const partialFramesBySender = new Map<string, Uint8Array>();
 
   return {

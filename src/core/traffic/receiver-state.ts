@@ -39,8 +39,12 @@ export function reduceReceiverState(
   nowMs: number,
 ): ReceiverState {
   switch (message.type) {
-    case 'ownship':
-      return { ...state, ownshipReport: message, ownshipReportAtMs: nowMs };
+    case 'ownship': {
+      // Some receivers without a fix send 0°, 0° with a nonzero integrity category.
+      const hasNoFix = message.position?.lat === 0 && message.position.lon === 0;
+      const ownshipReport = hasNoFix ? { ...message, position: null } : message;
+      return { ...state, ownshipReport, ownshipReportAtMs: nowMs };
+    }
     case 'geometricAltitude':
       // Some receivers send 0 ft while they have no fix.
       return state.ownshipReport?.position === null

@@ -2,7 +2,11 @@ import { createAlertController } from '../alerts/alert-controller';
 import type { AlertEvent } from '../alerts/alert-event';
 import type { AlertSettings } from '../alerts/alert-settings';
 import { assessTarget } from '../alerts/assess-target';
-import { createAssessmentContext, type AssessmentContext } from '../alerts/assessment-context';
+import {
+  areContextsEquivalent,
+  createAssessmentContext,
+  type AssessmentContext,
+} from '../alerts/assessment-context';
 import { isOwnDrone } from '../alerts/exemptions';
 import { createOwnDroneWatch } from '../alerts/own-drone-watch';
 import { createSourceWatch } from '../alerts/source-watch';
@@ -31,6 +35,8 @@ import { publishTarget, type TrackedTarget } from './tracked-target';
 import type { Ownship, TrafficSnapshot } from './traffic-snapshot';
 import { removeExpiredTrailPoints } from './trail';
 
+export const ASSESSMENT_INTERVAL_MS = 1000;
+
 const STALE_TIMEOUT_MS: Record<Target['source'], number> = { remoteId: 10_000, adsb: 15_000 };
 const REMOVAL_TIMEOUT_MS = 60_000;
 /** Reports that arrive within this time share one assessment context. */
@@ -57,6 +63,8 @@ export class TrafficEngine {
   private ownAircraftAddresses: number[] = [];
   private ownDrones: Target[] = [];
   private context: AssessmentContext | null = null;
+  /** The first of the present run of equivalent contexts. */
+  private lastChangedContext: AssessmentContext | null = null;
   private snapshot: TrafficSnapshot | null = null;
   private hasEvictedTargets = false;
   private hadFix = false;
@@ -146,8 +154,15 @@ export class TrafficEngine {
 
     this.context = null;
     const context = this.getContext(nowMs);
+    // A recent report was assessed on arrival, and that result stands unless the context has changed.
+    const assessedAfterMs = Math.max(
+      nowMs - ASSESSMENT_INTERVAL_MS,
+      this.lastChangedContext?.nowMs ?? nowMs,
+    );
     for (const tracked of targets) {
-      assessTarget(tracked, context, false);
+      const { lastSeenAtMs, isStale, timeToWarningS } = tracked.draft;
+      if (lastSeenAtMs <= assessedAfterMs || isStale || timeToWarningS !== null)
+        assessTarget(tracked, context, false);
       this.alerts.updateTarget(tracked, this.settings, nowMs);
     }
   }
@@ -244,13 +259,15 @@ export class TrafficEngine {
   }
 
   private getContext(nowMs: number): AssessmentContext {
-    if (!this.context || nowMs - this.context.nowMs >= CONTEXT_LIFETIME_MS) {
-      this.context = createAssessmentContext(
-        this.settings,
-        this.ownshipTracker,
-        this.ownDrones,
-        nowMs,
-      );
+    if (this.context && nowMs - this.context.nowMs < CONTEXT_LIFETIME_MS) return this.context;
+    this.context = createAssessmentContext(
+      this.settings,
+      this.ownshipTracker,
+      this.ownDrones,
+      nowMs,
+    );
+    if (!this.lastChangedContext || !areContextsEquivalent(this.lastChangedContext, this.context)) {
+      this.lastChangedContext = this.context;
     }
     return this.context;
   }

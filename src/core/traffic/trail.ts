@@ -2,7 +2,7 @@ import type { Coordinate } from '../geo/coordinate';
 import type { TrackedTarget } from './tracked-target';
 
 const TRAIL_DURATION_MS = 120_000;
-const POINT_INTERVAL_MS = 2000;
+const POINT_INTERVAL_MS = 3000;
 /** Longer than the 12 s between the updates of an en route radar. */
 const MAX_GAP_MS = 15_000;
 
@@ -17,7 +17,7 @@ export function extendTrail(
   const segments = draft.trail.slice();
   const isContinuous = elapsedMs < MAX_GAP_MS && !draft.isStale;
   const lastSegment = (isContinuous ? segments.pop() : null) ?? [];
-  segments.push([...lastSegment, position]);
+  segments.push(lastSegment.concat(position));
   draft.trail = segments;
   trailTimesMs.push(nowMs);
 }

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AlertEvent } from '../../core/alerts/alert-event';
-import { TrafficEngine } from '../../core/traffic/traffic-engine';
+import { ASSESSMENT_INTERVAL_MS, TrafficEngine } from '../../core/traffic/traffic-engine';
 import type { Services } from '../../services/services';
 import type { DeviceMonitor } from '../device-monitor';
 import type { SettingsStore } from '../settings-store';
@@ -13,7 +13,6 @@ import { createScanInput } from './scan-input';
 import { createSensorInput } from './sensor-input';
 import type { TrafficMonitor } from './traffic-monitor';
 
-const ASSESSMENT_INTERVAL_MS = 1000;
 const PUBLISH_INTERVAL_MS = 500;
 /** Shorter than both intervals, so that a timer that fires early skips neither. */
 const TIMER_INTERVAL_MS = 250;
