@@ -1,3 +1,5 @@
+import logger from '@nozbe/watermelondb/utils/common/logger';
+
 import { createSqliteDriver } from '../platform/database-driver';
 import { StorageFullError } from '../services/files';
 import { createAppDatabase } from './app-database';
@@ -13,6 +15,7 @@ const writeValue = (value) => (database) => database.localStorage.set('key', val
 const readValue = (database) => database.localStorage.get('key');
 const failWith = (message) => () => Promise.reject(new Error(message));
 
+beforeAll(() => logger.silence());
 afterEach(() => jest.useRealTimers());
 
 describe('createAppDatabase', () => {

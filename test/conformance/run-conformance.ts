@@ -1,8 +1,8 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { getErrorMessage, resolveUserPath, runCommand } from '../../scripts/command';
+import { getErrorMessage, runCommand, selectEntries } from '../../scripts/command';
+import { getDataDirectory } from './data-directory';
 import { SUITE_LOADERS } from './suites';
 
 const MAX_PRINTED_FAILURES_PER_SUITE = 20;
@@ -10,20 +10,6 @@ const MAX_PRINTED_FAILURES_PER_SUITE = 20;
 interface SuiteResult {
   passedCount: number;
   failures: string[];
-}
-
-function getDataDirectory(): string {
-  const configuredPath = process.env.CONFORMANCE_DATA_DIRECTORY;
-  if (!configuredPath) {
-    throw new Error(
-      'CONFORMANCE_DATA_DIRECTORY is not set. Set it to the directory that has one subdirectory of reference data per suite.',
-    );
-  }
-  const dataDirectory = resolveUserPath(configuredPath);
-  if (!existsSync(dataDirectory)) {
-    throw new Error(`CONFORMANCE_DATA_DIRECTORY does not exist: ${dataDirectory}`);
-  }
-  return dataDirectory;
 }
 
 async function runSuite(
@@ -52,17 +38,12 @@ async function runSuite(
 
 runCommand(async () => {
   const { positionals: suiteNames } = parseArgs({ allowPositionals: true });
-  const knownNames = Object.keys(SUITE_LOADERS);
-  const unknownName = suiteNames.find((name) => !knownNames.includes(name));
-  if (unknownName !== undefined) {
-    throw new Error(`SUITE must be one of ${knownNames.join(', ')}; received ${unknownName}`);
-  }
+  const selectedSuites = selectEntries(SUITE_LOADERS, suiteNames, 'SUITE');
   const dataDirectory = getDataDirectory();
 
   let totalPassedCount = 0;
   let totalFailedCount = 0;
-  for (const [name, loadSuite] of Object.entries(SUITE_LOADERS)) {
-    if (suiteNames.length > 0 && !suiteNames.includes(name)) continue;
+  for (const [name, loadSuite] of selectedSuites) {
     const { passedCount, failures } = await runSuite(loadSuite, path.join(dataDirectory, name));
     for (const failure of failures.slice(0, MAX_PRINTED_FAILURES_PER_SUITE)) {
       console.log(`FAIL ${name}: ${failure}`);

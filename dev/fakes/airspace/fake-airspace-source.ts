@@ -55,6 +55,24 @@ function getSamplePackages(): FakePackage[] {
   return samplePackages;
 }
 
+/** Returns a catalog without packages, whose datasets all cover the Bay Area at `epochMs`. */
+export function buildCompleteCatalog(epochMs: number): AirspaceCatalog {
+  const cycle = getAiracCycle(epochMs);
+  return {
+    ...loadStarterSet().catalog,
+    isSample: false,
+    cycle,
+    publishedAt: cycle.effectiveFrom,
+    datasets: DATASET_NAMES.map((name) => ({
+      name,
+      recordCount: 1,
+      coverage: null,
+      checkedAt: cycle.effectiveFrom,
+      sourceEditedAt: null,
+    })),
+  };
+}
+
 /** Serves the starter sample with an example of every other layer, always in the current cycle. */
 export function createFakeAirspaceSource(
   { clock, files }: Pick<Services, 'clock' | 'files'>,
@@ -77,20 +95,10 @@ export function createFakeAirspaceSource(
   }
 
   function buildCatalog(): AirspaceCatalog {
-    const cycle = getAiracCycle(clock.getEpochMs());
     return {
-      ...loadStarterSet().catalog,
+      ...buildCompleteCatalog(clock.getEpochMs()),
       isSample: publication === undefined,
       version,
-      cycle,
-      publishedAt: cycle.effectiveFrom,
-      datasets: DATASET_NAMES.map((name) => ({
-        name,
-        recordCount: 1,
-        coverage: null,
-        checkedAt: cycle.effectiveFrom,
-        sourceEditedAt: null,
-      })),
       packages: getPackages().map(({ entry }) => entry),
       ...publication?.overrides,
     };

@@ -1,12 +1,8 @@
-import type { PreviewPage } from '../../automation/preview-page';
+import { clickButton, scrollToHeading } from '../page-actions';
 import type { ScreenshotState } from '../screenshot-state';
 
 const CLASS_D_ROUTE = '/airspace?lat=37.487&lon=-122.125';
 const TFR_ROUTE = '/airspace?lat=37.395&lon=-122.28';
-
-function pressButton(name: RegExp) {
-  return ({ page }: PreviewPage) => page.getByRole('button', { name }).click();
-}
 
 export const states: ScreenshotState[] = [
   { name: 'airspace-stack', route: CLASS_D_ROUTE, scenario: 'noTraffic' },
@@ -15,13 +11,17 @@ export const states: ScreenshotState[] = [
   {
     name: 'airspace-class-details',
     route: CLASS_D_ROUTE,
-    interact: pressButton(/Palo Alto Class D/),
+    interact: ({ page }) => clickButton(page, /Palo Alto Class D/),
   },
-  { name: 'airspace-tfr-details', route: TFR_ROUTE, interact: pressButton(/Hazard TFR/) },
+  {
+    name: 'airspace-tfr-details',
+    route: TFR_ROUTE,
+    interact: ({ page }) => clickButton(page, /Hazard TFR/),
+  },
   {
     name: 'airspace-restricted-details',
     route: '/airspace?lat=37.52&lon=-121.68',
-    interact: pressButton(/R-0001/),
+    interact: ({ page }) => clickButton(page, /R-0001/),
   },
   { name: 'airspace-obstruction', route: '/obstruction/sample-1?lat=37.5035&lon=-122.208' },
   { name: 'airspace-airport', route: '/airport/PAO?lat=37.461&lon=-122.115' },
@@ -30,12 +30,11 @@ export const states: ScreenshotState[] = [
   {
     name: 'airspace-data-status',
     faults: ['serverUnreachable'],
-    interact: pressButton(/TFRs unavailable/),
+    interact: ({ page }) => clickButton(page, /TFRs unavailable/),
   },
   {
     name: 'airspace-layers',
     route: '/layers',
-    interact: ({ page }) =>
-      page.getByText('Controlled airspace').evaluate((heading) => heading.scrollIntoView()),
+    interact: ({ page }) => scrollToHeading(page, 'Controlled airspace'),
   },
 ];

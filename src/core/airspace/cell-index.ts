@@ -81,14 +81,6 @@ export function createCellIndex(features: Partial<CellFeatures> = {}): CellIndex
   return index;
 }
 
-function splitAtAntimeridian([west, south, east, north]: Readonly<BoundingBox>): BoundingBox[] {
-  if (west <= east) return [[west, south, east, north]];
-  return [
-    [west, south, 180, north],
-    [-180, south, east, north],
-  ];
-}
-
 /** Returns the features whose boxes intersect `bounds`, each once although cells can share it. */
 export function searchFeatures<Layer extends SpatialLayer>(
   indexes: readonly SpatialIndexes[],
@@ -96,10 +88,8 @@ export function searchFeatures<Layer extends SpatialLayer>(
   bounds: Readonly<BoundingBox>,
 ): FeatureByLayer[Layer][] {
   const featuresById = new Map<string, FeatureByLayer[Layer]>();
-  for (const box of splitAtAntimeridian(bounds)) {
-    for (const index of indexes) {
-      for (const feature of index[layer].searchItems(box)) featuresById.set(feature.id, feature);
-    }
+  for (const index of indexes) {
+    for (const feature of index[layer].searchItems(bounds)) featuresById.set(feature.id, feature);
   }
   return [...featuresById.values()];
 }

@@ -51,6 +51,7 @@ export function formatLimits(limits: Limits, units: Units): string {
   if ([floor, ceiling].every((limit) => limit.reference === 'unknown' && !('valueFt' in limit))) {
     return 'Altitudes not stated';
   }
+  if (ceiling.reference === 'overlyingAirspace') return `${formatFloor(limits, units)} and up`;
   const preposition = isExclusive(ceiling) ? 'to below' : 'to';
   return `${formatFloor(limits, units)} ${preposition} ${formatLimit(ceiling, units)}`;
 }

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 
 export interface SpatialIndex<Item> {
   addItems: (items: readonly Item[]) => void;
-  /** Returns the items whose boxes intersect `bounds`, which must not cross the antimeridian. */
+  /** Returns the items whose boxes intersect `bounds`. */
   searchItems: (bounds: Readonly<BoundingBox>) => Item[];
 }
 
@@ -12,6 +12,19 @@ export function createSpatialIndex<Item>(
   getItemBounds: (item: Item) => BoundingBox,
 ): SpatialIndex<Item> {
   const segments: { tree: Flatbush; items: readonly Item[] }[] = [];
+
+  function searchItems([west, south, east, north]: Readonly<BoundingBox>): Item[] {
+    if (west > east) {
+      return [
+        ...searchItems([west, south, 180, north]),
+        ...searchItems([-180, south, east, north]),
+      ];
+    }
+    return segments.flatMap(({ tree, items }) =>
+      tree.search(west, south, east, north).map((index) => items[index] as Item),
+    );
+  }
+
   return {
     addItems(items) {
       if (items.length === 0) return;
@@ -20,14 +33,6 @@ export function createSpatialIndex<Item>(
       tree.finish();
       segments.push({ tree, items });
     },
-    searchItems([west, south, east, north]) {
-      const matches: Item[] = [];
-      for (const { tree, items } of segments) {
-        for (const index of tree.search(west, south, east, north)) {
-          matches.push(items[index] as Item);
-        }
-      }
-      return matches;
-    },
+    searchItems,
   };
 }

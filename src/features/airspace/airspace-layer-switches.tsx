@@ -65,7 +65,7 @@ export function AirspaceLayerSwitches() {
           <Rect width={11} height={11} fill={colors.restriction} fillOpacity={0.3} />
         </LayerRow>
       </RaisedCard>
-      <InlineMessage message="A label such as 100 over 40 gives the ceiling and the floor in hundreds of feet MSL. Zoom in for the facility map." />
+      <InlineMessage message="Labels are in hundreds of feet MSL: ceiling over floor, or a Class D ceiling in a box. Zoom in for the facility map." />
       <SectionHeader title="Restrictions" />
       <RaisedCard>
         <LayerRow id="tfrs" title="TFRs" subtitle="Only while in effect">
@@ -80,11 +80,7 @@ export function AirspaceLayerSwitches() {
         <LayerRow id="stadiums" title="Stadiums" subtitle="Closed during major events">
           <Swatch type="stadium" />
         </LayerRow>
-        <LayerRow
-          id="specialUse"
-          title="Other special use"
-          subtitle="MOA, warning, alert and special rules"
-        >
+        <LayerRow id="specialUse" title="Other special use" subtitle="MOA, warning, alert and SFRA">
           <Swatch type="militaryOperations" />
         </LayerRow>
       </RaisedCard>

@@ -6,7 +6,7 @@ import { createPointReport, type PointReport } from '../../core/airspace/airspac
 import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../core/airspace/format-names';
 import { getVolumeId, getVolumeType, type Volume } from '../../core/airspace/volume';
 import type { Coordinate } from '../../core/geo/coordinate';
-import { IconButton, RaisedCard, Sheet, Text } from '../../ui';
+import { IconButton, InlineMessage, RaisedCard, Sheet, Text } from '../../ui';
 import { LoadingIndicator, NotFoundSheet } from './details/sheet-states';
 import { VolumeDetails } from './details/volume-details';
 import { usePublishSelection } from './selection-store';
@@ -17,6 +17,9 @@ import { CoverageBadge } from './status/coverage-badge';
 import { DataIssueList } from './status/data-issue-list';
 import { usePointData } from './use-airspace-data';
 import { useRelativePosition } from './use-relative-position';
+
+/** In a taller diagram, the surface can be below the edge of the screen. */
+const MAX_VISIBLE_VOLUME_COUNT = 3;
 
 /** Lists every airspace at the route's position, whichever layers are visible. */
 export function AirspaceSheet() {
@@ -60,6 +63,7 @@ function PointSheet({ position }: { position: Coordinate }) {
         }
       >
         <VolumeDetails feature={chosenVolume} />
+        {type !== 'tfr' && <DataIssueList coverage={report?.coverage ?? null} />}
       </Sheet>
     );
   }
@@ -92,8 +96,14 @@ interface PointSummaryProps {
 
 function PointSummary(props: PointSummaryProps) {
   const { volumes, coverage, facilityCell } = props.report;
+  const surfaceNames = volumes
+    .filter(({ properties }) => properties.floor.reference === 'surface')
+    .map(formatVolumeName);
   return (
     <>
+      {volumes.length > MAX_VISIBLE_VOLUME_COUNT && surfaceNames.length > 0 && (
+        <InlineMessage kind="caution" message={`At the surface: ${surfaceNames.join(', ')}`} />
+      )}
       {volumes.length > 0 && <StackDiagram {...props} />}
       {volumes.length === 0 && coverage.status !== 'none' && (
         <Text color="textSecondary">The data on this device lists no airspace at this spot.</Text>

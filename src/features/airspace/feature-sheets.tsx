@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 
 import { getCoverage, listIndexes } from '../../core/airspace/airspace-queries';
@@ -10,12 +11,12 @@ import {
   formatObstructionType,
 } from '../../core/airspace/format-names';
 import type { Coordinate } from '../../core/geo/coordinate';
-import { CenteredSvg, Sheet, Tile, useTheme } from '../../ui';
+import { Button, CenteredSvg, Sheet, Tile, useTheme } from '../../ui';
 import { AirportDetails } from './details/airport-details';
 import { ObstructionDetails } from './details/obstruction-details';
 import { LoadingIndicator, NotFoundMessage, NotFoundSheet } from './details/sheet-states';
 import { usePublishSelection } from './selection-store';
-import { usePositionParams } from './sheet-routes';
+import { openAirspaceSheet, usePositionParams } from './sheet-routes';
 import { CoverageBadge } from './status/coverage-badge';
 import { AirportGlyph, ObstructionGlyph } from './symbols';
 import { usePointData } from './use-airspace-data';
@@ -56,6 +57,17 @@ function SymbolTile({ children }: { children: ReactNode }) {
   );
 }
 
+function AirspaceButton({ position }: { position: Coordinate }) {
+  return (
+    <Button
+      variant="tonal"
+      icon={Layers}
+      label="Airspace here"
+      onPress={() => openAirspaceSheet(position)}
+    />
+  );
+}
+
 function LocatedObstructionSheet({ position }: { position: Coordinate }) {
   const { feature, badge, fallback } = useRouteFeature('obstructions', position);
   return (
@@ -73,6 +85,7 @@ function LocatedObstructionSheet({ position }: { position: Coordinate }) {
       }
     >
       {feature ? <ObstructionDetails obstruction={feature} /> : fallback}
+      <AirspaceButton position={position} />
     </Sheet>
   );
 }
@@ -92,6 +105,7 @@ function LocatedAirportSheet({ position }: { position: Coordinate }) {
       }
     >
       {feature ? <AirportDetails airport={feature} /> : fallback}
+      <AirspaceButton position={position} />
     </Sheet>
   );
 }

@@ -1,6 +1,8 @@
 import type { AirportType } from '@drone-airspace/contract';
 import { Circle, G, Path } from 'react-native-svg';
 
+import { useTheme } from '../../ui';
+
 /** The sectional chart has a taller symbol from this height. */
 const TALL_OBSTRUCTION_AGL_FT = 1000;
 
@@ -33,14 +35,17 @@ export function ObstructionGlyph({ color, heightAglFt }: ObstructionGlyphProps) 
 
 /** SVG elements within 12 units of the origin. */
 export function AirportGlyph({ color, type }: { color: string; type: AirportType }) {
-  return (
+  const { colors } = useTheme();
+  return type === 'heliport' ? (
     <G stroke={color} {...LINE_STYLE}>
       <Circle r={7} />
-      {type === 'heliport' ? (
-        <Path d="M-2.4-3.2v6.4M2.4-3.2v6.4M-2.4 0h4.8" />
-      ) : (
-        <Path d="M-2.6 2.6L2.6-2.6" strokeWidth={2.5} />
-      )}
+      <Path d="M-2.4-3.2v6.4M2.4-3.2v6.4M-2.4 0h4.8" />
+    </G>
+  ) : (
+    <G>
+      <Path d="M0-9.5v19M-9.5 0h19" stroke={color} strokeWidth={3} />
+      <Circle r={7} fill={color} />
+      <Path d="M-3.2-3.2L3.2 3.2" stroke={colors.surface} strokeWidth={2.25} />
     </G>
   );
 }

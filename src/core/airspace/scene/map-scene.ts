@@ -1,5 +1,6 @@
 import type { AirportFeature, BoundingBox, ObstructionFeature } from '@drone-airspace/contract';
 
+import type { Coordinate } from '../../geo/coordinate';
 import { computeViewportBounds, type Viewport } from '../../geo/projection';
 import { listIndexes, type AirspaceData } from '../airspace-queries';
 import { searchFeatures } from '../cell-index';
@@ -20,6 +21,7 @@ import { placeVolumeLabels, type VolumeLabel } from './volume-labels';
 const SHAPE_MARGIN = 256;
 const MARKER_MARGIN = 96;
 const MAX_VOLUME_COUNT = 300;
+const CLEAR_AREA_SIZE = { width: 80, height: 80 };
 
 export interface MapScene {
   volumes: Volume[];
@@ -34,6 +36,8 @@ export interface SceneOptions {
   layerVisibility: LayerVisibility;
   /** Drawn even when its layer is hidden. */
   selectedVolumeId: string | null;
+  /** Positions that labels keep away from, such as the ownship's. */
+  clearPositions: readonly Coordinate[];
 }
 
 function computeBoundsWithMargin({ camera, width, height }: Viewport, margin: number): BoundingBox {
@@ -75,6 +79,7 @@ export function buildMapScene(data: AirspaceData, options: SceneOptions): MapSce
   const airports = selectAirports(searchLayer('airports'), layout);
   const obstructions = selectObstructions(searchLayer('obstructions'), layout);
   const facilityPatches = isVisible('facilityMap') ? listFacilityPatches(data, bounds, layout) : [];
+  for (const position of options.clearPositions) layout.blockArea(position, CLEAR_AREA_SIZE);
 
   return {
     volumes: sortById(volumes),

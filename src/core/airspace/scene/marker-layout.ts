@@ -13,6 +13,8 @@ export interface MarkerLayout {
   isRectFree: (rect: Rect) => boolean;
   /** Returns false, and reserves nothing, when the area overlaps a reserved one. */
   reserveArea: (position: Coordinate, size: Size) => boolean;
+  /** Reserves an area whether or not it is free. */
+  blockArea: (position: Coordinate, size: Size) => void;
 }
 
 export function createMarkerLayout(viewport: Viewport): MarkerLayout {
@@ -26,6 +28,9 @@ export function createMarkerLayout(viewport: Viewport): MarkerLayout {
       const isFree = isRectFree(rect);
       if (isFree) reservedRects.push(rect);
       return isFree;
+    },
+    blockArea(position, size) {
+      reservedRects.push(createCenteredRect(projectCoordinate(viewport, position), size));
     },
   };
 }

@@ -10,7 +10,7 @@ import {
 import {
   containsRect,
   createCenteredRect,
-  intersectsRect,
+  createInsetRect,
   type Rect,
 } from '../../geo/screen-geometry';
 import { computeGeometryBounds, containsCoordinate, getBoundsCenter } from '../feature-geometry';
@@ -21,10 +21,8 @@ const MAX_LABEL_COUNT = 24;
 /** A label with its clearance from the boundary. */
 const LABEL_SIZE = { width: 48, height: 44 };
 const LATTICE_CELLS_PER_TILE = 8;
-/** The status bar and the traffic card cover the rest of the view's height. */
-const USABLE_HEIGHT_RATIO = 0.66;
-/** The ownship and its nearest traffic are usually in the middle of the view. */
-const CENTER_CLEARANCE = { width: 96, height: 96 };
+/** The Map's status bar, controls and traffic card cover these edges. */
+const COVERED_EDGES = { topRatio: 0.21, bottomRatio: 0.19, rightWidth: 56 };
 
 const LABEL_MIN_ZOOMS: Partial<Record<VolumeType, number>> = {
   tfr: 0,
@@ -47,10 +45,13 @@ interface Candidate {
 
 /** Candidates lie on a lattice that is fixed to the ground, so that a pan does not move labels. */
 function listCandidates(viewport: Viewport): Candidate[] {
-  const { camera, width, height } = viewport;
-  const center = { x: width / 2, y: height / 2 };
-  const usableRect = createCenteredRect(center, { width, height: height * USABLE_HEIGHT_RATIO });
-  const centerRect = createCenteredRect(center, CENTER_CLEARANCE);
+  const { camera, height } = viewport;
+  const usableRect = createInsetRect(viewport, {
+    left: 0,
+    top: height * COVERED_EDGES.topRatio,
+    right: COVERED_EDGES.rightWidth,
+    bottom: height * COVERED_EDGES.bottomRatio,
+  });
   const stepDeg = 360 / 2 ** Math.round(camera.zoom) / LATTICE_CELLS_PER_TILE;
   const [west, south, east, north] = computeViewportBounds(viewport);
   const candidates: Candidate[] = [];
@@ -58,9 +59,7 @@ function listCandidates(viewport: Viewport): Candidate[] {
     for (let column = Math.ceil(west / stepDeg); column * stepDeg < east; column++) {
       const position = { lat: row * stepDeg, lon: column * stepDeg };
       const rect = createCenteredRect(projectCoordinate(viewport, position), LABEL_SIZE);
-      if (containsRect(usableRect, rect) && !intersectsRect(centerRect, rect)) {
-        candidates.push({ position, rect });
-      }
+      if (containsRect(usableRect, rect)) candidates.push({ position, rect });
     }
   }
   return candidates;

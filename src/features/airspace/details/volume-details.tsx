@@ -26,7 +26,8 @@ const CLASS_E_KINDS: Record<ClassESubtype, string> = {
 
 function formatHours({ type, isContinuous, timesOfUse }: AirspaceProperties): string {
   if (isContinuous) return 'Continuous';
-  return timesOfUse ?? (type === 'stadium' ? 'Check the venue’s schedule' : 'Not in this data');
+  if (type === 'stadium') return 'Check the venue’s schedule';
+  return timesOfUse ?? (type.startsWith('class') ? 'See the Chart Supplement' : 'See NOTAMs');
 }
 
 function AirspaceDetails({ properties }: { properties: AirspaceProperties }) {

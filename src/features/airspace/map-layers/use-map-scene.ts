@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { buildMapScene, type MapScene } from '../../../core/airspace/scene/map-scene';
 import { useMapControl, type MapViewport } from '../../../map/map-context';
 import { isCameraNear, type CameraTolerance } from '../../../map/map-store';
+import { useRuntime } from '../../../providers/app-context';
 import { useSettings } from '../../../providers/use-runtime-state';
 import { useAirspaceSelection } from '../selection-store';
 import { useRegionData } from '../use-airspace-data';
@@ -34,9 +35,13 @@ export function useSceneViewport(): MapViewport {
 export function useMapScene(viewport: MapViewport): MapScene | null {
   const data = useRegionData(viewport.bounds)?.data;
   const layerVisibility = useSettings((settings) => settings.mapLayerVisibility);
-  const selectedVolumeId = useAirspaceSelection((selection) => selection.featureId);
-  return useMemo(
-    () => (data ? buildMapScene(data, { viewport, layerVisibility, selectedVolumeId }) : null),
-    [data, viewport, layerVisibility, selectedVolumeId],
-  );
+  const { position, featureId: selectedVolumeId } = useAirspaceSelection();
+  const { snapshot } = useRuntime().traffic;
+  return useMemo(() => {
+    if (data === undefined) return null;
+    // The ownship is read without a subscription, so that traffic never renders airspace.
+    const ownshipPosition = snapshot.getState().ownship?.position ?? null;
+    const clearPositions = [ownshipPosition, position].filter((item) => item !== null);
+    return buildMapScene(data, { viewport, layerVisibility, selectedVolumeId, clearPositions });
+  }, [data, viewport, layerVisibility, selectedVolumeId, position, snapshot]);
 }

@@ -8,11 +8,10 @@ import { applyOpacity, useTheme } from '../../../ui';
 import { getVolumeStyle, type VolumeStyle } from '../volume-style';
 import { AIRSPACE_Z_INDEX } from './drawing-order';
 
-/** The fill of a selected shape is as strong as its border, relative to other shapes. */
-const SELECTED_FILL_RATIO = 0.26;
+const SELECTED_FILL_OPACITY = 0.2;
 
 function applySelection(style: VolumeStyle): VolumeStyle {
-  const fillOpacity = style.fillOpacity / 2 + style.strokeOpacity * SELECTED_FILL_RATIO;
+  const fillOpacity = SELECTED_FILL_OPACITY + style.fillOpacity / 4;
   return {
     ...style,
     strokeWidth: Math.min(2, style.strokeWidth + 0.25),

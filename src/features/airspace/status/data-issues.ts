@@ -39,7 +39,7 @@ export function findCoverageIssue(
   if (status === 'sample' || cycle === null) {
     return {
       title: 'Sample airspace',
-      message: 'Simplified and incomplete. Do not plan a flight with it.',
+      message: 'Simplified, and not for flight planning.',
     };
   }
   if (status === 'expired') {
