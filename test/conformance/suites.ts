@@ -5,4 +5,6 @@ export const SUITE_LOADERS: Record<string, () => Promise<ConformanceSuite>> = {
   gdl90: () => import('./gdl90.suite'),
   'remote-id': () => import('./remote-id.suite'),
   encounters: () => import('./encounters.suite'),
+  weather: () => import('./weather.suite'),
+  faa: () => import('./faa.suite'),
 };

@@ -22,7 +22,11 @@ const weatherStates: ScreenshotState[] = [
     },
   },
   { name: 'weather-loading', faults: ['slowWeather'], timeS: 3 },
-  { name: 'weather-locating', faults: ['gpsLost', 'noReceiver'] },
+  {
+    name: 'weather-locating',
+    faults: ['locationDenied'],
+    interact: ({ setFaultActive }) => setFaultActive('locationDenied', false),
+  },
   { name: 'weather-location-denied', permissions: { location: 'denied' } },
   { name: 'weather-offline-empty', faults: ['offline'] },
   {

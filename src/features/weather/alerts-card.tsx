@@ -38,7 +38,7 @@ const STATUS_ROWS = {
     icon: Info,
     iconColor: 'stale',
     title: 'No alert coverage here',
-    subtitle: 'Check the local weather service before you fly.',
+    subtitle: 'Check the local weather service.',
   },
 } satisfies Record<string, ListRowProps>;
 

@@ -28,7 +28,7 @@ const MAX_LABEL_SCALE = 1.15;
 function computeBarStyle(point: MinutePrecip): { height: number; color: ColorName } {
   const { intensityMmH } = point;
   if (intensityMmH === null) return { height: CHART_HEIGHT, color: 'surfaceRaised' };
-  if (!hasPrecip(point)) return { height: DRY_BAR_HEIGHT, color: 'border' };
+  if (!hasPrecip(point)) return { height: DRY_BAR_HEIGHT, color: 'stale' };
   const filledBandCount = BANDS.map(({ minMmH, maxMmH }) =>
     Math.max(0, Math.min(1, (intensityMmH - minMmH) / (maxMmH - minMmH))),
   ).reduce((sum, fraction) => sum + fraction);

@@ -37,7 +37,7 @@ export function WeatherAlertScreen() {
           <AlertDetails alert={alert} nowEpochMs={nowEpochMs} />
         ) : (
           <EmptyState
-            illustration={<IconTile icon={Clock} color="stale" size={88} />}
+            illustration={<IconTile icon={Clock} color="stale" size={72} />}
             title="This alert has ended or changed"
             message="Weather lists the alerts that are in effect."
             action={{ label: 'Back to Weather', onPress: navigateBack }}

@@ -187,7 +187,7 @@ describe('an old report', () => {
   });
 
   it('says when it is for another place', async () => {
-    await skipMinutesOffline(await renderWeather(() => ({ lat: 38.49 })), 1);
+    await skipMinutesOffline(await renderWeather(() => ({ lat: 38.5 })), 1);
 
     expectTexts(/for a place 60 NM away/);
   });
@@ -227,7 +227,7 @@ describe('missing weather', () => {
   });
 
   it('shows the weather at the fixed site without a location', async () => {
-    const fixedSite = { name: 'North field', position: { lat: 38, lon: -122 }, elevationFt: 60 };
+    const fixedSite = { name: 'North field', position: { lat: 38, lon: -122 }, elevationMslFt: 60 };
     const app = await renderApp({
       initialUrl: '/weather',
       permissions: { location: 'denied' },

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatClockTime } from '../../core/units/format-time';
 import { isWeatherNear, isWeatherStale } from '../../core/weather/current-weather';
-import { NoticeRow } from '../../map/map-notice';
+import { NoticeRow, type Notice } from '../../map/map-notice';
 import { useRuntime, useServices } from '../../providers/app-context';
 import { useEpochMs } from '../../providers/use-epoch-ms';
 import { useSettings } from '../../providers/use-runtime-state';
@@ -66,12 +66,7 @@ export function WeatherScreen() {
     <Screen header={<TitleHeader title="Weather" trailing={updateTime} />}>
       <ScreenScrollView refresh={refresh}>
         {snapshot === null && notice?.isPending === true && <WeatherSkeleton {...notice} />}
-        {snapshot === null && notice?.isPending === false && (
-          <EmptyState
-            {...notice}
-            illustration={<IconTile icon={notice.icon} color={notice.color} size={88} />}
-          />
-        )}
+        {snapshot === null && notice?.isPending === false && <MissingWeather {...notice} />}
         {snapshot !== null && (
           <>
             {notice && (
@@ -95,6 +90,16 @@ export function WeatherScreen() {
   );
 }
 
+function MissingWeather({ icon, color, ...content }: Notice) {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={[styles.missingWeather, { minHeight: height * 0.6 }]}>
+      <EmptyState {...content} illustration={<IconTile icon={icon} color={color} size={72} />} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  missingWeather: { justifyContent: 'center' },
   updateTime: { flexShrink: 1 },
 });

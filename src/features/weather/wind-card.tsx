@@ -9,10 +9,10 @@ import { getLengthUnit, type Units } from '../../core/units/units';
 import { exceedsWindLimit } from '../../core/weather/wind-limit';
 import { useSettings, useUnits } from '../../providers/use-runtime-state';
 import { Card, Metric, MetricRow } from '../../ui';
-import { WindCompass } from './wind-compass';
+import { COMPASS_SIZE, WindCompass } from './wind-compass';
 
 /** The card's width from which two columns of metrics fit beside the compass. */
-const MIN_WIDE_CARD_WIDTH = 340;
+const MIN_WIDE_CARD_WIDTH = 328;
 
 /** Rounds to tens, because the forecast's levels are approximate: 80 m reads as 260 ft. */
 function formatHeightLabel(heightM: number, units: Units): string {
@@ -51,13 +51,15 @@ export function WindCard({ conditions, isCurrent }: WindCardProps) {
       style={styles.card}
       onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
     >
-      <View style={styles.row}>
-        <WindCompass
-          speed={windKt === null ? null : toSpeedQuantity(windKt, units)}
-          directionDeg={directionDeg}
-          color={isCurrent ? currentColor : 'stale'}
-        />
-        <View style={[styles.metrics, isWide && styles.wideMetrics]}>
+      <View style={[styles.row, isWide && styles.wideRow]}>
+        <View style={!isWide && styles.compassColumn}>
+          <WindCompass
+            speed={windKt === null ? null : toSpeedQuantity(windKt, units)}
+            directionDeg={directionDeg}
+            color={isCurrent ? currentColor : 'stale'}
+          />
+        </View>
+        <View style={styles.metrics}>
           <MetricRow>
             {directionDeg === null ? (
               <Metric label="Direction" value={isCalm ? 'Calm' : null} />
@@ -96,5 +98,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   metrics: { flex: 1, gap: 16 },
-  wideMetrics: { marginLeft: 8 },
+  compassColumn: { flex: 1, minWidth: COMPASS_SIZE, alignItems: 'flex-start' },
+  wideRow: { gap: 16 },
 });

@@ -6,13 +6,15 @@ import { getCompassPoint } from '../../core/units/format-direction';
 import { formatQuantity, type Quantity } from '../../core/units/format-quantity';
 import { CenteredSvg, FONT_FAMILIES, Text, useTheme, type ColorName } from '../../ui';
 
-export const COMPASS_SIZE = 124;
+export const COMPASS_SIZE = 116;
 
+/** The side of the drawing, in its own units. */
+const DRAWING_EXTENT = 122;
 const CARDINAL_LABELS = ['N', 'E', 'S', 'W'];
-const LABEL_RADIUS = 55;
-const LABEL_FONT_SIZE = 12;
+const LABEL_RADIUS = 54;
+const LABEL_FONT_SIZE = 13;
 /** Moves a capital letter's center, not its baseline, to the label's position. */
-const LABEL_BASELINE_OFFSET = 4.4;
+const LABEL_BASELINE_OFFSET = 4.7;
 const TICK_ANGLES_DEG = Array.from({ length: 36 }, (_, index) => index * 10).filter(
   (angleDeg) => angleDeg % 90 !== 0,
 );
@@ -35,7 +37,7 @@ export function WindCompass({ speed, directionDeg, color }: WindCompassProps) {
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={describeWind(speed, directionDeg)}>
-      <CenteredSvg size={COMPASS_SIZE}>
+      <CenteredSvg size={COMPASS_SIZE} extent={DRAWING_EXTENT}>
         <CompassDial />
         {directionDeg !== null && (
           <G transform={`rotate(${directionDeg})`} fill={colors[color]} stroke={colors[color]}>
