@@ -53,7 +53,7 @@ export function QuantityField<Input extends FieldValues, Output>({
     fieldState,
     formState,
   } = useController({ control, name, rules: { deps: dependentName } });
-  const initialInput = get(formState.defaultValues, name, null) as QuantityInput;
+  const initialInput = get<unknown, QuantityInput>(formState.defaultValues, name, null);
 
   return (
     <TextField

@@ -62,7 +62,7 @@ describe('Onboarding', () => {
     services.permissions.setPromptResult('bluetooth', 'denied');
 
     await pressButton('Continue');
-    await pressButton('Settings');
+    await pressButton('Bluetooth settings');
 
     expect(screen.getByTestId('map-view')).toBeOnTheScreen();
     expect(services.permissions.openedSettingsPages).toEqual(['bluetooth']);

@@ -24,14 +24,23 @@ export const PERMISSION_DESCRIPTIONS: Record<
 };
 
 /** Returns the button that obtains a permission: its prompt, or the system settings after a denial. */
-export function usePermissionAction(name: PermissionName): { label: string; onPress: () => void } {
+export function usePermissionAction(name: PermissionName) {
   const { permissions } = useServices();
   const { device } = useRuntime();
   const status = useDeviceState((state) => state.permissions[name]);
+  const { title } = PERMISSION_DESCRIPTIONS[name];
   const settingsPage = name === 'location' || name === 'bluetooth' ? name : 'app';
   return status === 'undetermined'
-    ? { label: 'Allow', onPress: () => void device.requestPermission(name) }
-    : { label: 'Settings', onPress: () => permissions.openSystemSettings(settingsPage) };
+    ? {
+        label: 'Allow',
+        accessibilityLabel: `Allow ${title}`,
+        onPress: () => void device.requestPermission(name),
+      }
+    : {
+        label: 'Settings',
+        accessibilityLabel: `${title} settings`,
+        onPress: () => permissions.openSystemSettings(settingsPage),
+      };
 }
 
 export function PermissionRow({ name }: { name: PermissionName }) {

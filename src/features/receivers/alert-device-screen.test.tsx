@@ -92,6 +92,20 @@ describe('writing', () => {
     expect(services.alertDevice.getStoredSettings().ledBrightness).toBe(25);
   });
 
+  it('clears the error when a later read shows that the write was applied', async () => {
+    const { services, advanceTime } = await renderAlertDevice();
+    const { alertDevice } = services;
+    await setControlValue('Volume', 40);
+    await alertDevice.writeSettings({ ...alertDevice.getStoredSettings(), volume: 40 });
+    alertDevice.setFailure('unreachable');
+    await pressButton('Write to device');
+    expect(screen.getByRole('alert')).toHaveTextContent(/The connection dropped/);
+
+    await advanceTime(5000);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('shows the value that the device stored when it clamps one', async () => {
     const { services } = await renderAlertDevice();
     services.alertDevice.writeSettings = (settings) =>
