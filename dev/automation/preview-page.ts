@@ -89,6 +89,15 @@ async function loadApp(page: Page, url: string, problems: string[]): Promise<voi
   );
 }
 
+/** Configures a new page, and returns the list that collects its problems. */
+export async function preparePage(page: Page): Promise<string[]> {
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const problems = await collectProblems(page);
+  // An unconnected socket keeps a development server from reloading the page after an edit.
+  await page.routeWebSocket(/./, () => undefined);
+  return problems;
+}
+
 /** Launches the app as a fresh install, in its own browser context. */
 export async function openPreviewPage(
   browser: Browser,
@@ -103,10 +112,7 @@ export async function openPreviewPage(
     timezoneId: 'America/Los_Angeles',
     reducedMotion: options.isClockRunning ? 'no-preference' : 'reduce',
   });
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const problems = await collectProblems(page);
-  // An unconnected socket keeps a development server from reloading the page after an edit.
-  await page.routeWebSocket(/./, () => undefined);
+  const problems = await preparePage(page);
   await page.addInitScript((globals) => Object.assign(window, globals), createGlobals(options));
 
   try {

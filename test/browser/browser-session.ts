@@ -1,8 +1,7 @@
 import type { Browser } from 'playwright-core';
 
 import { launchChromium } from '../../dev/automation/launch-chromium';
-import { collectProblems } from '../../dev/automation/page-problems';
-import { openPreviewPage, type PageOptions } from '../../dev/automation/preview-page';
+import { openPreviewPage, preparePage, type PageOptions } from '../../dev/automation/preview-page';
 
 function getPreviewUrl(): string {
   const { PREVIEW_URL } = process.env;
@@ -28,7 +27,7 @@ export function setUpBrowser() {
     /** Opens the preview as a first-time visitor does, with the device frame and control panel. */
     async openHost() {
       const page = await (await getBrowser()).newPage({ viewport: { width: 1440, height: 920 } });
-      const problems = await collectProblems(page);
+      const problems = await preparePage(page);
       await page.goto(getPreviewUrl());
       return { page, app: page.frameLocator('iframe'), problems };
     },

@@ -8,16 +8,19 @@ export const keyValueStore: KeyValueStore = {
 
 export const speech: Speech = {
   speakText(text, onEnd) {
-    const utterance = new SpeechSynthesisUtterance(text);
-    utterance.lang = 'en-US';
+    speechSynthesis.cancel();
     // Other voices send the text to a remote service.
-    utterance.voice =
-      speechSynthesis
-        .getVoices()
-        .find(({ localService, lang }) => localService && lang.startsWith('en')) ?? null;
+    const voice = speechSynthesis
+      .getVoices()
+      .find(({ localService, lang }) => localService && lang.startsWith('en'));
+    if (voice === undefined) {
+      queueMicrotask(onEnd);
+      return;
+    }
+    const utterance = new SpeechSynthesisUtterance(text);
+    utterance.voice = voice;
     utterance.onend = onEnd;
     utterance.onerror = onEnd;
-    speechSynthesis.cancel();
     speechSynthesis.speak(utterance);
   },
   stopSpeaking: () => speechSynthesis.cancel(),

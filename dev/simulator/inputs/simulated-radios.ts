@@ -10,7 +10,7 @@ import { createEmitter, createStateEmitter } from './emitter';
 
 const RECEIVER_ADDRESS = '192.168.10.1';
 
-export interface SimulatedRemoteIdScanner extends RemoteIdScanner {
+interface SimulatedRemoteIdScanner extends RemoteIdScanner {
   /** Has no effect unless the state is `scanning`. */
   emitAdvertisement: (advertisement: RemoteIdAdvertisement) => void;
   setState: (state: ScannerState) => void;
@@ -39,7 +39,7 @@ export function createSimulatedRemoteIdScanner(): SimulatedRemoteIdScanner {
   };
 }
 
-export interface SimulatedUdpListener extends UdpListener {
+interface SimulatedUdpListener extends UdpListener {
   /** Delivers to each listening socket, whichever port it is bound to. */
   emitDatagram: (datagram: Uint8Array, senderAddress?: string) => void;
   /** Sets the result of later binds. A failure also ends the open sockets, which never recover. */

@@ -10,7 +10,7 @@ import { createStateEmitter } from './emitter';
 
 export type PermissionStatuses = Partial<Record<PermissionName, PermissionStatus>>;
 
-export interface SimulatedPermissions extends Permissions {
+interface SimulatedPermissions extends Permissions {
   /** As in the system settings: the app reads it when it next enters the foreground. */
   setStatus: (name: PermissionName, status: PermissionStatus) => void;
   /** Sets the user's answer to the prompt of an undetermined permission. The default is granted. */
@@ -47,7 +47,7 @@ export function createSimulatedPermissions(
   };
 }
 
-export interface SimulatedConnectivity extends Connectivity {
+interface SimulatedConnectivity extends Connectivity {
   /** Each call is a network change. */
   setInternetReachable: (isInternetReachable: boolean) => void;
   isInternetReachable: () => boolean;
