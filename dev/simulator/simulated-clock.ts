@@ -10,6 +10,7 @@ export interface SimulatedClock extends Clock {
   setTimersPaused: (isPaused: boolean) => void;
   /** Moves the wall clock only, as a time zone service or the user can. */
   setEpochMs: (epochMs: number) => void;
+  getTimerCount: () => number;
 }
 
 interface Timer {
@@ -59,6 +60,7 @@ export function createSimulatedClock(initialEpochMs = DEFAULT_EPOCH_MS): Simulat
     startTimeout: (callback, delayMs) =>
       addTimer({ dueAtMs: nowMs + delayMs, intervalMs: null, callback }),
     advanceTime,
+    getTimerCount: () => timers.size,
     setTimersPaused(isPaused) {
       areTimersPaused = isPaused;
       advanceTime(0);

@@ -52,10 +52,11 @@ export function Marker({
     height,
     ...(onPress && { pointerEvents: 'auto', cursor: 'pointer' }),
   };
-  const staticRole = accessibilityLabel === undefined ? undefined : 'img';
+  const role = onPress ? 'button' : 'img';
   return createPortal(
     <div
-      role={onPress ? 'button' : staticRole}
+      // As on the phone, a marker without a label is not an accessibility element.
+      role={accessibilityLabel === undefined ? undefined : role}
       aria-label={accessibilityLabel}
       onClick={onPress && (() => onPress())}
       style={style}

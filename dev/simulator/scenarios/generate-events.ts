@@ -35,7 +35,7 @@ function convertToCoordinate({ eastNm, northNm }: Offset, origin: ScenarioOrigin
 }
 
 /** Scenarios use the standard atmosphere, where pressure altitude equals MSL altitude. */
-function computeStandardPressureHpa(altMslFt: number): number {
+export function computeStandardPressureHpa(altMslFt: number): number {
   return 1013.25 * (1 - altMslFt / 145_442) ** 5.25588;
 }
 
