@@ -63,12 +63,11 @@ export function parseAirspaceFile<Layer extends PackageLayer>(
   return features as FeatureByLayer[Layer][];
 }
 
-function serializeInChunks(features: readonly object[]): string[][] {
+function splitIntoChunks(featureTexts: string[]): string[][] {
   const chunks: string[][] = [];
   let chunk: string[] = [];
   let chunkLength = Infinity;
-  for (const feature of features) {
-    const json = JSON.stringify(feature);
+  for (const json of featureTexts) {
     if (chunkLength + json.length > MAX_FILE_LENGTH) {
       chunk = [];
       chunkLength = 0;
@@ -80,19 +79,29 @@ function serializeInChunks(features: readonly object[]): string[][] {
   return chunks;
 }
 
-/** Returns the text of each file of a cell's package, the manifest included, by file name. */
-export function serializeAirspacePackage(
+/** Like `serializeAirspacePackage`, for features that are already JSON text. */
+export function assembleAirspacePackage(
   cellId: string,
-  features: CellFeatures,
+  getFeatureTexts: (layer: PackageLayer) => string[],
 ): Record<string, string> {
   const manifest: AirspaceManifest = { formatVersion: AIRSPACE_FORMAT_VERSION, cellId, files: [] };
   const textByFileName: Record<string, string> = {};
   for (const layer of PACKAGE_LAYERS) {
-    serializeInChunks(features[layer]).forEach((chunk, index) => {
+    splitIntoChunks(getFeatureTexts(layer)).forEach((chunk, index) => {
       const name = `${layer}-${index}.geojson`;
       manifest.files.push({ name, layer, featureCount: chunk.length });
       textByFileName[name] = `{"type":"FeatureCollection","features":[${chunk.join(',')}]}`;
     });
   }
   return { [AIRSPACE_MANIFEST_FILE_NAME]: JSON.stringify(manifest), ...textByFileName };
+}
+
+/** Returns the text of each file of a cell's package, the manifest included, by file name. */
+export function serializeAirspacePackage(
+  cellId: string,
+  features: CellFeatures,
+): Record<string, string> {
+  return assembleAirspacePackage(cellId, (layer) =>
+    features[layer].map((feature) => JSON.stringify(feature)),
+  );
 }

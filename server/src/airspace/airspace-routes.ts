@@ -17,7 +17,7 @@ import {
 } from '../http/cached-response';
 import { HttpError } from '../http/http-error';
 import type { ServerContext } from '../server-context';
-import { getCatalog, getCatalogVersion } from './catalog-store';
+import { getCatalog, getPublicationTimeMs } from './catalog-store';
 import { getPackageArchive } from './package-store';
 
 const PACKAGE_CACHE_BYTES = 64 * 1024 * 1024;
@@ -47,11 +47,12 @@ export const airspaceRoutes: FastifyPluginCallback<ServerContext> = (app, { data
     },
   });
 
-  // Any process can publish, so each request reads the version in service.
+  // Any process can publish, so each request checks. A version can repeat after a database restore.
   app.get(CATALOG_PATH, async (_request, reply) => {
-    const version = await getCatalogVersion(database);
-    if (version === null) throw new HttpError(503, 'Airspace has not been imported yet');
-    return sendCachedResponse(reply, await catalogCache.forceFetch(version), 'public, max-age=60');
+    const publishedAtMs = await getPublicationTimeMs(database);
+    if (publishedAtMs === null) throw new HttpError(503, 'Airspace has not been imported yet');
+    const response = await catalogCache.forceFetch(publishedAtMs);
+    return sendCachedResponse(reply, response, 'public, max-age=60');
   });
 
   app.get(getAirspacePackagePath(':cellId', ':md5'), async (request, reply) => {

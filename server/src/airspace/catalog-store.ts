@@ -47,6 +47,12 @@ export async function getCatalogVersion(database: Database): Promise<number | nu
 }
 
 /** Resolves to null before the first import. */
+export async function getPublicationTimeMs(database: Database): Promise<number | null> {
+  const row = await database.selectFrom('catalog').select('published_at').executeTakeFirst();
+  return row?.published_at.getTime() ?? null;
+}
+
+/** Resolves to null before the first import. */
 export async function getCatalog(database: Database): Promise<Catalog | null> {
   const row = await database.selectFrom('catalog').select('document').executeTakeFirst();
   return row?.document ?? null;
@@ -80,7 +86,11 @@ export async function publishCatalog(
   await transaction.deleteFrom('catalog').execute();
   await transaction
     .insertInto('catalog')
-    .values({ version: catalog.version, document: JSON.stringify(catalog) })
+    .values({
+      version: catalog.version,
+      published_at: new Date(catalog.publishedAt),
+      document: JSON.stringify(catalog),
+    })
     .execute();
   return catalog;
 }

@@ -1,12 +1,10 @@
 import type {
-  AirportFeature,
-  AirspaceFeature,
-  CellFeatures,
+  DatasetName,
   FacilityMapFeature,
   FacilityMapProperties,
-  ObstructionFeature,
+  PackageLayer,
 } from '@drone-airspace/contract';
-import type { Geometry, Point } from 'geojson';
+import type { Point } from 'geojson';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
@@ -19,6 +17,26 @@ interface FacilityCell {
 
 /** Keeps one feature well below the size limit of a package file. */
 const MAX_FACILITY_CELLS_PER_FEATURE = 1_000;
+
+const DATASET_LAYERS: Record<DatasetName, PackageLayer> = {
+  'class-airspace': 'airspace',
+  'special-use': 'airspace',
+  'boundary-airspace': 'airspace',
+  'national-security': 'airspace',
+  'part-time-national-security': 'airspace',
+  stadiums: 'airspace',
+  airports: 'airports',
+  'facility-map': 'facilityMap',
+  obstacles: 'obstructions',
+};
+
+/** One GeoJSON feature per line. Parsing and serializing them again would dominate an import. */
+const FEATURE_LINES = sql<string>`string_agg(
+  '{"type":"Feature","id":' || to_json(id)::text
+    || ',"geometry":' || ST_AsGeoJSON(geometry, maxdecimaldigits => 6, options => 0)
+    || ',"properties":' || properties::text || '}',
+  chr(10) ORDER BY id
+)`;
 
 function groupFacilityCells(cells: FacilityCell[]): FacilityMapFeature[] {
   const features: FacilityMapFeature[] = [];
@@ -44,32 +62,30 @@ function groupFacilityCells(cells: FacilityCell[]): FacilityMapFeature[] {
   return features;
 }
 
-/** Returns the features of all datasets in one cell, in an order that depends only on the content. */
-export async function getCellFeatures(database: Database, cellId: string): Promise<CellFeatures> {
+/** Returns the JSON text of each feature in a cell, in an order that depends only on the content. */
+export async function getCellFeatureTexts(
+  database: Database,
+  cellId: string,
+): Promise<Record<PackageLayer, string[]>> {
   const rows = await database
     .selectFrom('feature')
-    .select([
-      'dataset',
-      'id',
-      'properties',
-      sql<Geometry>`ST_AsGeoJSON(geometry, 6)::json`.as('geometry'),
-    ])
+    .select(['dataset', FEATURE_LINES.as('lines')])
     .where('cell_id', '=', cellId)
+    .groupBy('dataset')
     .orderBy('dataset')
-    .orderBy('id')
     .execute();
 
-  const airspace: AirspaceFeature[] = [];
-  const obstructions: ObstructionFeature[] = [];
-  const airports: AirportFeature[] = [];
-  const facilityCells: FacilityCell[] = [];
-  // The dataset determines which record parser wrote a row, and so the row's type.
-  for (const { dataset, id, geometry, properties } of rows) {
-    const feature = { type: 'Feature', id, geometry, properties };
-    if (dataset === 'obstacles') obstructions.push(feature as ObstructionFeature);
-    else if (dataset === 'airports') airports.push(feature as AirportFeature);
-    else if (dataset === 'facility-map') facilityCells.push(feature as FacilityCell);
-    else airspace.push(feature as AirspaceFeature);
+  function listTexts(layer: PackageLayer): string[] {
+    return rows
+      .filter(({ dataset }) => DATASET_LAYERS[dataset] === layer)
+      .flatMap(({ lines }) => lines.split('\n'));
   }
-  return { airspace, obstructions, airports, facilityMap: groupFacilityCells(facilityCells) };
+
+  const facilityCells = listTexts('facilityMap').map((text) => JSON.parse(text) as FacilityCell);
+  return {
+    airspace: listTexts('airspace'),
+    obstructions: listTexts('obstructions'),
+    airports: listTexts('airports'),
+    facilityMap: groupFacilityCells(facilityCells).map((feature) => JSON.stringify(feature)),
+  };
 }

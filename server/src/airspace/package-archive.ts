@@ -1,24 +1,29 @@
+import { buffer } from 'node:stream/consumers';
+
 import {
   AIRSPACE_MANIFEST_FILE_NAME,
   airspaceManifestSchema,
   parseAirspaceFile,
-  serializeAirspacePackage,
   type CellFeatures,
   type PackageLayer,
 } from '@drone-airspace/contract';
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
+import { ZipFile } from 'yazl';
 
 /** ZIP stores local time. A constant makes equal content give an equal archive. */
 const ENTRY_TIME = new Date(2000, 0, 1);
 
-export function createPackageArchive(cellId: string, features: CellFeatures) {
-  const files = Object.entries(serializeAirspacePackage(cellId, features)).map(
-    ([name, text]) => [name, Buffer.from(text)] as const,
-  );
-  return {
-    archive: Buffer.from(zipSync(Object.fromEntries(files), { mtime: ENTRY_TIME })),
-    unpackedSizeBytes: files.reduce((total, [, bytes]) => total + bytes.length, 0),
-  };
+/** Uses yazl, which compresses on the thread pool, so that the process keeps answering requests. */
+export async function createPackageArchive(textByFileName: Record<string, string>) {
+  const zipFile = new ZipFile();
+  let unpackedSizeBytes = 0;
+  for (const [name, text] of Object.entries(textByFileName)) {
+    const bytes = Buffer.from(text);
+    zipFile.addBuffer(bytes, name, { mtime: ENTRY_TIME, forceDosTimestamp: true });
+    unpackedSizeBytes += bytes.length;
+  }
+  zipFile.end();
+  return { archive: await buffer(zipFile.outputStream), unpackedSizeBytes };
 }
 
 export function parsePackageArchive(archive: Uint8Array): CellFeatures {

@@ -1,33 +1,29 @@
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
 
-import { PACKAGE_LAYERS, type CellFeatures } from '@drone-airspace/contract';
-import { sql } from 'kysely';
+import { assembleAirspacePackage, PACKAGE_LAYERS } from '@drone-airspace/contract';
+import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../database/database';
-import { getCellFeatures } from './cell-features';
+import type { Tables } from '../database/tables';
+import { getCellFeatureTexts } from './cell-features';
 import { createPackageArchive } from './package-archive';
 
 /** A paused download can resume for this long with the catalog that it started from. */
 const SUPERSEDED_RETENTION = '7 days';
+/** The database reads one cell while others are being compressed. */
+const CELL_CONCURRENCY = 4;
 
-function createPackageRow(cellId: string, features: CellFeatures) {
-  const { archive, unpackedSizeBytes } = createPackageArchive(cellId, features);
-  return {
-    md5: createHash('md5').update(archive).digest('hex'),
-    cell_id: cellId,
-    archive,
-    unpacked_size_bytes: unpackedSizeBytes,
-  };
-}
+type PackageRow = Insertable<Tables['airspace_package']>;
 
-async function insertPackage(transaction: Database, cellId: string): Promise<void> {
-  const features = await getCellFeatures(transaction, cellId);
-  if (PACKAGE_LAYERS.every((layer) => features[layer].length === 0)) return;
-  await transaction
-    .insertInto('airspace_package')
-    .values(createPackageRow(cellId, features))
-    .onConflict((conflict) => conflict.column('md5').doUpdateSet({ superseded_at: null }))
-    .execute();
+/** Resolves to the cell's package, or to none if the cell has no features. */
+async function buildPackageRows(transaction: Database, cellId: string): Promise<PackageRow[]> {
+  const texts = await getCellFeatureTexts(transaction, cellId);
+  if (PACKAGE_LAYERS.every((layer) => texts[layer].length === 0)) return [];
+  const files = assembleAirspacePackage(cellId, (layer) => texts[layer]);
+  const { archive, unpackedSizeBytes } = await createPackageArchive(files);
+  const md5 = createHash('md5').update(archive).digest('hex');
+  return [{ md5, cell_id: cellId, archive, unpacked_size_bytes: unpackedSizeBytes }];
 }
 
 /** Supersedes the packages of `cellIds` with new ones, and deletes those past their retention. */
@@ -46,9 +42,19 @@ export async function rebuildPackages(
     .where('superseded_at', 'is', null)
     .where('cell_id', '=', sql<string>`ANY(${cellIds})`)
     .execute();
-  for (const [index, cellId] of cellIds.entries()) {
-    await insertPackage(transaction, cellId);
-    onProgress(index + 1);
+
+  const rows: AsyncIterable<PackageRow> = Readable.from(cellIds).flatMap(
+    (cellId: string) => buildPackageRows(transaction, cellId),
+    { concurrency: CELL_CONCURRENCY },
+  );
+  let packagedCellCount = 0;
+  for await (const row of rows) {
+    await transaction
+      .insertInto('airspace_package')
+      .values(row)
+      .onConflict((conflict) => conflict.column('md5').doUpdateSet({ superseded_at: null }))
+      .execute();
+    onProgress(++packagedCellCount);
   }
 }
 

@@ -25,6 +25,7 @@ interface AirspacePackageTable {
 /** Has one row, the catalog in service, or none before the first import. */
 interface CatalogTable {
   version: number;
+  published_at: Date;
   document: JSONColumnType<Catalog>;
 }
 

@@ -115,6 +115,11 @@ export function importDataset(
 
   return runBulkTransaction(pool, async (transaction, client) => {
     await acquireAdvisoryLock(transaction, PUBLICATION_LOCK_NAME);
+    // The planner's high cost for PostGIS functions makes it start workers and compile each query,
+    // which takes far longer than the query for one cell.
+    await sql`SET LOCAL jit = off; SET LOCAL max_parallel_workers_per_gather = 0`.execute(
+      transaction,
+    );
     const previous = await getCatalogDataset(transaction, dataset);
     const previousHashes = await computeCellHashes(transaction, dataset);
 

@@ -36,7 +36,11 @@ export const airspaceMigration: Migration = {
       ALTER TABLE airspace_package ALTER archive SET STORAGE EXTERNAL;
       CREATE UNIQUE INDEX ON airspace_package (cell_id) WHERE superseded_at IS NULL;
 
-      CREATE TABLE catalog (version integer PRIMARY KEY, document json NOT NULL);
+      CREATE TABLE catalog (
+        version integer PRIMARY KEY,
+        published_at timestamptz NOT NULL,
+        document json NOT NULL
+      );
     `.execute(database);
 
     // An import truncates its own partition, which leaves no dead rows to vacuum.

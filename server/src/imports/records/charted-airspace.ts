@@ -62,8 +62,9 @@ export function parseClassAirspace(record: SourceRecord): AirspaceRow | null {
   // Canadian cross-border control areas are coded as Class E from the surface.
   if (requireText(record, 'NAME').endsWith('(XB)')) return null;
 
-  const localType = readText(record, 'LOCAL_TYPE') ?? `CLASS_${requireText(record, 'CLASS')}`;
-  if (localType === 'CLASS_A') return null;
+  const classLetter = readText(record, 'CLASS');
+  const localType = readText(record, 'LOCAL_TYPE') ?? (classLetter && `CLASS_${classLetter}`);
+  if (localType === null || localType === 'CLASS_A') return null;
   const type = CLASS_TYPES.get(localType);
   if (type === undefined) throw new RecordError(`LOCAL_TYPE ${localType} is unknown`);
   return parseVolume(record, type);
