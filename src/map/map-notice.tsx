@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
-import { Button, FloatingCard, ListRow, type ColorName } from '../ui';
+import { Button, FloatingCard, ListRow, useIsNarrowWindow, type ColorName } from '../ui';
 
 export interface Notice {
   icon: LucideIcon;
@@ -13,9 +13,10 @@ export interface Notice {
 
 /** A state that the user should know about, with the action that resolves it. */
 export function NoticeRow({ icon, color, title, message, action }: Notice) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListRow
-      icon={icon}
+      icon={isNarrow && action ? undefined : icon}
       iconColor={color}
       title={title}
       subtitle={message}

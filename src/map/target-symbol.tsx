@@ -7,6 +7,7 @@ import type { TargetAppearance } from './target-appearance';
 import { MARKER_Z_INDEX } from './z-index';
 
 const SELECTED_FRAME_SIZE = 60;
+export const REDUCED_SYMBOL_SCALE = 0.5;
 
 interface SymbolFrameProps extends Omit<TargetAppearance, 'shape'> {
   isSelected?: boolean;
@@ -38,6 +39,8 @@ interface TargetSymbolProps extends Pick<
 > {
   appearance: TargetAppearance;
   trackDeg: number | null;
+  /** Draws the symbol smaller, with the same touch area. */
+  isReduced?: boolean;
   isSelected?: boolean;
 }
 
@@ -45,6 +48,7 @@ interface TargetSymbolProps extends Pick<
 export function TargetSymbol({
   appearance,
   trackDeg,
+  isReduced = false,
   isSelected = false,
   accessibilityLabel,
   ...markerProps
@@ -52,8 +56,9 @@ export function TargetSymbol({
   const { Marker } = useMapComponents();
   const themeName = useTheme().name;
   const { shape, color, alertLevel, hasEmergency } = appearance;
-  const zIndex = MARKER_Z_INDEX[alertLevel === 'none' ? 'target' : alertLevel];
+  const zIndex = MARKER_Z_INDEX[alertLevel === 'none' || isReduced ? 'target' : alertLevel];
   const frameSize = isSelected ? SELECTED_FRAME_SIZE : MIN_TOUCH_SIZE;
+  const scale = isReduced ? REDUCED_SYMBOL_SCALE : 1;
   const glyphScale = color === 'groundTraffic' ? 0.7 : 0.95;
 
   return (
@@ -63,10 +68,10 @@ export function TargetSymbol({
           {...markerProps}
           width={frameSize}
           height={frameSize}
-          contentKey={[themeName, color, alertLevel, hasEmergency, isSelected].join()}
+          contentKey={[themeName, color, alertLevel, hasEmergency, isSelected, scale].join()}
           zIndex={zIndex - 1}
         >
-          <CenteredSvg size={frameSize}>
+          <CenteredSvg size={frameSize} extent={frameSize / scale}>
             <SymbolFrame {...appearance} isSelected={isSelected} />
           </CenteredSvg>
         </Marker>
@@ -76,11 +81,11 @@ export function TargetSymbol({
         width={MIN_TOUCH_SIZE}
         height={MIN_TOUCH_SIZE}
         headingDeg={trackDeg ?? undefined}
-        contentKey={[themeName, color, shape].join()}
+        contentKey={[themeName, color, shape, scale].join()}
         zIndex={zIndex}
         accessibilityLabel={accessibilityLabel}
       >
-        <CenteredSvg size={MIN_TOUCH_SIZE}>
+        <CenteredSvg size={MIN_TOUCH_SIZE} extent={MIN_TOUCH_SIZE / scale}>
           <TrafficGlyph shape={shape} color={color} transform={`scale(${glyphScale})`} hasOutline />
         </CenteredSvg>
       </Marker>

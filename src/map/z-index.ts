@@ -9,8 +9,8 @@ export const MARKER_Z_INDEX = {
   ringLabel: 10,
   operator: 12,
   target: 14,
-  ownship: 16,
-  label: 18,
-  caution: 20,
+  caution: 16,
+  ownship: 18,
+  label: 20,
   warning: 22,
 } as const;

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './text';
 import type { ColorName } from './tokens';
+import { useIsNarrowWindow } from './use-layout';
 
 const MIN_METRIC_WIDTH = 76;
 
@@ -19,6 +20,7 @@ interface MetricProps {
 
 export function Metric({ label, value, unit, caption, color, isWide = false }: MetricProps) {
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       accessible
@@ -36,7 +38,7 @@ export function Metric({ label, value, unit, caption, color, isWide = false }: M
           Unknown
         </Text>
       ) : (
-        <Text variant="metric" color={color} isNumeric>
+        <Text variant="metric" color={color} isNumeric style={isNarrow && styles.narrowValue}>
           {value}
           {unit !== undefined && <Text variant="caption" color="textSecondary">{` ${unit}`}</Text>}
         </Text>
@@ -58,6 +60,7 @@ export function MetricRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   metric: { flex: 1 },
   wideMetric: { flex: 1.3 },
+  narrowValue: { fontSize: 18 },
   unknown: { paddingVertical: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

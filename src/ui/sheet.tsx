@@ -17,7 +17,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SCREEN_MARGIN } from './tokens';
 import { Touchable } from './touchable';
-import { useLayoutClass, useSidePanelWidth } from './use-layout';
+import { useIsNarrowWindow, useLayoutClass, useSidePanelWidth } from './use-layout';
 
 const INITIAL_HEIGHT_RATIO = 0.6;
 
@@ -48,9 +48,10 @@ export function Sheet({ children, ...headerProps }: SheetProps) {
 
 function SheetHeader({ title, subtitle, leading, badge }: Omit<SheetProps, 'children'>) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.header}>
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.titles}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>

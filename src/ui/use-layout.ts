@@ -1,18 +1,24 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+const MIN_REGULAR_WIDTH = 360;
 const MIN_TABLET_WIDTH = 720;
 const MIN_TABLET_HEIGHT = 560;
 const MIN_SIDE_PANEL_WIDTH = 320;
 const MAX_SIDE_PANEL_WIDTH = 400;
 
-export type LayoutClass = 'portrait' | 'landscape' | 'tablet';
+type LayoutClass = 'portrait' | 'landscape' | 'tablet';
 
 /** `portrait` and `landscape` are phone layouts, which a narrow tablet window uses too. */
 export function useLayoutClass(): LayoutClass {
   const { width, height } = useWindowDimensions();
   if (width >= MIN_TABLET_WIDTH && height >= MIN_TABLET_HEIGHT) return 'tablet';
   return width > height ? 'landscape' : 'portrait';
+}
+
+/** Returns true on the narrowest phones, where decoration gives way to text. */
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }
 
 /** Returns the width of a panel at the left edge, including the safe area. */

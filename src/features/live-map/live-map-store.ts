@@ -16,6 +16,8 @@ export interface LiveMapState {
   userZoom: number | null;
   /** The part of the map that no banner, card or sheet covers; null before the first layout. */
   freeArea: Rect | null;
+  /** The corner of `freeArea` that the map controls cover. */
+  controlsArea: Rect | null;
   hiddenTargetCount: number;
 }
 
@@ -30,6 +32,7 @@ export function createLiveMapStore() {
     isFollowingCenter: true,
     userZoom: null,
     freeArea: null,
+    controlsArea: null,
     hiddenTargetCount: 0,
   }));
 

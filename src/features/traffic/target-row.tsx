@@ -15,7 +15,7 @@ import { getCompassPoint } from '../../core/units/format-direction';
 import { toDistanceQuantity } from '../../core/units/format-quantity';
 import { TrendIcon } from '../../map/trend-icon';
 import { useTraffic, useUnits } from '../../providers/use-runtime-state';
-import { Icon, Text, Touchable } from '../../ui';
+import { Icon, Text, Touchable, useIsNarrowWindow } from '../../ui';
 import { openTarget } from './open-target';
 import { TargetTile, ThreatBadge } from './target-tile';
 
@@ -26,15 +26,16 @@ export const TargetRow = memo(function TargetRow({ target }: { target: Target })
   const units = useUnits();
   const status = useTraffic(({ nowMs }) => describeTargetStatus(target, nowMs, units));
   const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const isNarrow = useIsNarrowWindow();
   const trend = getVerticalTrend(target);
 
   return (
     <Touchable
       aria-label={describeTarget(target, units)}
       onPress={() => openTarget(target.key)}
-      style={styles.row}
+      style={[styles.row, isNarrow && styles.narrowRow]}
     >
-      <TargetTile target={target} />
+      <TargetTile target={target} size={isNarrow ? 34 : 44} hasLevelShape={isNarrow} />
       <View style={[styles.content, hasTwoColumns && styles.columns]}>
         <View style={hasTwoColumns && styles.content}>
           <View style={styles.nameLine}>
@@ -45,7 +46,7 @@ export const TargetRow = memo(function TargetRow({ target }: { target: Target })
             >
               {getTargetName(target)}
             </Text>
-            <ThreatBadge target={target} />
+            {!isNarrow && <ThreatBadge target={target} />}
           </View>
           {target.emergency && (
             <Text variant="caption" weight="semibold" color="warning">
@@ -97,6 +98,7 @@ function TargetDistance({ target: { separation, position } }: { target: Target }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 9 },
+  narrowRow: { gap: 8 },
   content: { flex: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   trailingColumn: { alignItems: 'flex-end' },

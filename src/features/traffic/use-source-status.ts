@@ -170,3 +170,12 @@ function useAlertCenterMessage(): string {
   if (!hasAlertCenter) return 'Rings and alerts are off';
   return fixedSite ? 'Only the fixed site has alerts' : 'Alerts use your last position';
 }
+
+/** Returns the statuses that get a banner. Having no receiver, or no scan, can be a choice. */
+export function useSourceProblems(): SourceStatus[] {
+  const locationStatus = useLocationStatus();
+  const failures = [useAdsbStatus(), useBluetoothStatus()].filter(
+    ({ color }) => color === 'warning',
+  );
+  return locationStatus.color === 'success' ? failures : [locationStatus, ...failures];
+}

@@ -18,6 +18,15 @@ it('keeps the nearest 150 targets', () => {
   expect([keys.length, keys[0], keys.at(-1)]).toEqual([150, 'target-0', 'target-149']);
 });
 
+it.each([
+  [40, 40],
+  [41, 8],
+])('draws, of %d targets, %d at full size', (targetCount, expectedCount) => {
+  const { markers } = selectMarkers(DENSE_TARGETS.slice(0, targetCount), VIEWPORT, []);
+
+  expect(markers.filter(({ isReduced }) => !isReduced)).toHaveLength(expectedCount);
+});
+
 it('counts as hidden only the targets that are in view', () => {
   const targets = [...DENSE_TARGETS, buildTarget({ position: OUTSIDE_VIEW })];
 

@@ -10,6 +10,9 @@ import {
 import type { Target } from '../../../core/traffic/target';
 
 const MAX_MARKER_COUNT = 150;
+/** Above this many markers, only the highest priorities and the warnings keep their full size. */
+const DENSE_MARKER_COUNT = 40;
+const DENSE_FULL_SIZE_COUNT = 8;
 /** Symbols this many points outside the view are mounted, so that they move in smoothly. */
 const VIEW_MARGIN = 48;
 
@@ -19,6 +22,7 @@ export interface TargetMarker {
   point: Point;
   /** Zero for ordinary traffic. */
   priority: number;
+  isReduced: boolean;
 }
 
 function computePriority(target: Target, pinnedKeys: readonly (string | null)[]): number {
@@ -39,7 +43,7 @@ export function selectMarkers(
 ): { markers: TargetMarker[]; hiddenCount: number } {
   const viewRect = createInsetRect(viewport);
   const mountRect = expandRect(viewRect, VIEW_MARGIN);
-  const candidates: TargetMarker[] = [];
+  const candidates: Omit<TargetMarker, 'isReduced'>[] = [];
   for (const target of targets) {
     const { position } = target;
     if (position === null) continue;
@@ -51,8 +55,12 @@ export function selectMarkers(
 
   candidates.sort((first, second) => second.priority - first.priority);
   const hiddenMarkers = candidates.slice(MAX_MARKER_COUNT);
+  const isDense = candidates.length > DENSE_MARKER_COUNT;
   return {
-    markers: candidates.slice(0, MAX_MARKER_COUNT),
+    markers: candidates.slice(0, MAX_MARKER_COUNT).map((marker, rank) => ({
+      ...marker,
+      isReduced: isDense && rank >= DENSE_FULL_SIZE_COUNT && marker.target.alertLevel !== 'warning',
+    })),
     hiddenCount: hiddenMarkers.filter(({ point }) => containsPoint(viewRect, point)).length,
   };
 }

@@ -30,6 +30,7 @@ interface PositionedTargetProps {
 
 interface TargetGraphicsProps extends PositionedTargetProps {
   isSelected: boolean;
+  isReduced: boolean;
   hasVector: boolean;
   hasTrail: boolean;
   hasOperator: boolean;
@@ -61,6 +62,7 @@ export const TargetGraphics = memo(function TargetGraphics(props: TargetGraphics
         appearance={getTargetAppearance(target)}
         trackDeg={target.trackDeg}
         isSelected={isSelected}
+        isReduced={props.isReduced}
         accessibilityLabel={`${describeTarget(target, units)}, on map`}
         onPress={handlePress}
       />

@@ -17,26 +17,34 @@ import { formatDuration } from '../../../core/units/format-time';
 import type { Units } from '../../../core/units/units';
 import { estimateLabelSize, type LabelContent } from '../../../map/label-content';
 import { getTargetColor } from '../../../map/target-appearance';
+import { REDUCED_SYMBOL_SCALE } from '../../../map/target-symbol';
 import { placeLabels, type LabelRequest } from './place-labels';
 import type { TargetMarker } from './select-markers';
 
+const MAX_LABEL_COUNT = 40;
+const GLYPH_RADIUS = 13;
+const FRAME_RADIUS = 20;
 const OWNSHIP_RADIUS = 11;
 const OPERATOR_RADIUS = 10;
 const LABEL_GAP = 3;
 
+function getLabelValue(target: Target, nowMs: number, units: Units): string | null {
+  if (target.isStale) return `${formatDuration(nowMs - target.lastSeenAtMs)} ago`;
+  return target.exemption === 'groundTraffic' ? 'GND' : formatSignedRelativeAltitude(target, units);
+}
+
 export function getTargetLabel(target: Target, nowMs: number, units: Units): LabelContent {
   return {
     name: getTargetName(target),
-    value: target.isStale
-      ? `${formatDuration(nowMs - target.lastSeenAtMs)} ago`
-      : formatSignedRelativeAltitude(target, units),
+    value: getLabelValue(target, nowMs, units),
     trend: getVerticalTrend(target),
     color: getTargetColor(target),
   };
 }
 
-function getSymbolRadius({ alertLevel, emergency }: Target): number {
-  return alertLevel === 'none' && emergency === null ? 13 : 20;
+function getSymbolRadius({ target, isReduced }: TargetMarker): number {
+  const hasFrame = target.alertLevel !== 'none' || target.emergency !== null;
+  return (hasFrame ? FRAME_RADIUS : GLYPH_RADIUS) * (isReduced ? REDUCED_SYMBOL_SCALE : 1);
 }
 
 function createSquare(center: Point, radius: number): Rect {
@@ -45,13 +53,16 @@ function createSquare(center: Point, radius: number): Rect {
 
 interface LabelScene {
   viewport: Viewport;
+  freeArea: Rect | null;
+  controlsArea: Rect | null;
   ownshipPosition: Coordinate | null;
   ringLabels: readonly (LabelContent & { coordinate: Coordinate })[];
   nowMs: number;
   units: Units;
 }
 
-function createRequest({ target, point, priority }: TargetMarker, scene: LabelScene): LabelRequest {
+function createRequest(marker: TargetMarker, scene: LabelScene): LabelRequest {
+  const { target, point, priority, isReduced } = marker;
   const screenTrackDeg = normalizeSignedAngleDeg(
     (target.trackDeg ?? 0) - scene.viewport.camera.headingDeg,
   );
@@ -59,27 +70,27 @@ function createRequest({ target, point, priority }: TargetMarker, scene: LabelSc
     key: target.key,
     anchor: point,
     size: estimateLabelSize(getTargetLabel(target, scene.nowMs, scene.units)),
-    clearance: getSymbolRadius(target) + LABEL_GAP,
+    clearance: getSymbolRadius(marker) + LABEL_GAP,
     // The label goes behind the symbol, clear of the velocity vector.
     prefersAbove: Math.abs(screenTrackDeg) > 90,
-    isRequired: priority > 0,
+    isRequired: priority > 0 && !isReduced,
   };
 }
 
-/** Returns the label offsets of the first `labelCount` of `markers`, by target key. */
+/** Returns the label offsets of `markers`, which are in priority order, by target key. */
 export function placeTargetLabels(
   markers: readonly TargetMarker[],
-  labelCount: number,
   scene: LabelScene,
 ): Map<string, Point> {
-  const { viewport, ownshipPosition, ringLabels } = scene;
+  const { viewport, freeArea, controlsArea, ownshipPosition, ringLabels } = scene;
   const project = (coordinate: Coordinate) => projectCoordinate(viewport, coordinate);
-  const requests = markers.slice(0, labelCount).map((marker) => createRequest(marker, scene));
+  const requests = markers.slice(0, MAX_LABEL_COUNT).map((marker) => createRequest(marker, scene));
+  const ownshipRect = ownshipPosition && createSquare(project(ownshipPosition), OWNSHIP_RADIUS);
   return placeLabels(requests, {
-    bounds: createInsetRect(viewport),
-    hardObstacles: ownshipPosition ? [createSquare(project(ownshipPosition), OWNSHIP_RADIUS)] : [],
+    bounds: freeArea ?? createInsetRect(viewport),
+    hardObstacles: [ownshipRect, controlsArea].filter((rect) => rect !== null),
     softObstacles: [
-      ...markers.map(({ target, point }) => createSquare(point, getSymbolRadius(target))),
+      ...markers.map((marker) => createSquare(marker.point, getSymbolRadius(marker))),
       ...markers.flatMap(({ target: { operator } }) =>
         operator ? [createSquare(project(operator.position), OPERATOR_RADIUS)] : [],
       ),

@@ -11,10 +11,6 @@ import { TargetGraphics } from './target-graphics';
 import { placeTargetLabels } from './target-labels';
 import { TRAFFIC_LAYERS } from './layer-definitions';
 
-/** In dense traffic, only this many of the highest priorities get a label or a trail. */
-const MAX_LABEL_COUNT = 40;
-const MAX_TRAIL_COUNT = 20;
-
 export function TrafficLayer() {
   const { targets, ownship, nowMs } = useTraffic((snapshot) => snapshot);
   const viewport = useViewport();
@@ -22,6 +18,8 @@ export function TrafficLayer() {
   const liveMap = useLiveMap();
   const selectedKey = useLiveMapState((state) => state.selectedKey);
   const followedKey = useLiveMapState((state) => state.followedKey);
+  const freeArea = useLiveMapState((state) => state.freeArea);
+  const controlsArea = useLiveMapState((state) => state.controlsArea);
   const ringLabels = useRings().flatMap(({ label }) => label ?? []);
   const hasLabels = useIsLayerVisible(TRAFFIC_LAYERS.labels);
   const hasVectors = useIsLayerVisible(TRAFFIC_LAYERS.vectors);
@@ -29,32 +27,34 @@ export function TrafficLayer() {
   const hasOperators = useIsLayerVisible(TRAFFIC_LAYERS.operators);
 
   const { markers, hiddenCount } = selectMarkers(targets, viewport, [selectedKey, followedKey]);
-  const scene = { viewport, ownshipPosition: ownship?.position ?? null, ringLabels, nowMs, units };
-  const labelOffsets = placeTargetLabels(markers, hasLabels ? MAX_LABEL_COUNT : 0, scene);
+  const ownshipPosition = ownship?.position ?? null;
+  const scene = { viewport, freeArea, controlsArea, ownshipPosition, ringLabels, nowMs, units };
+  const labelOffsets = placeTargetLabels(hasLabels ? markers : [], scene);
 
   useEffect(() => {
     liveMap.state.setState({ hiddenTargetCount: hiddenCount });
   }, [liveMap, hiddenCount]);
 
   // Native markers flicker when their order changes, so they are mounted in the order of their keys.
-  const orderedMarkers = markers
-    .map(({ target, position }, rank) => ({ target, position, rank }))
-    .sort((first, second) => (first.target.key < second.target.key ? -1 : 1));
+  const orderedMarkers = [...markers].sort((first, second) =>
+    first.target.key < second.target.key ? -1 : 1,
+  );
   const bearinglessTargets = targets.filter(
     ({ position, separation }) => position === null && separation !== null,
   );
 
   return (
     <>
-      {orderedMarkers.map(({ target, position, rank }) => (
+      {orderedMarkers.map(({ target, position, isReduced }) => (
         <TargetGraphics
           key={target.key}
           target={target}
           position={position}
           isSelected={target.key === selectedKey}
+          isReduced={isReduced}
           hasVector={hasVectors}
-          hasTrail={hasTrails && rank < MAX_TRAIL_COUNT}
-          hasOperator={hasOperators || target.key === selectedKey}
+          hasTrail={hasTrails && !isReduced}
+          hasOperator={(hasOperators && !isReduced) || target.key === selectedKey}
           labelOffsetX={labelOffsets.get(target.key)?.x}
           labelOffsetY={labelOffsets.get(target.key)?.y}
         />

@@ -12,11 +12,7 @@ import { useRuntime } from '../../../providers/app-context';
 import { useDeviceState, useSettings, useTraffic } from '../../../providers/use-runtime-state';
 import { RADIUS } from '../../../ui';
 import { PermissionPrompt } from '../../onboarding/permission-prompt';
-import {
-  useAdsbStatus,
-  useBluetoothStatus,
-  useLocationStatus,
-} from '../../traffic/use-source-status';
+import { useSourceProblems } from '../../traffic/use-source-status';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
 
 /** Alerts are hard to hear outdoors below this media volume. */
@@ -34,6 +30,7 @@ export function MapNotices() {
       style={styles.scrollView}
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
+      persistentScrollbar
     >
       <SourceNotices />
       <MuteAllNotice />
@@ -47,16 +44,7 @@ export function MapNotices() {
 }
 
 function SourceNotices() {
-  const locationStatus = useLocationStatus();
-  const adsbStatus = useAdsbStatus();
-  const bluetoothStatus = useBluetoothStatus();
-  return (
-    <>
-      {locationStatus.color !== 'success' && <MapNotice {...locationStatus} />}
-      {adsbStatus.color === 'warning' && <MapNotice {...adsbStatus} />}
-      {bluetoothStatus.color === 'warning' && <MapNotice {...bluetoothStatus} />}
-    </>
-  );
+  return useSourceProblems().map((status) => <MapNotice key={status.title} {...status} />);
 }
 
 function MuteAllNotice() {

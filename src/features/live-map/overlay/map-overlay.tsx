@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -32,7 +32,6 @@ const CONTROLS_CORNER = {
   width: CONTROLS_SIZE.width + MARGIN,
   height: CONTROLS_SIZE.height + MARGIN,
 };
-const NO_CORNER = { width: 0, height: 0 };
 /** In a smaller window, the full alert banner would leave too little of the map. */
 const MIN_FULL_BANNER_WINDOW = { width: 360, height: 700 };
 
@@ -45,7 +44,7 @@ export const MapOverlay = memo(function MapOverlay() {
   const Layout = LAYOUTS[useLayoutClass()];
   return (
     <>
-      <EdgePointers controlsSize={isUnderSheet ? NO_CORNER : CONTROLS_CORNER} />
+      <EdgePointers />
       {isUnderSheet ? <SheetLayout /> : <Layout />}
     </>
   );
@@ -57,11 +56,9 @@ function PortraitLayout() {
   return (
     <>
       <BannerStack isCompact={isSmall} />
-      <FreeArea style={styles.withControls}>
-        <FreeAreaControls />
-      </FreeArea>
+      <FreeArea style={styles.withControls} hasControls />
       <View style={styles.card}>
-        <NearestThreatCard />
+        <NearestThreatCard isSpaceLimited={isSmall} />
       </View>
     </>
   );
@@ -74,12 +71,10 @@ function LandscapeLayout() {
       <View style={[styles.sideColumn, { width: useSidePanelWidth(), paddingLeft: insets.left }]}>
         <BannerStack isCompact />
         <View style={styles.card}>
-          <NearestThreatCard />
+          <NearestThreatCard isSpaceLimited />
         </View>
       </View>
-      <FreeArea style={{ marginTop: insets.top, marginRight: insets.right }}>
-        <FreeAreaControls />
-      </FreeArea>
+      <FreeArea style={{ marginTop: insets.top, marginRight: insets.right }} hasControls />
     </View>
   );
 }
@@ -88,9 +83,7 @@ function TabletLayout() {
   return (
     <>
       <BannerStack isCompact />
-      <FreeArea style={styles.withControls}>
-        <FreeAreaControls />
-      </FreeArea>
+      <FreeArea style={styles.withControls} hasControls />
     </>
   );
 }
@@ -122,21 +115,25 @@ function BannerStack({ isCompact }: { isCompact: boolean }) {
 }
 
 /** Takes the space that its siblings leave, and reports it for the camera and the edge pointers. */
-function FreeArea({ style, children }: { style: ViewStyle; children?: ReactNode }) {
+function FreeArea({ style, hasControls = false }: { style: ViewStyle; hasControls?: boolean }) {
   const liveMap = useLiveMap();
 
   function reportLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { x, y, width, height } = nativeEvent.layout;
     // A hidden screen can report a size of zero.
-    if (width > 0)
-      liveMap.state.setState({
-        freeArea: { left: x, top: y, right: x + width, bottom: y + height },
-      });
+    if (width === 0) return;
+    const freeArea = { left: x, top: y, right: x + width, bottom: y + height };
+    const controlsArea = {
+      ...freeArea,
+      left: freeArea.right - CONTROLS_CORNER.width,
+      top: freeArea.bottom - CONTROLS_CORNER.height,
+    };
+    liveMap.state.setState({ freeArea, controlsArea: hasControls ? controlsArea : null });
   }
 
   return (
     <View style={[styles.freeArea, style]} onLayout={reportLayout}>
-      {children}
+      {hasControls && <FreeAreaControls />}
     </View>
   );
 }
@@ -164,7 +161,8 @@ function FreeAreaControls() {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
-  sideColumn: { justifyContent: 'space-between', gap: 8, pointerEvents: 'box-none' },
+  // The column fills from the top, which leaves the map's legal notice visible below it.
+  sideColumn: { gap: 6, pointerEvents: 'box-none' },
   bannerStack: {
     flexShrink: 1,
     alignSelf: 'center',

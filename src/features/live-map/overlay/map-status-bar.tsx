@@ -57,15 +57,24 @@ export function MapStatusBar() {
 }
 
 function StatusItem({ name, status }: { name: string; status: ItemStatus }) {
+  const { title, shortLabel } = status;
+  const isNarrow = useIsNarrowWindow();
+  // Voice control finds a button by its visible text, so the label has to contain that.
+  const hasVisibleText = title.toLowerCase().includes(shortLabel.toLowerCase());
   return (
     <Touchable
-      aria-label={`${name}: ${status.title}`}
+      aria-label={hasVisibleText ? `${name}: ${title}` : `${name}: ${title}, ${shortLabel}`}
       onPress={status.action.onPress}
       style={styles.item}
     >
-      <Icon icon={status.icon} color={status.color} size={16} />
-      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
-        {status.shortLabel}
+      <Icon icon={status.icon} color={status.color} size={isNarrow ? 14 : 16} />
+      <Text
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={1.15}
+        style={isNarrow && styles.narrowLabel}
+      >
+        {shortLabel}
       </Text>
     </Touchable>
   );
@@ -81,5 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: 23,
   },
-  item: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  item: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 2 },
+  narrowLabel: { fontSize: 12 },
 });

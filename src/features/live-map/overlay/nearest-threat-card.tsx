@@ -9,6 +9,7 @@ import { useTraffic } from '../../../providers/use-runtime-state';
 import { DividedRows, FloatingCard, Icon, Text, Touchable } from '../../../ui';
 import { hasBannerTarget } from '../../traffic/alert-banner/describe-alert';
 import { TargetRow } from '../../traffic/target-row';
+import { useSourceProblems } from '../../traffic/use-source-status';
 
 /** Returns undefined while the alert banner already shows the highest threat. */
 function findNearestThreat(targets: readonly Target[]): Target | undefined {
@@ -16,7 +17,9 @@ function findNearestThreat(targets: readonly Target[]): Target | undefined {
   return targets.find(({ exemption, separation }) => exemption === null && separation !== null);
 }
 
-export function NearestThreatCard() {
+/** With `isSpaceLimited`, the target's row gives way to the banners of failed sources. */
+export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean }) {
+  const hasRow = useSourceProblems().length < 2 || !isSpaceLimited;
   const target = useTraffic(({ targets }) => findNearestThreat(targets));
   const summary = useTraffic(({ targets }) =>
     targets.length === 0 ? 'No traffic detected' : formatTargetCounts(targets),
@@ -24,7 +27,7 @@ export function NearestThreatCard() {
   return (
     <FloatingCard style={styles.card}>
       <DividedRows>
-        {target && <TargetRow target={target} />}
+        {hasRow && target && <TargetRow target={target} />}
         <Touchable
           aria-label={`Target list: ${summary}`}
           onPress={() => router.navigate('/traffic')}

@@ -6,11 +6,8 @@ const FAR_EAST = { lat: 37.49, lon: -121 };
 const VIEWPORT = { camera: { center: CENTER, zoom: 12, headingDeg: 0 }, width: 400, height: 800 };
 const WHOLE_VIEW = { left: 0, top: 0, right: 400, bottom: 800 };
 
-function placePointers(
-  targetFields,
-  { freeArea = WHOLE_VIEW, controlsSize = { width: 0, height: 0 } } = {},
-) {
-  return placeEdgePointers(targetFields.map(buildTarget), VIEWPORT, freeArea, controlsSize);
+function placePointers(targetFields, { freeArea = WHOLE_VIEW, controlsArea = null } = {}) {
+  return placeEdgePointers(targetFields.map(buildTarget), VIEWPORT, freeArea, controlsArea);
 }
 
 it('points from the edge toward an alerting target outside the view', () => {
@@ -37,10 +34,18 @@ it.each([
 
 it('stays clear of the map controls', () => {
   const [pointer] = placePointers([{ alertLevel: 'caution', position: FAR_EAST }], {
-    controlsSize: { width: 60, height: 500 },
+    controlsArea: { ...WHOLE_VIEW, left: 340, top: 300 },
   });
 
   expect(pointer.point.x).toBe(314);
+});
+
+it('points toward an alerting target that the map controls cover', () => {
+  const controlsArea = { ...WHOLE_VIEW, left: 190, top: 300 };
+
+  expect(
+    placePointers([{ alertLevel: 'warning', position: CENTER }], { controlsArea }),
+  ).toMatchObject([{ point: { x: 164, y: 400 }, angleDeg: 90 }]);
 });
 
 it('keeps the pointer of the higher threat when two coincide', () => {

@@ -7,7 +7,6 @@ import {
   expandRect,
   type Point,
   type Rect,
-  type Size,
 } from '../../../core/geo/screen-geometry';
 import type { Target } from '../../../core/traffic/target';
 
@@ -24,13 +23,13 @@ export interface EdgePointerPlacement {
 
 /**
  * Places a pointer for each threat outside `freeArea`, unless a higher threat's pointer is there.
- * `controlsSize` is the corner at the bottom right that pointers stay out of.
+ * `controlsArea` is the corner at the bottom right, which counts as outside.
  */
 export function placeEdgePointers(
   targets: readonly Target[],
   viewport: Viewport,
   freeArea: Rect,
-  controlsSize: Size,
+  controlsArea: Rect | null,
 ): EdgePointerPlacement[] {
   const edgeRect = expandRect(freeArea, -EDGE_MARGIN);
   const placements: EdgePointerPlacement[] = [];
@@ -39,11 +38,14 @@ export function placeEdgePointers(
     if (placements.length === MAX_POINTER_COUNT) break;
     if (target.position === null || getThreat(target) === null) continue;
     const targetPoint = projectCoordinate(viewport, target.position);
-    if (containsPoint(freeArea, targetPoint)) continue;
+    const isCovered = controlsArea !== null && containsPoint(controlsArea, targetPoint);
+    if (containsPoint(freeArea, targetPoint) && !isCovered) continue;
 
-    const edgePoint = computeEdgeIntersection(edgeRect, targetPoint);
-    const isBesideControls = edgePoint.y > edgeRect.bottom - controlsSize.height;
-    const x = Math.min(edgePoint.x, edgeRect.right - (isBesideControls ? controlsSize.width : 0));
+    const edgePoint = isCovered ? targetPoint : computeEdgeIntersection(edgeRect, targetPoint);
+    const isBesideControls = controlsArea !== null && edgePoint.y > controlsArea.top - EDGE_MARGIN;
+    const x = isBesideControls
+      ? Math.min(edgePoint.x, controlsArea.left - EDGE_MARGIN)
+      : edgePoint.x;
     const { y } = edgePoint;
     if (placements.some(({ point }) => Math.hypot(point.x - x, point.y - y) < MIN_POINTER_SPACING))
       continue;

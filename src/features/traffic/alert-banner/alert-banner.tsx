@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ComponentProps } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useState, type ComponentProps } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
 import { formatCountdown, formatSeconds } from '../../../core/descriptions/target-status';
@@ -17,6 +17,10 @@ import {
   type AlertDescription,
 } from './describe-alert';
 import { DirectionDial } from './direction-dial';
+
+const MIN_REGULAR_WIDTH = 340;
+const MIN_WIDE_WIDTH = 500;
+const MAX_TEXT_SCALE = 1.3;
 
 const BANNER_KINDS = {
   warning: {
@@ -90,7 +94,7 @@ export function AlertBanner({ isCompact, style, onLayout }: AlertBannerProps) {
 
 /** Text that scales less than other text, so that the banner leaves room for the screen. */
 function BannerText(props: ComponentProps<typeof Text>) {
-  return <Text maxFontSizeMultiplier={1.3} {...props} />;
+  return <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
 }
 
 function FullContent({ target, kind, description, countdown }: BannerContentProps) {
@@ -130,11 +134,7 @@ function FullContent({ target, kind, description, countdown }: BannerContentProp
               {`Warning in ${countdown}`}
             </BannerText>
           )}
-          <BannerText
-            variant={countdown === null ? 'body' : 'caption'}
-            weight="medium"
-            color={color}
-          >
+          <BannerText variant="caption" weight="semibold" color={color}>
             {description.prediction}
           </BannerText>
         </View>
@@ -144,27 +144,45 @@ function FullContent({ target, kind, description, countdown }: BannerContentProp
   );
 }
 
-function CompactContent({ target, kind, description, countdown }: BannerContentProps) {
+/** Distributes the text over the lines that a compact banner of `width` has room for. */
+function arrangeCompactText({ description, countdown }: BannerContentProps, width: number) {
+  const { type, position, detail } = description;
   const prediction =
     countdown === null ? description.prediction : `Converging, warning in ${countdown}`;
+  if (width < MIN_REGULAR_WIDTH) {
+    return { title: capitalizeText(position), body: detail, footer: joinText([type, prediction]) };
+  }
+  const body = joinText([detail, prediction], width < MIN_WIDE_WIDTH ? '\n' : ' · ');
+  return { title: `${type}, ${position}`, body, footer: null };
+}
+
+function CompactContent(props: BannerContentProps) {
+  const { target, kind } = props;
+  const [width, setWidth] = useState(MIN_REGULAR_WIDTH);
+  const textScale = Math.min(MAX_TEXT_SCALE, useWindowDimensions().fontScale);
+  const { title, body, footer } = arrangeCompactText(props, width / textScale);
   return (
-    <View style={styles.compactRow}>
-      <DirectionDial target={target} color={kind.dot} size={44} />
-      <View style={styles.fill}>
-        <BannerText
-          variant="rowTitle"
-          weight="bold"
-          color={kind.text}
-          isNumeric
-          style={styles.compactTitle}
-        >
-          {`${description.type}, ${description.position}`}
-        </BannerText>
-        <BannerText variant="caption" weight="medium" color={kind.text}>
-          {joinText([description.detail, prediction], '\n')}
-        </BannerText>
+    <View
+      style={styles.compactContent}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <View style={styles.compactRow}>
+        <DirectionDial target={target} color={kind.dot} size={footer === null ? 44 : 36} />
+        <View style={styles.fill}>
+          <BannerText weight="bold" color={kind.text} isNumeric style={styles.compactTitle}>
+            {title}
+          </BannerText>
+          <BannerText variant="caption" weight="medium" color={kind.text}>
+            {body}
+          </BannerText>
+        </View>
+        <MuteButton target={target} kind={kind} isCompact />
       </View>
-      <MuteButton target={target} kind={kind} isCompact />
+      {footer !== null && (
+        <BannerText weight="medium" color={kind.text} style={styles.compactFooter}>
+          {footer}
+        </BannerText>
+      )}
     </View>
   );
 }
@@ -217,7 +235,9 @@ const styles = StyleSheet.create({
   title: { letterSpacing: 0.4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   position: { fontSize: 28, lineHeight: 34 },
-  compactRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  compactContent: { gap: 4 },
+  compactRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  compactFooter: { fontSize: 12, lineHeight: 16 },
   compactTitle: { fontSize: 16, lineHeight: 20, letterSpacing: -0.2 },
   muteButton: { alignItems: 'center', minHeight: 48, borderRadius: RADIUS.button },
   fullMuteButton: { flexDirection: 'row', gap: 6, paddingHorizontal: 12 },

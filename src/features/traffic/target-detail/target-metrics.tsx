@@ -56,7 +56,7 @@ function describeRelativeAltitude(target: Target, units: Units): MetricText {
 
 function describeSpeed({ speedKt, isOnGround }: Target, units: Units): MetricText {
   const speed = speedKt === null ? UNKNOWN : toSpeedQuantity(speedKt, units);
-  return { ...speed, caption: isOnGround ? 'On the ground' : 'Ground speed' };
+  return { ...speed, caption: isOnGround ? 'Not airborne' : 'Over ground' };
 }
 
 function describeTrack({ trackDeg }: Target): MetricText {
