@@ -17,14 +17,8 @@ export interface Rect {
   bottom: number;
 }
 
-/** The distance inward from each edge. */
-export type EdgeInsets = Rect;
-
-export const NO_INSETS: EdgeInsets = { left: 0, top: 0, right: 0, bottom: 0 };
-
-export function createInsetRect({ width, height }: Size, insets = NO_INSETS): Rect {
-  const { left, top } = insets;
-  return { left, top, right: width - insets.right, bottom: height - insets.bottom };
+export function createViewRect({ width, height }: Size): Rect {
+  return { left: 0, top: 0, right: width, bottom: height };
 }
 
 export function createCenteredRect({ x, y }: Point, { width, height }: Size): Rect {

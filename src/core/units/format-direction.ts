@@ -1,4 +1,5 @@
 import type { Coordinate } from '../geo/coordinate';
+import { normalizeBearingDeg } from '../geo/geodesy';
 
 const COMPASS_POINTS = [
   { abbreviation: 'N', name: 'north' },
@@ -15,6 +16,11 @@ const COMPASS_POINTS = [
 export function getCompassPoint(bearingDeg: number): (typeof COMPASS_POINTS)[number] {
   // Bearings from 337.5° round to index 8, which is north again.
   return COMPASS_POINTS[Math.round(bearingDeg / 45)] ?? COMPASS_POINTS[0];
+}
+
+/** Returns the clock position of `bearingDeg`, from 1 to 12, where 12 is along `trackDeg`. */
+export function getClockHour(bearingDeg: number, trackDeg: number): number {
+  return Math.round(normalizeBearingDeg(bearingDeg - trackDeg) / 30) || 12;
 }
 
 /** Formats a direction as pilots write it: three digits, with north as 360°. */

@@ -6,7 +6,7 @@ import {
   projectCoordinate,
   type Viewport,
 } from '../../../core/geo/projection';
-import { containsPoint, createInsetRect, expandRect } from '../../../core/geo/screen-geometry';
+import { containsPoint, createViewRect, expandRect } from '../../../core/geo/screen-geometry';
 import type { TrafficSnapshot } from '../../../core/traffic/traffic-snapshot';
 import type { LiveMapState } from '../live-map-store';
 
@@ -39,7 +39,7 @@ export function findMapCenter({
 }
 
 function getFreeArea({ liveMap, viewport }: CameraInputs) {
-  return liveMap.freeArea ?? createInsetRect(viewport);
+  return liveMap.freeArea ?? createViewRect(viewport);
 }
 
 /** Frames a drone with its operator, and any other target with the alert center. */

@@ -3,7 +3,7 @@ import type { Coordinate } from '../../../core/geo/coordinate';
 import { projectCoordinate, type Viewport } from '../../../core/geo/projection';
 import {
   containsPoint,
-  createInsetRect,
+  createViewRect,
   expandRect,
   type Point,
 } from '../../../core/geo/screen-geometry';
@@ -41,7 +41,7 @@ export function selectMarkers(
   viewport: Viewport,
   pinnedKeys: readonly (string | null)[],
 ): { markers: TargetMarker[]; hiddenCount: number } {
-  const viewRect = createInsetRect(viewport);
+  const viewRect = createViewRect(viewport);
   const mountRect = expandRect(viewRect, VIEW_MARGIN);
   const candidates: Omit<TargetMarker, 'isReduced'>[] = [];
   for (const target of targets) {

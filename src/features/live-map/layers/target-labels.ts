@@ -8,7 +8,7 @@ import { normalizeSignedAngleDeg } from '../../../core/geo/geodesy';
 import { projectCoordinate, type Viewport } from '../../../core/geo/projection';
 import {
   createCenteredRect,
-  createInsetRect,
+  createViewRect,
   type Point,
   type Rect,
 } from '../../../core/geo/screen-geometry';
@@ -87,7 +87,7 @@ export function placeTargetLabels(
   const requests = markers.slice(0, MAX_LABEL_COUNT).map((marker) => createRequest(marker, scene));
   const ownshipRect = ownshipPosition && createSquare(project(ownshipPosition), OWNSHIP_RADIUS);
   return placeLabels(requests, {
-    bounds: freeArea ?? createInsetRect(viewport),
+    bounds: freeArea ?? createViewRect(viewport),
     hardObstacles: [ownshipRect, controlsArea].filter((rect) => rect !== null),
     softObstacles: [
       ...markers.map((marker) => createSquare(marker.point, getSymbolRadius(marker))),

@@ -3,7 +3,7 @@ import { G, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
 import { describeTarget, getThreat } from '../../../core/descriptions/target-status';
-import { createInsetRect } from '../../../core/geo/screen-geometry';
+import { createViewRect } from '../../../core/geo/screen-geometry';
 import { useMapState } from '../../../map/map-context';
 import { getTargetColor } from '../../../map/target-appearance';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
@@ -52,7 +52,7 @@ export function EdgePointers() {
     useShallow(({ targets }) => targets.filter((target) => getThreat(target) !== null)),
   );
   const viewport = useMapState((state) => state.liveViewport);
-  const freeArea = useLiveMapState((state) => state.freeArea) ?? createInsetRect(viewport);
+  const freeArea = useLiveMapState((state) => state.freeArea) ?? createViewRect(viewport);
   const controlsArea = useLiveMapState((state) => state.controlsArea);
   return placeEdgePointers(threats, viewport, freeArea, controlsArea).map((placement) => (
     <EdgePointer key={placement.target.key} {...placement} />

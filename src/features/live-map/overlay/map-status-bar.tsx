@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime, useServices } from '../../../providers/app-context';
 import { useDeviceState } from '../../../providers/use-runtime-state';
-import { FloatingCard, Icon, Text, Touchable } from '../../../ui';
+import { FloatingCard, Icon, Text, Touchable, useIsNarrowWindow } from '../../../ui';
 import {
   useAdsbStatus,
   useBluetoothStatus,

@@ -9,10 +9,9 @@ import {
   getTargetSubject,
 } from '../../../core/descriptions/target-identity';
 import { describeClosestApproach, formatSeconds } from '../../../core/descriptions/target-status';
-import { normalizeBearingDeg } from '../../../core/geo/geodesy';
 import type { Separation, Target } from '../../../core/traffic/target';
 import type { Ownship } from '../../../core/traffic/traffic-snapshot';
-import { getCompassPoint } from '../../../core/units/format-direction';
+import { getClockHour, getCompassPoint } from '../../../core/units/format-direction';
 import { formatDistance } from '../../../core/units/format-quantity';
 import { formatAge } from '../../../core/units/format-time';
 import type { Units } from '../../../core/units/units';
@@ -70,8 +69,7 @@ function formatPosition(
   const distance = formatDistance(distanceNm, units);
   if (bearingDeg === null) return `${distance} away`;
   if (trackDeg === null) return `${distance} ${getCompassPoint(bearingDeg).name}`;
-  const clockHour = Math.round(normalizeBearingDeg(bearingDeg - trackDeg) / 30) || 12;
-  return `${distance}, ${clockHour} o'clock`;
+  return `${distance}, ${getClockHour(bearingDeg, trackDeg)} o'clock`;
 }
 
 function describePosition(target: Target, { ownship, fixedSiteName, units }: AlertContext): string {
