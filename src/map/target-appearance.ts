@@ -1,6 +1,9 @@
 import type { AlertLevel, Target } from '../core/traffic/target';
 import type { ColorName, GlyphShape } from '../ui';
 
+/** The size of a low-priority symbol in dense traffic. */
+export const REDUCED_SYMBOL_SCALE = 0.5;
+
 export interface TargetAppearance {
   shape: GlyphShape;
   color: ColorName;

@@ -3,11 +3,10 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import type { MarkerProps } from '../services/map';
 import { CenteredSvg, MIN_TOUCH_SIZE, TrafficGlyph, useTheme } from '../ui';
 import { useMapComponents } from './map-context';
-import type { TargetAppearance } from './target-appearance';
+import { REDUCED_SYMBOL_SCALE, type TargetAppearance } from './target-appearance';
 import { MARKER_Z_INDEX } from './z-index';
 
 const SELECTED_FRAME_SIZE = 60;
-export const REDUCED_SYMBOL_SCALE = 0.5;
 
 interface SymbolFrameProps extends Omit<TargetAppearance, 'shape'> {
   isSelected?: boolean;

@@ -1,5 +1,3 @@
-import { isInBoundingBox } from '@drone-airspace/contract';
-
 import type { Coordinate } from '../../geo/coordinate';
 import {
   computeViewportBounds,
@@ -10,16 +8,17 @@ import {
 import {
   containsRect,
   createCenteredRect,
-  createInsetRect,
+  createViewRect,
   type Rect,
 } from '../../geo/screen-geometry';
-import { computeGeometryBounds, containsCoordinate, getBoundsCenter } from '../feature-geometry';
+import { containsCoordinate, getAreaBounds } from '../area-index';
+import { getBoundsCenter } from '../feature-geometry';
 import { getVolumeType, type Volume, type VolumeType } from '../volume';
 import type { MarkerLayout } from './marker-layout';
 
 const MAX_LABEL_COUNT = 24;
 /** A label with its clearance from the boundary. */
-const LABEL_SIZE = { width: 48, height: 44 };
+const LABEL_SIZE = { width: 36, height: 38 };
 const LATTICE_CELLS_PER_TILE = 8;
 /** The Map's status bar, controls and traffic card cover these edges. */
 const COVERED_EDGES = { topRatio: 0.21, bottomRatio: 0.19, rightWidth: 56 };
@@ -46,7 +45,7 @@ interface Candidate {
 /** Candidates lie on a lattice that is fixed to the ground, so that a pan does not move labels. */
 function listCandidates(viewport: Viewport): Candidate[] {
   const { camera, height } = viewport;
-  const usableRect = createInsetRect(viewport, {
+  const usableRect = createViewRect(viewport, {
     left: 0,
     top: height * COVERED_EDGES.topRatio,
     right: COVERED_EDGES.rightWidth,
@@ -82,10 +81,11 @@ function containsCandidate(
 
 /** Returns the free position inside `volume` that is nearest to the middle of its box. */
 function findLabelPosition(volume: Volume, candidates: readonly Candidate[], layout: MarkerLayout) {
-  const bounds = computeGeometryBounds(volume.geometry);
+  const bounds = getAreaBounds(volume.geometry);
+  const [west, south, east, north] = bounds;
   const middle = getBoundsCenter(bounds);
   return candidates
-    .filter(({ position }) => isInBoundingBox(bounds, position.lat, position.lon))
+    .filter(({ position: { lat, lon } }) => lat > south && lat < north && lon > west && lon < east)
     .map(({ position, rect }) => {
       const offsetDeg = Math.hypot(position.lat - middle.lat, position.lon - middle.lon);
       return { position, rect, offsetDeg };

@@ -49,6 +49,7 @@ function startController(settingsOverrides = {}) {
       const { x, y } = projectCoordinate(mapStore.state.getState().liveViewport, coordinate);
       return [Math.round(x), Math.round(y)];
     },
+    reportCenter: (center) => mapStore.handleCameraIdle({ ...getCamera(), center }),
     reportZoom: (zoom) => mapStore.handleCameraMove({ ...getCamera(), zoom }),
     publishSnapshot(change, delayMs = 500) {
       nowMs += delayMs;
@@ -87,6 +88,16 @@ it('stops following after a pan', () => {
   publishSnapshot({ alertCenter: NORTH });
 
   expect(moveCamera).not.toHaveBeenCalled();
+});
+
+it('returns to the alert center at once on recenter after a pan', () => {
+  const { liveMap, projectToScreen, reportCenter } = startController();
+  liveMap.handleUserPan();
+  reportCenter(NORTH);
+
+  liveMap.recenterCamera();
+
+  expect(projectToScreen(CENTER)).toEqual([200, 400]);
 });
 
 it('keeps the zoom of the user while following', () => {

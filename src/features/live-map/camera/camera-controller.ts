@@ -105,6 +105,15 @@ export function startCameraController({
     }
   }
 
+  function handleViewportChange(viewport: Viewport, previous: Viewport): void {
+    if (viewport.camera !== previous.camera) detectUserZoom(viewport.camera.zoom);
+    const isZooming = clock.getMonotonicMs() < zoomDeadlineMs;
+    if (pendingMove && !isZooming && isCameraNear(viewport, pendingMove.camera, MOVE_TOLERANCE)) {
+      pendingMove = null;
+    }
+    if (viewport.width !== previous.width || viewport.height !== previous.height) updateCamera();
+  }
+
   function unfollowRemovedTarget(): void {
     const { followedKey } = liveMap.state.getState();
     if (followedKey === null) return;
@@ -118,11 +127,8 @@ export function startCameraController({
     traffic.compassHeadingDeg.subscribe(updateCamera),
     settings.state.subscribe(updateCamera),
     liveMap.state.subscribe(updateCamera),
-    map.state.subscribe(
-      ({ liveViewport: { camera, width, height } }, { liveViewport: previous }) => {
-        if (camera !== previous.camera) detectUserZoom(camera.zoom);
-        if (width !== previous.width || height !== previous.height) updateCamera();
-      },
+    map.state.subscribe((state, previous) =>
+      handleViewportChange(state.liveViewport, previous.liveViewport),
     ),
   ];
   updateCamera();

@@ -16,8 +16,7 @@ import type { Target } from '../../../core/traffic/target';
 import { formatDuration } from '../../../core/units/format-time';
 import type { Units } from '../../../core/units/units';
 import { estimateLabelSize, type LabelContent } from '../../../map/label-content';
-import { getTargetColor } from '../../../map/target-appearance';
-import { REDUCED_SYMBOL_SCALE } from '../../../map/target-symbol';
+import { getTargetColor, REDUCED_SYMBOL_SCALE } from '../../../map/target-appearance';
 import { placeLabels, type LabelRequest } from './place-labels';
 import type { TargetMarker } from './select-markers';
 
