@@ -13,6 +13,7 @@ import { createAudio } from './stand-ins/audio';
 import { dialogs, notifications } from './stand-ins/dialogs';
 import { clipboard, haptics, keyValueStore, speech } from './stand-ins/web-apis';
 import { createPermissions } from './stand-ins/permissions';
+import { sharing } from './stand-ins/sharing';
 
 export function createBrowserServices(
   simulator: Simulator,
@@ -38,6 +39,7 @@ export function createBrowserServices(
     notifications,
     dialogs,
     clipboard,
+    sharing,
     map: createMapComponents((uri) => files.contents.get(uri.slice(MEMORY_URI_PREFIX.length))),
   });
 }

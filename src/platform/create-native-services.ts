@@ -21,6 +21,7 @@ import { Polygon, Polyline, TileOverlay } from './map/overlays';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import { createRemoteIdScanner } from './remote-id-scanner';
+import { createSharing } from './sharing';
 import { SKY_ALERT_HOST } from './sky-alert-host';
 import { createSpeech } from './speech';
 import { createUdpListener } from './udp-listener';
@@ -59,6 +60,7 @@ export function createNativeServices(): Services {
     notifications: createNotifications(),
     dialogs: createDialogs(),
     clipboard: createClipboard(),
+    sharing: createSharing(),
     map: { MapView, Marker, Polyline, Polygon, TileOverlay },
   };
 }

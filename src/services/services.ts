@@ -5,6 +5,7 @@ import type { Files } from './files';
 import type { MapComponents } from './map';
 import type { AlertAudio, Clipboard, Dialogs, Haptics, Notifications, Speech } from './outputs';
 import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
+import type { Sharing } from './sharing';
 import type { AppLifecycle, Clock, Connectivity, KeyValueStore, Permissions } from './system';
 import type { WeatherSource } from './weather-source';
 
@@ -33,5 +34,6 @@ export interface Services {
   notifications: Notifications;
   dialogs: Dialogs;
   clipboard: Clipboard;
+  sharing: Sharing;
   map: MapComponents;
 }

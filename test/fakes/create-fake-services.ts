@@ -16,6 +16,7 @@ import {
   createFakeNotifications,
   createFakeSpeech,
 } from './fake-outputs';
+import { createFakeSharing } from './fake-sharing';
 import { createFakeWeatherSource } from './fake-weather-source';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -39,6 +40,7 @@ export function createFakeServices({ permissions }: { permissions?: PermissionSt
     notifications: createFakeNotifications(),
     dialogs: createFakeDialogs(),
     clipboard: createFakeClipboard(),
+    sharing: createFakeSharing(),
     map: createFakeMap(),
     alertDevice: createFakeAlertDevice(clock),
   } satisfies Services;
