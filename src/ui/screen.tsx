@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from './tokens';
+
+const MaxContentWidthContext = createContext(MAX_CONTENT_WIDTH);
 
 interface ScreenProps {
   header: ReactNode;
@@ -11,11 +13,19 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Set on a screen without the tab bar, which otherwise covers the bottom safe area. */
   hasBottomInset?: boolean;
+  /** Widens the header and the `ScreenScrollView` of a screen with several columns. */
+  maxContentWidth?: number;
   children: ReactNode;
 }
 
 /** The frame of a screen. Its child is a `ScreenScrollView` or a virtualized list. */
-export function Screen({ header, footer, hasBottomInset = false, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  hasBottomInset = false,
+  maxContentWidth = MAX_CONTENT_WIDTH,
+  children,
+}: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const safeAreaPadding = {
@@ -30,8 +40,10 @@ export function Screen({ header, footer, hasBottomInset = false, children }: Scr
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={[styles.fill, safeAreaPadding]}>
-        <View style={styles.column}>{header}</View>
-        <View style={styles.fill}>{children}</View>
+        <View style={[styles.column, { maxWidth: maxContentWidth }]}>{header}</View>
+        <View style={styles.fill}>
+          <MaxContentWidthContext value={maxContentWidth}>{children}</MaxContentWidthContext>
+        </View>
         {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
@@ -45,9 +57,10 @@ interface ScreenScrollViewProps {
 
 export function ScreenScrollView({ refresh, children }: ScreenScrollViewProps) {
   const { colors } = useTheme();
+  const maxWidth = use(MaxContentWidthContext);
   return (
     <ScrollView
-      contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.scrollContent]}
+      contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.scrollContent, { maxWidth }]}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={

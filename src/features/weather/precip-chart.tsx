@@ -1,6 +1,6 @@
 import type { MinutePrecip } from '@drone-airspace/contract';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { hasPrecip, PRECIP_THRESHOLDS_MM_H } from '../../core/weather/precip-summary';
 import { Text, useTheme, type ColorName } from '../../ui';
@@ -19,7 +19,6 @@ const TIME_LABELS = ['Now', '15 min', '30 min', '45 min'];
 const BAND_HEIGHT = 20;
 const DRY_BAR_HEIGHT = 3;
 const CHART_HEIGHT = BANDS.length * BAND_HEIGHT + DRY_BAR_HEIGHT;
-const BAR_WIDTH_FRACTION = 0.66;
 /** Fewer unknown minutes at the end of the chart are too narrow for a label. */
 const MIN_LABELED_UNKNOWN_COUNT = 16;
 /** The chart has a fixed size, and its summary says the same in text of any size. */
@@ -38,7 +37,6 @@ function computeBarStyle(point: MinutePrecip): { height: number; color: ColorNam
 /** Draws one bar for each minute. An unknown minute is shaded over the full height. */
 export function PrecipChart({ points }: { points: readonly MinutePrecip[] }) {
   const { colors } = useTheme();
-  const slotPercent = 100 / points.length;
   const unknownCount =
     points.length - 1 - points.findLastIndex((point) => point.intensityMmH !== null);
   return (
@@ -67,21 +65,20 @@ export function PrecipChart({ points }: { points: readonly MinutePrecip[] }) {
               strokeDasharray="2 4"
             />
           ))}
+        </Svg>
+        <View style={styles.bars}>
           {points.map(computeBarStyle).map(({ height, color }, index) => (
-            <Rect
+            <View
               key={index}
               testID="precip-bar"
-              x={`${index * slotPercent}%`}
-              y={CHART_HEIGHT - height}
-              width={`${slotPercent * BAR_WIDTH_FRACTION}%`}
-              height={height}
-              rx={1.5}
-              fill={colors[color]}
+              style={[styles.bar, { height, backgroundColor: colors[color] }]}
             />
           ))}
-        </Svg>
+        </View>
         {unknownCount >= MIN_LABELED_UNKNOWN_COUNT && (
-          <View style={[styles.unknownLabel, { width: `${unknownCount * slotPercent}%` }]}>
+          <View
+            style={[styles.unknownLabel, { width: `${(unknownCount / points.length) * 100}%` }]}
+          >
             <ChartLabel text="No data" />
           </View>
         )}
@@ -108,6 +105,15 @@ function ChartLabel({ text }: { text: string }) {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: 8 },
   plot: { flex: 1, gap: 4 },
+  bars: {
+    position: 'absolute',
+    width: '100%',
+    height: CHART_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  bar: { width: '1.1%', borderRadius: 3 },
   bandLabel: { height: BAND_HEIGHT, justifyContent: 'center' },
   unknownLabel: {
     position: 'absolute',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const MIN_TWO_COLUMN_WIDTH = 660;
+export const MAX_TWO_COLUMN_WIDTH = 1000;
 
 /** Shows two groups of cards side by side on a wide screen, and one after the other otherwise. */
 export function WeatherColumns({ first, second }: { first: ReactNode; second: ReactNode }) {

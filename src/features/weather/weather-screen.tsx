@@ -19,6 +19,7 @@ import {
   TitleHeader,
 } from '../../ui';
 import { useWeatherNotice } from './use-weather-notice';
+import { MAX_TWO_COLUMN_WIDTH } from './weather-columns';
 import { WeatherReport } from './weather-report';
 import { WeatherSkeleton } from './weather-skeleton';
 
@@ -63,7 +64,10 @@ export function WeatherScreen() {
   );
 
   return (
-    <Screen header={<TitleHeader title="Weather" trailing={updateTime} />}>
+    <Screen
+      maxContentWidth={MAX_TWO_COLUMN_WIDTH}
+      header={<TitleHeader title="Weather" trailing={updateTime} />}
+    >
       <ScreenScrollView refresh={refresh}>
         {snapshot === null && notice?.isPending === true && <WeatherSkeleton {...notice} />}
         {snapshot === null && notice?.isPending === false && <MissingWeather {...notice} />}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 
-import { RADIANS_PER_DEGREE } from '../../core/geo/geodesy';
 import { getCompassPoint } from '../../core/units/format-direction';
 import { formatQuantity, type Quantity } from '../../core/units/format-quantity';
 import { CenteredSvg, FONT_FAMILIES, Text, useTheme, type ColorName } from '../../ui';
@@ -77,8 +76,9 @@ function CompassDial() {
       {CARDINAL_LABELS.map((label, index) => (
         <SvgText
           key={label}
-          x={LABEL_RADIUS * Math.sin(index * 90 * RADIANS_PER_DEGREE)}
-          y={LABEL_BASELINE_OFFSET - LABEL_RADIUS * Math.cos(index * 90 * RADIANS_PER_DEGREE)}
+          // The second rotation turns the label upright again.
+          transform={`rotate(${index * 90}) translate(0 ${-LABEL_RADIUS}) rotate(${index * -90})`}
+          dy={LABEL_BASELINE_OFFSET}
           fill={colors.textSecondary}
           fontFamily={FONT_FAMILIES.semibold}
           fontSize={LABEL_FONT_SIZE}
