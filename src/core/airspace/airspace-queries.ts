@@ -11,14 +11,10 @@ import {
 
 import type { Coordinate } from '../geo/coordinate';
 import { computeBearingDeg, computeDistanceNm } from '../geo/geodesy';
+import { containsCoordinate, findNearestCoordinate } from './area-index';
 import { findAirspaceAt, getFeaturePosition, searchFeatures, type CellIndex } from './cell-index';
 import { computeCoverage, type AirspaceCell, type AirspaceCoverage } from './coverage';
-import {
-  computeRadiusBounds,
-  containsCoordinate,
-  findNearestCoordinate,
-  getPointBounds,
-} from './feature-geometry';
+import { computeRadiusBounds, getPointBounds } from './feature-geometry';
 import type { SpatialIndex } from './spatial-index';
 import { sortByAltitude } from './vertical-extent';
 import { filterActiveTfrs, type TfrVolume, type Volume } from './volume';
@@ -93,16 +89,16 @@ function selectNearby<Feature>(
   radiusNm: number,
 ): Nearby<Feature>[] {
   return features
-    .map((feature) => {
+    .flatMap((feature) => {
       const position = getPosition(feature);
       const distanceNm = computeDistanceNm(center, position);
+      if (distanceNm > radiusNm) return [];
       return { feature, distanceNm, bearingDeg: computeBearingDeg(center, position) };
     })
-    .filter(({ distanceNm }) => distanceNm <= radiusNm)
     .sort((first, second) => first.distanceNm - second.distanceNm);
 }
 
-export function listNearbyAirports(data: AirspaceData, center: Coordinate, radiusNm: number) {
+function listNearbyAirports(data: AirspaceData, center: Coordinate, radiusNm: number) {
   const bounds = computeRadiusBounds(center, radiusNm);
   const airports = searchFeatures(listIndexes(data), 'airports', bounds);
   return selectNearby(airports, getFeaturePosition, center, radiusNm);

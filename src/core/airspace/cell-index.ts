@@ -14,12 +14,8 @@ import {
 } from '@drone-airspace/contract';
 
 import type { Coordinate } from '../geo/coordinate';
-import {
-  computeGeometryBounds,
-  containsCoordinate,
-  getPointBounds,
-  toCoordinate,
-} from './feature-geometry';
+import { containsCoordinate, getAreaBounds } from './area-index';
+import { getPointBounds, toCoordinate } from './feature-geometry';
 import { createSpatialIndex, type SpatialIndex } from './spatial-index';
 
 export type PointFeature = ObstructionFeature | AirportFeature;
@@ -70,9 +66,7 @@ export function addCellFeatures<Layer extends PackageLayer>(
 
 export function createCellIndex(features: Partial<CellFeatures> = {}): CellIndex {
   const index: CellIndex = {
-    airspace: createSpatialIndex(({ geometry }: AirspaceFeature) =>
-      computeGeometryBounds(geometry),
-    ),
+    airspace: createSpatialIndex(({ geometry }: AirspaceFeature) => getAreaBounds(geometry)),
     obstructions: createSpatialIndex<ObstructionFeature>(getFeatureBounds),
     airports: createSpatialIndex<AirportFeature>(getFeatureBounds),
     facilityMap: createFacilityGrid(),

@@ -1,7 +1,5 @@
 import type { BoundingBox } from '@drone-airspace/contract';
 import { bbox } from '@turf/bbox';
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { nearestPointOnLine } from '@turf/nearest-point-on-line';
 import type { Geometry, MultiPolygon, Polygon, Position } from 'geojson';
 
 import type { Coordinate } from '../geo/coordinate';
@@ -35,16 +33,4 @@ export function computeRadiusBounds(center: Coordinate, radiusNm: number): Bound
 /** Returns the rings of each polygon, the outer one first. */
 export function listPolygons(geometry: AreaGeometry): Position[][][] {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-}
-
-export function containsCoordinate(geometry: AreaGeometry, { lat, lon }: Coordinate): boolean {
-  return booleanPointInPolygon([lon, lat], geometry);
-}
-
-/** Returns `position` itself when `geometry` contains it. */
-export function findNearestCoordinate(geometry: AreaGeometry, position: Coordinate): Coordinate {
-  if (containsCoordinate(geometry, position)) return position;
-  const boundary = { type: 'MultiLineString' as const, coordinates: listPolygons(geometry).flat() };
-  const nearestPoint = nearestPointOnLine(boundary, [position.lon, position.lat]);
-  return toCoordinate(nearestPoint.geometry.coordinates);
 }

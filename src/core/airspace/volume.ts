@@ -6,7 +6,8 @@ import {
   type TfrFeature,
 } from '@drone-airspace/contract';
 
-import { computeGeometryBounds, type AreaGeometry } from './feature-geometry';
+import { getAreaBounds } from './area-index';
+import type { AreaGeometry } from './feature-geometry';
 import { createSpatialIndex, type SpatialIndex } from './spatial-index';
 
 /** A TFR area that has a shape. */
@@ -55,7 +56,7 @@ export function comparePrecedence(first: Volume, second: Volume): number {
 }
 
 export function createTfrIndex(document: TfrDocument | null): SpatialIndex<TfrVolume> {
-  const index = createSpatialIndex(({ geometry }: TfrVolume) => computeGeometryBounds(geometry));
+  const index = createSpatialIndex(({ geometry }: TfrVolume) => getAreaBounds(geometry));
   index.addItems(document?.features.filter((tfr): tfr is TfrVolume => tfr.geometry !== null) ?? []);
   return index;
 }

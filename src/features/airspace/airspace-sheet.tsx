@@ -19,7 +19,7 @@ import { usePointData } from './use-airspace-data';
 import { useRelativePosition } from './use-relative-position';
 
 /** In a taller diagram, the surface can be below the edge of the screen. */
-const MAX_VISIBLE_VOLUME_COUNT = 3;
+const MAX_VISIBLE_VOLUME_COUNT = 4;
 
 /** Lists every airspace at the route's position, whichever layers are visible. */
 export function AirspaceSheet() {

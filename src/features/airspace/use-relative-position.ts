@@ -4,13 +4,17 @@ import { formatCoordinate, getCompassPoint } from '../../core/units/format-direc
 import { formatDistance } from '../../core/units/format-quantity';
 import { useTraffic, useUnits } from '../../providers/use-runtime-state';
 
+/** About 60 ft, within which a direction is GPS noise. */
+const SAME_POSITION_NM = 0.01;
+
 /** Returns a text such as "2.6 NM east of you", or the coordinates when there is no ownship. */
 export function useRelativePosition(position: Coordinate): string {
   const units = useUnits();
   return useTraffic(({ ownship }) => {
     if (ownship === null) return formatCoordinate(position);
-    const distance = formatDistance(computeDistanceNm(ownship.position, position), units);
+    const distanceNm = computeDistanceNm(ownship.position, position);
+    if (distanceNm < SAME_POSITION_NM) return 'At your position';
     const direction = getCompassPoint(computeBearingDeg(ownship.position, position)).name;
-    return `${distance} ${direction} of you`;
+    return `${formatDistance(distanceNm, units)} ${direction} of you`;
   });
 }

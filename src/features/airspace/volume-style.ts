@@ -11,6 +11,8 @@ export interface VolumeStyle {
 
 const OUTLINE = { strokeWidth: 1.25, strokeOpacity: 0.8, fillOpacity: 0 };
 const SOLID = { ...OUTLINE, strokeWidth: 1.75, strokeOpacity: 0.62 };
+/** Neighboring shelves share their borders, so most of these lines are drawn twice. */
+const SHELF = { strokeWidth: 1.25, strokeOpacity: 0.36 };
 const DASHED = { ...OUTLINE, dashPattern: [6, 5] } as const;
 const RESTRICTION = { ...OUTLINE, color: 'restriction', fillOpacity: 0.12 } as const;
 const SPECIAL_USE = {
@@ -27,7 +29,7 @@ export const VOLUME_STYLES: Record<VolumeType | 'surfaceClassE', VolumeStyle> = 
   classC: { ...SOLID, color: 'airspaceMagenta' },
   classD: { ...DASHED, color: 'airspaceBlue' },
   surfaceClassE: { ...DASHED, color: 'airspaceMagenta' },
-  classE: { ...OUTLINE, color: 'airspaceMagenta', strokeWidth: 4, strokeOpacity: 0.16 },
+  classE: { ...OUTLINE, color: 'airspaceMagenta', strokeWidth: 4, strokeOpacity: 0.09 },
   tfr: { ...RESTRICTION, strokeWidth: 2, fillOpacity: 0.2 },
   prohibited: RESTRICTION,
   restricted: RESTRICTION,
@@ -43,6 +45,8 @@ export const VOLUME_STYLES: Record<VolumeType | 'surfaceClassE', VolumeStyle> = 
 
 export function getVolumeStyle(volume: Volume): VolumeStyle {
   const type = getVolumeType(volume);
-  const isSurfaceClassE = type === 'classE' && volume.properties.floor.reference === 'surface';
-  return VOLUME_STYLES[isSurfaceClassE ? 'surfaceClassE' : type];
+  const startsAtSurface = volume.properties.floor.reference === 'surface';
+  if (type === 'classE' && startsAtSurface) return VOLUME_STYLES.surfaceClassE;
+  const isShelf = (type === 'classB' || type === 'classC') && !startsAtSurface;
+  return isShelf ? { ...VOLUME_STYLES[type], ...SHELF } : VOLUME_STYLES[type];
 }

@@ -5,7 +5,7 @@ import type { AirspaceCell } from '../../core/airspace/coverage';
 import type { StoredCells } from './cell-store';
 
 export function loadStarterSet(): StarterSet {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate the megabytes of a real starter set before alerts start.
+  // An import would evaluate the megabytes of a real starter set before alerts start.
   return require('../../../assets/starter-airspace.json') as StarterSet;
 }
 

@@ -25,9 +25,10 @@ const CLASS_E_KINDS: Record<ClassESubtype, string> = {
 };
 
 function formatHours({ type, isContinuous, timesOfUse }: AirspaceProperties): string {
+  if (timesOfUse !== null) return timesOfUse;
   if (isContinuous) return 'Continuous';
   if (type === 'stadium') return 'Check the venue’s schedule';
-  return timesOfUse ?? (type.startsWith('class') ? 'See the Chart Supplement' : 'See NOTAMs');
+  return type.startsWith('class') ? 'See the Chart Supplement' : 'See NOTAMs';
 }
 
 function AirspaceDetails({ properties }: { properties: AirspaceProperties }) {

@@ -11,7 +11,8 @@ import { AIRSPACE_Z_INDEX } from './drawing-order';
 const SELECTED_FILL_OPACITY = 0.2;
 
 function applySelection(style: VolumeStyle): VolumeStyle {
-  const fillOpacity = SELECTED_FILL_OPACITY + style.fillOpacity / 4;
+  // A faint shape, which can cover the whole view, gets a faint fill.
+  const fillOpacity = Math.min(SELECTED_FILL_OPACITY, style.strokeOpacity) + style.fillOpacity / 4;
   return {
     ...style,
     strokeWidth: Math.min(2, style.strokeWidth + 0.25),
