@@ -4,8 +4,8 @@ import which from 'which';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const candidates = configuredPath ? [configuredPath] : EXECUTABLE_NAMES;
   for (const candidate of candidates) {
     const executablePath = which.sync(candidate, { nothrow: true });
     if (executablePath !== null) return executablePath;

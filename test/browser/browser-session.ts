@@ -4,9 +4,9 @@ import { launchChromium } from '../../dev/automation/launch-chromium';
 import { openPreviewPage, preparePage, type PageOptions } from '../../dev/automation/preview-page';
 
 function getPreviewUrl(): string {
-  const { PREVIEW_URL } = process.env;
-  if (!PREVIEW_URL) throw new Error('PREVIEW_URL is not set: run the Jest project "browser"');
-  return PREVIEW_URL;
+  const previewUrl = process.env.PREVIEW_URL;
+  if (!previewUrl) throw new Error('PREVIEW_URL is not set: run the Jest project "browser"');
+  return previewUrl;
 }
 
 /** Registers the hooks that run one browser for the calling test file. */
