@@ -17,8 +17,12 @@ export interface Rect {
   bottom: number;
 }
 
-export function createViewRect({ width, height }: Size): Rect {
-  return { left: 0, top: 0, right: width, bottom: height };
+const NO_INSETS = { left: 0, top: 0, right: 0, bottom: 0 };
+
+/** `insets` are distances inward from each edge of the view. */
+export function createViewRect({ width, height }: Size, insets = NO_INSETS): Rect {
+  const { left, top } = insets;
+  return { left, top, right: width - insets.right, bottom: height - insets.bottom };
 }
 
 export function createCenteredRect({ x, y }: Point, { width, height }: Size): Rect {
