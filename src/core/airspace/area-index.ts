@@ -11,12 +11,10 @@ import {
   type AreaGeometry,
 } from './feature-geometry';
 
-const CHAIN_EDGE_COUNT = 24;
-
 /** Consecutive edges of a ring. Each chain starts at the last vertex of the previous one. */
 interface Chain {
+  /** Without the last vertex. */
   vertices: Position[];
-  endpoints: Position[];
   bounds: BoundingBox;
 }
 
@@ -30,10 +28,11 @@ const areaIndexes = new WeakMap<AreaGeometry, AreaIndex>();
 
 function splitIntoChains(ring: Position[]): Chain[] {
   const chains: Chain[] = [];
-  for (let start = 0; start < ring.length - 1; start += CHAIN_EDGE_COUNT) {
-    const vertices = ring.slice(start, start + CHAIN_EDGE_COUNT + 1);
-    const bounds = computeGeometryBounds({ type: 'LineString', coordinates: vertices });
-    chains.push({ vertices, endpoints: [...vertices.slice(0, 1), ...vertices.slice(-1)], bounds });
+  const edgeCount = Math.ceil(Math.sqrt(ring.length));
+  for (let start = 0; start < ring.length - 1; start += edgeCount) {
+    const coordinates = ring.slice(start, start + edgeCount + 1);
+    const bounds = computeGeometryBounds({ type: 'LineString', coordinates });
+    chains.push({ vertices: coordinates.slice(0, -1), bounds });
   }
   return chains;
 }
@@ -58,18 +57,25 @@ export function getAreaBounds(geometry: AreaGeometry): BoundingBox {
 }
 
 /**
- * Replacing a chain by a straight edge changes the area only inside that chain's box. Turf
- * therefore tests a polygon that keeps its detail only around the position.
+ * Returns a closed ring that keeps its detail only around a position. Replacing a chain by a straight
+ * edge changes the area only inside that chain's box, so the position stays on the same side.
  */
-export function containsCoordinate(geometry: AreaGeometry, { lat, lon }: Coordinate): boolean {
-  const selectVertices = ({ bounds, vertices, endpoints }: Chain) =>
-    lon >= bounds[0] && lat >= bounds[1] && lon <= bounds[2] && lat <= bounds[3]
-      ? vertices
-      : endpoints;
+function simplifyRing(chains: readonly Chain[], { lat, lon }: Coordinate): Position[] {
+  const ring: Position[] = [];
+  for (const { bounds, vertices } of chains) {
+    const isInBox = lon >= bounds[0] && lat >= bounds[1] && lon <= bounds[2] && lat <= bounds[3];
+    if (isInBox) ring.push(...vertices);
+    else if (vertices[0]) ring.push(vertices[0]);
+  }
+  if (ring[0]) ring.push(ring[0]);
+  return ring;
+}
+
+export function containsCoordinate(geometry: AreaGeometry, position: Coordinate): boolean {
   const coordinates = getAreaIndex(geometry).polygons.map((rings) =>
-    rings.map((chains) => chains.flatMap(selectVertices)),
+    rings.map((chains) => simplifyRing(chains, position)),
   );
-  return booleanPointInPolygon([lon, lat], { type: 'MultiPolygon', coordinates });
+  return booleanPointInPolygon([position.lon, position.lat], { type: 'MultiPolygon', coordinates });
 }
 
 /** Returns `position` itself when `geometry` contains it. */

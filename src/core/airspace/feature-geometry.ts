@@ -3,7 +3,10 @@ import { bbox } from '@turf/bbox';
 import type { Geometry, MultiPolygon, Polygon, Position } from 'geojson';
 
 import type { Coordinate } from '../geo/coordinate';
-import { computeDestination } from '../geo/geodesy';
+import { NM_PER_DEGREE, normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from '../geo/geodesy';
+
+/** Keeps the width of a box finite near a pole. */
+const MAX_LATITUDE_DEG = 89;
 
 export type AreaGeometry = Polygon | MultiPolygon;
 
@@ -25,9 +28,16 @@ export function computeGeometryBounds(geometry: Geometry): BoundingBox {
 }
 
 /** Returns the box around a circle, which can cross the antimeridian. */
-export function computeRadiusBounds(center: Coordinate, radiusNm: number): BoundingBox {
-  const getEdge = (bearingDeg: number) => computeDestination(center, radiusNm, bearingDeg);
-  return [getEdge(270).lon, getEdge(180).lat, getEdge(90).lon, getEdge(0).lat];
+export function computeRadiusBounds({ lat, lon }: Coordinate, radiusNm: number): BoundingBox {
+  const latOffsetDeg = radiusNm / NM_PER_DEGREE;
+  const polewardLat = Math.min(MAX_LATITUDE_DEG, Math.abs(lat) + latOffsetDeg);
+  const lonOffsetDeg = latOffsetDeg / Math.cos(polewardLat * RADIANS_PER_DEGREE);
+  return [
+    normalizeSignedAngleDeg(lon - lonOffsetDeg),
+    Math.max(-90, lat - latOffsetDeg),
+    normalizeSignedAngleDeg(lon + lonOffsetDeg),
+    Math.min(90, lat + latOffsetDeg),
+  ];
 }
 
 /** Returns the rings of each polygon, the outer one first. */

@@ -1,7 +1,7 @@
 import type { BoundingBox } from '@drone-airspace/contract';
 
 import type { Coordinate, MapCamera } from './coordinate';
-import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from './geodesy';
+import { NM_PER_DEGREE, normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from './geodesy';
 import {
   computeBoundingRect,
   getRectCenter,
@@ -13,7 +13,6 @@ import {
 /** The width of the Web Mercator world at zoom 0, in points. */
 const WORLD_SIZE = 256;
 const MAX_LATITUDE_DEG = 85.051129;
-const NM_PER_DEGREE = 60;
 /** Content is never fitted to less than this many points, however small the free area is. */
 const MIN_FIT_SIZE = 120;
 
@@ -97,9 +96,12 @@ function computeFitZoom(sizeAtZoomZero: Size, area: Rect): number {
   return Math.log2(Math.min(widthRatio, heightRatio));
 }
 
+export function computePointsPerNm(lat: number, zoom: number): number {
+  return computePointsPerDegree(zoom) / (NM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE));
+}
+
 export function computeCircleFitZoom(center: Coordinate, radiusNm: number, area: Rect): number {
-  const diameterDeg = (2 * radiusNm) / NM_PER_DEGREE / Math.cos(center.lat * RADIANS_PER_DEGREE);
-  const diameter = diameterDeg * computePointsPerDegree(0);
+  const diameter = 2 * radiusNm * computePointsPerNm(center.lat, 0);
   return computeFitZoom({ width: diameter, height: diameter }, area);
 }
 

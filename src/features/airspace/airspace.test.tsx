@@ -114,7 +114,7 @@ describe('details', () => {
     });
     await renderWithStoredData({ airports: [airport] });
 
-    await pressButton('Airport, Palo Alto');
+    await pressButton('Airport, Palo Alto, PAO');
 
     expect(screen.getByText('KPAO')).toBeOnTheScreen();
   });

@@ -11,12 +11,12 @@ import type { AirspaceData } from '../airspace-queries';
 import { getBoundsCenter } from '../feature-geometry';
 import type { MarkerLayout } from './marker-layout';
 
-const MIN_ZOOM = 12.75;
+/** 240 cells, which a phone shows at about zoom 13. More would crowd out the traffic. */
+const MAX_AREA_SQUARE_DEG = 240 / 120 ** 2;
 /** From this zoom each cell is drawn by itself. */
 const SINGLE_CELL_ZOOM = 14.5;
 /** Cells merge only within fixed square blocks, so that a pan does not change the patches. */
 const BLOCK_SIDE = 4;
-const MAX_PATCH_COUNT = 200;
 /** Smaller than the text, because a symbol does not fill the area that it reserves. */
 const LABEL_SIZE = { width: 8, height: 8 };
 /** Positions to try, as fractions of a patch's width and height. */
@@ -103,9 +103,8 @@ export function listFacilityPatches(
   [west, south, east, north]: BoundingBox,
   layout: MarkerLayout,
 ): FacilityPatch[] {
-  const { zoom } = layout.viewport.camera;
-  if (zoom < MIN_ZOOM) return [];
-  const side = zoom >= SINGLE_CELL_ZOOM ? 1 : BLOCK_SIDE;
+  if ((east - west) * (north - south) > MAX_AREA_SQUARE_DEG) return [];
+  const side = layout.viewport.camera.zoom >= SINGLE_CELL_ZOOM ? 1 : BLOCK_SIDE;
   const alignIndex = (index: number) => Math.floor(index / side) * side;
   const first = getFacilityCellIndex(south, west);
   const last = getFacilityCellIndex(north, east);
@@ -116,5 +115,5 @@ export function listFacilityPatches(
       patches.push(...mergeBlock(readBlock(data, origin, side), origin));
     }
   }
-  return patches.length > MAX_PATCH_COUNT ? [] : patches.map((patch) => placeLabel(patch, layout));
+  return patches.map((patch) => placeLabel(patch, layout));
 }

@@ -5,12 +5,7 @@ import {
   unprojectPoint,
   type Viewport,
 } from '../../geo/projection';
-import {
-  containsRect,
-  createCenteredRect,
-  createViewRect,
-  type Rect,
-} from '../../geo/screen-geometry';
+import { containsRect, createCenteredRect, type Rect } from '../../geo/screen-geometry';
 import { containsCoordinate, getAreaBounds } from '../area-index';
 import { getBoundsCenter } from '../feature-geometry';
 import { getVolumeType, type Volume, type VolumeType } from '../volume';
@@ -44,13 +39,13 @@ interface Candidate {
 
 /** Candidates lie on a lattice that is fixed to the ground, so that a pan does not move labels. */
 function listCandidates(viewport: Viewport): Candidate[] {
-  const { camera, height } = viewport;
-  const usableRect = createViewRect(viewport, {
+  const { camera, width, height } = viewport;
+  const usableRect = {
     left: 0,
     top: height * COVERED_EDGES.topRatio,
-    right: COVERED_EDGES.rightWidth,
-    bottom: height * COVERED_EDGES.bottomRatio,
-  });
+    right: width - COVERED_EDGES.rightWidth,
+    bottom: height * (1 - COVERED_EDGES.bottomRatio),
+  };
   const stepDeg = 360 / 2 ** Math.round(camera.zoom) / LATTICE_CELLS_PER_TILE;
   const [west, south, east, north] = computeViewportBounds(viewport);
   const candidates: Candidate[] = [];

@@ -77,7 +77,9 @@ export const AirportMarker = memo(function AirportMarker({ airport }: { airport:
     <SymbolMarker
       coordinate={getFeaturePosition(airport)}
       caption={type === 'heliport' ? null : faaId}
-      accessibilityLabel={`${AIRPORT_TYPE_NAMES[type]}, ${formatFaaName(name)}`}
+      accessibilityLabel={[AIRPORT_TYPE_NAMES[type], formatFaaName(name), faaId]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => openFeatureSheet('airport', airport)}
     >
       <AirportGlyph color={useTheme().colors.stale} type={type} />

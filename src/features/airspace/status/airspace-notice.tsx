@@ -18,8 +18,9 @@ export function AirspaceNotice() {
 
   return (
     <Touchable
-      aria-label={`${titles.join('. ')}. Show details`}
+      aria-label={`${titles.join(' · ')}. Show details`}
       onPress={() => openSheet({ pathname: '/airspace-data', params: { bounds: bounds.join() } })}
+      style={styles.button}
     >
       <FloatingCard style={styles.chip}>
         {issues.length > 0 ? (
@@ -36,6 +37,8 @@ export function AirspaceNotice() {
 }
 
 const styles = StyleSheet.create({
+  // The touch target is taller than the chip, and supplies the gap above it.
+  button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -8 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

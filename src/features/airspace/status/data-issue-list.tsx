@@ -4,6 +4,7 @@ import { useTransition } from 'react';
 
 import type { AirspaceCoverage } from '../../../core/airspace/coverage';
 import { useRuntime } from '../../../providers/app-context';
+import { useLiveStore } from '../../../providers/screen-visibility';
 import { Button, InlineMessage, ListRow, RaisedCard, Text } from '../../../ui';
 import { FAILURE_MESSAGES } from './data-issues';
 import { useDataIssues, useTfrAge, useUpdateFailure } from './use-data-issues';
@@ -32,6 +33,10 @@ export function DataIssueList({ coverage, hasGaps = false }: DataIssueListProps)
   const issues = useDataIssues(coverage, hasGaps);
   const failure = useUpdateFailure();
   const tfrAge = useTfrAge();
+  const areTfrsCurrent = useLiveStore(
+    useRuntime().airspace.tfrs,
+    ({ status }) => status === 'current',
+  );
   const hasIssues = issues.length > 0;
   return (
     <>
@@ -54,6 +59,7 @@ export function DataIssueList({ coverage, hasGaps = false }: DataIssueListProps)
           {failure !== 'notConfigured' && <RetryButton />}
         </>
       ) : (
+        areTfrsCurrent &&
         tfrAge !== null && (
           <Text variant="caption" color="textSecondary" align="center">
             {`TFRs checked ${tfrAge}`}

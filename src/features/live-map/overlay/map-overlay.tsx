@@ -110,6 +110,7 @@ function BannerStack({ isCompact }: { isCompact: boolean }) {
       <MapStatusBar />
       {isMapVisible && <AlertBanner isCompact={isCompact} style={styles.alertBanner} />}
       <MapNotices />
+      <AirspaceNotice />
     </View>
   );
 }
@@ -142,16 +143,13 @@ function FreeAreaControls() {
   const hiddenTargetCount = useLiveMapState((state) => state.hiddenTargetCount);
   return (
     <>
-      <View style={styles.chips}>
-        <AirspaceNotice />
-        {hiddenTargetCount > 0 && (
-          <FloatingCard style={styles.hiddenCount}>
-            <Text variant="caption" weight="medium" isNumeric maxFontSizeMultiplier={1.3}>
-              {`${formatInteger(hiddenTargetCount)} more not shown · zoom in`}
-            </Text>
-          </FloatingCard>
-        )}
-      </View>
+      {hiddenTargetCount > 0 && (
+        <FloatingCard style={styles.hiddenCount}>
+          <Text variant="caption" weight="medium" isNumeric maxFontSizeMultiplier={1.3}>
+            {`${formatInteger(hiddenTargetCount)} more not shown · zoom in`}
+          </Text>
+        </FloatingCard>
+      )}
       <View style={styles.controls}>
         <MapControls />
       </View>
@@ -176,18 +174,12 @@ const styles = StyleSheet.create({
   freeArea: { flexGrow: 1, pointerEvents: 'box-none' },
   withControls: { minHeight: CONTROLS_CORNER.height + 8 },
   controls: { position: 'absolute', right: MARGIN, bottom: MARGIN },
-  chips: {
+  hiddenCount: {
     position: 'absolute',
-    left: MARGIN,
-    right: MARGIN,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: 8,
-    minHeight: 44,
-    pointerEvents: 'box-none',
+    alignSelf: 'center',
+    top: 4,
+    paddingHorizontal: 12,
+    paddingVertical: 5,
   },
-  hiddenCount: { paddingHorizontal: 12, paddingVertical: 5 },
   card: { paddingHorizontal: MARGIN, paddingBottom: MARGIN, pointerEvents: 'box-none' },
 });
