@@ -6,6 +6,8 @@ import { ListRow, QuantityField, RowMessage, SwitchRow } from '../../ui';
 import { useAlertForm } from './alert-form';
 import type { AlertFormInput } from './alert-form-values';
 
+const MIN_TITLE_WIDTH = 120;
+
 interface RowProps {
   title: string;
   subtitle?: string;
@@ -39,19 +41,31 @@ interface AlertQuantityRowProps extends RowProps {
 
 export function AlertQuantityRow({ title, subtitle, ...fieldProps }: AlertQuantityRowProps) {
   const { control } = useAlertForm();
+  const { fontScale } = useWindowDimensions();
   const width = useQuantityFieldWidth();
   return (
     <View>
-      <ListRow
-        title={title}
-        subtitle={subtitle}
-        trailing={
-          <View style={{ width }}>
-            <QuantityField control={control} accessibilityLabel={title} {...fieldProps} />
-          </View>
-        }
-      />
+      <View style={styles.row}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <ListRow title={title} subtitle={subtitle} />
+        </View>
+        <View style={[styles.field, { width }]}>
+          <QuantityField control={control} accessibilityLabel={title} {...fieldProps} />
+        </View>
+      </View>
       <FieldErrorMessage name={fieldProps.name} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  field: { paddingVertical: 10 },
+});

@@ -1,11 +1,13 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, DividedRows, IconButton, Text, TextField } from '../../ui';
 import { useAlertForm } from './alert-form';
 import { FieldErrorMessage } from './alert-form-rows';
 import { appendIdentifier, normalizeIdentifier } from './alert-form-values';
+
+const MIN_INPUT_WIDTH = 140;
 
 interface IdentifierListProps {
   listName: 'ownDroneIds' | 'ownAircraftAddresses';
@@ -23,6 +25,7 @@ export function IdentifierList({
   addLabel,
   description,
 }: IdentifierListProps) {
+  const { fontScale } = useWindowDimensions();
   const { control, resetField, trigger } = useAlertForm();
   const { value: identifiers, onChange: setIdentifiers } = useController({
     control,
@@ -48,7 +51,7 @@ export function IdentifierList({
     <DividedRows>
       {identifiers.map((identifier) => (
         <View key={identifier} style={styles.entryRow}>
-          <Text selectable weight="medium" style={styles.fill}>
+          <Text selectable weight="medium" style={styles.identifier}>
             {identifier}
           </Text>
           <IconButton
@@ -65,7 +68,7 @@ export function IdentifierList({
           {description}
         </Text>
         <View style={styles.inputRow}>
-          <View style={styles.fill}>
+          <View style={[styles.input, { flexBasis: MIN_INPUT_WIDTH * fontScale }]}>
             <TextField
               ref={ref}
               accessibilityLabel={inputLabel}
@@ -96,10 +99,17 @@ export function IdentifierList({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  identifier: { flex: 1, minWidth: 0 },
+  input: { flexGrow: 1, flexShrink: 1 },
   entryRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
   removeButton: { marginRight: -10 },
   description: { paddingTop: 12 },
-  inputRow: { flexDirection: 'row', gap: 8, paddingVertical: 12 },
+  inputRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    paddingVertical: 12,
+  },
   addButton: { minHeight: 46, paddingHorizontal: 16 },
 });
