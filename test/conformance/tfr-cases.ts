@@ -127,8 +127,8 @@ async function verifyNotice(
   assert.deepEqual((await importLiveTfrs(server.context)).warnings, []);
 
   // The document omits the text of a notice with a shape, and the merged ring of a circle.
-  const { txtDescrTraditional = '', TfrNot } = readXnotamNotice(xml);
-  assert.ok(txtDescrTraditional.includes(notice.textValidity), 'The text lacks textValidity');
+  const { txtDescrUSNS = '', TfrNot } = readXnotamNotice(xml);
+  assert.ok(txtDescrUSNS.includes(notice.textValidity), 'The text lacks textValidity');
 
   const features = await fetchFeatures(server);
   assert.equal(features.length, notice.areas.length);

@@ -105,7 +105,8 @@ export function buildXnotam(notice: FakeNotice): string {
       buildElement('codeType', notice.regulation),
       ...notice.areas.map(buildAreaGroup),
     ]),
-    buildElement('txtDescrTraditional', notice.text),
+    buildElement('txtDescrUSNS', notice.text),
+    buildElement('txtDescrTraditional', 'TEMPLATE TEXT THAT IS NOT THE NOTICE'),
   ]);
   return `\uFEFF<XNOTAM-Update version="0.1"><Group><Add>${noticeElement}</Add></Group></XNOTAM-Update>`;
 }

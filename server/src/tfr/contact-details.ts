@@ -7,8 +7,8 @@ const CONTACT_PATTERNS = [
   /\bIS (?:THE POINT OF CONTACT|IN CHARGE)\b/i,
 ];
 
-/** A period after a single character ends an initial or a list marker, not a sentence. */
-const SENTENCE_BOUNDARY = /(?<=\S\S\.) /;
+/** A period after a single character ends an initial, a list marker or "U.S.", not a sentence. */
+export const SENTENCE_BOUNDARY = /(?<=[^\s.]\S\.) /;
 
 /**
  * Replaces each sentence that has a phone number, an email address or a point of contact. The whole

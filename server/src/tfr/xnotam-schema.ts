@@ -56,7 +56,8 @@ const noticeSchema = object({
   NotUid: object({ dateIndexYear: string().required(), noSeqNo: string().required() }),
   dateEffective: timeSchema,
   dateExpire: timeSchema,
-  txtDescrTraditional: textSchema,
+  // The notice as issued. `txtDescrTraditional` is generated from a template, and can contradict it.
+  txtDescrUSNS: textSchema,
   txtDescrPurpose: textSchema,
   TfrNot: object({
     codeType: textSchema,

@@ -89,3 +89,12 @@ it('rejects a document that ends after its first area', () => {
 it('rejects a latitude over 90 degrees', () => {
   expect(() => parseArea({ circle: { center: [-122, 97], radiusNm: 1 } })).toThrow('received 97N');
 });
+
+it('takes the purpose of a notice without a shape from its first sentence', () => {
+  const text =
+    '!FDC 7/0042 FDC PART 1 OF 2 SECURITY..UAS OPS NEAR U.S. CONVOYS. NO PERSON MAY FLY.';
+
+  const { properties } = parseXnotam(buildXnotam({ ...NOTICE, text, areas: [{}] }));
+
+  expect(properties.purpose).toBe('UAS OPS NEAR U.S. CONVOYS.');
+});

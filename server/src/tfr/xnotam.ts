@@ -1,7 +1,7 @@
 import type { AltitudeLimit, TfrProperties, TfrSchedule } from '@drone-airspace/contract';
 import type { Position } from 'geojson';
 
-import { removeContactDetails } from './contact-details';
+import { removeContactDetails, SENTENCE_BOUNDARY } from './contact-details';
 import {
   readXnotamNotice,
   type XnotamAreaGroup,
@@ -26,6 +26,8 @@ interface ParsedNotice {
   unknownOperators: string[];
 }
 
+/** Matches, for example, "!FDC 7/0042 ZOA PART 1 OF 3 SECURITY..". */
+const TEXT_HEADER = /^!FDC \S+ \S+ (?:PART \d+ OF \d+ )?(?:SECURITY(?=\.| SPECIAL))?[. ]*/;
 const MINUTES_PER_DAY = 1440;
 const UNLIMITED_FLIGHT_LEVEL = 999;
 const WEEKDAY_NAMES = [
@@ -144,9 +146,14 @@ export function createUnknownArea({
   };
 }
 
+/** The list describes most notices without a shape only as "USA". Their first sentence says more. */
+function extractSubject(text: string): string | null {
+  return text.replace(TEXT_HEADER, '').split(SENTENCE_BOUNDARY)[0] ?? null;
+}
+
 export function parseXnotam(xml: string): ParsedNotice {
   const notice = readXnotamNotice(xml);
-  const { NotUid, TfrNot, txtDescrPurpose: purpose, txtDescrTraditional: text } = notice;
+  const { NotUid, TfrNot, txtDescrPurpose: purpose, txtDescrUSNS } = notice;
   const period = {
     effectiveFrom: parseTime(notice.dateEffective),
     effectiveTo: parseTime(notice.dateExpire),
@@ -157,13 +164,15 @@ export function parseXnotam(xml: string): ParsedNotice {
   }));
   if (areas.length === 0) areas.push({ properties: createUnknownArea(period), shape: null });
   const needsText = areas.some(({ shape }) => shape === null);
+  const text = needsText && txtDescrUSNS !== undefined ? removeContactDetails(txtDescrUSNS) : null;
+  const subject = text === null ? null : extractSubject(text);
 
   return {
     properties: {
       notamId: `${NotUid.dateIndexYear.slice(-1)}/${NotUid.noSeqNo.padStart(4, '0')}`,
       regulation: TfrNot.codeType ?? null,
-      purpose: purpose === undefined ? null : removeContactDetails(purpose),
-      text: needsText && text !== undefined ? removeContactDetails(text) : null,
+      purpose: purpose === undefined ? subject : removeContactDetails(purpose),
+      text,
       ...period,
     },
     areas,

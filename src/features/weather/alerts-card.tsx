@@ -26,7 +26,7 @@ const STATUS_ROWS = {
     icon: CircleAlert,
     iconColor: 'stale',
     title: 'New alerts are unknown',
-    subtitle: 'Others may be in effect where you are now.',
+    subtitle: 'Some may be in effect where you are now.',
   },
   unavailable: {
     icon: CircleAlert,
