@@ -20,7 +20,9 @@ export function SymbolFrame({ color, alertLevel, hasEmergency, isSelected }: Sym
       {isSelected && <Circle r={29} fill={colors[color]} fillOpacity={0.22} />}
       <G fill={colors.background} fillOpacity={0.6} stroke={colors[color]} strokeWidth={2.2}>
         {alertLevel === 'caution' && <Circle r={19} />}
-        {alertLevel === 'warning' && <Rect x={-18.5} y={-18.5} width={37} height={37} rx={6} />}
+        {alertLevel === 'warning' && (
+          <Rect transform="translate(-18.5 -18.5)" width={37} height={37} rx={6} />
+        )}
       </G>
       {hasEmergency && (
         <G transform="translate(14 -14)" stroke={colors.onWarningFill} strokeLinecap="round">

@@ -56,7 +56,7 @@ function GlyphBody({ shape, paint, outlineWidth }: GlyphBodyProps) {
       {ROTOR_CENTERS.map((center) => (
         <Circle key={`${center.cx},${center.cy}`} {...center} r={4} />
       ))}
-      <Rect x={-2.2} y={-2.8} width={4.4} height={5.6} rx={1.5} fill={paint} />
+      <Rect transform="translate(-2.2 -2.8)" width={4.4} height={5.6} rx={1.5} fill={paint} />
     </G>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { offsetFromCenter } from '../../../dev/simulator/encoders';
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
@@ -32,13 +32,17 @@ async function renderTraffic(initialUrl = '/') {
 }
 
 function selectTab(name) {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  return act(async () => fireEvent.press(screen.getByRole('tab', { name })));
 }
 
-/** A host element receives a new props object whenever its row renders. */
-function getRowProps(callsign) {
-  return screen.getByLabelText(new RegExp(`^${callsign},.*above$`), { includeHiddenElements: true })
-    .props;
+function getRow(callsign) {
+  return screen.getByLabelText(new RegExp(`^${callsign},.*above$`));
+}
+
+/** Returns a function that tells whether the row has rendered, which gives it new props. */
+function watchRenders(row) {
+  const initialProps = row.props;
+  return () => row.props !== initialProps;
 }
 
 it('renders only the symbol and the label of an updated target', async () => {
@@ -66,17 +70,18 @@ it('renders neither the map view nor the shapes of other layers for a traffic up
 
 it('renders only the row of an updated target', async () => {
   const app = await renderTraffic('/traffic');
-  const [movingRowProps, unchangedRowProps] = [getRowProps('MOVING'), getRowProps('STILL')];
+  const hasMovingRowRendered = watchRenders(getRow('MOVING'));
+  const hasUnchangedRowRendered = watchRenders(getRow('STILL'));
 
   await app.sendTraffic(MOVED_AIRCRAFT);
 
-  expect(getRowProps('MOVING') === movingRowProps).toBe(false);
-  expect(getRowProps('STILL') === unchangedRowProps).toBe(true);
+  expect(hasMovingRowRendered()).toBe(true);
+  expect(hasUnchangedRowRendered()).toBe(false);
 });
 
 it('does not render the Map while another tab is shown', async () => {
   const app = await renderTraffic();
-  selectTab('Traffic');
+  await selectTab('Traffic');
   app.clearRenderCounts();
 
   await app.sendTraffic(MOVED_AIRCRAFT);
@@ -86,12 +91,13 @@ it('does not render the Map while another tab is shown', async () => {
 
 it('does not render the list while another tab is shown', async () => {
   const app = await renderTraffic('/traffic');
-  selectTab('Map');
-  const rowProps = getRowProps('MOVING');
+  const row = getRow('MOVING');
+  await selectTab('Map');
+  const hasRowRendered = watchRenders(row);
 
   await app.sendTraffic(MOVED_AIRCRAFT);
 
-  expect(getRowProps('MOVING') === rowProps).toBe(true);
+  expect(hasRowRendered()).toBe(false);
 });
 
 it('does not render the Map while the app is in the background', async () => {
@@ -106,10 +112,10 @@ it('does not render the Map while the app is in the background', async () => {
 
 it('shows the current traffic as soon as the Map is shown again', async () => {
   const app = await renderTraffic();
-  selectTab('Traffic');
+  await selectTab('Traffic');
   await app.sendTraffic(MOVED_AIRCRAFT);
 
-  selectTab('Map');
+  await selectTab('Map');
 
   expect(screen.getByLabelText(/^MOVING, 4.9 NM.*on map$/)).toBeVisible();
 });

@@ -31,7 +31,7 @@ it('goes back to the Map after one sheet has replaced another', async () => {
   await pressButton('Map layers');
   await pressButton(/on map$/);
 
-  act(() => router.back());
+  await act(async () => router.back());
 
   expect(app.getPathname()).toBe('/');
 });

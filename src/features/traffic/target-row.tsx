@@ -32,6 +32,7 @@ export const TargetRow = memo(function TargetRow({ target }: { target: Target })
   return (
     <Touchable
       aria-label={describeTarget(target, units)}
+      accessibilityHint={status}
       onPress={() => openTarget(target.key)}
       style={[styles.row, isNarrow && styles.narrowRow]}
     >

@@ -11,7 +11,8 @@ import type { TrafficSnapshot } from '../../../core/traffic/traffic-snapshot';
 import type { LiveMapState } from '../live-map-store';
 
 const RING_MARGIN = 24;
-const FRAME_MARGIN = 64;
+const MIN_FRAME_MARGIN = 64;
+const FRAME_MARGIN_RATIO = 0.2;
 /** A framed position that drifts this close to the edge causes a new frame. */
 const REFRAME_MARGIN = 24;
 const MAX_FRAME_ZOOM = { drone: 16.5, aircraft: 14 };
@@ -57,9 +58,11 @@ function frameSelection(inputs: CameraInputs): MapCamera | null {
     containsPoint(expandRect(freeArea, -REFRAME_MARGIN), projectCoordinate(viewport, position));
   if (!inputs.isFrameOutdated && positions.every(isInView)) return viewport.camera;
 
+  const shorterSide = Math.min(freeArea.right - freeArea.left, freeArea.bottom - freeArea.top);
+  const margin = Math.max(MIN_FRAME_MARGIN, shorterSide * FRAME_MARGIN_RATIO);
   return fitCamera(positions, {
     size: viewport,
-    area: expandRect(freeArea, -FRAME_MARGIN),
+    area: expandRect(freeArea, -margin),
     headingDeg: inputs.trackUpHeadingDeg ?? 0,
     maxZoom: MAX_FRAME_ZOOM[target.kind],
   });

@@ -29,6 +29,7 @@ const LABEL_GAP = 3;
 
 function getLabelValue(target: Target, nowMs: number, units: Units): string | null {
   if (target.isStale) return `${formatDuration(nowMs - target.lastSeenAtMs)} ago`;
+  if (target.exemption === 'ownshipDuplicate') return null;
   return target.exemption === 'groundTraffic' ? 'GND' : formatSignedRelativeAltitude(target, units);
 }
 

@@ -101,7 +101,7 @@ function FixedSiteNotice() {
       icon={MapPin}
       color="accent"
       title={`Watching ${fixedSite.name}`}
-      message="Alerts are for this site, not you. Reception depends on where this phone is."
+      message="Alerts center there. Reception depends on where you are."
       action={ALERT_SETTINGS_ACTION}
     />
   );

@@ -74,6 +74,17 @@ it('counts down to the warning for a converging aircraft', async () => {
   expect(screen.getByLabelText('Converging')).toHaveTextContent(/Warning in (29|30) s/);
 });
 
+it('turns the dial with the compass', async () => {
+  const app = await renderWarning();
+
+  await app.sendInput(() => app.services.compass.emitHeading(136));
+
+  const [dot] = screen
+    .getByLabelText('Warning')
+    .findAll(({ props }) => /^rotate/.test(props.transform));
+  expect(Number.parseFloat(dot.props.transform.replace('rotate(', ''))).toBeCloseTo(-91, 0);
+});
+
 it('announces a warning to screen readers once', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
   const app = await renderWarning();
