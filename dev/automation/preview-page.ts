@@ -79,10 +79,10 @@ async function waitUntilSettled(page: Page): Promise<void> {
   await busyMap.waitFor({ state: 'hidden' });
 }
 
-async function loadApp(page: Page, url: string, problems: string[]): Promise<void> {
+async function loadApp(page: Page, url: string): Promise<void> {
   await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
   if (!(await page.evaluate(() => window.preview !== undefined))) {
-    throw new Error(`The preview at ${url} did not start:\n${problems.join('\n')}`);
+    throw new Error(`The bundle of ${url} did not define window.preview`);
   }
   await page.waitForFunction(
     () => window.preview?.runtime && document.querySelector('#root [role]') !== null,
@@ -116,10 +116,11 @@ export async function openPreviewPage(
   await page.addInitScript((globals) => Object.assign(window, globals), createGlobals(options));
 
   try {
-    await loadApp(page, new URL(options.route ?? '/', previewUrl).href, problems);
+    await loadApp(page, new URL(options.route ?? '/', previewUrl).href);
   } catch (error) {
     await page.close();
-    throw error;
+    const details = [String(error), ...problems].join('\n');
+    throw new Error(`The preview did not start: ${details}`, { cause: error });
   }
 
   return {
