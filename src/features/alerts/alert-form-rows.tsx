@@ -1,5 +1,5 @@
 import { useController, useFormState, type FieldPathByValue } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { InputUnit } from '../../core/units/quantity-input';
 import { ListRow, QuantityField, RowMessage, SwitchRow } from '../../ui';
