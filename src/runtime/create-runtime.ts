@@ -5,6 +5,7 @@ import { startAirspaceMonitor } from './airspace/start-airspace-monitor';
 import { createAlertDeviceStore, type AlertDeviceStore } from './alert-device-store';
 import { startBackgroundOperation } from './background-operation';
 import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
+import { startHistory, type History } from './history/start-history';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { startTrafficMonitor } from './traffic/start-traffic-monitor';
 import type { TrafficMonitor } from './traffic/traffic-monitor';
@@ -20,6 +21,7 @@ export interface Runtime {
   database: AppDatabase;
   airspace: AirspaceMonitor;
   weather: WeatherMonitor;
+  history: History;
   stop: () => void;
 }
 
@@ -39,6 +41,14 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     trafficSnapshot: traffic.snapshot,
   });
   const weather = startWeatherMonitor({ services, deviceState: device.state, traffic });
+  const history = startHistory({
+    services,
+    database,
+    airspace,
+    settings,
+    deviceState: device.state,
+    trafficSnapshot: traffic.snapshot,
+  });
 
   return {
     settings,
@@ -48,7 +58,9 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     database,
     airspace,
     weather,
+    history,
     stop() {
+      history.stop();
       weather.stop();
       airspace.stop();
       stopBackgroundOperation();

@@ -6,6 +6,7 @@ import {
   AirspaceDocumentModel,
   AirspaceHoldModel,
 } from './airspace/airspace-models';
+import { historyModelClasses, historyTables } from './history/history-tables';
 
 /**
  * A change to a released schema increments `version` and adds a step to `migrations`. Without that
@@ -40,9 +41,15 @@ export const schema = appSchema({
         { name: 'cell_id', type: 'string' },
       ],
     }),
+    ...historyTables,
   ],
 });
 
 export const migrations = schemaMigrations({ migrations: [] });
 
-export const modelClasses = [AirspaceCellModel, AirspaceDocumentModel, AirspaceHoldModel];
+export const modelClasses = [
+  AirspaceCellModel,
+  AirspaceDocumentModel,
+  AirspaceHoldModel,
+  ...historyModelClasses,
+];

@@ -98,7 +98,7 @@ function selectNearby<Feature>(
     .sort((first, second) => first.distanceNm - second.distanceNm);
 }
 
-function listNearbyAirports(data: AirspaceData, center: Coordinate, radiusNm: number) {
+export function listNearbyAirports(data: AirspaceData, center: Coordinate, radiusNm: number) {
   const bounds = computeRadiusBounds(center, radiusNm);
   const airports = searchFeatures(listIndexes(data), 'airports', bounds);
   return selectNearby(airports, getFeaturePosition, center, radiusNm);

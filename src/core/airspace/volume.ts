@@ -20,7 +20,7 @@ export type Volume = AirspaceFeature | TfrVolume;
 export type VolumeType = AirspaceType | 'tfr';
 
 /** Most restrictive first. Where classes overlap, the earlier one applies (14 CFR 71.9). */
-const TYPE_PRECEDENCE: Record<VolumeType, number> = {
+export const TYPE_PRECEDENCE: Record<VolumeType, number> = {
   prohibited: 0,
   tfr: 1,
   flightRestrictedZone: 2,

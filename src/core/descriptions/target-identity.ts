@@ -2,7 +2,7 @@ import type { Emergency, Target, TargetCategory } from '../traffic/target';
 
 const MAX_UNABBREVIATED_ID_LENGTH = 8;
 
-const CATEGORY_LABELS: Record<Exclude<TargetCategory, 'unknown'>, string> = {
+export const CATEGORY_LABELS: Record<Exclude<TargetCategory, 'unknown'>, string> = {
   lightAircraft: 'Light aircraft',
   smallAircraft: 'Small aircraft',
   largeAircraft: 'Large aircraft',

@@ -4,7 +4,7 @@ import type { TrackedTarget } from './tracked-target';
 const TRAIL_DURATION_MS = 120_000;
 const POINT_INTERVAL_MS = 3000;
 /** Longer than the 12 s between the updates of an en route radar. */
-const MAX_GAP_MS = 15_000;
+export const MAX_GAP_MS = 15_000;
 
 export function extendTrail(
   { draft, trailTimesMs }: TrackedTarget,
@@ -16,8 +16,9 @@ export function extendTrail(
 
   const segments = draft.trail.slice();
   const isContinuous = elapsedMs < MAX_GAP_MS && !draft.isStale;
-  const lastSegment = (isContinuous ? segments.pop() : null) ?? [];
-  segments.push(lastSegment.concat(position));
+  const lastSegment = (isContinuous ? segments.pop()?.slice() : null) ?? [];
+  lastSegment.push(position);
+  segments.push(lastSegment);
   draft.trail = segments;
   trailTimesMs.push(nowMs);
 }

@@ -1,0 +1,86 @@
+import type { AltitudeLimit } from '@drone-airspace/contract';
+
+import { getCoverage, listVolumesAt, type AirspaceData } from '../airspace/airspace-queries';
+import { formatVolumeName } from '../airspace/format-names';
+import {
+  getVolumeType,
+  isTfr,
+  TYPE_PRECEDENCE,
+  type Volume,
+  type VolumeType,
+} from '../airspace/volume';
+import type { Coordinate } from '../geo/coordinate';
+import type { Heights } from './target-state';
+
+/** From best to worst. `partial` data lacks a dataset that defines airspace. */
+export const COVERAGE_STATUSES = ['current', 'expired', 'partial', 'none', 'sample'] as const;
+export type CoverageStatus = (typeof COVERAGE_STATUSES)[number];
+
+const NON_AIRSPACE_DATASETS = ['airports', 'facility-map', 'obstacles'];
+
+interface NamedAirspace {
+  name: string;
+  type: VolumeType;
+}
+
+export interface AirspaceVisit extends NamedAirspace {
+  durationMs: number;
+}
+
+export function getCoverageStatus(data: AirspaceData, position: Coordinate): CoverageStatus {
+  const { status, missingDatasets } = getCoverage(data, position);
+  const isPartial = missingDatasets.some((name) => !NON_AIRSPACE_DATASETS.includes(name));
+  return status === 'current' && isPartial ? 'partial' : status;
+}
+
+export function selectWorseCoverage(first: CoverageStatus, second: CoverageStatus): CoverageStatus {
+  return COVERAGE_STATUSES.indexOf(first) > COVERAGE_STATUSES.indexOf(second) ? first : second;
+}
+
+/** Returns null when no height has the datum of `limit`. */
+function computeHeightAboveLimitFt(limit: AltitudeLimit, heightsFt: Heights): number | null {
+  if (!('valueFt' in limit) || limit.reference === 'unknown') return null;
+  const { ground, msl, pressure } = heightsFt;
+  const heightFt = { agl: ground, msl, flightLevel: pressure }[limit.reference];
+  return heightFt === null ? null : heightFt - limit.valueFt;
+}
+
+/** A target is inside when it is known to reach the floor, and not known to exceed the ceiling. */
+function isWithinLimits({ properties: { floor, ceiling } }: Volume, heightsFt: Heights): boolean {
+  const reachesFloor =
+    floor.reference === 'surface' || (computeHeightAboveLimitFt(floor, heightsFt) ?? -1) >= 0;
+  return reachesFloor && (computeHeightAboveLimitFt(ceiling, heightsFt) ?? 0) <= 0;
+}
+
+/** Lists the sectors that share a name once. */
+export function listEnclosingAirspace(
+  data: AirspaceData,
+  position: Coordinate,
+  heightsFt: Heights,
+): NamedAirspace[] {
+  const enclosing: NamedAirspace[] = [];
+  for (const volume of listVolumesAt(data, position)) {
+    if (!isWithinLimits(volume, heightsFt)) continue;
+    const name = formatVolumeName(volume) + (isTfr(volume) ? ` ${volume.properties.notamId}` : '');
+    if (enclosing.every((other) => other.name !== name)) {
+      enclosing.push({ name, type: getVolumeType(volume) });
+    }
+  }
+  return enclosing;
+}
+
+/** Returns `visits` with `durationMs` added to each of `enclosing`, most restrictive first. */
+export function extendVisits(
+  visits: readonly AirspaceVisit[],
+  enclosing: readonly NamedAirspace[],
+  durationMs: number,
+): AirspaceVisit[] {
+  const visitsByName = new Map(visits.map((visit) => [visit.name, visit]));
+  for (const { name, type } of enclosing) {
+    const previousDurationMs = visitsByName.get(name)?.durationMs ?? 0;
+    visitsByName.set(name, { name, type, durationMs: previousDurationMs + durationMs });
+  }
+  return [...visitsByName.values()].sort(
+    (first, second) => TYPE_PRECEDENCE[first.type] - TYPE_PRECEDENCE[second.type],
+  );
+}

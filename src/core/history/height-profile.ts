@@ -1,0 +1,57 @@
+import type { Rect } from '../geo/screen-geometry';
+import { listKnownHeights, type DatumHeight, type HeightDatum } from './target-state';
+import { listDrawnSegments, type RecordedTrack } from './track';
+
+/** 14 CFR 107.51(b). The rule counts from the ground, so it is only a guide above takeoff. */
+const DRONE_HEIGHT_LIMIT_FT = 400;
+const MIN_AXIS_SPAN_FT = 30;
+
+export interface HeightProfile {
+  maxHeight: DatumHeight;
+  /** Set when a drone reached at least half of the limit. */
+  limit: DatumHeight | null;
+  /** SVG path data. */
+  linePath: string;
+  areaPath: string;
+  projectTime: (elapsedMs: number) => number;
+  projectHeight: (heightFt: number) => number;
+}
+
+function isRelativeDatum(datum: HeightDatum): boolean {
+  return datum === 'ground' || datum === 'takeoff';
+}
+
+/** Lays out the heights of the preferred datum in `area`. Returns null when there are none. */
+export function computeHeightProfile(
+  { entry, points }: RecordedTrack,
+  area: Rect,
+): HeightProfile | null {
+  const [maxHeight] = listKnownHeights(entry.maxHeightsFt);
+  if (!maxHeight) return null;
+  const { datum } = maxHeight;
+  const segments = listDrawnSegments(points.filter(({ heightsFt }) => heightsFt[datum] !== null));
+  if (segments.length === 0) return null;
+
+  const hasLimit = isRelativeDatum(datum) && maxHeight.valueFt >= DRONE_HEIGHT_LIMIT_FT / 2;
+  const bottomFt = Math.min(0, ...segments.flat().map(({ heightsFt }) => heightsFt[datum] ?? 0));
+  const topFt = Math.max(maxHeight.valueFt, hasLimit ? DRONE_HEIGHT_LIMIT_FT : MIN_AXIS_SPAN_FT);
+  const projectTime = (elapsedMs: number) =>
+    area.left + ((area.right - area.left) * elapsedMs) / Math.max(1, entry.durationMs);
+  const projectHeight = (heightFt: number) =>
+    area.bottom - ((area.bottom - area.top) * (heightFt - bottomFt)) / (topFt - bottomFt);
+
+  let linePath = '';
+  let areaPath = '';
+  for (const segment of segments) {
+    const vertices = segment.map(
+      ({ elapsedMs, heightsFt }) =>
+        `${projectTime(elapsedMs).toFixed(1)} ${projectHeight(heightsFt[datum] ?? 0).toFixed(1)}`,
+    );
+    const startX = projectTime(segment[0]?.elapsedMs ?? 0);
+    // The empty line lets a round cap draw a segment of one point.
+    linePath += `M${vertices.join('L')}h0`;
+    areaPath += `M${startX.toFixed(1)} ${area.bottom}L${vertices.join('L')}V${area.bottom}Z`;
+  }
+  const limit = hasLimit ? { valueFt: DRONE_HEIGHT_LIMIT_FT, datum } : null;
+  return { maxHeight, limit, linePath, areaPath, projectTime, projectHeight };
+}

@@ -1,0 +1,114 @@
+import XmlBuilder from 'fast-xml-builder';
+import Mustache from 'mustache';
+
+import {
+  listIdentityFields,
+  OPERATOR_POSITION_LABELS,
+  type TargetField,
+} from '../descriptions/target-fields';
+import type { Coordinate } from '../geo/coordinate';
+import { splitAtGaps, type RecordedTrack, type TrackPoint } from '../history/track';
+import { METERS_PER_FOOT } from '../units/conversions';
+import type { Units } from '../units/units';
+import { createTrackContent, type ExportContent } from './export-content';
+import {
+  listObservationFields,
+  listOperatorFields,
+  listTextFields,
+  listTrackFields,
+} from './record-fields';
+import { getObservationTitle, type Observation, type Sighting } from './sighting';
+
+/** Map viewers render names and descriptions as HTML, so text is escaped as HTML, then as XML. */
+const DESCRIPTION_TEMPLATE = '{{#fields}}{{#value}}<p>{{label}}: {{.}}</p>{{/value}}{{/fields}}';
+/** XML 1.0 cannot represent these, even as character references. */
+const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\ufffd]/g;
+/** Alpha, blue, green, red. */
+const TRACK_COLOR = 'ffd63764';
+
+/** KML has no mode for a height above takeoff or a pressure altitude. */
+const ALTITUDE_MODES = [
+  { datum: 'msl', name: 'absolute' },
+  { datum: 'ground', name: 'relativeToGround' },
+] as const;
+
+function createPlacemark(name: string, fields: TargetField[], elements: object): object {
+  const description = Mustache.render(DESCRIPTION_TEMPLATE, { fields });
+  return { name: Mustache.escape(name), description, ...elements };
+}
+
+function formatCoordinates({ lat, lon }: Coordinate, altitudeFt = 0): string {
+  return `${lon.toFixed(7)},${lat.toFixed(7)},${(altitudeFt * METERS_PER_FOOT).toFixed(1)}`;
+}
+
+function createTrackGeometry(points: readonly TrackPoint[]): object {
+  const mode = ALTITUDE_MODES.find(({ datum }) =>
+    points.every(({ heightsFt }) => heightsFt[datum] !== null),
+  );
+  const createGeometry = (segment: TrackPoint[]) => ({
+    altitudeMode: mode?.name ?? 'clampToGround',
+    coordinates: segment
+      .map(({ position, heightsFt }) =>
+        formatCoordinates(position, mode && (heightsFt[mode.datum] ?? 0)),
+      )
+      .join(' '),
+  });
+  const segments = splitAtGaps(points);
+  return {
+    LineString: segments.filter(({ length }) => length > 1).map(createGeometry),
+    Point: segments.filter(({ length }) => length === 1).map(createGeometry),
+  };
+}
+
+function listOperatorPlacemarks(observation: Observation, units: Units): object[] {
+  const { operator } = observation;
+  if (operator === null) return [];
+  const name = OPERATOR_POSITION_LABELS[operator.positionType];
+  const elements = { Point: { coordinates: formatCoordinates(operator.position) } };
+  return [createPlacemark(name, listOperatorFields(observation, units), elements)];
+}
+
+function createTrackPlacemark(track: RecordedTrack, units: Units): object {
+  const { entry, points } = track;
+  const fields = [...listIdentityFields(entry.identity), ...listTrackFields(track, units)];
+  return createPlacemark(getObservationTitle(entry), fields, {
+    TimeSpan: {
+      begin: new Date(entry.startedAtEpochMs).toISOString(),
+      end: new Date(entry.startedAtEpochMs + entry.durationMs).toISOString(),
+    },
+    Style: { LineStyle: { color: TRACK_COLOR, width: 3 } },
+    ...(points.length > 0 && { MultiGeometry: createTrackGeometry(points) }),
+  });
+}
+
+function createSightingPlacemark(sighting: Sighting, units: Units): object {
+  const { observation } = sighting;
+  const { identity, position } = observation;
+  const fields = [
+    ...(identity ? listIdentityFields(identity) : []),
+    ...listObservationFields(observation, units),
+    ...listTextFields(sighting),
+  ];
+  return createPlacemark(`Sighting: ${getObservationTitle(observation)}`, fields, {
+    TimeStamp: { when: new Date(observation.observedAtEpochMs).toISOString() },
+    ...(position && { Point: { coordinates: formatCoordinates(position) } }),
+  });
+}
+
+export function serializeKml({ sightings, track }: ExportContent, units: Units): string {
+  const observations =
+    track && sightings.every(({ observation }) => observation.operator === null)
+      ? [createTrackContent(track, sightings).observation]
+      : sightings.map(({ observation }) => observation);
+  const placemarks = [
+    ...(track ? [createTrackPlacemark(track, units)] : []),
+    ...sightings.map((sighting) => createSightingPlacemark(sighting, units)),
+    ...observations.flatMap((observation) => listOperatorPlacemarks(observation, units)),
+  ];
+  return new XmlBuilder({ ignoreAttributes: false, format: true })
+    .build({
+      '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
+      kml: { '@_xmlns': 'http://www.opengis.net/kml/2.2', Document: { Placemark: placemarks } },
+    })
+    .replace(NON_XML_CHARACTERS, '');
+}

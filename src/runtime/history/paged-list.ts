@@ -1,0 +1,77 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import type { Page, PageQuery } from '../../storage/history/json-rows';
+
+export const PAGE_SIZE = 30;
+
+export interface PagedListState<Item> extends Page<Item> {
+  /** The search that `items` are the result of. */
+  searchText: string;
+  status: 'loading' | 'ready' | 'failed';
+}
+
+/** Appends the items of `second` that `first` lacks. New rows shift offsets, so pages can overlap. */
+function mergeItems<Item extends { id: string }>(first: Item[], second: Item[]): Item[] {
+  const ids = new Set(first.map(({ id }) => id));
+  return [...first, ...second.filter(({ id }) => !ids.has(id))];
+}
+
+/** The loaded part of a list that has its newest item first. It is kept while a read runs. */
+export function createPagedList<Item extends { id: string }>(
+  getPage: (query: PageQuery) => Promise<Page<Item>>,
+) {
+  const state = createStore<PagedListState<Item>>(() => ({
+    items: [],
+    hasMore: false,
+    searchText: '',
+    status: 'loading',
+  }));
+  const enqueueRead = pLimit(1);
+  let requestedSearchText = '';
+
+  function updateItems(
+    read: (current: PagedListState<Item>) => Promise<Page<Item>>,
+  ): Promise<void> {
+    const searchText = requestedSearchText;
+    return enqueueRead(async () => {
+      // The user has typed more since this read was queued.
+      if (searchText !== requestedSearchText) return;
+      const current = state.getState();
+      const base =
+        current.searchText === searchText ? current : { ...current, searchText, items: [] };
+      try {
+        state.setState({ ...(await read(base)), searchText, status: 'ready' });
+      } catch {
+        state.setState({ ...base, status: 'failed' });
+      }
+    });
+  }
+
+  return {
+    state,
+
+    /** Reads the loaded items again, or the first page of a new search. */
+    reloadItems: (searchText: string) => {
+      requestedSearchText = searchText;
+      return updateItems(({ items }) =>
+        getPage({ searchText, offset: 0, limit: Math.max(PAGE_SIZE, items.length) }),
+      );
+    },
+
+    /** Reads only the first page, where new and growing items are. */
+    refreshFirstPage: () =>
+      updateItems(async ({ items, hasMore, searchText }) => {
+        const page = await getPage({ searchText, offset: 0, limit: PAGE_SIZE });
+        const lastId = page.items.at(-1)?.id;
+        const isContiguous = page.hasMore && items.some(({ id }) => id === lastId);
+        return isContiguous ? { items: mergeItems(page.items, items), hasMore } : page;
+      }),
+
+    loadNextPage: () =>
+      updateItems(async ({ items, searchText }) => {
+        const page = await getPage({ searchText, offset: items.length, limit: PAGE_SIZE });
+        return { items: mergeItems(items, page.items), hasMore: page.hasMore };
+      }),
+  };
+}
