@@ -12,7 +12,11 @@ export interface TargetAppearance {
   hasEmergency: boolean;
 }
 
-function getTargetShape({ kind, category, trackDeg }: Target): GlyphShape {
+export function getTargetShape({
+  kind,
+  category,
+  trackDeg,
+}: Pick<Target, 'kind' | 'category' | 'trackDeg'>): GlyphShape {
   if (kind === 'drone') return 'drone';
   if (trackDeg === null || category === 'obstacle') return 'diamond';
   return category === 'surfaceVehicle' ? 'vehicle' : 'arrow';

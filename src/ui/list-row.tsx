@@ -11,6 +11,8 @@ import { Touchable } from './touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates a longer subtitle. */
+  subtitleLineCount?: number;
   icon?: LucideIcon;
   iconColor?: ColorName;
   /** A symbol for a row without `icon`. */
@@ -25,6 +27,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   iconColor,
   leading,
@@ -39,7 +42,7 @@ export function ListRow({
       <View style={styles.titles}>
         <Text weight={icon ? 'semibold' : 'medium'}>{title}</Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -42,8 +42,15 @@ interface SheetProps {
 
 /** The content of a sheet route: a bottom sheet, or a side panel in landscape and on a tablet. */
 export function Sheet({ children, ...headerProps }: SheetProps) {
-  const Frame = useLayoutClass() === 'portrait' ? BottomFrame : SideFrame;
-  return <Frame header={<SheetHeader {...headerProps} />}>{children}</Frame>;
+  return (
+    <SheetFrame
+      header={<SheetHeader {...headerProps} />}
+      initialHeight={useSheetCoverage().bottom}
+      onClose={closeSheet}
+    >
+      {children}
+    </SheetFrame>
+  );
 }
 
 function SheetHeader({ title, subtitle, leading, badge }: Omit<SheetProps, 'children'>) {
@@ -75,13 +82,21 @@ function SheetHeader({ title, subtitle, leading, badge }: Omit<SheetProps, 'chil
 }
 
 interface FrameProps {
-  header: ReactNode;
+  header?: ReactNode;
+  /** Applies to the bottom sheet only. */
+  initialHeight: number;
+  /** Without it, the user cannot close the sheet. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
-function BottomFrame({ header, children }: FrameProps) {
+export function SheetFrame(props: FrameProps) {
+  const Frame = useLayoutClass() === 'portrait' ? BottomFrame : SideFrame;
+  return <Frame {...props} />;
+}
+
+function BottomFrame({ header, initialHeight, onClose, children }: FrameProps) {
   const insets = useSafeAreaInsets();
-  const initialHeight = useSheetCoverage().bottom;
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [initialHeight, '100%'], [initialHeight]);
@@ -95,9 +110,9 @@ function BottomFrame({ header, children }: FrameProps) {
       snapPoints={snapPoints}
       topInset={insets.top + 8}
       enableDynamicSizing={false}
-      enablePanDownToClose
+      enablePanDownToClose={onClose !== undefined}
       onChange={(index) => setIsExpanded(index === 1)}
-      onClose={closeSheet}
+      onClose={onClose}
       backgroundComponent={SheetBackground}
       handleComponent={null}
     >

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './text';
@@ -10,6 +10,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   accessibilityLabel: string;
   /** Shown after the text, which is then aligned as a number. */
   unit?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
   isInvalid?: boolean;
   onBlur?: () => void;
 }
@@ -17,6 +19,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({
   accessibilityLabel,
   unit,
+  leading,
+  trailing,
   isInvalid,
   onBlur,
   ...props
@@ -28,6 +32,7 @@ export function TextField({
 
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceRaised, borderColor }]}>
+      {leading}
       <TextInput
         aria-label={accessibilityLabel}
         keyboardAppearance={themeName}
@@ -52,6 +57,7 @@ export function TextField({
           {unit}
         </Text>
       )}
+      {trailing}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { distance } from '@turf/distance';
 import type { Coordinate } from './coordinate';
 
 const NAUTICAL_MILES = { units: 'nauticalmiles' } as const;
+const CIRCLE_SEGMENT_COUNT = 120;
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Along a meridian, to within 0.1%. */
@@ -53,4 +54,11 @@ export function computeDestination(
   const point = destination([origin.lon, origin.lat], distanceNm, bearingDeg, NAUTICAL_MILES);
   const [lon, lat] = point.geometry.coordinates as [number, number];
   return { lat, lon: normalizeSignedAngleDeg(lon) };
+}
+
+/** Returns a closed ring. */
+export function computeCircle(center: Coordinate, radiusNm: number): Coordinate[] {
+  return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) =>
+    computeDestination(center, radiusNm, (index * 360) / CIRCLE_SEGMENT_COUNT),
+  );
 }

@@ -1,16 +1,13 @@
-import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactNode } from 'react';
 import { useController, useFormState, type Control } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { FixedSite } from '../../core/alerts/alert-settings';
 import type { Coordinate } from '../../core/geo/coordinate';
-import { formatCoordinate } from '../../core/units/format-direction';
 import { formatLength } from '../../core/units/format-quantity';
 import { getLengthInputUnit, type QuantityInput } from '../../core/units/quantity-input';
+import { PositionRow } from '../../map/position-route';
 import { useTraffic, useUnits } from '../../providers/use-runtime-state';
-import { InlineMessage, ListRow, QuantityField, RowMessage, Text, TextField } from '../../ui';
+import { LabeledField, QuantityField, Text, TextField } from '../../ui';
 
 export interface SiteFormInput {
   name: string;
@@ -22,41 +19,14 @@ export interface SiteFieldProps {
   control: Control<SiteFormInput, unknown, FixedSite>;
 }
 
-interface LabeledFieldProps {
-  label: string;
-  errorMessage: string | undefined;
-  children: ReactNode;
-}
-
-function LabeledField({ label, errorMessage, children }: LabeledFieldProps) {
+export function PositionField({ control }: SiteFieldProps) {
+  const { field, fieldState } = useController({ control, name: 'position' });
   return (
-    <View style={styles.field}>
-      <Text variant="overline" color="textSecondary">
-        {label}
-      </Text>
-      {children}
-      {errorMessage !== undefined && <InlineMessage kind="error" message={errorMessage} />}
-    </View>
-  );
-}
-
-export function PositionRow({ control }: SiteFieldProps) {
-  const {
-    field: { value: position },
-    fieldState: { error },
-  } = useController({ control, name: 'position' });
-  return (
-    <View>
-      <ListRow
-        icon={MapPin}
-        title="Choose on the map"
-        subtitle={position === null ? 'No position yet' : formatCoordinate(position)}
-        onPress={() =>
-          router.navigate({ pathname: '/settings/alerts/site-position', params: { ...position } })
-        }
-      />
-      {error?.message !== undefined && <RowMessage kind="error" message={error.message} />}
-    </View>
+    <PositionRow
+      pickerPath="/settings/alerts/site-position"
+      position={field.value}
+      errorMessage={fieldState.error?.message}
+    />
   );
 }
 
@@ -103,7 +73,3 @@ export function ElevationField({ control }: SiteFieldProps) {
     </LabeledField>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 8, paddingTop: 12, paddingBottom: 16 },
-});

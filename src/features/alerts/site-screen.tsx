@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { toCoordinate } from '../../core/airspace/feature-geometry';
 import type { FixedSite } from '../../core/alerts/alert-settings';
 import { createFixedSiteSchema } from '../../core/settings/alert-settings-schema';
+import { usePositionParams } from '../../map/position-route';
 import { useRuntime } from '../../providers/app-context';
 import { useDiscardPrompt } from '../../providers/use-discard-prompt';
 import { useUnits } from '../../providers/use-runtime-state';
@@ -23,11 +24,10 @@ import { AirportListMessage, NearbyAirports } from './nearby-airports';
 import {
   ElevationField,
   NameField,
-  PositionRow,
+  PositionField,
   type SiteFieldProps,
   type SiteFormInput,
 } from './site-fields';
-import { usePositionParams } from './site-position-screen';
 
 const EMPTY_SITE: SiteFormInput = { name: '', position: null, elevationMslFt: null };
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -88,7 +88,7 @@ export function SiteScreen() {
     <Screen hasBottomInset header={<BackHeader title="Fixed site" trailing={doneButton} />}>
       <ScreenScrollView>
         <ListCard>
-          <PositionRow control={control} />
+          <PositionField control={control} />
           <NameField control={control} />
           <ElevationField control={control} />
         </ListCard>

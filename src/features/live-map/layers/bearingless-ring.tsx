@@ -1,11 +1,10 @@
 import type { Target } from '../../../core/traffic/target';
-import { computeDestination } from '../../../core/geo/geodesy';
+import { computeCircle, computeDestination } from '../../../core/geo/geodesy';
 import { useMapComponents, useMapState } from '../../../map/map-context';
 import { getTargetColor } from '../../../map/target-appearance';
 import { LINE_Z_INDEX } from '../../../map/z-index';
 import { useTraffic } from '../../../providers/use-runtime-state';
 import { useTheme } from '../../../ui';
-import { computeCircle } from './rings';
 import { TargetLabel } from './target-graphics';
 
 const DASH_PATTERN = [10, 8] as const;

@@ -1,4 +1,4 @@
-import { Fragment, memo, useMemo } from 'react';
+import { Fragment, useMemo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import type { Coordinate } from '../../../core/geo/coordinate';
@@ -8,17 +8,12 @@ import type { LabelContent } from '../../../map/label-content';
 import { useMapComponents, useMapState } from '../../../map/map-context';
 import { useIsLayerVisible } from '../../../map/layer-visibility';
 import { MapLabel } from '../../../map/map-label';
-import { LINE_Z_INDEX, MARKER_Z_INDEX } from '../../../map/z-index';
+import { RING_STYLES, RingShape } from '../../../map/ring-shape';
+import { MARKER_Z_INDEX } from '../../../map/z-index';
 import { useSettings, useTraffic, useUnits } from '../../../providers/use-runtime-state';
-import { applyOpacity, CenteredSvg, useTheme } from '../../../ui';
-import { computeCircle, listRings, type Ring } from './rings';
+import { CenteredSvg, useTheme } from '../../../ui';
+import { listRings, type Ring } from './rings';
 import { TRAFFIC_LAYERS } from './layer-definitions';
-
-const RING_STYLES = {
-  warning: { color: 'warning', opacity: 1, width: 1.5 },
-  caution: { color: 'caution', opacity: 0.85, width: 1.5 },
-  range: { color: 'textSecondary', opacity: 0.3, width: 1 },
-} as const;
 
 /** Rings move in steps of about 5 m, because iOS redraws an overlay on every change. */
 const CENTER_STEPS_PER_DEGREE = 20_000;
@@ -65,26 +60,6 @@ export function useRings(): PlacedRing[] {
   }, [center, zoom, headingDeg, alertSettings, units, hasRangeRings]);
 }
 
-const RingShape = memo(function RingShape({ kind, center, radiusNm }: Omit<PlacedRing, 'label'>) {
-  const { Polygon, Polyline } = useMapComponents();
-  const { colors } = useTheme();
-  const { color, opacity, width } = RING_STYLES[kind];
-  const coordinates = computeCircle(center, radiusNm);
-  return (
-    <>
-      {kind === 'warning' && (
-        <Polygon coordinates={coordinates} fillColor={applyOpacity(colors[color], 0.07)} />
-      )}
-      <Polyline
-        coordinates={coordinates}
-        color={applyOpacity(colors[color], opacity)}
-        width={width}
-        zIndex={LINE_Z_INDEX.ring}
-      />
-    </>
-  );
-});
-
 function FixedSiteMarker() {
   const { Marker } = useMapComponents();
   const { name: themeName, colors } = useTheme();
@@ -111,9 +86,9 @@ function FixedSiteMarker() {
 export function RingLayer() {
   return (
     <>
-      {useRings().map(({ label, ...ring }) => (
+      {useRings().map(({ label, center, ...ring }) => (
         <Fragment key={`${ring.kind}-${ring.radiusNm}`}>
-          <RingShape {...ring} />
+          <RingShape {...ring} {...center} />
           {label && <MapLabel {...label} zIndex={MARKER_Z_INDEX.ringLabel} />}
         </Fragment>
       ))}

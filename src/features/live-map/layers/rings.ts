@@ -1,9 +1,6 @@
 import type { AlertSettings } from '../../../core/alerts/alert-settings';
-import type { Coordinate } from '../../../core/geo/coordinate';
-import { computeDestination } from '../../../core/geo/geodesy';
 import { getDistanceUnit, type Units } from '../../../core/units/units';
 
-const CIRCLE_SEGMENT_COUNT = 120;
 const MIN_RANGE_RING_COUNT = 5;
 /** Rings that are closer on the screen than this many points are clutter. */
 const MIN_RING_GAP = 24;
@@ -13,13 +10,6 @@ export interface Ring {
   radiusNm: number;
   /** Null when there is no room for it. */
   label: string | null;
-}
-
-/** Returns a closed ring. */
-export function computeCircle(center: Coordinate, radiusNm: number): Coordinate[] {
-  return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) =>
-    computeDestination(center, radiusNm, (index * 360) / CIRCLE_SEGMENT_COUNT),
-  );
 }
 
 type RingSettings = Pick<AlertSettings, 'cautionRangeNm' | 'warningRangeNm' | 'rangeRingSpacingNm'>;

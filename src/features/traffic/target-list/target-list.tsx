@@ -1,18 +1,16 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useMemo, type ReactNode } from 'react';
-import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
+import { useMemo } from 'react';
+import { SectionList, type SectionListRenderItemInfo } from 'react-native';
 
 import { formatTargetCounts } from '../../../core/descriptions/target-identity';
 import type { Target } from '../../../core/traffic/target';
 import { useTraffic } from '../../../providers/use-runtime-state';
 import {
-  Divider,
+  CardSegment,
+  CardSegmentHeader,
   EmptyState,
   IconTile,
-  RADIUS,
   SCREEN_CONTENT_STYLE,
-  SectionHeader,
-  useTheme,
 } from '../../../ui';
 import { TargetRow } from '../target-row';
 import { groupTargets, type KindFilter, type TargetSection } from './group-targets';
@@ -51,11 +49,7 @@ export function TargetList({ filter, onRemoveFilter }: TargetListProps) {
 }
 
 function renderSectionHeader({ section }: { section: TargetSection }) {
-  return (
-    <View style={styles.sectionHeader}>
-      <SectionHeader title={`${section.key} · ${section.data.length}`} />
-    </View>
-  );
+  return <CardSegmentHeader title={`${section.key} · ${section.data.length}`} />;
 }
 
 function renderRow({ item, index, section }: SectionListRenderItemInfo<Target, TargetSection>) {
@@ -65,34 +59,3 @@ function renderRow({ item, index, section }: SectionListRenderItemInfo<Target, T
     </CardSegment>
   );
 }
-
-interface CardSegmentProps {
-  isFirst: boolean;
-  isLast: boolean;
-  children: ReactNode;
-}
-
-/** One row's part of its section's card. */
-function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
-  const backgroundColor = useTheme().colors.surface;
-  return (
-    <View
-      style={[styles.segment, { backgroundColor }, isFirst && styles.first, isLast && styles.last]}
-    >
-      {!isFirst && <Divider />}
-      {children}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  sectionHeader: { paddingBottom: 12 },
-  segment: { paddingHorizontal: 12 },
-  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, paddingTop: 3 },
-  last: {
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-    paddingBottom: 3,
-    marginBottom: 12,
-  },
-});

@@ -1,0 +1,50 @@
+/** A form and its position picker are two routes, which pass the position as parameters. */
+import { router, useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import type { Coordinate } from '../core/geo/coordinate';
+import { sitePositionSchema } from '../core/settings/alert-settings-schema';
+import { formatCoordinate } from '../core/units/format-direction';
+import { ListRow, RowMessage } from '../ui';
+import { PointPicker } from './point-picker';
+
+export function usePositionParams(): Coordinate | null {
+  const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  return useMemo(() => {
+    const position = { lat: Number(lat), lon: Number(lon) };
+    return sitePositionSchema.isValidSync(position) ? position : null;
+  }, [lat, lon]);
+}
+
+interface PositionRowProps {
+  pickerPath: string;
+  position: Coordinate | null;
+  errorMessage: string | undefined;
+}
+
+export function PositionRow({ pickerPath, position, errorMessage }: PositionRowProps) {
+  return (
+    <View>
+      <ListRow
+        icon={MapPin}
+        title="Choose on the map"
+        subtitle={position === null ? 'No position yet' : formatCoordinate(position)}
+        onPress={() => router.navigate({ pathname: pickerPath, params: { ...position } })}
+      />
+      {errorMessage !== undefined && <RowMessage kind="error" message={errorMessage} />}
+    </View>
+  );
+}
+
+export function PositionPickerScreen({ title, formPath }: { title: string; formPath: string }) {
+  return (
+    <PointPicker
+      title={title}
+      confirmLabel="Use this position"
+      initialPosition={usePositionParams()}
+      onConfirm={({ lat, lon }) => router.dismissTo({ pathname: formPath, params: { lat, lon } })}
+    />
+  );
+}
