@@ -19,6 +19,8 @@ export interface PreviewHandle {
   services: Services;
   /** Set once the app is ready to mount its screens. */
   runtime?: Runtime;
+  /** Set with `runtime`. */
+  storeSampleHistory?: () => Promise<void>;
   advanceTime: (durationMs: number) => Promise<void>;
 }
 

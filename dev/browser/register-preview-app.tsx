@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useRuntime } from '../../src/providers/app-context';
 import { registerApp } from '../../src/register-app';
 import type { Runtime } from '../../src/runtime/create-runtime';
+import { storeSampleHistory } from '../fakes/history/sample-history';
 import { createSimulatedInputs } from '../simulator/inputs/simulated-inputs';
 import { startPlayback } from '../simulator/playback';
 import { applySettingsOverrides } from '../simulator/settings-overrides';
@@ -63,6 +64,7 @@ export function registerPreviewApp(): void {
     }
     if (automation?.isClockRunning ?? true) followRealTime(clock);
     preview.runtime = runtime;
+    preview.storeSampleHistory = () => storeSampleHistory(runtime);
   }
 
   let simulationPromise: Promise<void> | undefined;

@@ -24,6 +24,7 @@ import {
   SectionHeader,
   TitleHeader,
 } from '../../ui';
+import { HistorySettingsRow } from '../history/history-settings-screen';
 import { PermissionRow } from '../onboarding/permission-row';
 import { DisplaySection } from './display-section';
 import { MonitoringSection } from './monitoring-section';
@@ -88,6 +89,7 @@ export function SettingsScreen() {
         <ListCard>
           <AlertsRow />
           <ReceiversRow />
+          <HistorySettingsRow />
         </ListCard>
         <DisplaySection />
         <MonitoringSection />

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinText } from '../../../core/descriptions/join-text';
+import { listLastKnownFields, listLiveFields } from '../../../core/descriptions/target-fields';
 import {
   getCategoryLabel,
   getSourceLabel,
@@ -16,9 +17,14 @@ import type { Target } from '../../../core/traffic/target';
 import { formatAge } from '../../../core/units/format-time';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import { Button, closeSheet, IconTile, InlineMessage, Sheet, Text } from '../../../ui';
+import {
+  LogButton,
+  TargetSightings,
+  useEntryId,
+  type LoggedTargetProps,
+} from '../../sightings/target-sightings';
 import { TargetTile, ThreatBadge } from '../target-tile';
 import { useTargetMute } from '../use-target-mute';
-import { listIdentityFields, listLiveFields } from './list-target-fields';
 import { OwnershipControl } from './ownership-control';
 import { TargetFields } from './target-fields';
 import {
@@ -41,6 +47,7 @@ export function TargetDetailSheet({
   const target = useTraffic(({ targets }) => targets.find(({ key }) => key === targetKey));
   const [lastKnownTarget, setLastKnownTarget] = useState(target);
   if (target && target !== lastKnownTarget) setLastKnownTarget(target);
+  const entryId = useEntryId(targetKey);
   const age = useTraffic(({ nowMs }) =>
     formatAge(nowMs - (lastKnownTarget?.lastSeenAtMs ?? nowMs)),
   );
@@ -53,7 +60,7 @@ export function TargetDetailSheet({
         leading={<TargetTile target={target} size={48} />}
         badge={<ThreatBadge target={target} />}
       >
-        <LiveContent target={target} {...followProps} />
+        <LiveContent target={target} entryId={entryId} {...followProps} />
       </Sheet>
     );
   }
@@ -63,12 +70,17 @@ export function TargetDetailSheet({
       subtitle={lastKnownTarget && `${getTargetTitle(lastKnownTarget)} · seen ${age}`}
       leading={<IconTile icon={Radar} color="stale" size={48} />}
     >
-      <RemovedContent lastKnownTarget={lastKnownTarget} />
+      <RemovedContent lastKnownTarget={lastKnownTarget} entryId={entryId} />
     </Sheet>
   );
 }
 
-function LiveContent({ target, isFollowed, onToggleFollow }: FollowProps & { target: Target }) {
+function LiveContent({
+  target,
+  entryId,
+  isFollowed,
+  onToggleFollow,
+}: FollowProps & LoggedTargetProps) {
   const units = useUnits();
   const muteButtonProps = useTargetMute(target);
   const muteCountdown = useTraffic(({ nowMs }) =>
@@ -87,6 +99,7 @@ function LiveContent({ target, isFollowed, onToggleFollow }: FollowProps & { tar
           style={styles.action}
         />
         <Button variant="secondary" {...muteButtonProps} style={styles.action} />
+        <LogButton target={target} entryId={entryId} />
       </View>
       {muteCountdown !== null && <InlineMessage message={`Muted for another ${muteCountdown}`} />}
       {target.isStale && (
@@ -96,8 +109,9 @@ function LiveContent({ target, isFollowed, onToggleFollow }: FollowProps & { tar
       <OwnDroneHighlight target={target} />
       <OperatorHighlight target={target} />
       <PredictionHighlight target={target} />
+      <TargetSightings target={target} entryId={entryId} />
       <TargetFields
-        fields={[...listIdentityFields(target), ...listLiveFields(target, units)]}
+        fields={[...listLastKnownFields(target), ...listLiveFields(target, units)]}
         lastSeenAtMs={target.lastSeenAtMs}
       />
       <OwnershipControl target={target} />
@@ -110,7 +124,12 @@ function openTargetList(): void {
   router.navigate('/traffic');
 }
 
-function RemovedContent({ lastKnownTarget }: { lastKnownTarget: Target | undefined }) {
+interface RemovedContentProps {
+  lastKnownTarget: Target | undefined;
+  entryId: string | null;
+}
+
+function RemovedContent({ lastKnownTarget, entryId }: RemovedContentProps) {
   return (
     <>
       <Text color="textSecondary">
@@ -118,10 +137,14 @@ function RemovedContent({ lastKnownTarget }: { lastKnownTarget: Target | undefin
       </Text>
       <Button variant="tonal" icon={List} label="See current traffic" onPress={openTargetList} />
       {lastKnownTarget && (
-        <TargetFields
-          fields={listIdentityFields(lastKnownTarget)}
-          lastSeenAtMs={lastKnownTarget.lastSeenAtMs}
-        />
+        <>
+          <LogButton target={lastKnownTarget} entryId={entryId} />
+          <TargetSightings target={lastKnownTarget} entryId={entryId} />
+          <TargetFields
+            fields={listLastKnownFields(lastKnownTarget)}
+            lastSeenAtMs={lastKnownTarget.lastSeenAtMs}
+          />
+        </>
       )}
     </>
   );

@@ -1,26 +1,23 @@
 import Drone from 'lucide-react-native/icons/drone';
+import Route from 'lucide-react-native/icons/route';
 import Siren from 'lucide-react-native/icons/siren';
 import Timer from 'lucide-react-native/icons/timer';
 import User from 'lucide-react-native/icons/user';
+import { StyleSheet } from 'react-native';
 
 import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
 import { formatRelativeAltitude } from '../../../core/descriptions/target-altitude';
+import { OPERATOR_POSITION_TYPES } from '../../../core/descriptions/target-fields';
 import { EMERGENCY_LABELS } from '../../../core/descriptions/target-identity';
 import { describeClosestApproach, formatSeconds } from '../../../core/descriptions/target-status';
 import { computeBearingDeg, computeDistanceNm } from '../../../core/geo/geodesy';
-import type { Operator, Target } from '../../../core/traffic/target';
+import type { Target } from '../../../core/traffic/target';
 import { getCompassPoint } from '../../../core/units/format-direction';
 import { formatDistance } from '../../../core/units/format-quantity';
 import { getTargetColor } from '../../../map/target-appearance';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
-import { ListRow, RaisedCard, type ListRowProps } from '../../../ui';
-
-const OPERATOR_POSITION_TYPES: Record<Operator['positionType'], string> = {
-  live: 'live position',
-  takeoff: 'takeoff point',
-  fixed: 'fixed position',
-  unknown: 'position type unknown',
-};
+import { IconButton, ListRow, RaisedCard, type ListRowProps } from '../../../ui';
+import { useOpenDirections } from '../../records/use-open-directions';
 
 function Highlight(props: ListRowProps) {
   return (
@@ -73,6 +70,7 @@ export function PredictionHighlight({ target }: { target: Target }) {
 export function OperatorHighlight({ target: { operator, position } }: { target: Target }) {
   const units = useUnits();
   const alertCenter = useTraffic((snapshot) => snapshot.alertCenter);
+  const openDirections = useOpenDirections();
   if (operator === null) return null;
 
   const distance =
@@ -90,6 +88,18 @@ export function OperatorHighlight({ target: { operator, position } }: { target: 
       subtitle={capitalizeText(
         joinText([droneDistance, OPERATOR_POSITION_TYPES[operator.positionType]]),
       )}
+      trailing={
+        <IconButton
+          icon={Route}
+          accessibilityLabel="Directions to the operator"
+          onPress={() => openDirections(operator.position)}
+          style={styles.directionsButton}
+        />
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  directionsButton: { margin: -10 },
+});

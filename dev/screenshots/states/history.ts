@@ -1,0 +1,126 @@
+import type { PreviewPage } from '../../automation/preview-page';
+import { clickButton, scrollToHeading } from '../page-actions';
+import type { ScreenshotState } from '../screenshot-state';
+
+type Step = (preview: PreviewPage) => Promise<unknown>;
+
+const storeSamples: Step = ({ page }) =>
+  page.evaluate(() => window.preview?.storeSampleHistory?.());
+
+const stallReads: Step = ({ page }) =>
+  page.evaluate(() => {
+    const history = window.preview?.runtime?.history;
+    if (history) history.getEntryPage = () => new Promise(() => undefined);
+  });
+
+/** A side panel has no handle. */
+const expandSheet: Step = async ({ page, waitUntilSettled }) => {
+  await waitUntilSettled();
+  const handle = page.getByRole('button', { name: 'Expand sheet' });
+  if (await handle.isVisible()) await handle.click();
+};
+
+function failDatabase(method: 'batch' | 'unsafeQueryRaw'): Step {
+  return ({ page }) =>
+    page.evaluate(
+      (name) =>
+        window.preview?.runtime?.database.read(({ adapter }) => {
+          adapter[name] = () => Promise.reject(new Error('disk I/O error'));
+          return Promise.resolve();
+        }),
+      method,
+    );
+}
+
+function selectOption(name: string): Step {
+  return ({ page }) => page.getByRole('radio', { name }).click();
+}
+
+function pressButton(name: string | RegExp): Step {
+  return ({ page }) => clickButton(page, name);
+}
+
+function enterText(name: string, text: string): Step {
+  return ({ page }) => page.getByRole('textbox', { name }).fill(text);
+}
+
+function scrollTo(heading: string): Step {
+  return async ({ page, waitUntilSettled }) => {
+    await waitUntilSettled();
+    await scrollToHeading(page, heading);
+  };
+}
+
+function advanceSeconds(durationS: number): Step {
+  return ({ advanceTime }) => advanceTime(durationS * 1000);
+}
+
+function createState(
+  name: string,
+  steps: Step[],
+  options: Partial<ScreenshotState> = {},
+): ScreenshotState {
+  return {
+    name,
+    route: '/traffic',
+    scenario: 'noTraffic',
+    timeS: 2,
+    ...options,
+    async interact(preview) {
+      for (const runStep of steps) await runStep(preview);
+    },
+  };
+}
+
+const HISTORY = [storeSamples, selectOption('History')];
+const REPLAY = [...HISTORY, pressButton(/B904.*has a sighting/)];
+const SIGHTINGS = [storeSamples, selectOption('Sightings')];
+const SIGHTING = [...SIGHTINGS, pressButton(/B904/)];
+const LIVE_FORM = [
+  pressButton(/7C21/),
+  pressButton('Log sighting'),
+  enterText('Notes', 'Over the school'),
+];
+const WITH_TRAFFIC = { scenario: 'default', timeS: 18 } as const;
+
+export const states: ScreenshotState[] = [
+  createState('history-list', HISTORY),
+  createState('history-loading', [stallReads, selectOption('History')]),
+  createState('history-empty', [selectOption('History')]),
+  createState('history-off', [selectOption('History')], { settings: { historyRetentionDays: 0 } }),
+  createState('history-search', [...HISTORY, enterText('Search history', 'dji')]),
+  createState('history-no-match', [...HISTORY, enterText('Search history', 'skydio')]),
+  createState('history-read-error', [failDatabase('unsafeQueryRaw'), selectOption('History')]),
+  createState(
+    'history-write-error',
+    [...HISTORY, failDatabase('batch'), advanceSeconds(4)],
+    WITH_TRAFFIC,
+  ),
+  createState('history-replay', REPLAY),
+  createState('history-replay-details', [...REPLAY, expandSheet, scrollTo('Sightings')]),
+  createState('history-replay-warning', [...REPLAY, advanceSeconds(37)], WITH_TRAFFIC),
+  createState('history-replay-aircraft', [...HISTORY, pressButton(/N911MH/)]),
+  createState('history-replay-long-text', [...HISTORY, pressButton(/MMMM/)]),
+  createState('history-replay-unknown-values', [...HISTORY, pressButton(/Unidentified/)]),
+  createState('history-replay-no-position', [...HISTORY, pressButton(/0070/)]),
+  createState('history-replay-deleted', [], { route: '/history/deleted' }),
+  createState('history-settings', [storeSamples], { route: '/settings/history' }),
+  createState('sightings-list', SIGHTINGS),
+  createState('sightings-empty', [selectOption('Sightings')]),
+  createState('sightings-detail', SIGHTING),
+  createState('sightings-detail-end', [...SIGHTING, scrollTo('Operator')]),
+  createState('sightings-detail-visual', [...SIGHTINGS, pressButton(/without Remote ID/)]),
+  createState('sightings-detail-long-text', [...SIGHTINGS, pressButton(/MMMM/)]),
+  createState('sightings-delete', [...SIGHTING, pressButton('Delete sighting')]),
+  createState('sightings-form', LIVE_FORM, WITH_TRAFFIC),
+  createState(
+    'sightings-form-save-error',
+    [...LIVE_FORM, failDatabase('batch'), pressButton('Save')],
+    WITH_TRAFFIC,
+  ),
+  createState('sightings-form-visual', [], { route: '/sightings/edit' }),
+  createState('sightings-form-invalid', [enterText('Time', '25:00'), pressButton('Save')], {
+    route: '/sightings/edit',
+  }),
+  createState('sightings-target-detail', [...LIVE_FORM, pressButton('Save')], WITH_TRAFFIC),
+];

@@ -1,0 +1,1 @@
+export { HistorySettingsScreen as default } from '../../../features/history/history-settings-screen';

@@ -1,0 +1,1 @@
+export { SightingFormScreen as default } from '../../features/sightings/form/sighting-form-screen';

@@ -1,0 +1,1 @@
+export { SightingPositionScreen as default } from '../../features/sightings/form/sighting-form-screen';

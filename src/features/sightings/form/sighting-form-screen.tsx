@@ -1,0 +1,119 @@
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { createVisualObservation, type Sighting } from '../../../core/sightings/sighting';
+import {
+  applyFormValues,
+  createSightingFormSchema,
+  toFormValues,
+  type SightingFormValues,
+} from '../../../core/sightings/sighting-form';
+import { PositionPickerScreen, usePositionParams } from '../../../map/position-route';
+import { useRuntime, useServices } from '../../../providers/app-context';
+import { useDiscardPrompt } from '../../../providers/use-discard-prompt';
+import { useUnits } from '../../../providers/use-runtime-state';
+import {
+  BackHeader,
+  Button,
+  createCastingResolver,
+  InlineMessage,
+  navigateBack,
+  Screen,
+  ScreenScrollView,
+} from '../../../ui';
+import { ObservationHeading } from '../observation-heading';
+import { draftStore, type SightingDraft } from '../sighting-routes';
+import { AccountFields, VisualFields, type SightingFormInput } from './sighting-fields';
+
+function useDraft(): SightingDraft {
+  const { clock } = useServices();
+  const { createDraft } = useRuntime().history.sightings;
+  const createVisualSighting = () => createDraft(createVisualObservation(clock.getEpochMs()), null);
+  const [draft] = useState(
+    () => draftStore.getState() ?? { sighting: createVisualSighting(), isNew: true },
+  );
+  useEffect(() => draftStore.setState(null, true), []);
+  return draft;
+}
+
+function useSightingForm(sighting: Sighting, isNew: boolean) {
+  const { clock } = useServices();
+  const { getLatestObserver } = useRuntime().history.sightings;
+  const pickedPosition = usePositionParams();
+  const form = useForm<SightingFormInput, unknown, SightingFormValues>({
+    defaultValues: toFormValues(sighting),
+    resolver: createCastingResolver(
+      createSightingFormSchema(sighting, useUnits(), clock.getEpochMs),
+    ),
+  });
+  const { setValue, getValues, resetField } = form;
+
+  useEffect(() => {
+    if (pickedPosition === null) return;
+    setValue('position', pickedPosition, { shouldDirty: true, shouldValidate: true });
+  }, [pickedPosition, setValue]);
+
+  useEffect(() => {
+    if (!isNew) return;
+    void getLatestObserver().then((defaultValue) => {
+      if (getValues('observer') === '') resetField('observer', { defaultValue });
+    });
+  }, [isNew, getLatestObserver, getValues, resetField]);
+
+  return form;
+}
+
+export function SightingFormScreen() {
+  const { dialogs } = useServices();
+  const { saveSighting } = useRuntime().history.sightings;
+  const { sighting, isNew } = useDraft();
+  const { control, formState, handleSubmit, setError } = useSightingForm(sighting, isNew);
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  useDiscardPrompt(isDirty && !isSubmitSuccessful, 'What you entered has not been saved.');
+
+  // Leaves only after the render that lifts the discard prompt.
+  useEffect(() => {
+    if (isSubmitSuccessful) navigateBack();
+  }, [isSubmitSuccessful]);
+
+  const submitForm = handleSubmit(async (values) => {
+    try {
+      await saveSighting(applyFormValues(sighting, values));
+      dialogs.showToast('Sighting saved', 'success');
+    } catch {
+      setError('root', { message: 'Could not save. Free up some storage, then tap Save again.' });
+    }
+  });
+
+  const saveButton = (
+    <Button
+      variant="link"
+      label="Save"
+      isDisabled={isSubmitting}
+      onPress={() => void submitForm()}
+    />
+  );
+  // The position has no input to focus, so its error may be scrolled out of view.
+  const footerMessage = errors.root?.message ?? (errors.position && 'The position is missing.');
+  return (
+    <Screen
+      hasBottomInset
+      header={<BackHeader title={isNew ? 'Log sighting' : 'Edit sighting'} trailing={saveButton} />}
+      footer={footerMessage && <InlineMessage kind="error" message={footerMessage} />}
+    >
+      <ScreenScrollView>
+        {sighting.observation.identity ? (
+          <ObservationHeading observation={sighting.observation} />
+        ) : (
+          <VisualFields control={control} />
+        )}
+        <AccountFields control={control} />
+        <InlineMessage message="Sightings stay on this device until you share or delete them." />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function SightingPositionScreen() {
+  return <PositionPickerScreen title="Where was the drone?" formPath="/sightings/edit" />;
+}

@@ -1,0 +1,58 @@
+import { format } from 'date-fns/format';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { memo } from 'react';
+
+import { summarizeSighting, type Sighting } from '../../core/sightings/sighting';
+import { useRuntime } from '../../providers/app-context';
+import { useEpochMs } from '../../providers/use-epoch-ms';
+import { EmptyState, IconTile } from '../../ui';
+import { RecordList } from '../records/record-list';
+import { RecordRow } from '../records/record-row';
+import { ExportButtons } from '../records/share-buttons';
+import { openSighting, openSightingForm } from './sighting-routes';
+
+function getObservedAtEpochMs({ observation }: Sighting): number {
+  return observation.observedAtEpochMs;
+}
+
+const SightingRow = memo(function SightingRow({ item }: { item: Sighting }) {
+  return (
+    <RecordRow
+      identity={item.observation.identity}
+      epochMs={getObservedAtEpochMs(item)}
+      summary={summarizeSighting(item)}
+      onPress={() => openSighting(item.id)}
+    />
+  );
+});
+
+function LogExportButtons() {
+  const { getAllSightings } = useRuntime().history.sightings;
+  return (
+    <ExportButtons
+      name={`sightings-${format(useEpochMs(), 'yyyy-MM-dd')}`}
+      getContent={async () => ({ sightings: await getAllSightings(), track: null })}
+    />
+  );
+}
+
+export function SightingList() {
+  return (
+    <RecordList
+      subject="sightings"
+      searchPlaceholder="Search notes or IDs"
+      getPage={useRuntime().history.sightings.getSightingPage}
+      getEpochMs={getObservedAtEpochMs}
+      Row={SightingRow}
+      actions={<LogExportButtons />}
+      emptyState={
+        <EmptyState
+          illustration={<IconTile icon={NotebookPen} size={72} />}
+          title="No sightings yet"
+          message="Open a drone on the Map or in History and tap Log. You get a report to share, with its track and operator."
+          action={{ label: 'Log a drone without Remote ID', onPress: () => openSightingForm(null) }}
+        />
+      }
+    />
+  );
+}
