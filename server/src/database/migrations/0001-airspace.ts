@@ -1,5 +1,6 @@
 import { sql, type Migration } from 'kysely';
 
+/** Not DATASET_NAMES: a later dataset gets its partition from a later migration. */
 const DATASETS = [
   'class-airspace',
   'special-use',

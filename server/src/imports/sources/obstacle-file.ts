@@ -16,7 +16,7 @@ const UNKNOWN_LAYOUT_MESSAGE =
 
 /** The FAA writes Windows-1252, and most editors save UTF-8. */
 function decodeLines(bytes: Buffer): string[] {
-  return iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : 'windows-1252').split(/\r?\n/);
+  return iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : 'windows-1252').split(/\r\n?|\n/);
 }
 
 async function* readLineBatches(chunks: AsyncIterable<Buffer>) {
