@@ -1,7 +1,7 @@
 import type { HourlyForecast, WeatherSnapshot } from '@drone-airspace/contract';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatSpeed, toSpeedQuantity } from '../../core/units/format-quantity';
 import { listForecastHours } from '../../core/weather/current-weather';
@@ -13,6 +13,7 @@ import { WindLimitEditor } from './wind-limit-editor';
 
 const DISPLAYED_DURATION_MS = 24 * 3_600_000;
 const CARD_PADDING = 16;
+const MIN_CELL_WIDTH = 42;
 
 interface GustsCardProps {
   snapshot: WeatherSnapshot;
@@ -88,6 +89,7 @@ interface GustCellProps {
 /** A gust over the limit has an outline as well as its color. */
 function GustCell({ hour, isCurrentHour, limitKt }: GustCellProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const units = useUnits();
   const gustKt = getPeakGustKt(hour);
   const isOverLimit = exceedsWindLimit(gustKt, limitKt, units);
@@ -103,7 +105,7 @@ function GustCell({ hour, isCurrentHour, limitKt }: GustCellProps) {
       accessible
       role="img"
       aria-label={`${timeLabel}, gusts ${speedLabel}${isOverLimit ? ', over your limit' : ''}`}
-      style={styles.cell}
+      style={[styles.cell, { minWidth: MIN_CELL_WIDTH * fontScale }]}
     >
       <View style={[styles.chip, { backgroundColor, borderColor }]}>
         <Text weight="semibold" color={color} align="center" isNumeric>
@@ -124,7 +126,7 @@ const styles = StyleSheet.create({
   // The hours scroll to the card's edges.
   scrollView: { marginHorizontal: -CARD_PADDING },
   hours: { paddingHorizontal: CARD_PADDING, gap: 4 },
-  cell: { minWidth: 42, gap: 4 },
+  cell: { gap: 4 },
   chip: { borderRadius: 10, borderWidth: 1, paddingHorizontal: 6, paddingVertical: 6 },
   timeLabel: { fontSize: 12, lineHeight: 16 },
 });
