@@ -41,8 +41,8 @@ interface ExpectedNotice {
   regulation: string;
   effectiveFrom: string | null;
   effectiveTo: string | null;
-  /** The period as the end of the notice's text states it. */
-  textValidity: string;
+  /** The period as the end of the notice's text states it; null when it states none. */
+  textValidity: string | null;
   areas: ExpectedArea[];
 }
 
@@ -128,7 +128,7 @@ async function verifyNotice(
 
   // The document omits the text of a notice with a shape, and the merged ring of a circle.
   const { txtDescrUSNS = '', TfrNot } = readXnotamNotice(xml);
-  assert.ok(txtDescrUSNS.includes(notice.textValidity), 'The text lacks textValidity');
+  assert.equal(txtDescrUSNS.match(/\d{10}-(?:\d{10}|PERM)/g)?.at(-1) ?? null, notice.textValidity);
 
   const features = await fetchFeatures(server);
   assert.equal(features.length, notice.areas.length);
