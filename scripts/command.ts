@@ -10,9 +10,27 @@ export function resolveUserPath(userPath: string): string {
 }
 
 /** Runs the body of a command. A failure prints its message to stderr and sets exit code 1. */
-export function runCommand(main: () => Promise<void>): void {
-  main().catch((error: unknown) => {
-    console.error(getErrorMessage(error));
-    process.exitCode = 1;
-  });
+export function runCommand(main: () => void | Promise<void>): void {
+  Promise.resolve()
+    .then(main)
+    .catch((error: unknown) => {
+      console.error(getErrorMessage(error));
+      process.exitCode = 1;
+    });
+}
+
+/** Returns the entries that `names` selects, or all of them when it is empty. */
+export function selectEntries<Value>(
+  registry: Record<string, Value>,
+  names: readonly string[],
+  argumentName: string,
+): [string, Value][] {
+  const knownNames = Object.keys(registry);
+  const unknownName = names.find((name) => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(
+      `${argumentName} must be one of ${knownNames.join(', ')}; received ${unknownName}`,
+    );
+  }
+  return Object.entries(registry).filter(([name]) => names.length === 0 || names.includes(name));
 }

@@ -84,8 +84,9 @@ describe('rapid Bluetooth toggling', () => {
 
   it('of the scan switch leaves one working scan', () => {
     const harness = startHarness();
-    for (let index = 0; index < 100; index += 1)
+    for (let index = 0; index < 100; index += 1) {
       harness.updateSettings({ remoteIdScanEnabled: index % 2 === 1 });
+    }
 
     harness.sendDrone(WARNING);
     harness.advanceSeconds(1);

@@ -205,8 +205,9 @@ describe('Bluetooth scan', () => {
   it('plays one tone when Bluetooth turns off, and speaks the loss and the recovery', () => {
     const harness = startHarness();
 
-    for (const state of ['poweredOff', 'failed', 'scanning'] as const)
+    for (const state of ['poweredOff', 'failed', 'scanning'] as const) {
       harness.inputs.remoteIdScanner.setState(state);
+    }
 
     expect(harness.getTones()).toEqual(['sourceLost']);
     expect(harness.speech.spokenTexts).toEqual(['Bluetooth lost.', 'Bluetooth restored.']);

@@ -154,8 +154,9 @@ export function startHarness({
     getTarget(kind?: Target['kind']): Target {
       const targets = getSnapshot().targets.filter((target) => !kind || target.kind === kind);
       const [target] = targets;
-      if (!target || targets.length > 1)
+      if (!target || targets.length > 1) {
         throw new Error(`Expected one target, found ${targets.length}`);
+      }
       return target;
     },
     getTones: () => outputs.audio.playedTones.map(({ tone }) => tone),

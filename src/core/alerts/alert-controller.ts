@@ -90,8 +90,9 @@ export function createAlertController(
         draft.alertLevel === 'none' &&
         tracked.alertState.level === 'none' &&
         draft.timeToWarningS === null;
-      if (!isIdle && !isAwaitingUasId(tracked, settings, nowMs))
+      if (!isIdle && !isAwaitingUasId(tracked, settings, nowMs)) {
         updateSound(tracked, settings, nowMs);
+      }
     },
     isAudible,
     releaseTarget(tracked) {

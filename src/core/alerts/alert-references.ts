@@ -54,8 +54,9 @@ export function createOwnshipReferences(
 function listSiteMeasurements(site: FixedSite, state: OwnshipState | null): PressureAltitude[] {
   if (!state) return [];
   const { altMslFt, position } = state.ownship;
-  if (altMslFt === null || computeDistanceNm(position, site.position) > LOCAL_PRESSURE_RANGE_NM)
+  if (altMslFt === null || computeDistanceNm(position, site.position) > LOCAL_PRESSURE_RANGE_NM) {
     return [];
+  }
   return state.pressureAltitudes
     .filter(({ source }) => source === 'phoneBarometer' || source === 'receiver')
     .map((altitude) => raiseAltitude(altitude, site.elevationMslFt - altMslFt));

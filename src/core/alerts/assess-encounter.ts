@@ -1,4 +1,4 @@
-import { computeBearingDeg, computeDestination, computeDistanceNm } from '../geo/geodesy';
+import { computeDistanceAndBearing, computeDistanceNm } from '../geo/geodesy';
 import type { AlertLevel, ClosestApproach, Separation, Target } from '../traffic/target';
 import type { TrackedTarget } from '../traffic/tracked-target';
 import { computeAlertLevel, createAlertVolume } from './alert-level';
@@ -11,6 +11,7 @@ import {
   computeTimeToEntryS,
   createMotion,
   predictDistanceNm,
+  predictPosition,
 } from './prediction';
 
 const CONVERGING_LOOKAHEAD_S = 45;
@@ -58,13 +59,8 @@ function measureSeparation(
 ): Separation | null {
   const origin = reference.motion.position;
   if (draft.position) {
-    const distanceNm = computeDistanceNm(origin, draft.position);
-    return createSeparation(
-      draft,
-      reference,
-      distanceNm,
-      computeBearingDeg(origin, draft.position),
-    );
+    const { distanceNm, bearingDeg } = computeDistanceAndBearing(origin, draft.position);
+    return createSeparation(draft, reference, distanceNm, bearingDeg);
   }
   if (bearinglessRangeNm === null || !ownshipState) return null;
   // The target may be anywhere on a ring around the ownship, so its nearest point counts.
@@ -91,18 +87,16 @@ function addPrediction(
   );
 
   const timeS = computeTimeToClosestApproachS(relativeMotion);
+  const missDistanceNm = predictDistanceNm(relativeMotion, timeS);
   if (timeS > 0 && timeS <= CLOSEST_APPROACH_LOOKAHEAD_S) {
     encounter.closestApproach = {
       timeS,
-      distanceNm: predictDistanceNm(relativeMotion, timeS),
-      position: computeDestination(
-        target.position,
-        (motion.speedKt * (motion.ageS + timeS)) / 3600,
-        motion.trackDeg,
-      ),
+      distanceNm: missDistanceNm,
+      position: predictPosition(motion, timeS),
     };
   }
 
+  if (missDistanceNm > settings.warningRangeNm) return;
   if (encounter.alertLevel === 'warning' || isLimitedToCaution(target)) return;
   const warningVolume = createAlertVolume(
     settings.warningRangeNm,
@@ -148,7 +142,8 @@ export function assessEncounter(
   encounter.alertLevel =
     alertLevel === 'warning' && isLimitedToCaution(draft) ? 'caution' : alertLevel;
   if (encounter.alertLevel === 'warning') encounter.warningDistanceNm = separation.distanceNm;
-  if (settings.predictionEnabled && !draft.isStale)
+  if (settings.predictionEnabled && !draft.isStale) {
     addPrediction(encounter, draft, reference, context);
+  }
   return encounter;
 }

@@ -1,4 +1,3 @@
-import { computeDistanceNm } from '../geo/geodesy';
 import type { OwnshipState, OwnshipTracker } from '../traffic/ownship-tracker';
 import type { Target } from '../traffic/target';
 import {
@@ -8,9 +7,6 @@ import {
   type AlertReference,
 } from './alert-references';
 import type { AlertSettings } from './alert-settings';
-
-const POSITION_NOISE_NM = 0.003;
-const ALTITUDE_NOISE_FT = 15;
 
 /** Everything besides the target that an assessment depends on. */
 export interface AssessmentContext {
@@ -54,32 +50,4 @@ export function createAssessmentContext(
     otherReferences: [...centerReferences.slice(1), ...droneReferences],
     pressureOffsetFt: ownshipState?.pressureOffsetFt ?? siteOffsetFt,
   };
-}
-
-function isSameAltitude(firstFt: number | null = null, secondFt: number | null = null): boolean {
-  return firstFt === null || secondFt === null
-    ? firstFt === secondFt
-    : Math.abs(firstFt - secondFt) <= ALTITUDE_NOISE_FT;
-}
-
-/** Returns true when both contexts have one reference, which differs only by sensor noise. */
-export function areContextsEquivalent(
-  first: AssessmentContext,
-  second: AssessmentContext,
-): boolean {
-  if (!first.center || !second.center) return false;
-  return (
-    first.settings === second.settings &&
-    first.otherReferences.length + second.otherReferences.length === 0 &&
-    first.center.pressureAltitude?.source === second.center.pressureAltitude?.source &&
-    first.center.pressureAltitude?.isApproximate ===
-      second.center.pressureAltitude?.isApproximate &&
-    isSameAltitude(
-      first.center.pressureAltitude?.valueFt,
-      second.center.pressureAltitude?.valueFt,
-    ) &&
-    isSameAltitude(first.center.altGeoFt, second.center.altGeoFt) &&
-    computeDistanceNm(first.center.motion.position, second.center.motion.position) <=
-      POSITION_NOISE_NM
-  );
 }

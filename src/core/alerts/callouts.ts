@@ -1,11 +1,10 @@
-import { normalizeBearingDeg } from '../geo/geodesy';
+import { getVerticalTrend } from '../descriptions/target-altitude';
 import type { Separation, Target, TargetCategory } from '../traffic/target';
-import { getCompassPoint } from '../units/format-direction';
+import { getClockHour, getCompassPoint } from '../units/format-direction';
 import type { Units } from '../units/units';
 import type { AlertEvent, AlertSource, SourceAlertEvent, TargetAlertEvent } from './alert-event';
 import { formatSpokenDistance, formatSpokenLength, spellNumber } from './spoken-quantities';
 
-const MIN_TREND_FPM = 500;
 const SAME_ALTITUDE_FT = 50;
 
 /** A callout interrupts one of lower priority. */
@@ -45,8 +44,7 @@ export interface CalloutOptions {
 function formatDirection(bearingDeg: number | null, clockReferenceDeg: number | null): string {
   if (bearingDeg === null) return 'direction unknown';
   if (clockReferenceDeg === null) return getCompassPoint(bearingDeg).name;
-  const hour = Math.round(normalizeBearingDeg(bearingDeg - clockReferenceDeg) / 30) || 12;
-  return `${spellNumber(hour)} o'clock`;
+  return `${spellNumber(getClockHour(bearingDeg, clockReferenceDeg))} o'clock`;
 }
 
 function formatRelativeAltitude(
@@ -76,9 +74,9 @@ function formatLocation(
   ].join(', ');
 }
 
-function formatTrend({ verticalRateFpm }: Target): string {
-  if (verticalRateFpm === null || Math.abs(verticalRateFpm) < MIN_TREND_FPM) return '';
-  return verticalRateFpm > 0 ? ', climbing' : ', descending';
+function formatTrend(target: Target): string {
+  const trend = getVerticalTrend(target);
+  return trend ? `, ${trend}` : '';
 }
 
 function isEventCurrent(eventType: TargetAlertEvent['type'], target: Target): boolean {

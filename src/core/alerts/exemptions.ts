@@ -53,8 +53,9 @@ export function isMatchingOwnship(
 ): boolean {
   if (!ownship.isInFlight || !target.isTisB) return false;
   const { position, pressureAltFt, speedKt, trackDeg } = target;
-  if (position === null || pressureAltFt === null || speedKt === null || trackDeg === null)
+  if (position === null || pressureAltFt === null || speedKt === null || trackDeg === null) {
     return false;
+  }
   if (ownship.speedKt === null || ownship.trackDeg === null) return false;
 
   const maxDistanceNm =

@@ -3,6 +3,7 @@ import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from '../geo/geodesy';
 import type { AlertVolume } from './alert-level';
 
 const SECONDS_PER_HOUR = 3600;
+const NM_PER_DEGREE = 60;
 
 /** A position of age `ageS`, and a velocity that is assumed constant. */
 export interface Motion {
@@ -99,10 +100,23 @@ export function computeTimeToClosestApproachS({
 }
 
 export function predictDistanceNm(motion: RelativeMotion, timeS: number): number {
-  return Math.hypot(
-    motion.eastNm + motion.eastNmPerS * timeS,
-    motion.northNm + motion.northNmPerS * timeS,
-  );
+  const eastNm = motion.eastNm + motion.eastNmPerS * timeS;
+  const northNm = motion.northNm + motion.northNmPerS * timeS;
+  return Math.sqrt(eastNm * eastNm + northNm * northNm);
+}
+
+/** Follows the rhumb line, which is accurate over the few miles of a prediction. */
+export function predictPosition(
+  { position, ageS, speedKt, trackDeg }: Motion,
+  timeS: number,
+): Coordinate {
+  const arcDeg = (speedKt * (ageS + timeS)) / SECONDS_PER_HOUR / NM_PER_DEGREE;
+  const trackRad = trackDeg * RADIANS_PER_DEGREE;
+  const lonChangeDeg = (arcDeg * Math.sin(trackRad)) / Math.cos(position.lat * RADIANS_PER_DEGREE);
+  return {
+    lat: Math.max(-90, Math.min(90, position.lat + arcDeg * Math.cos(trackRad))),
+    lon: normalizeSignedAngleDeg(position.lon + lonChangeDeg),
+  };
 }
 
 /**

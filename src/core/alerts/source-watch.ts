@@ -15,8 +15,9 @@ export function createSourceWatch(
   return (health) => {
     if (health === lastHealth || (health === 'failed' && lastHealth === 'idle')) return;
     if (health === 'failed') emitEvent({ type: 'sourceLost', source });
-    if (health === 'working' && lastHealth === 'failed')
+    if (health === 'working' && lastHealth === 'failed') {
       emitEvent({ type: 'sourceRecovered', source });
+    }
     lastHealth = health;
   };
 }

@@ -61,10 +61,10 @@ function decodeFrames(bytes: Uint8Array, scratch: Uint8Array): DecodedDatagram {
   const decoded: DecodedDatagram = { messages: [], droppedFrameCount: 0 };
   let escapeIndex = bytes.indexOf(ESCAPE_BYTE);
   let startIndex = 0;
-  for (;;) {
+  while (startIndex < bytes.length) {
     while (bytes[startIndex] === FLAG_BYTE) startIndex += 1;
     const endIndex = bytes.indexOf(FLAG_BYTE, startIndex);
-    if (endIndex === -1) return decoded;
+    if (endIndex === -1) break;
 
     let message: Gdl90Message | null;
     if (escapeIndex !== -1 && escapeIndex < endIndex) {
@@ -77,6 +77,7 @@ function decodeFrames(bytes: Uint8Array, scratch: Uint8Array): DecodedDatagram {
     else decoded.droppedFrameCount += 1;
     startIndex = endIndex + 1;
   }
+  return decoded;
 }
 
 export function createGdl90Decoder(): Gdl90Decoder {
@@ -94,8 +95,9 @@ export function createGdl90Decoder(): Gdl90Decoder {
 
       const decoded = decodeFrames(bytes, scratch);
 
+      if (bytes[bytes.length - 1] === FLAG_BYTE) return decoded;
+
       const remainderIndex = bytes.lastIndexOf(FLAG_BYTE) + 1;
-      if (remainderIndex === bytes.length) return decoded;
       if (
         bytes.length - remainderIndex <= MAX_FRAME_LENGTH &&
         partialFramesBySender.size < MAX_PARTIAL_FRAME_COUNT

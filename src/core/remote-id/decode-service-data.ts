@@ -36,7 +36,7 @@ function decodePack(bytes: Uint8Array): RemoteIdMessage[] | null {
   }
 
   const messages: RemoteIdMessage[] = [];
-  const remainingCounts = [...PACK_LIMITS];
+  const remainingCounts = PACK_LIMITS.slice();
   for (let offset = PACK_CONTENT_OFFSET; offset < endOffset; offset += MESSAGE_LENGTH) {
     const messageType = readUint8(bytes, offset) >> 4;
     const remainingCount = remainingCounts[messageType] ?? 0;

@@ -141,8 +141,9 @@ export function createOwnshipTracker(): OwnshipTracker {
 
   function recordFix(fix: LocationFix, source: TimedFix['source'], receivedAtMs: number): TimedFix {
     const altMslFt = computeAltMslFt(fix);
-    if (altMslFt !== null && receivedAtMs >= lastAltitude.receivedAtMs)
+    if (altMslFt !== null && receivedAtMs >= lastAltitude.receivedAtMs) {
       lastAltitude = { altMslFt, receivedAtMs };
+    }
     return { fix, source, receivedAtMs };
   }
 

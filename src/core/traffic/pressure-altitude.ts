@@ -49,8 +49,9 @@ export function solvePressureAltitude(
     };
   }
 
-  if (altimeterOffsetFt === null)
+  if (altimeterOffsetFt === null) {
     return { pressureAltitudes: [gpsAltitude], pressureOffsetFt: null };
+  }
   return {
     pressureAltitudes: [
       { valueFt: altMslFt + altimeterOffsetFt, source: 'altimeterSetting', isApproximate: false },

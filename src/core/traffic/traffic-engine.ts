@@ -2,11 +2,8 @@ import { createAlertController } from '../alerts/alert-controller';
 import type { AlertEvent } from '../alerts/alert-event';
 import type { AlertSettings } from '../alerts/alert-settings';
 import { assessTarget } from '../alerts/assess-target';
-import {
-  areContextsEquivalent,
-  createAssessmentContext,
-  type AssessmentContext,
-} from '../alerts/assessment-context';
+import { createAssessmentContext } from '../alerts/assessment-context';
+import { createContextCache } from '../alerts/context-cache';
 import { isOwnDrone } from '../alerts/exemptions';
 import { createOwnDroneWatch } from '../alerts/own-drone-watch';
 import { createSourceWatch } from '../alerts/source-watch';
@@ -39,8 +36,6 @@ export const ASSESSMENT_INTERVAL_MS = 1000;
 
 const STALE_TIMEOUT_MS: Record<Target['source'], number> = { remoteId: 10_000, adsb: 15_000 };
 const REMOVAL_TIMEOUT_MS = 60_000;
-/** Reports that arrive within this time share one assessment context. */
-const CONTEXT_LIFETIME_MS = 250;
 /** Between snapshots, a flood is evicted in batches of this size, with one sort each. */
 const EVICTION_BATCH_SIZE = 100;
 
@@ -55,6 +50,9 @@ function hasPosition(message: RemoteIdMessage): boolean {
  */
 export class TrafficEngine {
   private readonly ownshipTracker = createOwnshipTracker();
+  private readonly contexts = createContextCache((nowMs) =>
+    createAssessmentContext(this.settings, this.ownshipTracker, this.ownDrones, nowMs),
+  );
   private readonly alerts;
   private readonly table;
   private readonly reportGpsHealth;
@@ -62,9 +60,6 @@ export class TrafficEngine {
   private receiver = INITIAL_RECEIVER_STATE;
   private ownAircraftAddresses: number[] = [];
   private ownDrones: Target[] = [];
-  private context: AssessmentContext | null = null;
-  /** The first of the present run of equivalent contexts. */
-  private lastChangedContext: AssessmentContext | null = null;
   private snapshot: TrafficSnapshot | null = null;
   private hasEvictedTargets = false;
   private hadFix = false;
@@ -105,12 +100,12 @@ export class TrafficEngine {
 
   receiveLocationFix(fix: LocationFix, nowMs: number): void {
     this.ownshipTracker.receivePhoneFix(fix, nowMs);
-    this.context = null;
+    this.contexts.invalidate();
   }
 
   receivePressure(pressureHpa: number, nowMs: number): void {
     this.ownshipTracker.receivePressure(pressureHpa, nowMs);
-    this.context = null;
+    this.contexts.invalidate();
   }
 
   receiveGdl90Message(message: Gdl90Message, nowMs: number): void {
@@ -123,7 +118,7 @@ export class TrafficEngine {
     this.assessReportedTarget(tracked, broadcast.messages.some(hasPosition), nowMs);
     if (tracked.draft.exemption === 'ownDrone') {
       if (!this.ownDrones.includes(tracked.draft)) this.ownDrones.push(tracked.draft);
-      this.context = null;
+      this.contexts.invalidate();
     }
   }
 
@@ -137,32 +132,23 @@ export class TrafficEngine {
 
   assessAllTargets(nowMs: number): void {
     this.alerts.removeExpiredMutes(nowMs);
-    this.table.removeTargets(({ draft }) => nowMs - draft.lastSeenAtMs >= REMOVAL_TIMEOUT_MS);
-    const targets = this.table.getTargets();
-
-    this.ownDrones = [];
-    for (const tracked of targets) {
-      const { draft } = tracked;
-      if (nowMs - draft.lastSeenAtMs >= STALE_TIMEOUT_MS[draft.source])
-        this.markStale(tracked, nowMs);
-      if (isOwnDrone(draft, this.settings)) this.ownDrones.push(draft);
-      removeExpiredTrailPoints(tracked, nowMs);
-    }
+    this.ageTargets(nowMs);
     this.ownDrones.forEach(this.reportOwnDrone);
     this.hadFix = this.ownshipTracker.getGpsState(nowMs) === 'available';
     this.reportGpsHealth(this.hadFix ? 'working' : 'failed');
 
-    this.context = null;
-    const context = this.getContext(nowMs);
+    this.contexts.invalidate();
+    const context = this.contexts.getContext(nowMs);
     // A recent report was assessed on arrival, and that result stands unless the context has changed.
     const assessedAfterMs = Math.max(
       nowMs - ASSESSMENT_INTERVAL_MS,
-      this.lastChangedContext?.nowMs ?? nowMs,
+      this.contexts.getChangedAtMs(),
     );
-    for (const tracked of targets) {
+    for (const tracked of this.table.getTargets()) {
       const { lastSeenAtMs, isStale, timeToWarningS } = tracked.draft;
-      if (lastSeenAtMs <= assessedAfterMs || isStale || timeToWarningS !== null)
+      if (lastSeenAtMs <= assessedAfterMs || isStale || timeToWarningS !== null) {
         assessTarget(tracked, context, false);
+      }
       this.alerts.updateTarget(tracked, this.settings, nowMs);
     }
   }
@@ -183,7 +169,7 @@ export class TrafficEngine {
   }
 
   getOwnship(nowMs: number): Ownship | null {
-    return this.getContext(nowMs).ownshipState?.ownship ?? null;
+    return this.contexts.getContext(nowMs).ownshipState?.ownship ?? null;
   }
 
   createSnapshot(nowMs: number): TrafficSnapshot {
@@ -192,7 +178,7 @@ export class TrafficEngine {
       nowMs,
       gpsState: this.ownshipTracker.getGpsState(nowMs),
       ownship: this.getOwnship(nowMs),
-      alertCenter: this.getContext(nowMs).center?.motion.position ?? null,
+      alertCenter: this.contexts.getContext(nowMs).center?.motion.position ?? null,
       targets: this.table.sortTargets().map(publishTarget),
       allMutedUntilMs: this.alerts.getAllMutedUntilMs(),
       isTargetLimitReached: this.hasEvictedTargets,
@@ -224,10 +210,25 @@ export class TrafficEngine {
     isNewPosition: boolean,
     nowMs: number,
   ): void {
-    assessTarget(tracked, this.getContext(nowMs), isNewPosition);
+    assessTarget(tracked, this.contexts.getContext(nowMs), isNewPosition);
     this.alerts.updateTarget(tracked, this.settings, nowMs);
-    if (this.table.getTargets().length >= MAX_TARGET_COUNT + EVICTION_BATCH_SIZE)
+    if (this.table.getTargets().length >= MAX_TARGET_COUNT + EVICTION_BATCH_SIZE) {
       this.enforceTargetLimit();
+    }
+  }
+
+  /** Applies the timeouts, and finds the user's drones among the targets that remain. */
+  private ageTargets(nowMs: number): void {
+    this.table.removeTargets(({ draft }) => nowMs - draft.lastSeenAtMs >= REMOVAL_TIMEOUT_MS);
+    this.ownDrones = [];
+    for (const tracked of this.table.getTargets()) {
+      const { draft } = tracked;
+      if (nowMs - draft.lastSeenAtMs >= STALE_TIMEOUT_MS[draft.source]) {
+        this.markStale(tracked, nowMs);
+      }
+      if (draft.uasId !== null && isOwnDrone(draft, this.settings)) this.ownDrones.push(draft);
+      removeExpiredTrailPoints(tracked, nowMs);
+    }
   }
 
   private enforceTargetLimit(): void {
@@ -255,20 +256,6 @@ export class TrafficEngine {
     if (receiver === this.receiver) return;
     this.receiver = receiver;
     this.ownshipTracker.setReceiverState(receiver, nowMs);
-    this.context = null;
-  }
-
-  private getContext(nowMs: number): AssessmentContext {
-    if (this.context && nowMs - this.context.nowMs < CONTEXT_LIFETIME_MS) return this.context;
-    this.context = createAssessmentContext(
-      this.settings,
-      this.ownshipTracker,
-      this.ownDrones,
-      nowMs,
-    );
-    if (!this.lastChangedContext || !areContextsEquivalent(this.lastChangedContext, this.context)) {
-      this.lastChangedContext = this.context;
-    }
-    return this.context;
+    this.contexts.invalidate();
   }
 }

@@ -132,8 +132,9 @@ export function createAnnunciator(
       testAlert = { settings, startedAtMs: nowMs };
       updateWarningSignal(null, nowMs);
       playSingleTone('caution', settings);
-      if (settings.calloutsEnabled)
+      if (settings.calloutsEnabled) {
         speaker.speakTestCallout(formatTestCallout(getSettings().units));
+      }
     },
     stop() {
       updateWarningSignal(null, clock.getMonotonicMs());

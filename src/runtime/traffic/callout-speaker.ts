@@ -67,8 +67,9 @@ export function createCalloutSpeaker(
   }
 
   function getBusyPriority(nowMs: number): number {
-    if (!currentUtterance?.event || nowMs - currentUtterance.startedAtMs >= SPEECH_TIMEOUT_MS)
+    if (!currentUtterance?.event || nowMs - currentUtterance.startedAtMs >= SPEECH_TIMEOUT_MS) {
       return 0;
+    }
     return CALLOUT_PRIORITY[currentUtterance.event.type];
   }
 

@@ -54,7 +54,8 @@ export function createReceiverInput(
       link.receiveFrames(senderAddress, hasHeartbeat, nowMs);
       messageCounter.addMessages(decoded.messages.length, nowMs);
     }
-    advanceTime(nowMs);
+    if (link.getState() === linkState) advanceTime(nowMs);
+    else refresh();
   }
 
   function handleSocketState(state: ReceiverStatus['socketState']): void {

@@ -15,7 +15,7 @@ import type { TrafficMonitor } from './traffic-monitor';
 
 const PUBLISH_INTERVAL_MS = 500;
 /** Shorter than both intervals, so that a timer that fires early skips neither. */
-const TIMER_INTERVAL_MS = 250;
+const TICK_INTERVAL_MS = 250;
 
 export type TrafficServices = OutputServices &
   Pick<
@@ -60,6 +60,8 @@ export function startTrafficMonitor({
   const scanStatus = createIsolatedStore(scan.getStatus(startedAtMs));
   let nextAssessmentAtMs = startedAtMs;
   let nextPublishAtMs = startedAtMs;
+  let nextTickAtMs = startedAtMs;
+  let isWarningSignaled = false;
   let isStopped = false;
 
   function computeNextDueMs(intervalMs: number, nowMs: number): number {
@@ -68,7 +70,17 @@ export function startTrafficMonitor({
 
   // Every input calls this, because Android pauses the timer in the background.
   function advanceTime(nowMs: number): void {
+    const isDue =
+      nowMs >= nextTickAtMs ||
+      pendingEvents.length > 0 ||
+      engine.isWarningToneRequired() !== isWarningSignaled ||
+      engine.hasAcquiredFix(nowMs);
+    if (isDue) runTick(nowMs);
+  }
+
+  function runTick(nowMs: number): void {
     if (isStopped) return;
+    nextTickAtMs = computeNextDueMs(TICK_INTERVAL_MS, nowMs);
     const hasLinkChanged = receiver.superviseLink(nowMs);
     if (hasLinkChanged || nowMs >= nextAssessmentAtMs || engine.hasAcquiredFix(nowMs)) {
       nextAssessmentAtMs = computeNextDueMs(ASSESSMENT_INTERVAL_MS, nowMs);
@@ -80,9 +92,9 @@ export function startTrafficMonitor({
     if (pendingEvents.length > 0) annunciator.announceEvents(pendingEvents.splice(0), nowMs);
     annunciator.updateOutputs(nowMs);
 
-    const isWarningUnpublished =
-      engine.isWarningToneRequired() && snapshot.getState().targets[0]?.alertLevel !== 'warning';
-    if (nowMs >= nextPublishAtMs || isWarningUnpublished) {
+    const wasWarningSignaled = isWarningSignaled;
+    isWarningSignaled = engine.isWarningToneRequired();
+    if (nowMs >= nextPublishAtMs || isWarningSignaled !== wasWarningSignaled) {
       nextPublishAtMs = computeNextDueMs(PUBLISH_INTERVAL_MS, nowMs);
       snapshot.replaceState(engine.createSnapshot(nowMs));
       publishIfChanged(receiverStatus, receiver.getStatus(nowMs));
@@ -92,7 +104,7 @@ export function startTrafficMonitor({
 
   function refresh(): void {
     nextAssessmentAtMs = clock.getMonotonicMs();
-    advanceTime(nextAssessmentAtMs);
+    runTick(nextAssessmentAtMs);
   }
 
   function applyConfiguration(): void {
@@ -120,7 +132,7 @@ export function startTrafficMonitor({
       }
     }),
     services.connectivity.watchConnectivity(receiver.rebindIfDown),
-    clock.startInterval(() => advanceTime(clock.getMonotonicMs()), TIMER_INTERVAL_MS),
+    clock.startInterval(() => runTick(clock.getMonotonicMs()), TICK_INTERVAL_MS),
   ];
   applyConfiguration();
 
