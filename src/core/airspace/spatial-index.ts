@@ -20,9 +20,11 @@ export function createSpatialIndex<Item>(
         ...searchItems([-180, south, east, north]),
       ];
     }
-    return segments.flatMap(({ tree, items }) =>
-      tree.search(west, south, east, north).map((index) => items[index] as Item),
-    );
+    const matches: Item[] = [];
+    for (const { tree, items } of segments) {
+      for (const index of tree.search(west, south, east, north)) matches.push(items[index] as Item);
+    }
+    return matches;
   }
 
   return {
