@@ -15,6 +15,7 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
           <Stack.Protected guard={hasCompletedOnboarding}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="flight-site" />
             <Stack.Screen name="history/[id]" />
             <Stack.Screen name="sightings/[id]" />
             <Stack.Screen name="sightings/edit" />

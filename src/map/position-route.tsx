@@ -1,7 +1,7 @@
 /** A form and its position picker are two routes, which pass the position as parameters. */
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Coordinate } from '../core/geo/coordinate';
@@ -38,13 +38,22 @@ export function PositionRow({ pickerPath, position, errorMessage }: PositionRowP
   );
 }
 
-export function PositionPickerScreen({ title, formPath }: { title: string; formPath: string }) {
+interface PositionPickerScreenProps {
+  title: string;
+  formPath: string;
+  /** Map layers under the pin. */
+  children?: ReactNode;
+}
+
+export function PositionPickerScreen({ title, formPath, children }: PositionPickerScreenProps) {
   return (
     <PointPicker
       title={title}
       confirmLabel="Use this position"
       initialPosition={usePositionParams()}
       onConfirm={({ lat, lon }) => router.dismissTo({ pathname: formPath, params: { lat, lon } })}
-    />
+    >
+      {children}
+    </PointPicker>
   );
 }

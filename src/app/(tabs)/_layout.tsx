@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import MapIcon from 'lucide-react-native/icons/map';
 import Radar from 'lucide-react-native/icons/radar';
@@ -16,6 +17,7 @@ export default function TabLayout() {
     >
       <Tabs.Screen name="(map)" options={createTabOptions('Map', MapIcon)} />
       <Tabs.Screen name="traffic" options={createTabOptions('Traffic', Radar)} />
+      <Tabs.Screen name="preflight" options={createTabOptions('Preflight', ClipboardCheck)} />
       <Tabs.Screen name="weather" options={createTabOptions('Weather', CloudSun)} />
       <Tabs.Screen name="settings" options={createTabOptions('Settings', Settings)} />
     </Tabs>

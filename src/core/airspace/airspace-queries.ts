@@ -82,7 +82,7 @@ export function listVolumesAt(data: AirspaceData, position: Coordinate): Volume[
   ];
 }
 
-function selectNearby<Feature>(
+export function selectNearby<Feature>(
   features: Feature[],
   getPosition: (feature: Feature) => Coordinate,
   center: Coordinate,
@@ -104,7 +104,7 @@ export function listNearbyAirports(data: AirspaceData, center: Coordinate, radiu
   return selectNearby(airports, getFeaturePosition, center, radiusNm);
 }
 
-function listNearbyObstructions(data: AirspaceData, center: Coordinate, radiusNm: number) {
+export function listNearbyObstructions(data: AirspaceData, center: Coordinate, radiusNm: number) {
   const bounds = computeRadiusBounds(center, radiusNm);
   const obstructions = searchFeatures(listIndexes(data), 'obstructions', bounds);
   return selectNearby(obstructions, getFeaturePosition, center, radiusNm);
@@ -120,13 +120,20 @@ function estimateGroundMslFt(data: AirspaceData, position: Coordinate): number |
   return null;
 }
 
+export function findFacilityCell(
+  data: AirspaceData,
+  position: Coordinate,
+): FacilityMapProperties | null {
+  const facilityIndex = getFacilityCellIndex(position.lat, position.lon);
+  return findCell(data, position)?.index.facilityMap.findCell(facilityIndex) ?? null;
+}
+
 export function createPointReport(data: AirspaceData, position: Coordinate): PointReport {
   const approximateGroundMslFt = estimateGroundMslFt(data, position);
-  const facilityIndex = getFacilityCellIndex(position.lat, position.lon);
   return {
     coverage: getCoverage(data, position),
     volumes: sortByAltitude(listVolumesAt(data, position), approximateGroundMslFt),
-    facilityCell: findCell(data, position)?.index.facilityMap.findCell(facilityIndex) ?? null,
+    facilityCell: findFacilityCell(data, position),
     approximateGroundMslFt,
   };
 }

@@ -1,6 +1,7 @@
 import {
   isTfrActive,
   type AirspaceFeature,
+  type AirspaceProperties,
   type AirspaceType,
   type TfrDocument,
   type TfrFeature,
@@ -48,6 +49,13 @@ export function getVolumeType(feature: AirspaceFeature | TfrFeature): VolumeType
 
 export function isClassAirspace(volume: Volume): boolean {
   return getVolumeType(volume).startsWith('class');
+}
+
+/** Of Class E, only an airport's surface area needs authorization (14 CFR 107.41). */
+export function requiresAuthorization({ type, classESubtype, floor }: AirspaceProperties): boolean {
+  if (type !== 'classE') return type.startsWith('class');
+  // Without a subtype, a volume that starts at the surface can be a surface area.
+  return classESubtype === null ? floor.reference === 'surface' : classESubtype === 'E2';
 }
 
 /** Sorts the most restrictive volume first. */

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +8,7 @@ import { createPointReport, type PointReport } from '../../core/airspace/airspac
 import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../core/airspace/format-names';
 import { getVolumeId, getVolumeType, type Volume } from '../../core/airspace/volume';
 import type { Coordinate } from '../../core/geo/coordinate';
-import { IconButton, InlineMessage, RaisedCard, Sheet, Text } from '../../ui';
+import { Button, IconButton, InlineMessage, RaisedCard, Sheet, Text } from '../../ui';
 import { LoadingIndicator, NotFoundSheet } from './details/sheet-states';
 import { VolumeDetails } from './details/volume-details';
 import { usePublishSelection } from './selection-store';
@@ -77,6 +79,7 @@ function PointSheet({ position }: { position: Coordinate }) {
     >
       {report ? (
         <PointSummary
+          position={position}
           report={report}
           selectedVolume={selectedVolume}
           onSelectVolume={({ id }) => setChoice({ position, volumeId: id, isExpanded: true })}
@@ -89,12 +92,13 @@ function PointSheet({ position }: { position: Coordinate }) {
 }
 
 interface PointSummaryProps {
+  position: Coordinate;
   report: PointReport;
   selectedVolume: Volume | undefined;
   onSelectVolume: (volume: Volume) => void;
 }
 
-function PointSummary(props: PointSummaryProps) {
+function PointSummary({ position, ...props }: PointSummaryProps) {
   const { volumes, coverage, facilityCell } = props.report;
   const surfaceNames = volumes
     .filter(({ properties }) => properties.floor.reference === 'surface')
@@ -113,6 +117,11 @@ function PointSummary(props: PointSummaryProps) {
           <FacilityCellRow cell={facilityCell} />
         </RaisedCard>
       )}
+      <Button
+        icon={ClipboardCheck}
+        label="Preflight for this spot"
+        onPress={() => router.navigate({ pathname: '/preflight', params: { ...position } })}
+      />
       <DataIssueList coverage={coverage} />
     </>
   );

@@ -16,16 +16,17 @@ interface RegionResult {
 /**
  * Keeps the cells of `bounds` downloaded, and returns their data. `bounds` must keep its identity
  * between renders. After it changes, the result is that of the previous bounds until the new one is
- * read.
+ * read. Null `bounds` load nothing.
  */
-export function useRegionData(bounds: BoundingBox): RegionResult | null {
+export function useRegionData(bounds: BoundingBox | null): RegionResult | null {
   const { airspace } = useRuntime();
   const revision = useLiveStore(airspace.revision, (value) => value);
   const [result, setResult] = useState<RegionResult | null>(null);
 
-  useEffect(() => airspace.watchRegion(bounds), [airspace, bounds]);
+  useEffect(() => (bounds ? airspace.watchRegion(bounds) : undefined), [airspace, bounds]);
 
   useEffect(() => {
+    if (bounds === null) return;
     let isLatestQuery = true;
     void airspace.queryRegion(bounds).then((data) => {
       if (isLatestQuery) setResult({ bounds, data });

@@ -64,6 +64,14 @@ function AlertDetails({ alert, nowEpochMs }: { alert: WeatherAlert; nowEpochMs: 
           <Text color="textSecondary">{formatAlertPeriod(alert, nowEpochMs)}</Text>
         </View>
       </Card>
+      <AlertText alert={alert} />
+    </>
+  );
+}
+
+export function AlertText({ alert }: { alert: WeatherAlert }) {
+  return (
+    <>
       <ParagraphCard paragraphs={splitAlertText(alert.description ?? '')} />
       <ParagraphCard paragraphs={[{ label: 'What to do', text: alert.instruction ?? '' }]} />
       <ParagraphCard

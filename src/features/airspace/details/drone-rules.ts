@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { requiresAuthorization } from '../../../core/airspace/volume';
 import type { ListRowProps } from '../../../ui';
 
 const CLOSED = { icon: Ban, iconColor: 'restriction' } as const;
@@ -56,7 +57,6 @@ const DRONE_RULES: Record<AirspaceType, ListRowProps> = {
   alert: { ...CAUTION, subtitle: 'Expect heavy training or unusual flying' },
 };
 
-/** Of Class E, only an airport's surface area needs authorization (14 CFR 107.41). */
-export function getDroneRule({ type, classESubtype }: AirspaceProperties): ListRowProps {
-  return classESubtype === 'E2' ? AUTHORIZATION : DRONE_RULES[type];
+export function getDroneRule(properties: AirspaceProperties): ListRowProps {
+  return requiresAuthorization(properties) ? AUTHORIZATION : DRONE_RULES[properties.type];
 }

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import type { MapScene } from '../../../core/airspace/scene/map-scene';
 import { getVolumeId } from '../../../core/airspace/volume';
 import { useAirspaceSelection } from '../selection-store';
 import { FacilityPatchShape } from './facility-patch-shape';
@@ -9,6 +10,32 @@ import { VolumeLabelMarker } from './volume-label-marker';
 import { VolumeShape } from './volume-shape';
 
 const OBSTRUCTION_CAPTION_MIN_ZOOM = 12.5;
+
+interface AirspaceShapesProps {
+  scene: MapScene;
+  selectedVolumeId: string | null;
+}
+
+/** The parts of a scene that take no presses. */
+export function AirspaceShapes({ scene, selectedVolumeId }: AirspaceShapesProps) {
+  return (
+    <>
+      {scene.facilityPatches.map((patch) => (
+        <FacilityPatchShape key={patch.id} patch={patch} />
+      ))}
+      {scene.volumes.map((volume) => (
+        <VolumeShape
+          key={volume.id}
+          volume={volume}
+          isSelected={getVolumeId(volume) === selectedVolumeId}
+        />
+      ))}
+      {scene.labels.map((label) => (
+        <VolumeLabelMarker key={label.volume.id} volume={label.volume} {...label.position} />
+      ))}
+    </>
+  );
+}
 
 /** Airspace, TFRs, the facility map, airports and obstructions, as children of a `BaseMap`. */
 export const AirspaceLayers = memo(function AirspaceLayers() {
@@ -23,19 +50,7 @@ export const AirspaceLayers = memo(function AirspaceLayers() {
   );
   return (
     <>
-      {scene.facilityPatches.map((patch) => (
-        <FacilityPatchShape key={patch.id} patch={patch} />
-      ))}
-      {scene.volumes.map((volume) => (
-        <VolumeShape
-          key={volume.id}
-          volume={volume}
-          isSelected={getVolumeId(volume) === featureId}
-        />
-      ))}
-      {scene.labels.map((label) => (
-        <VolumeLabelMarker key={label.volume.id} volume={label.volume} {...label.position} />
-      ))}
+      <AirspaceShapes scene={scene} selectedVolumeId={featureId} />
       {scene.airports.map((airport) => (
         <AirportMarker key={airport.id} airport={airport} />
       ))}

@@ -1,0 +1,1 @@
+export { PreflightScreen as default } from '../../../features/preflight/preflight-screen';

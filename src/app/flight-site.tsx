@@ -1,0 +1,1 @@
+export { SitePickerScreen as default } from '../features/preflight/plan/site-picker-screen';

@@ -1,0 +1,71 @@
+import { TOPIC_NAMES, type Finding, type FindingStatus } from './finding';
+
+export type VerdictStatus = Exclude<FindingStatus, 'info'>;
+
+export const VERDICT_TITLES: Record<VerdictStatus, string> = {
+  restricted: 'Restricted',
+  authorization: 'Authorization needed',
+  unknown: 'Not enough data',
+  caution: 'Check conditions',
+  clear: 'No restrictions found',
+};
+
+export const UNCHECKED_ITEMS_TEXT =
+  'Other NOTAMs, parks and wildlife areas, and state, local and property rules.';
+export const DISCLAIMER_TEXT = 'This check is advisory. It grants no authorization to fly.';
+
+export interface Verdict {
+  status: VerdictStatus;
+  message: string;
+  /** A part of `message` to emphasize. */
+  emphasis?: string;
+  /** What the next lower status would have said, where the user needs both. */
+  note?: string;
+}
+
+/** Returns a text such as "airspace, TFRs and weather", which is empty when nothing matches. */
+function formatTopics(findings: readonly Finding[], status: FindingStatus): string {
+  const names = findings
+    .filter((finding) => finding.status === status)
+    .map(({ topic }) => TOPIC_NAMES[topic]);
+  // Hermes has no Intl.ListFormat.
+  return [...new Set(names)].join(', ').replace(/, ([^,]+)$/, ' and $1');
+}
+
+/** `findings` must be ranked. The most severe one decides. */
+export function computeVerdict(findings: readonly Finding[]): Verdict {
+  const [firstFinding] = findings;
+  const unknownTopics = formatTopics(findings, 'unknown');
+  const cautionTopics = formatTopics(findings, 'caution');
+  const gapText = `Could not fully check ${unknownTopics}.`;
+
+  switch (firstFinding?.status) {
+    case 'restricted':
+    case 'authorization':
+      return {
+        status: firstFinding.status,
+        message: firstFinding.explanation,
+        emphasis: firstFinding.emphasis,
+        note: unknownTopics === '' ? undefined : gapText,
+      };
+    case 'unknown':
+      return {
+        status: 'unknown',
+        message: `${gapText} Use another source before you fly.`,
+        emphasis: unknownTopics,
+        note: cautionTopics === '' ? undefined : `Also review ${cautionTopics}.`,
+      };
+    case 'caution':
+      return {
+        status: 'caution',
+        message: `Review ${cautionTopics} before you fly.`,
+        emphasis: cautionTopics,
+      };
+    default:
+      return {
+        status: 'clear',
+        message: 'Nothing in the airspace, TFR or weather data limits this flight.',
+        note: 'Other NOTAMs, parks and local rules are not checked.',
+      };
+  }
+}

@@ -1,0 +1,39 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, RADIUS, SliderRow, useTheme } from '../../../ui';
+
+/** A slider for coarse changes, with buttons that move to the next multiple of `step`. */
+export function SteppedSlider(props: ComponentProps<typeof SliderRow>) {
+  const { title, value, min, max, step, onChange } = props;
+  const buttonStyle = [styles.button, { backgroundColor: useTheme().colors.surfaceRaised }];
+  return (
+    <View style={styles.row}>
+      <View style={styles.slider}>
+        <SliderRow {...props} />
+      </View>
+      <IconButton
+        icon={Minus}
+        accessibilityLabel={`Decrease ${title.toLowerCase()}`}
+        isDisabled={value <= min}
+        onPress={() => onChange((Math.ceil(value / step) - 1) * step)}
+        style={buttonStyle}
+      />
+      <IconButton
+        icon={Plus}
+        accessibilityLabel={`Increase ${title.toLowerCase()}`}
+        isDisabled={value >= max}
+        onPress={() => onChange((Math.floor(value / step) + 1) * step)}
+        style={buttonStyle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  slider: { flex: 1, marginRight: 8 },
+  button: { borderRadius: RADIUS.field, marginBottom: 8 },
+});

@@ -1,0 +1,107 @@
+import Share from 'lucide-react-native/icons/share';
+import { useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { joinPhrases } from '../../core/descriptions/join-text';
+import { formatFlightPeriod } from '../../core/preflight/flight-plan';
+import { formatShareText } from '../../core/preflight/share-text';
+import { formatCoordinate } from '../../core/units/format-direction';
+import { usePositionParams } from '../../map/position-route';
+import { useServices } from '../../providers/app-context';
+import { useIsScreenVisible } from '../../providers/screen-visibility';
+import { IconButton, Screen, ScreenScrollView, TitleHeader } from '../../ui';
+import { MAX_TWO_COLUMN_WIDTH, useHasTwoColumns, WeatherColumns } from '../weather/weather-columns';
+import { CheckScope } from './check-scope';
+import { FindingList } from './finding-list';
+import { MissingPosition } from './missing-position';
+import { PlanBar } from './plan/plan-bar';
+import { usePreflight } from './preflight-context';
+import { UpdateNotice, useDataRefresh } from './update-notice';
+import { PendingVerdictCard, VerdictCard } from './verdict-card';
+
+/** The picker and the airspace sheet pass the point as route parameters. */
+function useRoutePoint(): void {
+  const { setPoint } = usePreflight();
+  const point = usePositionParams();
+  const isVisible = useIsScreenVisible();
+  // A layout effect, so that the previous point's verdict is never drawn.
+  useLayoutEffect(() => {
+    if (isVisible) setPoint(point);
+  }, [isVisible, point, setPoint]);
+}
+
+export function PreflightScreen() {
+  useRoutePoint();
+  const { site } = usePreflight();
+  return (
+    <Screen
+      maxContentWidth={MAX_TWO_COLUMN_WIDTH}
+      header={<TitleHeader title="Preflight" trailing={<ShareButton />} />}
+    >
+      <ScreenScrollView refresh={useDataRefresh()}>
+        {site === null ? <MissingPosition /> : <PreflightReport />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function ShareButton() {
+  const { sharing, dialogs } = useServices();
+  const { result, isPending } = usePreflight();
+  if (result === null) return null;
+  const shareResult = () => {
+    sharing
+      .shareText(formatShareText(result))
+      .catch(() => dialogs.showToast('Could not share the check. Try again.', 'error'));
+  };
+  return (
+    <IconButton
+      icon={Share}
+      accessibilityLabel="Share this check"
+      isDisabled={isPending}
+      onPress={shareResult}
+      style={styles.shareButton}
+    />
+  );
+}
+
+function CurrentVerdict() {
+  const { result, isPending } = usePreflight();
+  if (result === null || isPending) return <PendingVerdictCard />;
+  const { plan, site, nowEpochMs } = result.input;
+  const planText = joinPhrases(
+    formatFlightPeriod(plan, nowEpochMs),
+    formatCoordinate(site.position),
+  );
+  return <VerdictCard verdict={result.verdict} planText={planText} />;
+}
+
+function PreflightReport() {
+  const { result, isPending } = usePreflight();
+  const hasTwoColumns = useHasTwoColumns();
+  // Data that is on its way is not reported as missing.
+  const findings = result?.findings.filter(({ status }) => !isPending || status !== 'unknown');
+  const scope = result && !isPending && <CheckScope result={result} />;
+  return (
+    <WeatherColumns
+      first={
+        <>
+          <PlanBar />
+          <CurrentVerdict />
+          <UpdateNotice />
+          {hasTwoColumns && scope}
+        </>
+      }
+      second={
+        <>
+          <FindingList findings={findings ?? []} />
+          {!hasTwoColumns && scope}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shareButton: { marginRight: -8 },
+});
