@@ -20,17 +20,25 @@ const expandSheet: Step = async ({ page, waitUntilSettled }) => {
   if (await handle.isVisible()) await handle.click();
 };
 
-function failDatabase(method: 'batch' | 'unsafeQueryRaw'): Step {
-  return ({ page }) =>
-    page.evaluate(
-      (name) =>
-        window.preview?.runtime?.database.read(({ adapter }) => {
-          adapter[name] = () => Promise.reject(new Error('disk I/O error'));
-          return Promise.resolve();
-        }),
-      method,
-    );
-}
+const failReads: Step = ({ page }) =>
+  page.evaluate(() => {
+    const history = window.preview?.runtime?.history;
+    if (history) history.getEntryPage = () => Promise.reject(new Error('disk I/O error'));
+  });
+
+const failWrites: Step = ({ page }) =>
+  page.evaluate(() =>
+    window.preview?.runtime?.database.read(({ adapter }) => {
+      adapter.batch = () => Promise.reject(new Error('disk I/O error'));
+      return Promise.resolve();
+    }),
+  );
+
+const dragScrubber: Step = async ({ page, waitUntilSettled }) => {
+  await waitUntilSettled();
+  const scrubber = page.getByRole('slider', { name: 'Replay time' });
+  await scrubber.dragTo(scrubber, { targetPosition: { x: 250, y: 42 }, steps: 4 });
+};
 
 function selectOption(name: string): Step {
   return ({ page }) => page.getByRole('radio', { name }).click();
@@ -90,13 +98,10 @@ export const states: ScreenshotState[] = [
   createState('history-off', [selectOption('History')], { settings: { historyRetentionDays: 0 } }),
   createState('history-search', [...HISTORY, enterText('Search history', 'dji')]),
   createState('history-no-match', [...HISTORY, enterText('Search history', 'skydio')]),
-  createState('history-read-error', [failDatabase('unsafeQueryRaw'), selectOption('History')]),
-  createState(
-    'history-write-error',
-    [...HISTORY, failDatabase('batch'), advanceSeconds(4)],
-    WITH_TRAFFIC,
-  ),
+  createState('history-read-error', [failReads, selectOption('History')]),
+  createState('history-write-error', [...HISTORY, failWrites, advanceSeconds(4)], WITH_TRAFFIC),
   createState('history-replay', REPLAY),
+  createState('history-replay-scrubbed', [...REPLAY, dragScrubber]),
   createState('history-replay-details', [...REPLAY, expandSheet, scrollTo('Sightings')]),
   createState('history-replay-warning', [...REPLAY, advanceSeconds(37)], WITH_TRAFFIC),
   createState('history-replay-aircraft', [...HISTORY, pressButton(/N911MH/)]),
@@ -115,7 +120,7 @@ export const states: ScreenshotState[] = [
   createState('sightings-form', LIVE_FORM, WITH_TRAFFIC),
   createState(
     'sightings-form-save-error',
-    [...LIVE_FORM, failDatabase('batch'), pressButton('Save')],
+    [...LIVE_FORM, failWrites, pressButton('Save')],
     WITH_TRAFFIC,
   ),
   createState('sightings-form-visual', [], { route: '/sightings/edit' }),

@@ -3,6 +3,11 @@ export function joinText(parts: readonly (string | null)[], separator = ' · '):
   return parts.filter((part) => part !== null).join(separator);
 }
 
+/** Joins the `phrases` that are not null, so that a line can break only between them. */
+export function joinPhrases(...phrases: (string | null)[]): string {
+  return joinText(phrases.map((phrase) => phrase && phrase.replaceAll(' ', '\u00a0')));
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

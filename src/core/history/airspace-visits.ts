@@ -33,6 +33,10 @@ export function getCoverageStatus(data: AirspaceData, position: Coordinate): Cov
   return status === 'current' && isPartial ? 'partial' : status;
 }
 
+export function hasRealData(coverage: CoverageStatus | null | undefined): boolean {
+  return coverage === 'current' || coverage === 'expired' || coverage === 'partial';
+}
+
 export function selectWorseCoverage(first: CoverageStatus, second: CoverageStatus): CoverageStatus {
   return COVERAGE_STATUSES.indexOf(first) > COVERAGE_STATUSES.indexOf(second) ? first : second;
 }

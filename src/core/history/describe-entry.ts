@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { joinText } from '../descriptions/join-text';
+import { joinPhrases, joinText } from '../descriptions/join-text';
 import { getCategoryLabel } from '../descriptions/target-identity';
 import { formatDistance, formatLength } from '../units/format-quantity';
 import { formatDuration } from '../units/format-time';
@@ -65,9 +65,9 @@ export function summarizeEntry(
   { identity, durationMs, closestApproach }: HistoryEntry,
   units: Units,
 ): string {
-  return joinText([
+  return joinPhrases(
     findManufacturer(identity.uasId) ?? getCategoryLabel(identity),
     formatDuration(durationMs),
     closestApproach && `closest ${formatDistance(closestApproach.separation.distanceNm, units)}`,
-  ]);
+  );
 }

@@ -12,9 +12,11 @@ import { METERS_PER_FOOT } from '../units/conversions';
 import type { Units } from '../units/units';
 import { createTrackContent, type ExportContent } from './export-content';
 import {
+  createVisitsField,
   listObservationFields,
   listOperatorFields,
   listTextFields,
+  listTimeFields,
   listTrackFields,
 } from './record-fields';
 import { getObservationTitle, type Observation, type Sighting } from './sighting';
@@ -70,7 +72,11 @@ function listOperatorPlacemarks(observation: Observation, units: Units): object[
 
 function createTrackPlacemark(track: RecordedTrack, units: Units): object {
   const { entry, points } = track;
-  const fields = [...listIdentityFields(entry.identity), ...listTrackFields(track, units)];
+  const fields = [
+    ...listIdentityFields(entry.identity),
+    ...listTrackFields(track, units),
+    createVisitsField(track),
+  ];
   return createPlacemark(getObservationTitle(entry), fields, {
     TimeSpan: {
       begin: new Date(entry.startedAtEpochMs).toISOString(),
@@ -86,6 +92,7 @@ function createSightingPlacemark(sighting: Sighting, units: Units): object {
   const { identity, position } = observation;
   const fields = [
     ...(identity ? listIdentityFields(identity) : []),
+    ...listTimeFields(observation),
     ...listObservationFields(observation, units),
     ...listTextFields(sighting),
   ];

@@ -6,20 +6,20 @@ import { OPERATOR_POSITION_TYPES, type TargetField } from '../descriptions/targe
 import { EMERGENCY_LABELS } from '../descriptions/target-identity';
 import type { Coordinate } from '../geo/coordinate';
 import { computeBearingDeg, computeDistanceNm } from '../geo/geodesy';
-import type { CoverageStatus } from '../history/airspace-visits';
+import { hasRealData, type CoverageStatus } from '../history/airspace-visits';
 import { formatDatumHeight, formatElapsedTime, formatOtherDays } from '../history/describe-entry';
 import { listKnownHeights, type Heights } from '../history/target-state';
 import type { RecordedTrack } from '../history/track';
 import { formatBearing, formatCoordinate, getCompassPoint } from '../units/format-direction';
 import { formatDistance, formatSpeed } from '../units/format-quantity';
 import type { Units } from '../units/units';
+import type { ReportContent } from './export-content';
 import {
   SIGHTING_TEXT_LABELS,
   SIGHTING_TEXT_NAMES,
   type Observation,
   type Sighting,
 } from './sighting';
-import type { Surroundings } from './surroundings';
 
 const COVERAGE_NOTES: Record<CoverageStatus, string | null> = {
   current: null,
@@ -57,11 +57,16 @@ function formatAirspace(lines: string[], coverage: CoverageStatus | null): strin
   return joinText([lines.join('\n') || emptyText, COVERAGE_NOTES[coverage]], '\n');
 }
 
-export function listObservationFields(observation: Observation, units: Units): TargetField[] {
-  const { observedAtEpochMs, identity, position, speedKt, trackDeg, alertCenter } = observation;
+export function listTimeFields({ observedAtEpochMs }: Observation): TargetField[] {
   return [
-    { label: 'Local time', value: formatLocalTime(observedAtEpochMs) },
+    { label: 'Local time', value: format(observedAtEpochMs, 'MMM d, yyyy, h:mm:ss a') },
     { label: 'UTC', value: formatUtcTime(observedAtEpochMs) },
+  ];
+}
+
+export function listObservationFields(observation: Observation, units: Units): TargetField[] {
+  const { identity, position, speedKt, trackDeg, alertCenter } = observation;
+  return [
     {
       label: identity ? 'Position' : 'Estimated position',
       value: position ? formatCoordinate(position) : 'Unknown',
@@ -97,16 +102,26 @@ export function listOperatorFields(
   ];
 }
 
+export function createVisitsField({ entry }: RecordedTrack): TargetField {
+  const visitLines = entry.airspaceVisits.map(
+    (visit) => `${visit.name}, ${formatElapsedTime(visit.durationMs)}`,
+  );
+  return { label: 'Airspace entered', value: formatAirspace(visitLines, entry.airspaceCoverage) };
+}
+
 export function listSurroundingsFields(
-  surroundings: Surroundings | null,
+  { surroundings, track }: ReportContent,
   units: Units,
 ): TargetField[] {
   const airport = surroundings?.nearestAirport ?? null;
+  const airspace = formatAirspace(
+    surroundings?.airspaceNames ?? [],
+    surroundings?.coverage ?? null,
+  );
   return [
-    {
-      label: 'Airspace',
-      value: formatAirspace(surroundings?.airspaceNames ?? [], surroundings?.coverage ?? null),
-    },
+    // A lookup after the flight can miss a TFR that the recording has.
+    { label: 'Airspace', value: hasRealData(track?.entry.airspaceCoverage) ? null : airspace },
+    ...(track ? [createVisitsField(track)] : []),
     {
       label: 'Nearest airport',
       value: airport ? joinText([airport.name, airport.identifier]) : 'Unknown',
@@ -128,9 +143,6 @@ export function listTrackFields(
   const separation = entry.closestApproach?.separation;
   const formatTimes = (epochMs: number) =>
     `${format(epochMs, 'MMM d, h:mm:ss a')}\n${formatUtcTime(epochMs)}`;
-  const visitLines = entry.airspaceVisits.map(
-    (visit) => `${visit.name}, ${formatElapsedTime(visit.durationMs)}`,
-  );
   return [
     { label: 'First seen', value: formatTimes(startedAtEpochMs) },
     { label: 'Last seen', value: formatTimes(startedAtEpochMs + durationMs) },
@@ -143,7 +155,6 @@ export function listTrackFields(
     { label: 'Greatest height', value: formatHeights(entry.maxHeightsFt, units) },
     { label: 'Highest alert', value: capitalizeText(entry.maxAlertLevel) },
     { label: 'Emergency', value: emergency && EMERGENCY_LABELS[emergency] },
-    { label: 'Airspace entered', value: formatAirspace(visitLines, entry.airspaceCoverage) },
     { label: 'Also seen', value: capitalizeText(formatOtherDays(otherDayCount) ?? '') || null },
   ];
 }

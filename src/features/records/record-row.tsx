@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import Eye from 'lucide-react-native/icons/eye';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { joinText } from '../../core/descriptions/join-text';
 import { getTargetName } from '../../core/descriptions/target-identity';
@@ -21,6 +21,7 @@ import {
 } from '../../ui';
 
 const GLYPH_EXTENT = 44;
+const MAX_TILE_FONT_SCALE = 1.3;
 
 interface RecordTileProps {
   /** Null for a visual sighting. */
@@ -58,7 +59,8 @@ interface RecordRowProps extends RecordTileProps {
 /** The row of a history entry or of a sighting. */
 export function RecordRow(props: RecordRowProps) {
   const { identity, alertLevel = 'none', epochMs, summary, hasSighting = false, onPress } = props;
-  const isNarrow = useIsNarrowWindow();
+  const { fontScale } = useWindowDimensions();
+  const hasTile = !useIsNarrowWindow() && fontScale <= MAX_TILE_FONT_SCALE;
   const time = format(epochMs, 'h:mm a');
   const accessibilityLabel = joinText(
     [
@@ -72,14 +74,19 @@ export function RecordRow(props: RecordRowProps) {
   );
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
-      {!isNarrow && <RecordTile identity={identity} alertLevel={alertLevel} />}
+      {hasTile && <RecordTile identity={identity} alertLevel={alertLevel} />}
       <View style={styles.content}>
         <View style={styles.titleLine}>
           <Text variant="rowTitle" style={styles.shrink}>
             {identity ? getTargetName(identity) : 'No Remote ID'}
           </Text>
           <AlertLevelBadge alertLevel={alertLevel} />
-          <Text variant="caption" color="textSecondary" isNumeric style={styles.time}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            isNumeric
+            style={fontScale <= MAX_TILE_FONT_SCALE && styles.time}
+          >
             {time}
           </Text>
         </View>

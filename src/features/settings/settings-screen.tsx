@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
+import { joinPhrases } from '../../core/descriptions/join-text';
 import { formatInputQuantity, getDistanceInputUnit } from '../../core/units/quantity-input';
 import { useRuntime } from '../../providers/app-context';
 import {
@@ -30,11 +31,6 @@ import { DisplaySection } from './display-section';
 import { MonitoringSection } from './monitoring-section';
 
 const LINK_SUMMARIES = { waiting: 'No ADS-B', connected: 'ADS-B connected', lost: 'ADS-B lost' };
-
-/** Joins `phrases` so that a line can break only between them. */
-function joinPhrases(...phrases: string[]): string {
-  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00a0')).join(' · ');
-}
 
 function LoadFailureNotice() {
   const loadFailure = useStore(useRuntime().settings.loadFailure);

@@ -40,7 +40,7 @@ export function SightingList() {
   return (
     <RecordList
       subject="sightings"
-      searchPlaceholder="Search notes or IDs"
+      searchPlaceholder="Notes or ID"
       getPage={useRuntime().history.sightings.getSightingPage}
       getEpochMs={getObservedAtEpochMs}
       Row={SightingRow}

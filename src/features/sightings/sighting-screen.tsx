@@ -15,6 +15,7 @@ import {
   listObservationFields,
   listSurroundingsFields,
   listTextFields,
+  listTimeFields,
 } from '../../core/sightings/record-fields';
 import type { Sighting } from '../../core/sightings/sighting';
 import { useRuntime } from '../../providers/app-context';
@@ -116,15 +117,17 @@ function ReplayCard({ track: { entry, points } }: { track: RecordedTrack }) {
   );
 }
 
-function FactSections({ content: { observation, surroundings } }: { content: ReportContent }) {
+function FactSections({ content }: { content: ReportContent }) {
   const units = useUnits();
+  const { observation } = content;
   const { identity } = observation;
   return (
     <>
       <SectionHeader title="When and where" />
       <ListCard>
+        <FieldRows fields={listTimeFields(observation)} />
         <FieldRows fields={listObservationFields(observation, units)} />
-        <FieldRows fields={listSurroundingsFields(surroundings, units)} />
+        <FieldRows fields={listSurroundingsFields(content, units)} />
       </ListCard>
       {identity?.kind === 'drone' && (
         <>

@@ -1,4 +1,5 @@
 import { computeRadiusBounds } from '../../core/airspace/feature-geometry';
+import { hasRealData } from '../../core/history/airspace-visits';
 import type { Sighting } from '../../core/sightings/sighting';
 import {
   AIRPORT_SEARCH_RADIUS_NM,
@@ -13,8 +14,7 @@ export async function querySurroundings(
   { observation, surroundings }: Pick<Sighting, 'observation' | 'surroundings'>,
 ): Promise<Surroundings | null> {
   const { position, heightsFt, observedAtEpochMs } = observation;
-  const coverage = surroundings?.coverage ?? 'none';
-  if (position === null || (coverage !== 'none' && coverage !== 'sample')) return surroundings;
+  if (position === null || hasRealData(surroundings?.coverage)) return surroundings;
   const data = await airspace.queryRegion(computeRadiusBounds(position, AIRPORT_SEARCH_RADIUS_NM));
   return computeSurroundings({ ...data, epochMs: observedAtEpochMs }, position, heightsFt);
 }

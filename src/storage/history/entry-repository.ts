@@ -23,7 +23,7 @@ import { parseEntry } from './stored-schemas';
 const MAX_SEGMENT_POINT_COUNT = 4;
 /** What a full row and its index entries add to the SQLite file. */
 const ENTRY_SIZE_BYTES = 1600;
-const SEGMENT_SIZE_BYTES = 700;
+const SEGMENT_SIZE_BYTES = 750;
 /** WatermelonDB drops and rebuilds every index of the database around a larger batch. */
 const MAX_OPERATION_COUNT = 999;
 

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import Mustache from 'mustache';
 
+import { joinText } from '../../descriptions/join-text';
 import { listIdentityFields, type TargetField } from '../../descriptions/target-fields';
 import { DATUM_LABELS, formatDatumHeight, formatElapsedTime } from '../../history/describe-entry';
 import { computeHeightProfile } from '../../history/height-profile';
@@ -83,24 +84,33 @@ function createSection(title: string, fields: TargetField[]) {
 }
 
 /** Lists the empty texts too, so that the recipient sees what was not recorded. */
-function createAccountSection(sighting: Sighting) {
-  const time = format(sighting.observation.observedAtEpochMs, 'h:mm a');
+function createAccountSection(sighting: Sighting | null) {
+  const time = sighting && format(sighting.observation.observedAtEpochMs, 'h:mm a');
   const fields = SIGHTING_TEXT_NAMES.map((name) => ({
     label: SIGHTING_TEXT_LABELS[name],
-    value: sighting[name] || (name === 'description' ? null : 'Not recorded'),
+    value: (sighting?.[name] ?? '') || (name === 'description' ? null : 'Not recorded'),
   }));
-  return createSection(`Observer’s account, ${time}`, fields);
+  return createSection(joinText(['Observer’s account', time], ', '), fields);
 }
 
 /** Returns a self-contained HTML page for US Letter paper. The template escapes every value. */
 export function renderReport(content: ReportContent, units: Units, nowEpochMs: number): string {
-  const { observation, surroundings, sightings, track } = content;
+  const { observation, sightings, track } = content;
   const { identity, observedAtEpochMs } = observation;
   const isSightingTime = sightings.some(
     (sighting) => sighting.observation.observedAtEpochMs === observedAtEpochMs,
   );
   const trackMoment = track?.entry.closestApproach ? 'Closest approach' : 'First detection';
   const moment = isSightingTime ? 'Sighting' : trackMoment;
+  const leftSections = [
+    ...createSection('Identity', identity ? listIdentityFields(identity) : []),
+    ...createSection(moment, listObservationFields(observation, units)),
+    ...createSection('Operator', listOperatorFields(observation, units)),
+  ];
+  const rightSections = [
+    ...createSection('Airspace and airport', listSurroundingsFields(content, units)),
+    ...createSection('Flight', track ? listTrackFields(track, units) : []),
+  ];
 
   return Mustache.render(REPORT_TEMPLATE, {
     reportName:
@@ -111,14 +121,9 @@ export function renderReport(content: ReportContent, units: Units, nowEpochMs: n
     metrics: listMetrics(content, units),
     plot: createTrackPlot(content, moment, units),
     profile: track && createProfileView(track, units),
-    sections: [
-      ...createSection('Identity', identity ? listIdentityFields(identity) : []),
-      ...createSection(moment, listObservationFields(observation, units)),
-      ...createSection('Airspace and airport', listSurroundingsFields(surroundings, units)),
-      ...createSection('Operator', listOperatorFields(observation, units)),
-      ...createSection('Flight', track ? listTrackFields(track, units) : []),
-    ],
-    accounts: sightings.flatMap(createAccountSection),
+    columns: [{ sections: leftSections }, { sections: rightSections }],
+    accounts:
+      sightings.length > 0 ? sightings.flatMap(createAccountSection) : createAccountSection(null),
     sourceNotice: SOURCE_NOTICES[identity?.source ?? 'visual'],
     createdAt: formatUtcTime(nowEpochMs),
   });

@@ -14,19 +14,21 @@ h2, .overline { font-size: 9px; font-weight: 700; letter-spacing: 0.8px; text-tr
 h2, header .overline { color: #6437d6; }
 h2 { padding-bottom: 3px; border-bottom: 1px solid #0d1520; break-after: avoid; }
 dt, small, footer, figcaption, .secondary { color: #4f5d6e; }
-.metrics { display: flex; gap: 8px; margin: 10px 0 8px; }
-.metrics > div { flex: 1; padding: 7px 12px; border-radius: 8px; background: #f2f4f7; }
-.metrics strong { font-size: 17px; line-height: 22px; }
-.metrics small { font-size: 10.5px; }
+.overview { display: flex; gap: 8px; margin-top: 12px; }
+.overview figure { flex: 0 0 75%; border: 1px solid #d5dbe3; border-radius: 8px; }
+.metrics { flex: 1; display: flex; flex-wrap: wrap; gap: 8px; }
+.metric { flex: 1 0 130px; display: grid; align-content: center; padding: 8px 14px; border-radius: 8px; background: #f2f4f7; }
+.metric strong { font-size: 19px; line-height: 24px; }
+.metric small { font-size: 10.5px; }
 figure { break-inside: avoid; }
 figure > svg { display: block; width: 100%; }
 svg text { font-size: 9px; fill: #4f5d6e; }
-.plot { border: 1px solid #d5dbe3; border-radius: 8px; }
+.profile { margin-top: 10px; }
 .line { fill: none; stroke: #6437d6; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
-figcaption { display: flex; justify-content: center; gap: 16px; padding-top: 4px; font-size: 9px; }
+figcaption { display: flex; justify-content: center; flex-wrap: wrap; gap: 0 10px; padding: 5px; border-top: 1px solid #d5dbe3; font-size: 9px; }
 figcaption svg { width: 14px; height: 14px; vertical-align: -4px; }
-.columns { columns: 2; column-gap: 24px; }
-.columns section { break-inside: avoid; }
+.columns { display: flex; gap: 24px; }
+.columns > div { flex: 1; min-width: 0; }
 section { padding-top: 10px; }
 dl > div { display: flex; padding: 2px 0; border-bottom: 1px solid #e9edf2; }
 dl > div:last-child { border: 0; }
@@ -43,10 +45,11 @@ const SECTION = `
 
 const PLOT = `
 <figure>
-  <svg class="plot" viewBox="0 0 {{width}} {{height}}" role="img" aria-label="Track plot">
+  <svg viewBox="0 0 {{width}} {{height}}" role="img" aria-label="Track plot">
     <defs>
       <circle id="center" r="6" fill="#1e88ff" stroke="#fff" stroke-width="2"/>
       <path id="operator" d="M0 -9L9 0L0 9L-9 0Z" fill="#b8400c" stroke="#fff" stroke-width="1.5"/>
+      <g id="airport"><circle r="7" fill="#b0226e"/><path d="M-3.5 3.5l7 -7" stroke="#fff" stroke-width="2"/></g>
       <circle id="first" r="3.2" fill="#fff" stroke="#6437d6" stroke-width="1.8"/>
       <rect id="last" x="-4.5" y="-4.5" width="9" height="9" fill="#6437d6" stroke="#fff"/>
       <g id="target"><circle r="7" fill="#fff" stroke="#0d1520" stroke-width="1.8"/><circle r="3" fill="#0d1520"/></g>
@@ -69,7 +72,7 @@ const PLOT = `
 </figure>`;
 
 const PROFILE = `
-<figure>
+<figure class="profile">
   <svg viewBox="0 0 720 76" role="img" aria-label="Height profile">
     <path d="{{areaPath}}" fill="#ece7fa"/>
     <g transform="translate(0 {{guideY}})">
@@ -96,19 +99,25 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
     <div><div class="overline">{{reportName}}</div><h1>{{heading}}</h1></div>
     <p><strong>{{localTime}}</strong><br><span class="secondary">{{utcTime}}</span></p>
   </header>
-  <div class="metrics">
-    {{#metrics}}
-    <div><div class="overline secondary">{{label}}</div><strong>{{value}}</strong> <small>{{unit}}</small></div>
-    {{/metrics}}
+  <div class="overview">
+    {{#plot}}${PLOT}{{/plot}}
+    <div class="metrics">
+      {{#metrics}}
+      <div class="metric">
+        <div class="overline secondary">{{label}}</div>
+        <div><strong>{{value}}</strong> <small>{{unit}}</small></div>
+      </div>
+      {{/metrics}}
+    </div>
   </div>
-  {{#plot}}${PLOT}{{/plot}}
   {{#profile}}${PROFILE}{{/profile}}
-  <div class="columns">{{#sections}}${SECTION}{{/sections}}</div>
+  <div class="columns">{{#columns}}<div>{{#sections}}${SECTION}{{/sections}}</div>{{/columns}}</div>
   {{#accounts}}${SECTION}{{/accounts}}
   <footer>
     <p><strong>{{sourceNotice}}</strong></p>
     <p>
-      Airspace is listed only where its floor can be compared with a known height. Its times of use and any
+      Airspace is listed only where its floor can be compared with a known height, and TFRs only as far as the
+      device had them. Times of use and any
       authorization were not checked, so this report does not show that a rule was broken.
       Created {{createdAt}} with Drone Airspace Awareness.
     </p>

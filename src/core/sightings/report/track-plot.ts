@@ -1,5 +1,6 @@
 import { OPERATOR_POSITION_LABELS } from '../../descriptions/target-fields';
 import type { Coordinate } from '../../geo/coordinate';
+import { computeDestination } from '../../geo/geodesy';
 import { computePointsPerNm, projectCoordinate, type Viewport } from '../../geo/projection';
 import { containsPoint, createViewRect, expandRect } from '../../geo/screen-geometry';
 import { listDrawnSegments } from '../../history/track';
@@ -9,7 +10,7 @@ import { formatInteger } from '../../units/format-quantity';
 import { getLengthUnit, type Units } from '../../units/units';
 import type { ReportContent } from '../export-content';
 
-const PLOT_SIZE = { width: 720, height: 220 };
+const PLOT_SIZE = { width: 540, height: 230 };
 const PLOT_AREA = expandRect(createViewRect(PLOT_SIZE), -22);
 const MAX_ZOOM = 20;
 const MAX_SCALE_WIDTH = 90;
@@ -33,10 +34,25 @@ function createGridPath(spacing: number): string {
   return path;
 }
 
-function listSymbols({ observation, track }: ReportContent, positionLabel: string) {
+function computeAirportPosition({ observation: { position }, surroundings }: ReportContent) {
+  const airport = surroundings?.nearestAirport ?? null;
+  return (
+    position &&
+    airport &&
+    computeDestination(position, airport.distanceNm, airport.bearingDeg - 180)
+  );
+}
+
+function listSymbols(content: ReportContent, positionLabel: string) {
+  const { observation, surroundings, track } = content;
   const { position, operator, alertCenter } = observation;
   const operatorLabel = OPERATOR_POSITION_LABELS[operator?.positionType ?? 'unknown'];
   return [
+    {
+      symbolId: 'airport',
+      label: surroundings?.nearestAirport?.identifier ?? 'Airport',
+      position: computeAirportPosition(content),
+    },
     { symbolId: 'center', label: 'Monitored from', position: alertCenter },
     { symbolId: 'operator', label: operatorLabel, position: operator?.position },
     { symbolId: 'last', label: 'Last position', position: track?.points.at(-1)?.position },
@@ -50,7 +66,11 @@ export function createTrackPlot(content: ReportContent, positionLabel: string, u
   const { observation, track } = content;
   const segments = listDrawnSegments(track?.points ?? []);
   const view = { size: PLOT_SIZE, area: PLOT_AREA, maxZoom: MAX_ZOOM };
-  const camera = fitTrackCamera([observation, ...segments.flat()], observation, view);
+  // Without a track, the nearest airport gives the plot its extent.
+  const otherStates = track
+    ? segments.flat()
+    : [{ ...observation, position: computeAirportPosition(content) }];
+  const camera = fitTrackCamera([observation, ...otherStates], observation, view);
   if (camera === null) return null;
 
   const viewport = { camera, ...PLOT_SIZE };

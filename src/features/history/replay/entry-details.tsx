@@ -1,9 +1,10 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { listIdentityFields } from '../../../core/descriptions/target-fields';
 import { createTrackContent, getExportName } from '../../../core/sightings/export-content';
-import { listTrackFields } from '../../../core/sightings/record-fields';
+import { createVisitsField, listTrackFields } from '../../../core/sightings/record-fields';
 import { createTrackObservation, type Sighting } from '../../../core/sightings/sighting';
 import { useRuntime } from '../../../providers/app-context';
 import { useUnits } from '../../../providers/use-runtime-state';
@@ -24,6 +25,7 @@ export function EntryDetails({
 }: ReplayProps & { sightings: Sighting[] }) {
   const { history } = useRuntime();
   const units = useUnits();
+  const insets = useSafeAreaInsets();
   const { entry } = track;
   const content = createTrackContent(track, sightings);
 
@@ -37,7 +39,8 @@ export function EntryDetails({
 
   return (
     <>
-      <View style={BUTTON_ROW_STYLES.row}>
+      {/* The margin keeps the next section from under the home bar of a collapsed sheet. */}
+      <View style={[BUTTON_ROW_STYLES.row, { marginBottom: insets.bottom }]}>
         <Button
           variant="secondary"
           icon={NotebookPen}
@@ -67,7 +70,7 @@ export function EntryDetails({
       )}
       <SectionHeader title="Flight" />
       <RaisedCard>
-        <FieldRows fields={listTrackFields(track, units)} />
+        <FieldRows fields={[...listTrackFields(track, units), createVisitsField(track)]} />
       </RaisedCard>
       <ExportButtons name={getExportName(content.observation)} getContent={() => content} />
       {sightings.length > 0 ? (

@@ -19,6 +19,8 @@ import { useUnits } from '../../../providers/use-runtime-state';
 import { Metric, MetricRow, Text } from '../../../ui';
 import { AlertLevelBadge } from '../../records/record-row';
 
+const MAX_LABELED_TYPE_LENGTH = 7;
+
 export function EntryHeading({ track: { entry, otherDayCount } }: { track: RecordedTrack }) {
   const otherDays = formatOtherDays(otherDayCount);
   const subtitle = joinText([
@@ -44,14 +46,15 @@ export function EntryHeading({ track: { entry, otherDayCount } }: { track: Recor
 /** Shows the time in the most restrictive airspace entered, or else the whole duration. */
 function DurationMetric({ entry }: { entry: HistoryEntry }) {
   const visit = entry.airspaceCoverage === 'sample' ? undefined : entry.airspaceVisits[0];
-  const typeName = visit && (visit.type === 'tfr' ? 'TFR' : VOLUME_TYPE_NAMES[visit.type]);
   const wholeSeconds = Math.floor((visit ?? entry).durationMs / 1000);
-  return (
-    <Metric
-      label={typeName ? `In ${typeName}` : 'Duration'}
-      value={formatCountdown(wholeSeconds * 1000)}
-      unit="min"
-    />
+  const quantity = { value: formatCountdown(wholeSeconds * 1000), unit: 'min' };
+  if (!visit) return <Metric label="Duration" {...quantity} />;
+
+  const typeName = visit.type === 'tfr' ? 'TFR' : VOLUME_TYPE_NAMES[visit.type];
+  return typeName.length > MAX_LABELED_TYPE_LENGTH ? (
+    <Metric label="Inside" {...quantity} caption={typeName} />
+  ) : (
+    <Metric label={`In ${typeName}`} {...quantity} />
   );
 }
 

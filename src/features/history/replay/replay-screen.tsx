@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,8 +24,11 @@ import { ReplayMap } from './replay-map';
 import { Scrubber } from './scrubber';
 import { usePlayback } from './use-playback';
 
-/** From the sheet's top edge to the end of its row of actions, at the default text size. */
-const CONTROLS_HEIGHT = 372;
+/** Used until the first layout. */
+const ESTIMATED_PLAYER_HEIGHT = 278;
+/** The sheet's handle, and the gap below the player. */
+const PLAYER_MARGIN = 31;
+const ACTION_ROW_HEIGHT = 60;
 
 export function ReplayScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -45,7 +48,13 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
   const playback = usePlayback(track);
   const { width } = useWindowDimensions();
   const { left, bottom: maxSheetHeight } = useSheetCoverage();
-  const bottom = Math.min(maxSheetHeight, CONTROLS_HEIGHT + useSafeAreaInsets().bottom);
+  const [playerHeight, setPlayerHeight] = useState(ESTIMATED_PLAYER_HEIGHT);
+  const minSheetHeight = playerHeight + PLAYER_MARGIN + useSafeAreaInsets().bottom;
+  // The collapsed sheet includes the row of actions only where all of it fits.
+  const bottom =
+    [minSheetHeight + ACTION_ROW_HEIGHT, minSheetHeight].find(
+      (height) => height <= maxSheetHeight,
+    ) ?? maxSheetHeight;
   const details = <EntryDetails track={track} playback={playback} sightings={sightings} />;
 
   if (track.points.length === 0) {
@@ -67,10 +76,15 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
       {/* The key fits the track again after a rotation. */}
       <ReplayMap key={width} track={track} playback={playback} coverage={{ left, bottom }} />
       <SheetFrame initialHeight={bottom}>
-        <EntryHeading track={track} />
-        <EntryMetrics entry={track.entry} />
-        <Scrubber track={track} playback={playback} />
-        <PlaybackControls playback={playback} />
+        <View
+          style={styles.player}
+          onLayout={(event) => setPlayerHeight(Math.round(event.nativeEvent.layout.height))}
+        >
+          <EntryHeading track={track} />
+          <EntryMetrics entry={track.entry} />
+          <Scrubber track={track} playback={playback} />
+          <PlaybackControls playback={playback} />
+        </View>
         {details}
       </SheetFrame>
     </View>
@@ -79,4 +93,5 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  player: { gap: 12 },
 });

@@ -154,7 +154,7 @@ export function Scrubber({ track, playback }: ReplayProps) {
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
   label: { position: 'absolute', fontSize: 12, lineHeight: 16 },
-  emptyLabel: { bottom: CURSOR_SIZE },
+  emptyLabel: { alignSelf: 'center', bottom: CHART_HEIGHT / 2 - 8 },
   cursorLine: {
     position: 'absolute',
     top: 6,

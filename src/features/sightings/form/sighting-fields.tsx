@@ -86,7 +86,7 @@ export function VisualFields({ control }: FieldProps) {
           control={control}
           name="heightFt"
           accessibilityLabel="Estimated height"
-          placeholder="Unknown"
+          placeholder="Optional"
           unit={getLengthInputUnit(units)}
         />
       </LabeledField>

@@ -108,7 +108,7 @@ export function SightingFormScreen() {
           <VisualFields control={control} />
         )}
         <AccountFields control={control} />
-        <InlineMessage message="Sightings stay on this device until you share or delete them." />
+        <InlineMessage message="Sightings are stored only on this device." />
       </ScreenScrollView>
     </Screen>
   );
