@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import { crc32, deflateRawSync } from 'node:zlib';
 
 import {
   AIRSPACE_MANIFEST_FILE_NAME,
@@ -7,23 +7,38 @@ import {
   type CellFeatures,
   type PackageLayer,
 } from '@drone-airspace/contract';
-import { strFromU8, unzipSync } from 'fflate';
-import { ZipFile } from 'yazl';
+import { strFromU8, unzipSync, Zip, type ZipInputFile } from 'fflate';
 
 /** ZIP stores local time. A constant makes equal content give an equal archive. */
 const ENTRY_TIME = new Date(2000, 0, 1);
+const DEFLATE_METHOD = 8;
 
-/** Uses yazl, which compresses on the thread pool, so that the process keeps answering requests. */
-export async function createPackageArchive(textByFileName: Record<string, string>) {
-  const zipFile = new ZipFile();
+/**
+ * Compresses with zlib, which is faster than fflate. It is synchronous because buffers that outlive
+ * an await stay in memory until a full garbage collection.
+ */
+export function createPackageArchive(textByFileName: Record<string, string>) {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error !== null) throw error;
+    chunks.push(chunk);
+  });
   let unpackedSizeBytes = 0;
-  for (const [name, text] of Object.entries(textByFileName)) {
+  for (const [filename, text] of Object.entries(textByFileName)) {
     const bytes = Buffer.from(text);
-    zipFile.addBuffer(bytes, name, { mtime: ENTRY_TIME, forceDosTimestamp: true });
+    const file: ZipInputFile = {
+      filename,
+      size: bytes.length,
+      crc: crc32(bytes),
+      compression: DEFLATE_METHOD,
+      mtime: ENTRY_TIME,
+    };
+    zip.add(file);
+    file.ondata?.(null, deflateRawSync(bytes), true);
     unpackedSizeBytes += bytes.length;
   }
-  zipFile.end();
-  return { archive: await buffer(zipFile.outputStream), unpackedSizeBytes };
+  zip.end();
+  return { archive: Buffer.concat(chunks), unpackedSizeBytes };
 }
 
 export function parsePackageArchive(archive: Uint8Array): CellFeatures {

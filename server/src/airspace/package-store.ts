@@ -11,8 +11,8 @@ import { createPackageArchive } from './package-archive';
 
 /** A paused download can resume for this long with the catalog that it started from. */
 const SUPERSEDED_RETENTION = '7 days';
-/** The database reads one cell while others are being compressed. */
-const CELL_CONCURRENCY = 4;
+/** The database reads one cell while another is being compressed. */
+const CELL_CONCURRENCY = 2;
 
 type PackageRow = Insertable<Tables['airspace_package']>;
 
@@ -21,7 +21,7 @@ async function buildPackageRows(transaction: Database, cellId: string): Promise<
   const texts = await getCellFeatureTexts(transaction, cellId);
   if (PACKAGE_LAYERS.every((layer) => texts[layer].length === 0)) return [];
   const files = assembleAirspacePackage(cellId, (layer) => texts[layer]);
-  const { archive, unpackedSizeBytes } = await createPackageArchive(files);
+  const { archive, unpackedSizeBytes } = createPackageArchive(files);
   const md5 = createHash('md5').update(archive).digest('hex');
   return [{ md5, cell_id: cellId, archive, unpacked_size_bytes: unpackedSizeBytes }];
 }
