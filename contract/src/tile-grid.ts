@@ -46,6 +46,11 @@ export function getTilePackage(lat: number, lon: number, zoom: number): TilePack
   return { zoom, column: toIndex((lon + 180) / 360), row: toIndex((1 - mercatorY) / 2) };
 }
 
+export function getPackageOfTile({ z, x, y }: TileIndex): TilePackage {
+  const side = getTilesPerPackageSide(z);
+  return { zoom: z, column: Math.floor(x / side), row: Math.floor(y / side) };
+}
+
 /** Lists the packages that cover `bounds` from `minZoom` to `maxZoom`, lowest zoom first. */
 export function listTilePackages(
   [west, south, east, north]: Readonly<BoundingBox>,

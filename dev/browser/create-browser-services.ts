@@ -2,15 +2,15 @@ import type { Services } from '../../src/services/services';
 import type { Clock } from '../../src/services/system';
 import { createDevSources } from '../fakes/create-dev-sources';
 import { createLokiDriver } from '../fakes/loki-driver';
-import { createMemoryFiles, MEMORY_URI_PREFIX } from '../fakes/memory-files';
+import { MEMORY_URI_PREFIX } from '../fakes/memory-files';
 import { createSimulatedAlertDevice } from '../simulator/faults/create-simulated-alert-device';
 import { injectFaults } from '../simulator/faults/inject-faults';
 import type { SimulatedInputs } from '../simulator/inputs/simulated-inputs';
 import type { Simulator } from '../simulator/simulator';
-import { createFilePersistence } from './file-persistence';
 import { createMapComponents } from './map/create-map-components';
 import { createAudio } from './stand-ins/audio';
 import { dialogs, notifications } from './stand-ins/dialogs';
+import { createBrowserFiles } from './stand-ins/files';
 import { clipboard, haptics, keyValueStore, speech } from './stand-ins/web-apis';
 import { createPermissions } from './stand-ins/permissions';
 import { sharing } from './stand-ins/sharing';
@@ -20,7 +20,7 @@ export function createBrowserServices(
   clock: Clock,
   inputs: SimulatedInputs,
 ): Services {
-  const files = createMemoryFiles(createFilePersistence());
+  const files = createBrowserFiles();
   const apiUrl =
     new URLSearchParams(window.parent.location.search).get('apiUrl') ??
     process.env.EXPO_PUBLIC_API_URL;

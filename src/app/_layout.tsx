@@ -16,6 +16,8 @@ export default function RootLayout() {
           <Stack.Protected guard={hasCompletedOnboarding}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="flight-site" />
+            {/* A back swipe from anywhere would compete with the corner handles on iOS 26. */}
+            <Stack.Screen name="add-area" options={{ fullScreenGestureEnabled: false }} />
             <Stack.Screen name="history/[id]" />
             <Stack.Screen name="sightings/[id]" />
             <Stack.Screen name="sightings/edit" />

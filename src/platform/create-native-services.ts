@@ -17,7 +17,7 @@ import { createLifecycle } from './lifecycle';
 import { createLocationSource } from './location';
 import { MapView } from './map/map-view';
 import { Marker } from './map/marker';
-import { Polygon, Polyline, TileOverlay } from './map/overlays';
+import { PatternOverlay, Polygon, Polyline, TileOverlay } from './map/overlays';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import { createRemoteIdScanner } from './remote-id-scanner';
@@ -61,6 +61,6 @@ export function createNativeServices(): Services {
     dialogs: createDialogs(),
     clipboard: createClipboard(),
     sharing: createSharing(),
-    map: { MapView, Marker, Polyline, Polygon, TileOverlay },
+    map: { MapView, Marker, Polyline, Polygon, TileOverlay, PatternOverlay },
   };
 }

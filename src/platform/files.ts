@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 import { unzip } from 'react-native-zip-archive';
 
 import {
@@ -108,7 +109,8 @@ export function createFiles(): Files {
         await source.move(source instanceof Directory ? new Directory(uri) : new File(uri));
       }),
 
-    deletePath: (path) => runAsync(() => findEntry(path)?.delete()),
+    // `Directory.delete` is synchronous, and would delay alerts while it deletes an area's tiles.
+    deletePath: (path) => deleteAsync(getUri(path), { idempotent: true }),
 
     listDirectory: (path) =>
       runAsync(() => {

@@ -6,6 +6,8 @@ import { createAlertDeviceStore, type AlertDeviceStore } from './alert-device-st
 import { startBackgroundOperation } from './background-operation';
 import { startDeviceMonitor, type DeviceMonitor } from './device-monitor';
 import { startHistory, type History } from './history/start-history';
+import type { OfflineAreas } from './offline/offline-areas';
+import { startOfflineAreas } from './offline/start-offline-areas';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { startTrafficMonitor } from './traffic/start-traffic-monitor';
 import type { TrafficMonitor } from './traffic/traffic-monitor';
@@ -20,6 +22,7 @@ export interface Runtime {
   alertDevice: AlertDeviceStore;
   database: AppDatabase;
   airspace: AirspaceMonitor;
+  offlineAreas: OfflineAreas;
   weather: WeatherMonitor;
   history: History;
   stop: () => void;
@@ -40,6 +43,12 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     deviceState: device.state,
     trafficSnapshot: traffic.snapshot,
   });
+  const offlineAreas = startOfflineAreas({
+    services,
+    database,
+    airspace,
+    deviceState: device.state,
+  });
   const weather = startWeatherMonitor({ services, deviceState: device.state, traffic });
   const history = startHistory({
     services,
@@ -57,11 +66,13 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     alertDevice: createAlertDeviceStore(services),
     database,
     airspace,
+    offlineAreas,
     weather,
     history,
     stop() {
       history.stop();
       weather.stop();
+      offlineAreas.stop();
       airspace.stop();
       stopBackgroundOperation();
       traffic.stop();

@@ -62,11 +62,19 @@ export interface PolygonProps {
   fillColor: string;
 }
 
+/** Of several overlays, mounted by rising `maxZoom`, the last is on top. */
 export interface TileOverlayProps {
   /** URI of a directory that holds 256 px tiles as `{z}/{x}/{y}`, without file extensions. */
   directoryUri: string;
   /** The highest stored zoom. Its tiles are enlarged beyond it. */
   maxZoom: number;
+}
+
+/** Repeats one image as every tile of the map, below all shapes. */
+export interface PatternOverlayProps {
+  /** URI of a 256 px PNG file. */
+  imageUri: string;
+  layer: 'belowTiles' | 'aboveTiles';
 }
 
 export interface MapComponents {
@@ -75,4 +83,5 @@ export interface MapComponents {
   Polyline: ComponentType<PolylineProps>;
   Polygon: ComponentType<PolygonProps>;
   TileOverlay: ComponentType<TileOverlayProps>;
+  PatternOverlay: ComponentType<PatternOverlayProps>;
 }

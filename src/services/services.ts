@@ -7,6 +7,7 @@ import type { AlertAudio, Clipboard, Dialogs, Haptics, Notifications, Speech } f
 import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
 import type { Sharing } from './sharing';
 import type { AppLifecycle, Clock, Connectivity, KeyValueStore, Permissions } from './system';
+import type { TileSource } from './tile-source';
 import type { WeatherSource } from './weather-source';
 
 /** Everything outside the app's own code. Each entry point builds one and registers the app. */
@@ -19,6 +20,7 @@ export interface Services {
   database: DatabaseDriver;
   files: Files;
   airspaceSource: AirspaceSource;
+  tileSource: TileSource;
   weatherSource: WeatherSource;
 
   remoteIdScanner: RemoteIdScanner;

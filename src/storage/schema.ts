@@ -7,6 +7,7 @@ import {
   AirspaceHoldModel,
 } from './airspace/airspace-models';
 import { historyModelClasses, historyTables } from './history/history-tables';
+import { offlineModelClasses, offlineTables } from './offline/offline-tables';
 
 /**
  * A change to a released schema increments `version` and adds a step to `migrations`. Without that
@@ -42,6 +43,7 @@ export const schema = appSchema({
       ],
     }),
     ...historyTables,
+    ...offlineTables,
   ],
 });
 
@@ -52,4 +54,5 @@ export const modelClasses = [
   AirspaceDocumentModel,
   AirspaceHoldModel,
   ...historyModelClasses,
+  ...offlineModelClasses,
 ];

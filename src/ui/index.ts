@@ -1,3 +1,4 @@
+export * from './adjustable-props';
 export * from './badge';
 export * from './button';
 export * from './card';
@@ -13,6 +14,7 @@ export * from './navigate-back';
 export * from './radar-sweep';
 export * from './option-list';
 export * from './quantity-field';
+export * from './range-slider';
 export * from './screen';
 export * from './screen-header';
 export * from './search-field';

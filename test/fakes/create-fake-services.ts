@@ -2,6 +2,7 @@ import { createFakeAirspaceSource } from '../../dev/fakes/airspace/fake-airspace
 import { createFakeAlertDevice } from '../../dev/fakes/fake-alert-device';
 import { createLokiDriver } from '../../dev/fakes/loki-driver';
 import { createMemoryFiles } from '../../dev/fakes/memory-files';
+import { createFakeTileSource } from '../../dev/fakes/tiles/fake-tile-source';
 import { createSimulatedInputs } from '../../dev/simulator/inputs/simulated-inputs';
 import type { PermissionStatuses } from '../../dev/simulator/inputs/simulated-system';
 import { createSimulatedClock } from '../../dev/simulator/simulated-clock';
@@ -33,6 +34,7 @@ export function createFakeServices({ permissions }: { permissions?: PermissionSt
     database: createLokiDriver({ isPersistent: false }),
     files,
     airspaceSource: createFakeAirspaceSource({ clock, files }),
+    tileSource: createFakeTileSource({ clock, files }),
     weatherSource: createFakeWeatherSource(clock),
     audio: createFakeAudio(),
     haptics: createFakeHaptics(),

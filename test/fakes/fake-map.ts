@@ -8,6 +8,7 @@ interface FakeMap extends MapComponents {
   cameraMoves: MapCamera[];
   /** Maps that mount after this call never run `onLoad`. */
   preventLoading: () => void;
+  allowLoading: () => void;
 }
 
 /** The host component of React Native's View, named so that Node tests load no React Native. */
@@ -20,7 +21,7 @@ function Marker(props: MarkerProps) {
 
 /**
  * Renders each map element as a view that keeps its props, with the test ID `map-view`,
- * `map-marker`, `map-polyline`, `map-polygon` or `map-tile-overlay`.
+ * `map-marker`, `map-polyline`, `map-polygon`, `map-tile-overlay` or `map-pattern-overlay`.
  */
 export function createFakeMap(): FakeMap {
   const cameraMoves: MapCamera[] = [];
@@ -47,9 +48,14 @@ export function createFakeMap(): FakeMap {
     Polyline: (props) => createElement(HOST_VIEW, { ...props, testID: 'map-polyline' }),
     Polygon: (props) => createElement(HOST_VIEW, { ...props, testID: 'map-polygon' }),
     TileOverlay: (props) => createElement(HOST_VIEW, { ...props, testID: 'map-tile-overlay' }),
+    PatternOverlay: (props) =>
+      createElement(HOST_VIEW, { ...props, testID: 'map-pattern-overlay' }),
     cameraMoves,
     preventLoading() {
       canLoad = false;
+    },
+    allowLoading() {
+      canLoad = true;
     },
   };
 }

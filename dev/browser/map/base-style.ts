@@ -3,13 +3,17 @@ import type { LayerSpecification, Map as MapLibreMap, StyleSpecification } from 
 
 import type { MapViewProps } from '../../../src/services/map';
 import { FONT_FAMILIES } from '../../../src/ui';
-import { createGridTexture, createTerrainTexture } from './textures';
+import { createTerrainTexture } from './textures';
 
 type BaseStyleOptions = Pick<MapViewProps, 'mapType' | 'themeName'>;
 
 /** Invisible layers that fix the order: base map, then tile overlays, then shapes. */
 const BASE_ANCHOR_ID = 'base-anchor';
-export const TILE_ANCHOR_ID = 'tile-anchor';
+export const RASTER_ANCHOR_IDS = {
+  belowTiles: 'below-tiles-anchor',
+  tiles: 'tiles-anchor',
+  aboveTiles: 'above-tiles-anchor',
+};
 
 const PALETTES = {
   dark: { land: '#1A2029', water: '#091522', road: '#333D4B', label: '#7F8C9D' },
@@ -33,7 +37,7 @@ export function createInitialStyle(): StyleSpecification {
       runways: createFileSource('runways'),
       places: createFileSource('places'),
     },
-    layers: [BASE_ANCHOR_ID, TILE_ANCHOR_ID].map((id) => ({
+    layers: [BASE_ANCHOR_ID, ...Object.values(RASTER_ANCHOR_IDS)].map((id) => ({
       id,
       type: 'background',
       layout: { visibility: 'none' },
@@ -104,11 +108,7 @@ function createAnnotationLayers(palette: Palette): LayerSpecification[] {
 }
 
 function createBaseLayers({ mapType, themeName }: BaseStyleOptions): LayerSpecification[] {
-  if (mapType === 'none') {
-    return [
-      { id: 'grid', type: 'background', paint: { 'background-pattern': `grid-${themeName}` } },
-    ];
-  }
+  if (mapType === 'none') return [];
   const isImagery = mapType !== 'standard';
   const palette = PALETTES[isImagery ? 'imagery' : themeName];
   return [
@@ -119,8 +119,6 @@ function createBaseLayers({ mapType, themeName }: BaseStyleOptions): LayerSpecif
 
 export function addTextures(map: MapLibreMap): void {
   map.addImage('terrain', createTerrainTexture());
-  map.addImage('grid-dark', createGridTexture('#11161D', '#222A35'));
-  map.addImage('grid-light', createGridTexture(PALETTES.light.land, PALETTES.light.road));
 }
 
 export function applyBaseStyle(map: MapLibreMap, options: BaseStyleOptions): void {

@@ -1,4 +1,3 @@
-const GRID_SIZE_PX = 32;
 const TERRAIN_SIZE_PX = 256;
 const TERRAIN_PATCH_COUNT = 5000;
 const TERRAIN_COLORS = ['#2F4029', '#46532F', '#5E5B41', '#6B675C', '#37452F', '#847B63'];
@@ -10,15 +9,6 @@ function drawTexture(sizePx: number, draw: (context: OffscreenCanvasRenderingCon
   if (context === null) throw new Error('OffscreenCanvas has no 2d context');
   draw(context);
   return context.getImageData(0, 0, sizePx, sizePx);
-}
-
-export function createGridTexture(backgroundColor: string, lineColor: string): ImageData {
-  return drawTexture(GRID_SIZE_PX, (context) => {
-    context.fillStyle = lineColor;
-    context.fillRect(0, 0, GRID_SIZE_PX, GRID_SIZE_PX);
-    context.fillStyle = backgroundColor;
-    context.fillRect(1, 1, GRID_SIZE_PX, GRID_SIZE_PX);
-  });
 }
 
 /** Has the colors and the clutter of aerial imagery, against which symbols must stay legible. */

@@ -9,7 +9,9 @@ export const FAULT_GROUPS = {
   },
   Phone: {
     offline: 'Offline',
+    mapNotLoading: 'Map does not load',
     lowVolume: 'Low volume',
+    storageFull: 'Storage full',
     locationDenied: 'Location denied',
     bluetoothDenied: 'Bluetooth denied',
     motionDenied: 'Motion denied',
@@ -17,6 +19,8 @@ export const FAULT_GROUPS = {
   },
   Server: {
     serverUnreachable: 'Server unreachable',
+    expiredCycle: 'Airspace cycle has ended',
+    instantDownloads: 'Instant downloads',
     calmWeather: 'Calm weather',
     severeWeather: 'Severe weather',
     slowWeather: 'Weather loads slowly',

@@ -15,6 +15,7 @@ import {
 import { combineSubscriptions } from '../inputs/emitter';
 import type { Simulator } from '../simulator';
 import type { FaultName } from './faults';
+import { injectMapFault } from './inject-map-fault';
 
 type Watch<Value> = (listener: (value: Value) => void) => Unsubscribe;
 
@@ -22,6 +23,7 @@ type Watch<Value> = (listener: (value: Value) => void) => Unsubscribe;
 const LOSS_DELAY_MS = 1000;
 const OWNSHIP_MESSAGE_ID = 0x0a;
 const LOW_VOLUME = 0.05;
+const LOW_FREE_BYTES = 8_000_000;
 
 /** Reports `faultValue` instead of the values of `watch` while the fault is active. */
 function overrideWatch<Value>(
@@ -134,7 +136,7 @@ function injectLifecycleFaults(simulator: Simulator, lifecycle: AppLifecycle): A
 
 /** Wraps native or simulated `services` so that they show the simulator's active faults. */
 export function injectFaults(simulator: Simulator, services: Services): Services {
-  const { audio, connectivity, location } = services;
+  const { audio, connectivity, files, location } = services;
   const isGpsLost = createLossCheck(simulator, services, 'gpsLost');
   const offlineState = { isInternetReachable: false };
   return {
@@ -143,6 +145,7 @@ export function injectFaults(simulator: Simulator, services: Services): Services
     remoteIdScanner: injectScannerFaults(simulator, services.remoteIdScanner),
     permissions: injectPermissionFaults(simulator, services.permissions),
     lifecycle: injectLifecycleFaults(simulator, services.lifecycle),
+    map: injectMapFault(simulator, services.map),
     location: {
       watchLocation: (listener) =>
         location.watchLocation((fix) => {
@@ -156,6 +159,13 @@ export function injectFaults(simulator: Simulator, services: Services): Services
         offlineState,
         connectivity.watchConnectivity,
       ),
+    },
+    files: {
+      ...files,
+      getFreeBytes: () =>
+        simulator.isFaultActive('storageFull')
+          ? Promise.resolve(LOW_FREE_BYTES)
+          : files.getFreeBytes(),
     },
     audio: {
       ...audio,

@@ -26,6 +26,7 @@ import {
   TitleHeader,
 } from '../../ui';
 import { HistorySettingsRow } from '../history/history-settings-screen';
+import { OfflineSettingsRow } from '../offline/offline-settings-row';
 import { PermissionRow } from '../onboarding/permission-row';
 import { DisplaySection } from './display-section';
 import { MonitoringSection } from './monitoring-section';
@@ -85,6 +86,7 @@ export function SettingsScreen() {
         <ListCard>
           <AlertsRow />
           <ReceiversRow />
+          <OfflineSettingsRow />
           <HistorySettingsRow />
         </ListCard>
         <DisplaySection />

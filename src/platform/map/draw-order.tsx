@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useMemo, useReducer, type ReactNode } fr
 import { Platform } from 'react-native';
 
 /** From bottom to top. */
-const LAYERS = ['blank', 'tile', 'polygon', 'polyline'] as const;
+const LAYERS = ['blank', 'belowTiles', 'tile', 'aboveTiles', 'polygon', 'polyline'] as const;
 type Layer = (typeof LAYERS)[number];
 type MountCounts = Partial<Record<Layer, number>>;
 

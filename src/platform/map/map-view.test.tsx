@@ -5,7 +5,7 @@ import { PixelRatio, Platform, View } from 'react-native';
 import { describeOnPlatform } from '../../../test/support/platform';
 import { MapView } from './map-view';
 import { Marker } from './marker';
-import { Polygon, Polyline, TileOverlay } from './overlays';
+import { PatternOverlay, Polygon, Polyline, TileOverlay } from './overlays';
 
 const mockCommands = {
   getCamera: jest.fn(),
@@ -189,6 +189,20 @@ it('reads offline tiles from a plain path', async () => {
     tileCachePath: '/app data/tiles',
     maximumNativeZ: 13,
   });
+});
+
+it('stacks the tile overlays by their highest zoom, between the two patterns', async () => {
+  await renderMap({
+    children: [
+      <PatternOverlay key="grid" imageUri="file:///grid.png" layer="belowTiles" />,
+      <TileOverlay key="coarse" directoryUri="file:///tiles" maxZoom={10} />,
+      <TileOverlay key="detailed" directoryUri="file:///tiles" maxZoom={14} />,
+      <PatternOverlay key="dimming" imageUri="file:///dimming.png" layer="aboveTiles" />,
+    ],
+  });
+
+  const zIndices = screen.getAllByTestId('tile').map((tile) => tile.props.zIndex);
+  expect(zIndices).toEqual([-100, -40, -36, -1]);
 });
 
 describeOnPlatform('ios', () => {

@@ -3,12 +3,17 @@ import { useMemo } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polygon as NativePolygon, Polyline as NativePolyline, UrlTile } from 'react-native-maps';
 
-import type { PolygonProps, PolylineProps, TileOverlayProps } from '../../services/map';
+import type {
+  PatternOverlayProps,
+  PolygonProps,
+  PolylineProps,
+  TileOverlayProps,
+} from '../../services/map';
 import { useDrawOrderKey } from './draw-order';
 import { convertToLatLng } from './lat-lng';
 
 /** Google Maps draws every polygon at z-index 0. */
-const TILE_Z_INDEX = -1;
+const RASTER_Z_INDEX = { belowTiles: -100, tiles: -50, aboveTiles: -1 };
 const MIN_POLYLINE_Z_INDEX = 1;
 
 export function Polyline({ coordinates, color, width, dashPattern, zIndex = 0 }: PolylineProps) {
@@ -57,20 +62,37 @@ function buildOfflineTileProps(directoryUri: string) {
     // Never requested in offline mode, but Android requires a valid URL.
     urlTemplate: `${baseUri}/{z}/{x}/{y}`,
     tileSize: 256,
-    zIndex: TILE_Z_INDEX,
   };
 }
 
 function StoredTiles({ directoryUri, maxZoom }: TileOverlayProps) {
   const drawOrderKey = useDrawOrderKey('tile');
   return (
-    <UrlTile key={drawOrderKey} {...buildOfflineTileProps(directoryUri)} maximumNativeZ={maxZoom} />
+    <UrlTile
+      key={drawOrderKey}
+      {...buildOfflineTileProps(directoryUri)}
+      maximumNativeZ={maxZoom}
+      zIndex={RASTER_Z_INDEX.tiles + maxZoom}
+    />
   );
 }
 
 export function TileOverlay(props: TileOverlayProps) {
   // Android reads both values only at mount.
   return <StoredTiles key={`${props.directoryUri}:${props.maxZoom}`} {...props} />;
+}
+
+/** A template without placeholders names the same file for every tile. */
+export function PatternOverlay({ imageUri, layer }: PatternOverlayProps) {
+  const drawOrderKey = useDrawOrderKey(layer);
+  return (
+    <UrlTile
+      key={`${drawOrderKey}:${imageUri}`}
+      urlTemplate={imageUri}
+      tileSize={256}
+      zIndex={RASTER_Z_INDEX[layer]}
+    />
+  );
 }
 
 /** Apple Maps has no map type `none`. An overlay without tiles replaces its content instead. */

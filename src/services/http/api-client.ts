@@ -31,6 +31,8 @@ export class ApiError extends Error {
 export interface ApiClient {
   /** `parseBody` validates the decoded JSON, and throws when it is invalid. */
   getJson: <Body>(path: string, parseBody: (json: unknown) => Body) => Promise<Body>;
+  /** Resolves when a HEAD request succeeds. */
+  requestHead: (path: string) => Promise<void>;
   /** Times out only while no data arrives. Also rejects with `StorageFullError`. */
   downloadFile: (path: string, destinationPath: string, options?: DownloadOptions) => Promise<void>;
 }
@@ -44,8 +46,10 @@ interface ApiClientOptions {
 
 function createRequestError(path: string, httpStatus: number | null, cause?: unknown): ApiError {
   return httpStatus === null
-    ? new ApiError('unreachable', `GET ${path} received no complete response`, { cause })
-    : new ApiError('badResponse', `GET ${path} returned HTTP ${httpStatus}`, { httpStatus });
+    ? new ApiError('unreachable', `Request for ${path} received no complete response`, { cause })
+    : new ApiError('badResponse', `Request for ${path} returned HTTP ${httpStatus}`, {
+        httpStatus,
+      });
 }
 
 export function createApiClient({ baseUrl, clock, files }: ApiClientOptions): ApiClient {
@@ -56,12 +60,15 @@ export function createApiClient({ baseUrl, clock, files }: ApiClientOptions): Ap
     return origin + path;
   }
 
-  async function getResponse(path: string): Promise<{ status: number; text: string }> {
+  async function getResponse(
+    path: string,
+    method: 'GET' | 'HEAD',
+  ): Promise<{ status: number; text: string }> {
     const url = resolveUrl(path);
     const controller = new AbortController();
     const cancelTimeout = clock.startTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const response = await fetch(url, { signal: controller.signal, credentials: 'omit' });
+      const response = await fetch(url, { method, signal: controller.signal, credentials: 'omit' });
       return { status: response.status, text: await response.text() };
     } catch (error) {
       throw createRequestError(path, null, error);
@@ -72,13 +79,18 @@ export function createApiClient({ baseUrl, clock, files }: ApiClientOptions): Ap
 
   return {
     async getJson(path, parseBody) {
-      const { status, text } = await getResponse(path);
+      const { status, text } = await getResponse(path, 'GET');
       if (status !== 200) throw createRequestError(path, status);
       try {
         return parseBody(JSON.parse(text));
       } catch (cause) {
         throw new ApiError('badResponse', `GET ${path} returned an invalid body`, { cause });
       }
+    },
+
+    async requestHead(path) {
+      const { status } = await getResponse(path, 'HEAD');
+      if (status !== 200) throw createRequestError(path, status);
     },
 
     async downloadFile(path, destinationPath, { signal, onProgress } = {}) {

@@ -1,9 +1,10 @@
 import type { Services } from '../services';
 import { createApiClient } from './api-client';
 import { createHttpAirspaceSource } from './http-airspace-source';
+import { createHttpTileSource } from './http-tile-source';
 import { createHttpWeatherSource } from './http-weather-source';
 
-export type ServerSources = Pick<Services, 'airspaceSource' | 'weatherSource'>;
+export type ServerSources = Pick<Services, 'airspaceSource' | 'tileSource' | 'weatherSource'>;
 
 /** Without a `baseUrl` every request fails as `notConfigured`, and the app uses its stored data. */
 export function createHttpSources(
@@ -13,6 +14,7 @@ export function createHttpSources(
   const client = createApiClient({ baseUrl, clock, files });
   return {
     airspaceSource: createHttpAirspaceSource(client),
+    tileSource: createHttpTileSource(client),
     weatherSource: createHttpWeatherSource(client),
   };
 }

@@ -6,6 +6,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useMemo } from 'react';
 
 import { ListRow, RaisedCard, Sheet } from '../../../ui';
+import { OfflineSettingsRow } from '../../offline/offline-settings-row';
 import { LoadingIndicator, NotFoundMessage } from '../details/sheet-states';
 import { useRegionCoverage } from '../use-airspace-data';
 import { DataIssueList } from './data-issue-list';
@@ -49,6 +50,9 @@ function RegionStatus({ bounds }: { bounds: BoundingBox }) {
         </RaisedCard>
       )}
       <DataIssueList coverage={isTooLarge ? null : coverage} hasGaps={hasGaps} />
+      <RaisedCard>
+        <OfflineSettingsRow />
+      </RaisedCard>
     </>
   );
 }

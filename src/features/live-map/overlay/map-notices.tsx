@@ -11,6 +11,7 @@ import { MapNotice } from '../../../map/map-notice';
 import { useRuntime } from '../../../providers/app-context';
 import { useDeviceState, useSettings, useTraffic } from '../../../providers/use-runtime-state';
 import { RADIUS } from '../../../ui';
+import { TopoNotice } from '../../offline/topo-notice';
 import { PermissionPrompt } from '../../onboarding/permission-prompt';
 import { useSourceProblems } from '../../traffic/use-source-status';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
@@ -38,6 +39,7 @@ export function MapNotices() {
       <DisabledAlertsNotice />
       <FixedSiteNotice />
       <FollowNotice />
+      <TopoNotice />
       <PermissionPrompt />
     </ScrollView>
   );

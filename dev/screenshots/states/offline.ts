@@ -1,0 +1,124 @@
+import type { AreaRequest, DownloadStatus } from '../../../src/core/offline/offline-area';
+import type { PreviewPage } from '../../automation/preview-page';
+import type { FaultName } from '../../simulator/faults/faults';
+import { clickButton } from '../page-actions';
+import type { ScreenshotState } from '../screenshot-state';
+
+type Step = (preview: PreviewPage) => Promise<unknown>;
+
+function buildRequest(name: string, bbox: AreaRequest['bbox'], maxZoom = 10): AreaRequest {
+  return { name, bbox, minZoom: 8, maxZoom };
+}
+
+const OAKLAND = buildRequest('Oakland', [-122.36, 37.68, -122.14, 37.86], 12);
+const HALF_MOON_BAY = buildRequest('Half Moon Bay', [-122.6, 37.35, -122.3, 37.6]);
+const SAN_FRANCISCO = buildRequest('San Francisco', [-122.58, 37.68, -122.3, 37.9]);
+const SOUTH_BAY = buildRequest('South Bay', [-122.3, 37.36, -121.95, 37.62], 12);
+const AIRFIELD = buildRequest('Airfield', [-122.19, 37.48, -122.17, 37.5], 12);
+const PARTLY_COVERED = buildRequest(
+  'San Pablo Bay transmission line inspection, north section',
+  [-122.5, 37.92, -122.2, 38.15],
+);
+
+function setFault(name: FaultName, isActive = true): Step {
+  return ({ setFaultActive }) => setFaultActive(name, isActive);
+}
+
+function advanceSeconds(durationS: number): Step {
+  return async ({ advanceTime, waitUntilSettled }) => {
+    await waitUntilSettled();
+    await advanceTime(durationS * 1000);
+  };
+}
+
+function pressButton(name: string): Step {
+  return ({ page }) => clickButton(page, name);
+}
+
+function addArea(request: AreaRequest, expectedStatus: DownloadStatus = 'ready'): Step {
+  return async ({ page }) => {
+    await page.evaluate((area) => window.preview?.runtime?.offlineAreas.addArea(area), request);
+    await page.waitForFunction(
+      (status) =>
+        window.preview?.runtime?.offlineAreas.list.getState().areas.at(-1)?.status === status,
+      expectedStatus,
+    );
+  };
+}
+
+function addAreaDuringFault(name: FaultName, request: AreaRequest, status?: DownloadStatus) {
+  return [setFault(name), addArea(request, status), setFault(name, false)];
+}
+
+const swipeFirstArea: Step = async ({ page }) => {
+  const { x = 0, y = 0 } = (await page.getByText(SAN_FRANCISCO.name).boundingBox()) ?? {};
+  await page.mouse.move(x + 120, y + 10);
+  await page.mouse.down();
+  await page.mouse.move(x, y + 10, { steps: 6 });
+  await page.mouse.up();
+};
+
+const panNorth: Step = async ({ page, waitUntilSettled }) => {
+  await waitUntilSettled();
+  const { x = 0, y = 0 } = (await page.getByLabel('Area size').boundingBox()) ?? {};
+  await page.mouse.move(x + 40, y + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + 400, { steps: 4 });
+  await waitUntilSettled();
+  await page.mouse.up();
+};
+
+const clearName: Step = ({ page }) => page.getByRole('textbox', { name: 'Area name' }).fill('');
+
+function createState(name: string, steps: Step[], options?: Partial<ScreenshotState>) {
+  return {
+    name: `offline-${name}`,
+    route: '/settings/offline-areas',
+    scenario: 'noTraffic',
+    timeS: 2,
+    faults: ['instantDownloads'],
+    ...options,
+    async interact(preview) {
+      for (const runStep of steps) await runStep(preview);
+    },
+  } satisfies ScreenshotState;
+}
+
+const ADD_AREA = { route: '/add-area' };
+const MAP = { route: '/', scenario: 'default', timeS: 18 } as const;
+
+export const states: ScreenshotState[] = [
+  createState('list', [
+    ...addAreaDuringFault('serverUnreachable', OAKLAND, 'failed'),
+    ...addAreaDuringFault('expiredCycle', HALF_MOON_BAY),
+    addArea(SAN_FRANCISCO),
+    setFault('instantDownloads', false),
+    addArea(SOUTH_BAY, 'downloading'),
+    advanceSeconds(8),
+  ]),
+  createState('list-empty', []),
+  createState('list-stopped', [
+    addArea(PARTLY_COVERED),
+    setFault('storageFull'),
+    addArea(OAKLAND, 'failed'),
+    setFault('offline'),
+    addArea(SOUTH_BAY, 'queued'),
+    pressButton('Pause South Bay'),
+    addArea(HALF_MOON_BAY, 'queued'),
+  ]),
+  createState('list-swipe', [addArea(HALF_MOON_BAY), addArea(SAN_FRANCISCO), swipeFirstArea]),
+  createState('list-delete', [
+    addArea(SAN_FRANCISCO),
+    pressButton('Edit'),
+    pressButton('Delete San Francisco'),
+  ]),
+  createState('add', [], ADD_AREA),
+  createState('add-partial-coverage', [panNorth], ADD_AREA),
+  createState('add-no-space', [], { ...ADD_AREA, faults: ['storageFull'] }),
+  createState('add-no-name', [clearName, pressButton('Download')], ADD_AREA),
+  createState('add-no-internet', [], { ...ADD_AREA, faults: ['offline'] }),
+  createState('add-too-large', [], { ...ADD_AREA, permissions: { location: 'denied' } }),
+  createState('map-tiles', [addArea(AIRFIELD), setFault('offline')], MAP),
+  createState('map-grid', [], { ...MAP, faults: ['offline'] }),
+  createState('map-topo-empty', [], { ...MAP, settings: { mapStyle: 'topo' } }),
+];

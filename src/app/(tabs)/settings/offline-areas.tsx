@@ -1,0 +1,1 @@
+export { OfflineAreasScreen as default } from '../../../features/offline/list/offline-areas-screen';

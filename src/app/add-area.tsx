@@ -1,0 +1,1 @@
+export { AddAreaScreen as default } from '../features/offline/add-area/add-area-screen';

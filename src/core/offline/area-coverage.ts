@@ -1,0 +1,46 @@
+import {
+  DATASET_NAMES,
+  getTilePackage,
+  listMissingDatasets,
+  type BoundingBox,
+  type Catalog,
+  type TilePackage,
+} from '@drone-airspace/contract';
+
+import type { Coordinate } from '../geo/coordinate';
+import { normalizeSignedAngleDeg } from '../geo/geodesy';
+import type { AreaExtent, CoverageLevel } from './offline-area';
+
+const SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+/** Low zooms can exist worldwide, and a package of a higher zoom costs the server 64 requests. */
+const PROBE_ZOOM = 12;
+
+/** The fractions count from the southwest corner. `bbox` can cross the antimeridian. */
+export function interpolatePosition(
+  [west, south, east, north]: BoundingBox,
+  eastFraction: number,
+  northFraction: number,
+): Coordinate {
+  return {
+    lat: south + (north - south) * northFraction,
+    lon: normalizeSignedAngleDeg(west + normalizeSignedAngleDeg(east - west) * eastFraction),
+  };
+}
+
+/** Samples a grid of positions, including the corners. */
+export function computeAirspaceCoverage(catalog: Catalog, bbox: BoundingBox): CoverageLevel {
+  const missingCounts = SAMPLE_FRACTIONS.flatMap((eastFraction) =>
+    SAMPLE_FRACTIONS.map((northFraction) => {
+      const { lat, lon } = interpolatePosition(bbox, eastFraction, northFraction);
+      return listMissingDatasets(catalog, lat, lon).length;
+    }),
+  );
+  if (missingCounts.every((count) => count === 0)) return 'complete';
+  return missingCounts.every((count) => count === DATASET_NAMES.length) ? 'none' : 'partial';
+}
+
+/** Returns the package whose existence shows that the map source covers the area's center. */
+export function getProbePackage({ bbox, maxZoom }: AreaExtent): TilePackage {
+  const { lat, lon } = interpolatePosition(bbox, 0.5, 0.5);
+  return getTilePackage(lat, lon, Math.min(PROBE_ZOOM, maxZoom));
+}

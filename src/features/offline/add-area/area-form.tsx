@@ -1,0 +1,87 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import Download from 'lucide-react-native/icons/download';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { areaNameSchema, suggestAreaName } from '../../../core/offline/area-name';
+import type { AreaSelection } from '../../../core/offline/area-selection';
+import { useRuntime } from '../../../providers/app-context';
+import { useDiscardPrompt } from '../../../providers/use-discard-prompt';
+import { Button, InlineMessage, navigateBack, SCREEN_MARGIN } from '../../../ui';
+import { SizeSummary } from '../size-summary';
+import { NameField, ZoomField, type ZoomRange } from './area-fields';
+import { useDownloadPreview } from './use-download-preview';
+
+const DEFAULT_ZOOM_RANGE: ZoomRange = [8, 13];
+
+interface AreaFormProps {
+  selection: AreaSelection;
+  /** Puts the size beside the button, to leave a short screen to the map. */
+  isCompact: boolean;
+}
+
+export function AreaForm({ selection, isCompact }: AreaFormProps) {
+  const { list, addArea } = useRuntime().offlineAreas;
+  const [zoomRange, setZoomRange] = useState(DEFAULT_ZOOM_RANGE);
+  const extent = { bbox: selection.bbox, minZoom: zoomRange[0], maxZoom: zoomRange[1] };
+  const { notice, ...sizes } = useDownloadPreview(extent, selection.isTooLarge);
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: { name: suggestAreaName(list.getState().areas.map(({ name }) => name)) },
+    resolver: yupResolver(areaNameSchema),
+  });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const saveError = errors.root?.message;
+  useDiscardPrompt(isDirty && !isSubmitSuccessful, 'This area will not be downloaded.');
+
+  // Leaves only after the render that lifts the discard prompt.
+  useEffect(() => {
+    if (isSubmitSuccessful) navigateBack();
+  }, [isSubmitSuccessful]);
+
+  const submitForm = handleSubmit(({ name }) =>
+    addArea({ ...extent, name }).catch(() =>
+      setError('root', { message: 'Could not save this area. Try again.' }),
+    ),
+  );
+
+  return (
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+        style={styles.scrollView}
+      >
+        <NameField control={control} />
+        <ZoomField range={zoomRange} onChange={setZoomRange} />
+        {saveError ? (
+          <InlineMessage kind="error" message={saveError} />
+        ) : (
+          <InlineMessage {...notice} />
+        )}
+      </ScrollView>
+      <View style={[styles.footer, isCompact && styles.compactFooter]}>
+        <SizeSummary prefix="About " {...sizes} style={isCompact && styles.compactSummary} />
+        <Button
+          icon={Download}
+          label="Download"
+          isDisabled={notice.kind === 'error'}
+          isBusy={isSubmitting || isSubmitSuccessful}
+          onPress={() => void submitForm()}
+          style={isCompact && styles.compactButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  fields: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  footer: { gap: 12, paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
+  compactFooter: { flexDirection: 'row', alignItems: 'center' },
+  compactSummary: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', flex: 1 },
+  compactButton: { paddingHorizontal: 16 },
+});

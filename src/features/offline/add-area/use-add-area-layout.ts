@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Rect } from '../../../core/geo/screen-geometry';
+import { useLayoutClass, useSidePanelWidth } from '../../../ui';
+
+const HEADER_HEIGHT = 60;
+/** Above the frame, for its size. */
+export const SIZE_LABEL_SPACE = 40;
+/** Keeps the handles off the edges, where a drag is the system's back gesture. */
+const HANDLE_MARGIN = 24;
+const MIN_REGULAR_HEIGHT = 700;
+const MAX_PANEL_HEIGHTS = { regular: 340, compact: 272 };
+const MAX_PANEL_FRACTION = 0.5;
+
+export interface AddAreaLayout {
+  /** Null when the panel is at the bottom instead. */
+  sidePanelWidth: number | null;
+  maxPanelHeight: number;
+  isCompact: boolean;
+  /** Where the frame can be, in points from the center of the screen. */
+  freeArea: Rect;
+}
+
+/** Does not depend on the panel's content, so that no message or keyboard moves the selection. */
+export function useAddAreaLayout(): AddAreaLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const { top, right, bottom } = useSafeAreaInsets();
+  const panelWidth = useSidePanelWidth();
+  const sidePanelWidth = useLayoutClass() === 'portrait' ? null : panelWidth;
+
+  return useMemo(() => {
+    const isCompact = height < MIN_REGULAR_HEIGHT;
+    const contentHeight = MAX_PANEL_HEIGHTS[isCompact ? 'compact' : 'regular'];
+    const scaledHeight = contentHeight * Math.max(1, fontScale);
+    const maxPanelHeight = Math.min(height * MAX_PANEL_FRACTION, scaledHeight) + bottom;
+    const isPortrait = sidePanelWidth === null;
+    const freeArea = {
+      left: -width / 2 + (sidePanelWidth ?? 0) + HANDLE_MARGIN,
+      top: -height / 2 + top + (isPortrait ? HEADER_HEIGHT : 8) + SIZE_LABEL_SPACE,
+      right: width / 2 - right - HANDLE_MARGIN,
+      bottom: height / 2 - (isPortrait ? maxPanelHeight : bottom) - HANDLE_MARGIN,
+    };
+    return { sidePanelWidth, maxPanelHeight, isCompact, freeArea };
+  }, [width, height, fontScale, top, right, bottom, sidePanelWidth]);
+}

@@ -1,0 +1,85 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import { joinText } from '../../../core/descriptions/join-text';
+import {
+  isAreaStale,
+  type AreaContents,
+  type DownloadFailure,
+  type DownloadProgress,
+  type OfflineArea,
+} from '../../../core/offline/offline-area';
+import { formatSize } from '../../../core/units/format-size';
+import { formatDuration } from '../../../core/units/format-time';
+import type { ColorName } from '../../../ui';
+
+const REMAINING_TIME_STEP_MS = 5000;
+
+export interface AreaLine {
+  text: string;
+  color?: ColorName;
+}
+
+const FAILURE_TEXTS: Record<DownloadFailure, { reason: string; hint: string }> = {
+  unreachable: { reason: 'Connection lost', hint: 'Resumes by itself when it can connect.' },
+  badResponse: { reason: 'Server problem', hint: 'Resumes by itself when the server recovers.' },
+  corruptPackage: { reason: 'Damaged download', hint: 'Try another network, then resume.' },
+  notConfigured: { reason: 'No server', hint: 'This build has no server address.' },
+  storageFull: { reason: 'Storage is full', hint: 'Free up space, then resume.' },
+  storageFailed: { reason: 'Could not save', hint: 'Restart the app, then resume.' },
+};
+
+function formatDate(date: number | string, nowEpochMs: number): string {
+  return format(date, isSameYear(date, nowEpochMs) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+function formatStoredShare({ storedBytes, totalBytes }: DownloadProgress): string {
+  return `${formatSize(storedBytes).replace(' MB', '')} of ${formatSize(totalBytes)}`;
+}
+
+function formatRemainingTime({ remainingMs }: DownloadProgress): string | null {
+  if (remainingMs === null || remainingMs === 0) return null;
+  const stepCount = Math.ceil(remainingMs / REMAINING_TIME_STEP_MS);
+  return `${formatDuration(stepCount * REMAINING_TIME_STEP_MS)} left`;
+}
+
+function describeAirspace(area: OfflineArea, contents: AreaContents, nowEpochMs: number): AreaLine {
+  const { id, effectiveTo } = contents.airspaceCycle;
+  if (contents.airspaceCoverage === 'none') return { text: 'No airspace data', color: 'caution' };
+  if (isAreaStale(area, nowEpochMs)) return { text: `Cycle ${id} has ended`, color: 'caution' };
+  return { text: `Cycle ${id} · until ${formatDate(effectiveTo, nowEpochMs)}` };
+}
+
+/** Returns the lines under an area's name. */
+export function describeArea(area: OfflineArea, nowEpochMs: number, isOnline: boolean): AreaLine[] {
+  const { status, failure, progress, contents } = area;
+  if (status === 'ready' && contents !== null) {
+    const text = joinText([
+      formatSize(contents.sizeBytes),
+      formatDate(contents.downloadedAtEpochMs, nowEpochMs),
+      contents.isSample ? 'Sample' : null,
+    ]);
+    return [{ text }, describeAirspace(area, contents, nowEpochMs)];
+  }
+  const text = contents === null ? formatStoredShare(progress) : 'Airspace update';
+  if (status === 'downloading') return [{ text: joinText([text, formatRemainingTime(progress)]) }];
+  if (status === 'paused') return [{ text }, { text: 'Paused' }];
+  if (failure) return [{ text }, { text: FAILURE_TEXTS[failure].reason, color: 'warning' }];
+  return [{ text }, { text: isOnline ? 'Next in line' : 'Waiting for internet' }];
+}
+
+/** Says what happens next with a download that has stopped. */
+export function describeNextStep({ failure, contents }: OfflineArea): string {
+  const keptData = contents && `Cycle ${contents.airspaceCycle.id} stays in use for now.`;
+  if (failure !== null) return joinText([FAILURE_TEXTS[failure].hint, keptData], ' ');
+  return keptData ?? 'It will continue where it stopped.';
+}
+
+/** Says what a downloaded area lacks, if anything. */
+export function describeGaps({ hasTiles, airspaceCoverage }: AreaContents): string | null {
+  const gaps = [
+    hasTiles ? null : 'No topo map exists for this area.',
+    airspaceCoverage === 'partial' ? 'Airspace data is incomplete here.' : null,
+  ];
+  return joinText(gaps, ' ') || null;
+}

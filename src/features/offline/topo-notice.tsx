@@ -1,0 +1,26 @@
+import Mountain from 'lucide-react-native/icons/mountain';
+import { useStore } from 'zustand';
+
+import { MapNotice } from '../../map/map-notice';
+import { useRuntime } from '../../providers/app-context';
+import { useSettings } from '../../providers/use-runtime-state';
+import { openOfflineAreas } from './offline-routes';
+
+/** Explains why the Topo style shows only a grid. */
+export function TopoNotice() {
+  const isTopoStyle = useSettings((settings) => settings.mapStyle === 'topo');
+  const hasNoArea = useStore(
+    useRuntime().offlineAreas.list,
+    ({ loadStatus, areas }) => loadStatus !== 'loading' && areas.length === 0,
+  );
+  if (!isTopoStyle || !hasNoArea) return null;
+  return (
+    <MapNotice
+      icon={Mountain}
+      color="accent"
+      title="No topo map yet"
+      message="Download an area to see it"
+      action={{ label: 'Areas', accessibilityLabel: 'Offline areas', onPress: openOfflineAreas }}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+import { useRuntime, useServices } from '../../providers/app-context';
+import { useIsScreenVisible, useLiveStore } from '../../providers/screen-visibility';
+
+/** Returns null while unknown. Reads again after a download, a deletion or a return to the app. */
+export function useFreeBytes(): number | null {
+  const { files } = useServices();
+  const usedBytes = useLiveStore(useRuntime().offlineAreas.usedBytes, (value) => value);
+  const isScreenVisible = useIsScreenVisible();
+  const [freeBytes, setFreeBytes] = useState<number | null>(null);
+  useEffect(() => {
+    files.getFreeBytes().then(setFreeBytes, () => setFreeBytes(null));
+  }, [files, usedBytes, isScreenVisible]);
+  return freeBytes;
+}

@@ -1,0 +1,14 @@
+import type { TilePackage } from '@drone-airspace/contract';
+
+import type { DownloadOptions } from './files';
+
+/** Each method resolves to false when the package has no tile, and rejects with `ApiError`. */
+export interface TileSource {
+  hasPackage: (tilePackage: TilePackage) => Promise<boolean>;
+  /** Saves the package's ZIP archive. Also rejects with `StorageFullError`. */
+  downloadPackage: (
+    tilePackage: TilePackage,
+    destinationPath: string,
+    options?: DownloadOptions,
+  ) => Promise<boolean>;
+}
