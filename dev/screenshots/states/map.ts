@@ -15,9 +15,10 @@ function pressButtons(...names: (string | RegExp)[]) {
 async function panMap({ page }: PreviewPage): Promise<void> {
   const box = await page.getByLabel('Your position', { exact: true }).boundingBox();
   if (box === null) throw new Error('The ownship marker is not visible');
-  await page.mouse.move(box.x - 30, box.y);
+  // The preview map misses a release over a control, so the drag stays on the open map.
+  await page.mouse.move(box.x - 150, box.y - 60);
   await page.mouse.down();
-  await page.mouse.move(box.x + 150, box.y + 60, { steps: 8 });
+  await page.mouse.move(box.x + 40, box.y - 150, { steps: 8 });
   await page.mouse.up();
 }
 

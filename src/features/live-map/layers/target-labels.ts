@@ -51,6 +51,10 @@ function createSquare(center: Point, radius: number): Rect {
   return createCenteredRect(center, { width: 2 * radius, height: 2 * radius });
 }
 
+function createSymbolRect(marker: TargetMarker): Rect {
+  return createSquare(marker.point, getSymbolRadius(marker));
+}
+
 interface LabelScene {
   viewport: Viewport;
   freeArea: Rect | null;
@@ -86,11 +90,14 @@ export function placeTargetLabels(
   const project = (coordinate: Coordinate) => projectCoordinate(viewport, coordinate);
   const requests = markers.slice(0, MAX_LABEL_COUNT).map((marker) => createRequest(marker, scene));
   const ownshipRect = ownshipPosition && createSquare(project(ownshipPosition), OWNSHIP_RADIUS);
+  const warningRects = markers
+    .filter(({ target }) => target.alertLevel === 'warning')
+    .map(createSymbolRect);
   return placeLabels(requests, {
     bounds: freeArea ?? createViewRect(viewport),
-    hardObstacles: [ownshipRect, controlsArea].filter((rect) => rect !== null),
+    hardObstacles: [ownshipRect, controlsArea, ...warningRects].filter((rect) => rect !== null),
     softObstacles: [
-      ...markers.map((marker) => createSquare(marker.point, getSymbolRadius(marker))),
+      ...markers.map(createSymbolRect),
       ...markers.flatMap(({ target: { operator } }) =>
         operator ? [createSquare(project(operator.position), OPERATOR_RADIUS)] : [],
       ),

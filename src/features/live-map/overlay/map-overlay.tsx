@@ -51,8 +51,9 @@ export const MapOverlay = memo(function MapOverlay() {
 });
 
 function PortraitLayout() {
-  const { width, height } = useWindowDimensions();
-  const isSmall = width < MIN_FULL_BANNER_WINDOW.width || height < MIN_FULL_BANNER_WINDOW.height;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isSmall =
+    width / fontScale < MIN_FULL_BANNER_WINDOW.width || height < MIN_FULL_BANNER_WINDOW.height;
   return (
     <>
       <BannerStack isCompact={isSmall} />

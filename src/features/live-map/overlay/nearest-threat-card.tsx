@@ -34,7 +34,7 @@ export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean 
           style={styles.listButton}
         >
           <Icon icon={List} color="textSecondary" size={18} />
-          <Text weight="medium" style={styles.summary}>
+          <Text weight="medium" maxFontSizeMultiplier={1.4} style={styles.summary}>
             {summary}
           </Text>
           <Icon icon={ChevronRight} color="textSecondary" size={18} />
