@@ -1,5 +1,3 @@
-import { crc32, deflateRawSync } from 'node:zlib';
-
 import {
   AIRSPACE_MANIFEST_FILE_NAME,
   airspaceManifestSchema,
@@ -7,38 +5,20 @@ import {
   type CellFeatures,
   type PackageLayer,
 } from '@drone-airspace/contract';
-import { strFromU8, unzipSync, Zip, type ZipInputFile } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 
 /** ZIP stores local time. A constant makes equal content give an equal archive. */
 const ENTRY_TIME = new Date(2000, 0, 1);
-const DEFLATE_METHOD = 8;
 
-/**
- * Compresses with zlib, which is faster than fflate. It is synchronous because buffers that outlive
- * an await stay in memory until a full garbage collection.
- */
+/** Node's zlib, with one context per file, adds about 200 MB to the peak of a national import. */
 export function createPackageArchive(textByFileName: Record<string, string>) {
-  const chunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error !== null) throw error;
-    chunks.push(chunk);
-  });
-  let unpackedSizeBytes = 0;
-  for (const [filename, text] of Object.entries(textByFileName)) {
-    const bytes = Buffer.from(text);
-    const file: ZipInputFile = {
-      filename,
-      size: bytes.length,
-      crc: crc32(bytes),
-      compression: DEFLATE_METHOD,
-      mtime: ENTRY_TIME,
-    };
-    zip.add(file);
-    file.ondata?.(null, deflateRawSync(bytes), true);
-    unpackedSizeBytes += bytes.length;
-  }
-  zip.end();
-  return { archive: Buffer.concat(chunks), unpackedSizeBytes };
+  const files = Object.entries(textByFileName).map(
+    ([name, text]) => [name, Buffer.from(text)] as const,
+  );
+  return {
+    archive: Buffer.from(zipSync(Object.fromEntries(files), { level: 3, mtime: ENTRY_TIME })),
+    unpackedSizeBytes: files.reduce((total, [, bytes]) => total + bytes.length, 0),
+  };
 }
 
 export function parsePackageArchive(archive: Uint8Array): CellFeatures {
