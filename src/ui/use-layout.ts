@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_REGULAR_WIDTH = 360;
+const MAX_REGULAR_FONT_SCALE = 1.3;
 const MIN_TABLET_WIDTH = 720;
 const MIN_TABLET_HEIGHT = 560;
 const MIN_SIDE_PANEL_WIDTH = 320;
@@ -19,6 +20,10 @@ export function useLayoutClass(): LayoutClass {
 /** Returns true on the narrowest phones, where decoration gives way to text. */
 export function useIsNarrowWindow(): boolean {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+}
+
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
 }
 
 /** Returns the width of a panel at the left edge, including the safe area. */

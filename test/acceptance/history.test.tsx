@@ -19,7 +19,7 @@ async function openReplay(rowName = /B904.*has a sighting/) {
   return app;
 }
 
-const getScrubber = () => screen.getByRole('slider', { name: 'Replay time' });
+const getScrubber = () => screen.getByRole('adjustable', { name: 'Replay time' });
 const getReplayedPosition = () => screen.getByLabelText(/recorded position/).props.coordinate;
 
 describe('a recorded flight', () => {

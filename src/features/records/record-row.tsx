@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import Eye from 'lucide-react-native/icons/eye';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { joinText } from '../../core/descriptions/join-text';
 import { getTargetName } from '../../core/descriptions/target-identity';
@@ -17,11 +17,11 @@ import {
   Tile,
   Touchable,
   TrafficGlyph,
+  useIsLargeText,
   useIsNarrowWindow,
 } from '../../ui';
 
 const GLYPH_EXTENT = 44;
-const MAX_TILE_FONT_SCALE = 1.3;
 
 interface RecordTileProps {
   /** Null for a visual sighting. */
@@ -59,8 +59,8 @@ interface RecordRowProps extends RecordTileProps {
 /** The row of a history entry or of a sighting. */
 export function RecordRow(props: RecordRowProps) {
   const { identity, alertLevel = 'none', epochMs, summary, hasSighting = false, onPress } = props;
-  const { fontScale } = useWindowDimensions();
-  const hasTile = !useIsNarrowWindow() && fontScale <= MAX_TILE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
+  const hasTile = !useIsNarrowWindow() && !isLargeText;
   const time = format(epochMs, 'h:mm a');
   const accessibilityLabel = joinText(
     [
@@ -85,7 +85,7 @@ export function RecordRow(props: RecordRowProps) {
             variant="caption"
             color="textSecondary"
             isNumeric
-            style={fontScale <= MAX_TILE_FONT_SCALE && styles.time}
+            style={!isLargeText && styles.time}
           >
             {time}
           </Text>

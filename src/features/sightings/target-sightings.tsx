@@ -8,7 +8,7 @@ import type { Target } from '../../core/traffic/target';
 import { useRuntime, useServices } from '../../providers/app-context';
 import { useTraffic } from '../../providers/use-runtime-state';
 import { toEpochMs } from '../../runtime/to-epoch-ms';
-import { Button } from '../../ui';
+import { Button, useIsNarrowWindow } from '../../ui';
 import { useRecordQuery } from '../records/use-record-query';
 import { RelatedSightings } from './related-sightings';
 import { openSightingForm } from './sighting-routes';
@@ -30,6 +30,7 @@ export function useEntryId(targetKey: string): string | null {
 export function LogButton({ target, entryId }: LoggedTargetProps) {
   const { clock } = useServices();
   const { history, traffic } = useRuntime();
+  const isNarrow = useIsNarrowWindow();
 
   function logTarget(): void {
     const { alertCenter } = traffic.snapshot.getState();
@@ -49,7 +50,7 @@ export function LogButton({ target, entryId }: LoggedTargetProps) {
   return (
     <Button
       variant="secondary"
-      icon={NotebookPen}
+      icon={isNarrow ? undefined : NotebookPen}
       label="Log"
       accessibilityLabel="Log sighting"
       onPress={logTarget}

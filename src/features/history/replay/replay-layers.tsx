@@ -1,27 +1,49 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
 import { getTargetName } from '../../../core/descriptions/target-identity';
 import { listKnownHeights } from '../../../core/history/target-state';
-import { computeReplayFrame, listDrawnSegments } from '../../../core/history/track';
+import {
+  computeReplayFrame,
+  listDrawnSegments,
+  type TrackPoint,
+} from '../../../core/history/track';
 import { formatLength } from '../../../core/units/format-quantity';
 import { MapLabel } from '../../../map/map-label';
 import { RingShape } from '../../../map/ring-shape';
 import { useUnits } from '../../../providers/use-runtime-state';
+import type { ColorName } from '../../../ui';
 import { RecordedTarget, TrackLines } from '../../records/track-layers';
 import { useElapsedMs, type ReplayProps } from './use-playback';
 
 const LABEL_OFFSET_Y = 34;
 
-/** The whole track, the part that has been flown, and the target at the current time. */
+interface TrackProgressProps {
+  points: readonly TrackPoint[];
+  flownUntilMs: number;
+  color: ColorName;
+}
+
+/** The whole track, with the part that has been flown drawn stronger. */
+const TrackProgress = memo(function TrackProgress({
+  points,
+  flownUntilMs,
+  color,
+}: TrackProgressProps) {
+  const segments = useMemo(() => listDrawnSegments(points), [points]);
+  const flownSegments = segments.map((segment) =>
+    segment.filter(({ elapsedMs }) => elapsedMs <= flownUntilMs),
+  );
+  return (
+    <>
+      <TrackLines segments={segments} color={color} opacity={0.3} />
+      <TrackLines segments={flownSegments} color={color} opacity={0.9} />
+    </>
+  );
+});
+
 export function ReplayLayers({ track: { entry, points }, playback }: ReplayProps) {
   const units = useUnits();
   const frame = computeReplayFrame(points, useElapsedMs(playback));
-  const pointElapsedMs = frame?.point.elapsedMs ?? 0;
-  const segments = useMemo(() => listDrawnSegments(points), [points]);
-  const flownSegments = useMemo(
-    () => segments.map((segment) => segment.filter(({ elapsedMs }) => elapsedMs <= pointElapsedMs)),
-    [segments, pointElapsedMs],
-  );
   if (frame === null) return null;
 
   const { identity } = entry;
@@ -35,8 +57,7 @@ export function ReplayLayers({ track: { entry, points }, playback }: ReplayProps
       {point.alertCenter && (
         <RingShape kind="warning" {...point.alertCenter} radiusNm={entry.warningRangeNm} />
       )}
-      <TrackLines segments={segments} color={identity.kind} opacity={0.3} />
-      <TrackLines segments={flownSegments} color={identity.kind} opacity={0.9} />
+      <TrackProgress points={points} flownUntilMs={point.elapsedMs} color={identity.kind} />
       <RecordedTarget {...point} identity={identity} position={position} color={color} />
       <MapLabel
         coordinate={position}

@@ -13,6 +13,7 @@ import {
   Screen,
   ScreenScrollView,
   SheetFrame,
+  useIsLargeText,
   useSheetCoverage,
 } from '../../../ui';
 import { UnloadedScreen } from '../../records/query-states';
@@ -47,6 +48,7 @@ export function ReplayScreen() {
 function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sighting[] }) {
   const playback = usePlayback(track);
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { left, bottom: maxSheetHeight } = useSheetCoverage();
   const [playerHeight, setPlayerHeight] = useState(ESTIMATED_PLAYER_HEIGHT);
   const minSheetHeight = playerHeight + PLAYER_MARGIN + useSafeAreaInsets().bottom;
@@ -81,10 +83,11 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
           onLayout={(event) => setPlayerHeight(Math.round(event.nativeEvent.layout.height))}
         >
           <EntryHeading track={track} />
-          <EntryMetrics entry={track.entry} />
+          {!isLargeText && <EntryMetrics entry={track.entry} />}
           <Scrubber track={track} playback={playback} />
           <PlaybackControls playback={playback} />
         </View>
+        {isLargeText && <EntryMetrics entry={track.entry} />}
         {details}
       </SheetFrame>
     </View>

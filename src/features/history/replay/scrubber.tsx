@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path } from 'react-native-svg';
 
@@ -7,7 +7,7 @@ import { formatDatumHeight, formatElapsedTime } from '../../../core/history/desc
 import { computeHeightProfile, type HeightProfile } from '../../../core/history/height-profile';
 import { computeReplayFrame } from '../../../core/history/track';
 import { useUnits } from '../../../providers/use-runtime-state';
-import { Text, useTheme, type ColorName } from '../../../ui';
+import { createAdjustableProps, Text, useTheme, type ColorName } from '../../../ui';
 import { useElapsedMs, type ReplayProps } from './use-playback';
 
 const CHART_HEIGHT = 84;
@@ -16,7 +16,6 @@ const CURSOR_SIZE = 12;
 const PROFILE_TOP = 18;
 const PROFILE_BOTTOM = CHART_HEIGHT - CURSOR_SIZE / 2;
 const ACCESSIBILITY_STEP_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartProps {
   profile: HeightProfile | null;
@@ -85,23 +84,16 @@ function Cursor({ track: { entry, points }, playback, profile, width }: ReplayPr
     profile && frame && !frame.isSignalLost ? frame.point.heightsFt[profile.maxHeight.datum] : null;
   const top = profile && heightFt !== null ? profile.projectHeight(heightFt) : PROFILE_BOTTOM;
   const left = (width * elapsedMs) / Math.max(1, entry.durationMs);
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    playback.seekTo(elapsedMs + (direction * entry.durationMs) / ACCESSIBILITY_STEP_COUNT);
-  }
+  const stepMs = entry.durationMs / ACCESSIBILITY_STEP_COUNT;
 
   return (
     <View
-      accessible
-      role="slider"
+      {...createAdjustableProps((step) => playback.seekTo(elapsedMs + step * stepMs))}
       aria-label="Replay time"
       aria-valuemin={0}
       aria-valuemax={Math.round(entry.durationMs / 1000)}
       aria-valuenow={Math.round(elapsedMs / 1000)}
       aria-valuetext={`${formatElapsedTime(elapsedMs)} of ${formatElapsedTime(entry.durationMs)}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
       style={StyleSheet.absoluteFill}
     >
       <View style={[styles.cursorLine, { left, backgroundColor }]} />

@@ -16,7 +16,15 @@ import { formatCountdown } from '../../../core/descriptions/target-status';
 import type { Target } from '../../../core/traffic/target';
 import { formatAge } from '../../../core/units/format-time';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
-import { Button, closeSheet, IconTile, InlineMessage, Sheet, Text } from '../../../ui';
+import {
+  Button,
+  closeSheet,
+  IconTile,
+  InlineMessage,
+  Sheet,
+  Text,
+  useIsNarrowWindow,
+} from '../../../ui';
 import {
   LogButton,
   TargetSightings,
@@ -82,6 +90,7 @@ function LiveContent({
   onToggleFollow,
 }: FollowProps & LoggedTargetProps) {
   const units = useUnits();
+  const isNarrow = useIsNarrowWindow();
   const muteButtonProps = useTargetMute(target);
   const muteCountdown = useTraffic(({ nowMs }) =>
     target.mutedUntilMs === null ? null : formatCountdown(target.mutedUntilMs - nowMs),
@@ -92,13 +101,18 @@ function LiveContent({
       <View style={styles.actions}>
         <Button
           variant={isFollowed ? 'tonal' : 'primary'}
-          icon={Crosshair}
+          icon={isNarrow ? undefined : Crosshair}
           label={isFollowed ? 'Unfollow' : 'Follow'}
           isDisabled={target.position === null}
           onPress={onToggleFollow}
           style={styles.action}
         />
-        <Button variant="secondary" {...muteButtonProps} style={styles.action} />
+        <Button
+          variant="secondary"
+          {...muteButtonProps}
+          icon={isNarrow ? undefined : muteButtonProps.icon}
+          style={styles.action}
+        />
         <LogButton target={target} entryId={entryId} />
       </View>
       {muteCountdown !== null && <InlineMessage message={`Muted for another ${muteCountdown}`} />}
