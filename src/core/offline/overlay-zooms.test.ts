@@ -10,7 +10,7 @@ describe('listOverlayZooms', () => {
 
   it('puts the highest complete zoom under an incomplete one', () => {
     const area = buildAreaRequest({ bbox: [-122.6, 37.2, -121.8, 37.9], maxZoom: 14 });
-    const hasTiles = ({ zoom, row }) => zoom < 12 || (zoom === 12 && row === 198);
+    const hasTiles = ({ zoom, row }) => zoom < 12 || (zoom === 12 && row === 396);
 
     expect(listOverlayZooms([area], hasTiles)).toEqual([11, 12]);
   });

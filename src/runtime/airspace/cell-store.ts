@@ -141,9 +141,13 @@ export function createCellStore({ services, database, isCellInUse }: CellStoreOp
 
     holdCells: (holderId: string, cellIds: readonly string[]) =>
       enqueueChange(async () => {
-        const previousCellIds = await repository.replaceHolds(holderId, cellIds);
-        const evictableCells = await listEvictableCells();
-        await deleteCells(evictableCells.filter(({ cellId }) => previousCellIds.includes(cellId)));
+        const exclusiveCellIds = await repository.getExclusiveCellIds(holderId);
+        const releasedIds = exclusiveCellIds.filter(
+          (id) => !cellIds.includes(id) && !isCellInUse(id),
+        );
+        // The holds change last, so that a call repeated after a kill still deletes these cells.
+        await deleteCells(listCells().filter(({ cellId }) => releasedIds.includes(cellId)));
+        await repository.replaceHolds(holderId, cellIds);
       }),
   };
 }

@@ -52,8 +52,16 @@ export function createCellRepository({ read, write }: AppDatabase) {
         return new Set(holds.map((hold) => hold.cellId));
       }),
 
-    /** Resolves to the IDs of the cells that `holderId` held before. */
-    replaceHolds: (holderId: string, cellIds: readonly string[]): Promise<string[]> =>
+    /** Resolves to the IDs of the cells that only `holderId` holds. */
+    getExclusiveCellIds: (holderId: string): Promise<string[]> =>
+      read(async (database) => {
+        const holds = await getHolds(database).query().fetch();
+        const otherHolds = holds.filter((hold) => hold.holderId !== holderId);
+        const otherCellIds = new Set(otherHolds.map((hold) => hold.cellId));
+        return holds.map((hold) => hold.cellId).filter((cellId) => !otherCellIds.has(cellId));
+      }),
+
+    replaceHolds: (holderId: string, cellIds: readonly string[]): Promise<void> =>
       write(async (database) => {
         const holds = getHolds(database);
         const previousHolds = await holds.query(Q.where('holder_id', holderId)).fetch();
@@ -63,7 +71,6 @@ export function createCellRepository({ read, write }: AppDatabase) {
             holds.prepareCreate((hold) => Object.assign(hold, { holderId, cellId })),
           ),
         ]);
-        return previousHolds.map((hold) => hold.cellId);
       }),
   };
 }

@@ -7,14 +7,16 @@ import { useRuntime, useServices } from '../../../providers/app-context';
 import { getTilePath } from '../../../runtime/offline/tile-files';
 import { applyOpacity, Icon, RADIUS, useTheme } from '../../../ui';
 
-const DIMMING_OPACITIES = { dark: 0.5, light: 0 };
+const DIMMING_OPACITIES = { dark: 0.2, light: 0 };
 
 /** The area's own tiles, or an icon until they have arrived. */
 export function AreaThumbnail({ area, size }: { area: OfflineArea; size: number }) {
   const { files } = useServices();
   const { hasTile } = useRuntime().offlineAreas;
   const { name: themeName, colors } = useTheme();
-  const tiles = listThumbnailTiles(area).filter(hasTile);
+  const allTiles = listThumbnailTiles(area);
+  const isComplete = area.contents !== null || allTiles.every(hasTile);
+  const tiles = isComplete ? allTiles.filter(hasTile) : [];
   const cover = {
     backgroundColor: applyOpacity(colors.background, DIMMING_OPACITIES[themeName]),
     borderColor: colors.border,

@@ -51,7 +51,7 @@ export function OfflineAreasScreen() {
           <EmptyState
             illustration={<AreaIllustration />}
             title="No offline areas yet"
-            message="Download the topo map, airspace and obstructions for where you fly. They also work on a receiver’s Wi-Fi, which has no internet."
+            message="Keep the topo map, airspace and obstructions for where you fly, for when you have no signal or are on a receiver’s Wi-Fi."
           />
         )}
         {hasAreas && <StorageCard />}
