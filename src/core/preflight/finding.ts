@@ -46,6 +46,7 @@ export const STATUS_LABELS: Record<FindingStatus, string> = {
 export const TOPIC_NAMES = {
   position: 'your position',
   airspace: 'airspace',
+  adjacentAirspace: 'nearby airspace',
   airspaceFloor: 'the airspace floor',
   specialAirspace: 'special airspace',
   tfr: 'TFRs',

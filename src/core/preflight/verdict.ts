@@ -12,7 +12,7 @@ export const VERDICT_TITLES: Record<VerdictStatus, string> = {
 
 export const UNCHECKED_ITEMS_TEXT =
   'Other NOTAMs, parks and wildlife areas, and state, local and property rules.';
-export const DISCLAIMER_TEXT = 'This check is advisory. It grants no authorization to fly.';
+export const DISCLAIMER_TEXT = 'This check grants no authorization to fly.';
 
 export interface Verdict {
   status: VerdictStatus;
@@ -65,7 +65,7 @@ export function computeVerdict(findings: readonly Finding[]): Verdict {
       return {
         status: 'clear',
         message: 'Nothing in the airspace, TFR or weather data limits this flight.',
-        note: 'Other NOTAMs, parks and local rules are not checked.',
+        note: 'Not checked: other NOTAMs, parks, local rules.',
       };
   }
 }

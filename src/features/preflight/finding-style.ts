@@ -32,6 +32,7 @@ export const STATUS_COLORS: Record<FindingStatus, ColorName> = {
 export const TOPIC_ICONS: Record<FindingTopic, LucideIcon> = {
   position: LocateOff,
   airspace: Layers,
+  adjacentAirspace: Layers,
   airspaceFloor: Layers,
   specialAirspace: Shield,
   tfr: Timer,

@@ -1,9 +1,14 @@
 import type { AirspaceFeature } from '@drone-airspace/contract';
 
 import { formatLimits } from '../../airspace/format-limits';
-import { formatVolumeName } from '../../airspace/format-names';
+import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../airspace/format-names';
 import { sortByAltitude } from '../../airspace/vertical-extent';
-import { isClassAirspace, requiresAuthorization, type Volume } from '../../airspace/volume';
+import {
+  getVolumeType,
+  isClassAirspace,
+  requiresAuthorization,
+  type Volume,
+} from '../../airspace/volume';
 import { joinText } from '../../descriptions/join-text';
 import { formatLength } from '../../units/format-quantity';
 import type { Finding, PreflightInput } from '../finding';
@@ -69,7 +74,10 @@ function describeNoAuthorization(input: PreflightInput): Finding {
     status: 'clear',
     title: isInside ? 'Class E, no authorization' : 'Outside airport airspace',
     subtitle: volume
-      ? joinText([formatVolumeName(volume), formatLimits(volume.properties, input.units)])
+      ? joinText([
+          VOLUME_TYPE_NAMES[getVolumeType(volume)],
+          formatLimits(volume.properties, input.units),
+        ])
       : 'No controlled airspace is charted over this spot',
     explanation:
       'Part 107 requires authorization in Class B, C and D, and in the Class E surface area of an airport. Class E extensions and transition areas need none.',
@@ -89,7 +97,7 @@ export function checkControlledAirspace(input: PreflightInput): Finding[] {
     .filter(({ feature }) => requiresAuthorization(feature.properties))
     .map((nearby): Finding => ({
       ...describeVolume(nearby.feature),
-      topic: 'airspace',
+      topic: 'adjacentAirspace',
       status: needsAuthorization ? 'info' : 'caution',
       subtitle: `Surface area begins ${formatOffset(nearby, units)}`,
       explanation: 'This spot is outside it, but close. Crossing its edge needs authorization.',

@@ -68,10 +68,12 @@ function assessEntry(volume: AirspaceFeature, input: PreflightInput): Assessment
 
 function checkOverheadVolume(volume: AirspaceFeature, input: PreflightInput): Finding {
   const { type, floor } = volume.properties;
+  const limits =
+    floor.reference === 'surface' ? null : formatLimits(volume.properties, input.units);
   const description = {
     ...describeVolume(volume),
     topic: 'specialAirspace',
-    subtitle: joinText([VOLUME_TYPE_NAMES[type], formatLimits(volume.properties, input.units)]),
+    subtitle: joinText([VOLUME_TYPE_NAMES[type], limits]),
   } as const;
   switch (compareWithFloor(floor, input)) {
     case 'inside':
