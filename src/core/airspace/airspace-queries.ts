@@ -1,17 +1,14 @@
 import {
-  findNextTfrWindow,
   getCellId,
   getFacilityCellIndex,
   listCellIds,
   type AirportFeature,
-  type AirspaceFeature,
   type FacilityMapProperties,
-  type ObstructionFeature,
 } from '@drone-airspace/contract';
 
 import type { Coordinate } from '../geo/coordinate';
 import { computeBearingDeg, computeDistanceNm } from '../geo/geodesy';
-import { containsCoordinate, findNearestCoordinate } from './area-index';
+import { containsCoordinate } from './area-index';
 import { findAirspaceAt, getFeaturePosition, searchFeatures, type CellIndex } from './cell-index';
 import { computeCoverage, type AirspaceCell, type AirspaceCoverage } from './coverage';
 import { computeRadiusBounds, getPointBounds } from './feature-geometry';
@@ -49,15 +46,11 @@ export interface Nearby<Feature> {
   bearingDeg: number;
 }
 
-/** Each list is sorted by distance. */
 export interface NearbyReport {
   /** False when a part of the radius lies in a cell that is not on the device. */
   isComplete: boolean;
+  /** Sorted by distance. */
   airports: Nearby<AirportFeature>[];
-  obstructions: Nearby<ObstructionFeature>[];
-  stadiums: Nearby<AirspaceFeature>[];
-  /** Active and upcoming. */
-  tfrs: Nearby<TfrVolume>[];
 }
 
 export function listIndexes({ cells }: AirspaceData): CellIndex[] {
@@ -144,18 +137,8 @@ export function createNearbyReport(
   radiusNm: number,
 ): NearbyReport {
   const bounds = computeRadiusBounds(center, radiusNm);
-  const getNearestPoint = ({ geometry }: Volume) => findNearestCoordinate(geometry, center);
-  const stadiums = searchFeatures(listIndexes(data), 'airspace', bounds).filter(
-    ({ properties }) => properties.type === 'stadium',
-  );
-  const tfrs = data.tfrIndex
-    .searchItems(bounds)
-    .filter(({ properties }) => findNextTfrWindow(properties.schedules, data.epochMs) !== null);
   return {
     isComplete: listCellIds(bounds).every((cellId) => data.cells.has(cellId)),
     airports: listNearbyAirports(data, center, radiusNm),
-    obstructions: listNearbyObstructions(data, center, radiusNm),
-    stadiums: selectNearby(stadiums, getNearestPoint, center, radiusNm),
-    tfrs: selectNearby(tfrs, getNearestPoint, center, radiusNm),
   };
 }

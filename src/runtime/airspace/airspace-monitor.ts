@@ -1,6 +1,6 @@
 import type { BoundingBox } from '@drone-airspace/contract';
 
-import type { AirspaceData, NearbyReport, PointReport } from '../../core/airspace/airspace-queries';
+import type { AirspaceData, PointReport } from '../../core/airspace/airspace-queries';
 import type { AirspaceCatalog } from '../../core/airspace/coverage';
 import type { Coordinate } from '../../core/geo/coordinate';
 import type { DownloadOptions } from '../../services/files';
@@ -24,7 +24,6 @@ export interface AirspaceMonitor {
    */
   queryRegion: (bounds: BoundingBox) => Promise<AirspaceData>;
   queryPoint: (position: Coordinate) => Promise<PointReport>;
-  queryNearby: (center: Coordinate, radiusNm: number) => Promise<NearbyReport>;
   /** Downloads and updates the cells of `bounds` while online, until unsubscribed. */
   watchRegion: (bounds: BoundingBox) => Unsubscribe;
   /** Fetches the TFRs and the watched cells now. A failure shows in `tfrs` and `sync`. */

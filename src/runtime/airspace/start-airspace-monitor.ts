@@ -1,11 +1,7 @@
 import { getAiracCycle, type BoundingBox } from '@drone-airspace/contract';
 import { createStore } from 'zustand/vanilla';
 
-import {
-  createNearbyReport,
-  createPointReport,
-  type AirspaceData,
-} from '../../core/airspace/airspace-queries';
+import { createPointReport, type AirspaceData } from '../../core/airspace/airspace-queries';
 import type { AirspaceCell } from '../../core/airspace/coverage';
 import { computeRadiusBounds, getPointBounds } from '../../core/airspace/feature-geometry';
 import { listRegionCellIds } from '../../core/airspace/region-cells';
@@ -121,12 +117,6 @@ export function startAirspaceMonitor(options: AirspaceMonitorOptions): AirspaceM
     queryRegion,
     queryPoint: async (position) =>
       createPointReport(await queryRegion(getPointBounds(position)), position),
-    queryNearby: async (center, radiusNm) =>
-      createNearbyReport(
-        await queryRegion(computeRadiusBounds(center, radiusNm)),
-        center,
-        radiusNm,
-      ),
     watchRegion(bounds) {
       const cellIds = listRegionCellIds(bounds);
       watchedRegions.add(cellIds);
