@@ -18,6 +18,8 @@ export const MAP_STYLE_OPTIONS: readonly MapStyleOption[] = [
   STANDARD_OPTION,
   { value: 'satellite', label: 'Satellite', mapType: 'satellite' },
   { value: 'hybrid', label: 'Hybrid', mapType: 'hybrid' },
+  { value: 'topo', label: 'Topo', mapType: 'none' },
+  { value: 'radar', label: 'Radar', mapType: 'none' },
 ];
 
 export function getMapStyleOption(mapStyle: MapStyle): MapStyleOption {

@@ -53,6 +53,24 @@ export function projectCoordinate(
   return { x: width / 2 + offset.x, y: height / 2 + offset.y };
 }
 
+/**
+ * Returns each vertex as `[x, y]` from the view's center, ignoring the camera's heading. The line
+ * stays continuous where longitudes wrap.
+ */
+export function projectLineNorthUp(
+  { center, zoom }: MapCamera,
+  coordinates: readonly Coordinate[],
+): [number, number][] {
+  const scale = computePointsPerDegree(zoom);
+  const centerNorthingDeg = toNorthingDeg(center.lat);
+  const startLon = coordinates[0]?.lon ?? center.lon;
+  const startEastingDeg = normalizeSignedAngleDeg(startLon - center.lon);
+  return coordinates.map(({ lat, lon }) => [
+    (startEastingDeg + normalizeSignedAngleDeg(lon - startLon)) * scale,
+    (centerNorthingDeg - toNorthingDeg(lat)) * scale,
+  ]);
+}
+
 export function unprojectPoint({ camera, width, height }: Viewport, { x, y }: Point): Coordinate {
   const scale = computePointsPerDegree(camera.zoom);
   const offset = rotateClockwise({ x: x - width / 2, y: y - height / 2 }, camera.headingDeg);
