@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 
 import type { Finding, FindingStatus } from '../../core/preflight/finding';
 import { ListCard, ListRow, SectionHeader } from '../../ui';
-import { STATUS_COLORS, TOPIC_ICONS } from './finding-style';
+import { getFindingColor, TOPIC_ICONS } from './finding-style';
 
 /** The headings give each row's status in words, as well as in color. */
 const SECTIONS: { title: string; statuses: FindingStatus[] }[] = [
@@ -11,6 +11,19 @@ const SECTIONS: { title: string; statuses: FindingStatus[] }[] = [
   { title: 'Good to know', statuses: ['info'] },
   { title: 'No issues', statuses: ['clear'] },
 ];
+
+function FindingRow({ finding }: { finding: Finding }) {
+  const { id, topic, title, subtitle } = finding;
+  return (
+    <ListRow
+      icon={TOPIC_ICONS[topic]}
+      iconColor={getFindingColor(finding)}
+      title={title}
+      subtitle={subtitle}
+      onPress={() => router.navigate({ pathname: '/preflight/finding', params: { id } })}
+    />
+  );
+}
 
 export function FindingList({ findings }: { findings: readonly Finding[] }) {
   return SECTIONS.map((section) => {
@@ -20,15 +33,8 @@ export function FindingList({ findings }: { findings: readonly Finding[] }) {
       <Fragment key={section.title}>
         <SectionHeader title={`${section.title} · ${sectionFindings.length}`} />
         <ListCard>
-          {sectionFindings.map(({ id, topic, status, title, subtitle }) => (
-            <ListRow
-              key={id}
-              icon={TOPIC_ICONS[topic]}
-              iconColor={STATUS_COLORS[status]}
-              title={title}
-              subtitle={subtitle}
-              onPress={() => router.navigate({ pathname: '/preflight/finding', params: { id } })}
-            />
+          {sectionFindings.map((finding) => (
+            <FindingRow key={finding.id} finding={finding} />
           ))}
         </ListCard>
       </Fragment>

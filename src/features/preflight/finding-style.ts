@@ -17,8 +17,9 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import UtilityPole from 'lucide-react-native/icons/utility-pole';
 import Wind from 'lucide-react-native/icons/wind';
 
-import type { FindingStatus, FindingTopic } from '../../core/preflight/finding';
+import type { Finding, FindingStatus, FindingTopic } from '../../core/preflight/finding';
 import type { ColorName } from '../../ui';
+import { isSevereAlert } from '../weather/alert-severity';
 
 export const STATUS_COLORS: Record<FindingStatus, ColorName> = {
   restricted: 'warning',
@@ -28,6 +29,12 @@ export const STATUS_COLORS: Record<FindingStatus, ColorName> = {
   info: 'accent',
   clear: 'success',
 };
+
+/** A severe alert keeps the color that it has on the Weather tab. */
+export function getFindingColor({ status, source }: Finding): ColorName {
+  const isSevere = source?.type === 'weatherAlert' && isSevereAlert(source.alert);
+  return isSevere && status === 'caution' ? 'warning' : STATUS_COLORS[status];
+}
 
 export const TOPIC_ICONS: Record<FindingTopic, LucideIcon> = {
   position: LocateOff,

@@ -25,7 +25,7 @@ export function UpdateNotice() {
       <NoticeRow
         icon={WifiOff}
         color="textSecondary"
-        title="Using stored data"
+        title="Can’t update the data"
         message={FAILURE_MESSAGES[failure]}
         action={canRetry ? retryAction : undefined}
       />

@@ -28,7 +28,8 @@ interface VerdictFrameProps {
 
 function VerdictFrame({ color, symbol, title, children }: VerdictFrameProps) {
   const tint = {
-    backgroundColor: useTint(color),
+    // The light theme's caution color is a brown, whose tint looks gray over a large area.
+    backgroundColor: useTint(color === 'caution' ? 'cautionFill' : color),
     borderColor: applyOpacity(useTheme().colors[color], 0.45),
   };
   return (

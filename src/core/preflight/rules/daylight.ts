@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { getTimes, type SunTimes } from 'suncalc';
 
 import { formatQuantity } from '../../units/format-quantity';

@@ -21,7 +21,7 @@ import {
 import { DetailList } from '../../airspace/details/detail-list';
 import { LoadingIndicator } from '../../airspace/details/sheet-states';
 import { useUpdateFailure } from '../../airspace/status/use-data-issues';
-import { STATUS_COLORS, TOPIC_ICONS } from '../finding-style';
+import { getFindingColor, TOPIC_ICONS } from '../finding-style';
 import { usePreflight } from '../preflight-context';
 import { UpdateNotice, useDataRefresh } from '../update-notice';
 import { SourceDetails } from './source-details';
@@ -68,7 +68,7 @@ function RouteFinding() {
 }
 
 function FindingCard({ finding }: { finding: Finding }) {
-  const color = STATUS_COLORS[finding.status];
+  const color = getFindingColor(finding);
   return (
     <Card>
       <View style={styles.symbols}>

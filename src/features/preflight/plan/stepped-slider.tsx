@@ -3,14 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, RADIUS, SliderRow, useTheme } from '../../../ui';
+import { IconButton, RADIUS, SliderRow, useIsNarrowWindow, useTheme } from '../../../ui';
 
 /** A slider for coarse changes, with buttons that move to the next multiple of `step`. */
 export function SteppedSlider(props: ComponentProps<typeof SliderRow>) {
   const { title, value, min, max, step, onChange } = props;
   const buttonStyle = [styles.button, { backgroundColor: useTheme().colors.surfaceRaised }];
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       <View style={styles.slider}>
         <SliderRow {...props} />
       </View>
@@ -34,6 +35,8 @@ export function SteppedSlider(props: ComponentProps<typeof SliderRow>) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  slider: { flex: 1, marginRight: 8 },
+  // Keeps the longest value on the title's line, so that the slider does not move during a drag.
+  narrowRow: { gap: 4, marginRight: -8 },
+  slider: { flex: 1, marginRight: 4 },
   button: { borderRadius: RADIUS.field, marginBottom: 8 },
 });
