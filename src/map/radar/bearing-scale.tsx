@@ -17,7 +17,7 @@ const LABEL_INSETS = { letters: 22, numerals: 30 };
 const MIN_RADIUS = { minorTicks: 110, numerals: 220 };
 
 const TICK_STYLES = {
-  major: { stepDeg: 30, length: 12, width: 2, opacity: 1 },
+  major: { stepDeg: 30, length: 10, width: 2, opacity: 1 },
   medium: { stepDeg: 10, length: 7, width: 1.25, opacity: 0.7 },
   minor: { stepDeg: 5, length: 4, width: 1, opacity: 0.5 },
 };
