@@ -32,9 +32,11 @@ export interface MapControl {
   moveCamera: (camera: MapCamera, durationMs: number) => void;
 }
 
-export const MapContext = createContext<{ components: MapComponents; control: MapControl } | null>(
-  null,
-);
+export const MapContext = createContext<{
+  components: MapComponents;
+  control: MapControl;
+  hasImagery: boolean;
+} | null>(null);
 
 function useMapContext() {
   const value = use(MapContext);
@@ -44,6 +46,11 @@ function useMapContext() {
 
 export function useMapComponents(): MapComponents {
   return useMapContext().components;
+}
+
+/** Returns true over satellite imagery, which is dark in either theme. */
+export function useHasImagery(): boolean {
+  return useMapContext().hasImagery;
 }
 
 export function useMapControl(): MapControl {

@@ -203,6 +203,12 @@ describe('controls', () => {
     expect(screen.getByTestId('map-view').props.mapType).toBe('hybrid');
   });
 
+  it('draws in the colors of the dark theme over imagery', async () => {
+    await renderMap({ settings: { theme: 'light', mapStyle: 'satellite' } });
+
+    expect(screen.getByText('3 NM')).toHaveStyle({ color: '#FFC233' });
+  });
+
   it('keeps only the two alert rings when range rings are switched off', async () => {
     await renderMap({ initialUrl: '/layers' });
 

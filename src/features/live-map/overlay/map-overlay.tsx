@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { memo } from 'react';
 import {
   StyleSheet,
@@ -9,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatInteger } from '../../../core/units/format-quantity';
+import { useHasImagery } from '../../../map/map-context';
 import {
   FloatingCard,
   Text,
@@ -40,10 +42,15 @@ const LAYOUTS = { portrait: PortraitLayout, landscape: LandscapeLayout, tablet: 
 /** Everything over the Map except the sheets. */
 export const MapOverlay = memo(function MapOverlay() {
   useCameraController();
-  const isUnderSheet = useMapExposure() === 'underSheet';
-  const Layout = LAYOUTS[useLayoutClass()];
+  const exposure = useMapExposure();
+  const layoutClass = useLayoutClass();
+  const hasImagery = useHasImagery();
+  const isUnderSheet = exposure === 'underSheet';
+  const isUnderStatusBar = exposure !== 'hidden' && layoutClass === 'portrait';
+  const Layout = LAYOUTS[layoutClass];
   return (
     <>
+      {isUnderStatusBar && hasImagery && <StatusBar style="light" />}
       <EdgePointers />
       {isUnderSheet ? <SheetLayout /> : <Layout />}
     </>
