@@ -58,8 +58,8 @@ describe('fresh drone detection', () => {
     await pressButton(/7C21.*on map/);
 
     expect(screen.getByText('20 kt')).toBeOnTheScreen();
-    // EGM96 gives 199 ft, and the app's geoid grid is within 4 ft of it here.
-    expect(screen.getByText(/^(19[5-9]|20[0-3]) ft MSL$/)).toBeOnTheScreen();
+    // EGM96 gives 198.5 ft, and the app's geoid grid is within 0.5 ft of it.
+    expect(screen.getByText(/^19[89] ft MSL$/)).toBeOnTheScreen();
     expect(screen.getByText('320° true')).toBeOnTheScreen();
   });
 });

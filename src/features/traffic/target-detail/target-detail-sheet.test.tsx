@@ -32,8 +32,8 @@ describe('a drone', () => {
         '37.48999, -122.22198',
         '2.0 NM',
         '270° true · W',
-        // 93.5 ft above the ellipsoid, where the app's geoid is 108.6 ft below it.
-        '202 ft MSL',
+        // 93.5 ft above the ellipsoid, where the geoid is 105 ft below it.
+        '198 ft MSL',
         '200 ft above takeoff',
         '20 kt',
         '360° true',
@@ -51,7 +51,7 @@ describe('a drone', () => {
     await openDrone({}, { settings: { units: { length: 'm', speed: 'kmh' } } });
 
     expect(
-      listMissingTexts(['3.7 km', '62 m MSL', '37 km/h', '0 m/min', 'Operator 3.3 km W']),
+      listMissingTexts(['3.7 km', '60 m MSL', '37 km/h', '0 m/min', 'Operator 3.3 km W']),
     ).toEqual([]);
   });
 
