@@ -56,8 +56,12 @@ export function createFakeTileSource(
 
   function waitForTransfer(durationMs: number, signal?: AbortSignal): Promise<void> {
     return new Promise((resolve) => {
-      clock.startTimeout(resolve, durationMs);
-      signal?.addEventListener('abort', () => resolve());
+      function finishWaiting(): void {
+        signal?.removeEventListener('abort', finishWaiting);
+        resolve();
+      }
+      clock.startTimeout(finishWaiting, durationMs);
+      signal?.addEventListener('abort', finishWaiting);
     });
   }
 

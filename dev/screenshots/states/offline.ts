@@ -1,3 +1,6 @@
+import type { Locator, Page } from 'playwright-core';
+
+import type { Point } from '../../../src/core/geo/screen-geometry';
 import type { AreaRequest, DownloadStatus } from '../../../src/core/offline/offline-area';
 import type { PreviewPage } from '../../automation/preview-page';
 import type { FaultName } from '../../simulator/faults/faults';
@@ -50,23 +53,37 @@ function addAreaDuringFault(name: FaultName, request: AreaRequest, status?: Down
   return [setFault(name), addArea(request, status), setFault(name, false)];
 }
 
-const swipeFirstArea: Step = async ({ page }) => {
-  const { x = 0, y = 0 } = (await page.getByText(SAN_FRANCISCO.name).boundingBox()) ?? {};
-  await page.mouse.move(x + 120, y + 10);
-  await page.mouse.down();
-  await page.mouse.move(x, y + 10, { steps: 6 });
-  await page.mouse.up();
-};
+/** Both points are offsets from the center of the element that `locate` finds. */
+function dragPointer(locate: (page: Page) => Locator, start: Point, end: Point): Step {
+  return async ({ page, waitUntilSettled }) => {
+    await waitUntilSettled();
+    const box = await locate(page).boundingBox();
+    if (box === null) throw new Error('The origin of the drag is not visible');
+    const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    await page.mouse.move(center.x + start.x, center.y + start.y);
+    await page.mouse.down();
+    await page.mouse.move(center.x + end.x, center.y + end.y, { steps: 6 });
+    await page.mouse.up();
+  };
+}
 
-const panNorth: Step = async ({ page, waitUntilSettled }) => {
-  await waitUntilSettled();
-  const { x = 0, y = 0 } = (await page.getByLabel('Area size').boundingBox()) ?? {};
-  await page.mouse.move(x + 40, y + 60);
-  await page.mouse.down();
-  await page.mouse.move(x + 40, y + 400, { steps: 4 });
-  await waitUntilSettled();
-  await page.mouse.up();
-};
+const swipeArea = dragPointer(
+  (page) => page.getByText(SAN_FRANCISCO.name),
+  { x: 60, y: 0 },
+  { x: -80, y: 0 },
+);
+const locateSizeLabel = (page: Page) => page.getByLabel('Area size');
+const panNorth = dragPointer(locateSizeLabel, { x: 0, y: 50 }, { x: 0, y: 380 });
+const dragCorner = dragPointer(
+  (page) => page.getByTestId('corner-handle').first(),
+  { x: 0, y: 0 },
+  { x: -30, y: 70 },
+);
+const dragHighestZoom = dragPointer(
+  (page) => page.getByLabel('Highest zoom'),
+  { x: 0, y: 0 },
+  { x: 60, y: 0 },
+);
 
 const clearName: Step = ({ page }) => page.getByRole('textbox', { name: 'Area name' }).fill('');
 
@@ -106,13 +123,19 @@ export const states: ScreenshotState[] = [
     pressButton('Pause South Bay'),
     addArea(HALF_MOON_BAY, 'queued'),
   ]),
-  createState('list-swipe', [addArea(HALF_MOON_BAY), addArea(SAN_FRANCISCO), swipeFirstArea]),
+  createState('list-update-failed', [
+    ...addAreaDuringFault('expiredCycle', HALF_MOON_BAY),
+    setFault('serverUnreachable'),
+    pressButton('Update Half Moon Bay'),
+  ]),
+  createState('list-swipe', [addArea(HALF_MOON_BAY), addArea(SAN_FRANCISCO), swipeArea]),
   createState('list-delete', [
     addArea(SAN_FRANCISCO),
     pressButton('Edit'),
     pressButton('Delete San Francisco'),
   ]),
   createState('add', [], ADD_AREA),
+  createState('add-resized', [dragCorner, dragHighestZoom], ADD_AREA),
   createState('add-partial-coverage', [panNorth], ADD_AREA),
   createState('add-no-space', [], { ...ADD_AREA, faults: ['storageFull'] }),
   createState('add-no-name', [clearName, pressButton('Download')], ADD_AREA),

@@ -3,7 +3,7 @@ import { assign, createActor, fromCallback, setup } from 'xstate';
 import type { AreaContents, DownloadFailure, DownloadProgress, OfflineArea } from './offline-area';
 
 /** What a running download reports. */
-export type DownloadReport =
+type DownloadReport =
   | { type: 'progress'; progress: DownloadProgress }
   | { type: 'complete'; contents: AreaContents }
   | { type: 'fail'; failure: DownloadFailure };

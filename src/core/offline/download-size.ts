@@ -9,9 +9,9 @@ import {
 import { listAreaPackages, type AreaExtent, type DownloadProgress } from './offline-area';
 
 /** Downloads leave this much free, for unpacking and for the app's other data. */
-const RESERVED_BYTES = 50_000_000;
+export const RESERVED_BYTES = 50_000_000;
 
-export interface PackageSize {
+interface PackageSize {
   estimatedBytes: number;
   /** Null while the package is missing. */
   storedBytes: number | null;

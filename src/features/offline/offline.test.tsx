@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildAreaRequest } from '../../../test/builders/offline';
@@ -113,6 +114,17 @@ describe('Add area', () => {
     act(() => fireGestureHandler(getByGestureTestId('corner-top-right'), [drag, drag, drag]));
 
     expect(screen.getByText(/^2\d × 40 km$/)).toBeOnTheScreen();
+  });
+
+  it('moves the same area back into view after a rotation', async () => {
+    const app = await renderAddArea();
+    app.services.map.cameraMoves.length = 0;
+
+    act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 2, fontScale: 1 } }));
+    await app.advanceTime(500);
+
+    expect(app.services.map.cameraMoves).toHaveLength(1);
+    expect(screen.getByText('40 × 40 km')).toBeOnTheScreen();
   });
 
   it('stops growing at 100 × 100 km when the map zooms out', async () => {

@@ -56,11 +56,9 @@ export function AreaForm({ selection, isCompact }: AreaFormProps) {
       >
         <NameField control={control} />
         <ZoomField range={zoomRange} onChange={setZoomRange} />
-        {saveError ? (
-          <InlineMessage kind="error" message={saveError} />
-        ) : (
-          <InlineMessage {...notice} />
-        )}
+        <View style={styles.notice}>
+          <InlineMessage {...(saveError ? { kind: 'error', message: saveError } : notice)} />
+        </View>
       </ScrollView>
       <View style={[styles.footer, isCompact && styles.compactFooter]}>
         <SizeSummary prefix="About " {...sizes} style={isCompact && styles.compactSummary} />
@@ -80,8 +78,10 @@ export function AreaForm({ selection, isCompact }: AreaFormProps) {
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
   fields: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
-  footer: { gap: 12, paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
-  compactFooter: { flexDirection: 'row', alignItems: 'center' },
+  // The height of two lines, so that a shorter notice does not move the slider during a drag.
+  notice: { minHeight: 36, justifyContent: 'center' },
+  footer: { gap: 12, paddingTop: 16, paddingHorizontal: SCREEN_MARGIN },
+  compactFooter: { flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
   compactSummary: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', flex: 1 },
   compactButton: { paddingHorizontal: 16 },
 });

@@ -1,11 +1,13 @@
 import { MIN_TILE_ZOOM } from '@drone-airspace/contract';
 
 import { MAX_AREA_SIDE_KM } from '../../../core/offline/area-selection';
+import { RESERVED_BYTES } from '../../../core/offline/download-size';
 import type { CoverageLevel } from '../../../core/offline/offline-area';
+import { formatSize } from '../../../core/units/format-size';
 import type { AirspaceFailure } from '../../../runtime/airspace/airspace-failure';
 
 /** An `error` prevents the download. */
-export interface DownloadNotice {
+interface DownloadNotice {
   kind: 'info' | 'caution' | 'error';
   message: string;
 }
@@ -30,7 +32,8 @@ function findError(conditions: DownloadConditions): string | null {
   if (airspaceCoverage === 'none' && isTopoMissing) {
     return 'No topo map or airspace data here. Move the map to another place.';
   }
-  return hasFreeSpace ? null : 'Not enough space. Choose a smaller area or less detail.';
+  if (hasFreeSpace) return null;
+  return `Not enough space: ${formatSize(RESERVED_BYTES)} must stay free. Reduce the area or the detail.`;
 }
 
 function findCaution(conditions: DownloadConditions): string | null {

@@ -8,7 +8,8 @@ import { applyOpacity, createAdjustableProps, MIN_TOUCH_SIZE, Text, useTheme } f
 import { SIZE_LABEL_SPACE } from './use-add-area-layout';
 import type { SelectionControl } from './use-area-selection';
 
-const SHADE_OPACITY = 0.55;
+const SHADE_COLORS = { dark: 'background', light: 'border' } as const;
+const SHADE_OPACITY = 0.6;
 const LABEL_ROW_WIDTH = 240;
 const ACCESSIBILITY_ZOOM_STEP = 0.25;
 const CORNERS: readonly Corner[] = [
@@ -27,7 +28,8 @@ interface FramePartProps {
 
 /** Fades the map around the frame. */
 function Shade({ rect: { left, top, right, bottom } }: { rect: Rect }) {
-  const backgroundColor = applyOpacity(useTheme().colors.background, SHADE_OPACITY);
+  const { name: themeName, colors } = useTheme();
+  const backgroundColor = applyOpacity(colors[SHADE_COLORS[themeName]], SHADE_OPACITY);
   const height = bottom - top;
   const sides = [
     { left: 0, right: 0, top: 0, height: top },
@@ -87,6 +89,7 @@ function CornerHandle({ control, rect, color, corner }: FramePartProps & { corne
   return (
     <GestureDetector gesture={pan}>
       <View
+        testID="corner-handle"
         collapsable={false}
         style={[styles.handle, { left: rect[corner.xEdge], top: rect[corner.yEdge] }]}
       >

@@ -11,7 +11,7 @@ export const SIZE_LABEL_SPACE = 40;
 /** Keeps the handles off the edges, where a drag is the system's back gesture. */
 const HANDLE_MARGIN = 24;
 const MIN_REGULAR_HEIGHT = 700;
-const MAX_PANEL_HEIGHTS = { regular: 340, compact: 272 };
+const MAX_PANEL_HEIGHTS = { regular: 312, compact: 272 };
 const MAX_PANEL_FRACTION = 0.5;
 
 export interface AddAreaLayout {

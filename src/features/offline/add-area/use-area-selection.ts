@@ -31,7 +31,7 @@ const FIT_FRACTION = 0.88;
 /** A rotation changes the window's size and its safe area in separate renders. */
 const REFIT_DELAY_MS = 300;
 
-export interface CornerDrag {
+interface CornerDrag {
   corner: Corner;
   translation: Point;
 }

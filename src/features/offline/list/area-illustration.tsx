@@ -1,4 +1,4 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '../../../ui';
 
@@ -23,14 +23,7 @@ export function AreaIllustration() {
         />
       ))}
       <G stroke={colors.accent} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
-        <Rect
-          x={-46}
-          y={-40}
-          width={92}
-          height={80}
-          fill={colors.accent}
-          fillOpacity={tintOpacity}
-        />
+        <Path d="M-46 -40H46V40H-46Z" fill={colors.accent} fillOpacity={tintOpacity} />
         <Path d="M0 -13V7M-8 -1L0 7L8 -1M-11 14H11" fill="none" strokeWidth={3} />
         {CORNERS.map(({ cx, cy }) => (
           <Circle key={`${cx},${cy}`} cx={cx} cy={cy} r={6} fill={colors.controlThumb} />

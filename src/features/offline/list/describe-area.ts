@@ -15,7 +15,7 @@ import type { ColorName } from '../../../ui';
 
 const REMAINING_TIME_STEP_MS = 5000;
 
-export interface AreaLine {
+interface AreaLine {
   text: string;
   color?: ColorName;
 }

@@ -1,9 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../../providers/app-context';
 import { useLiveStore } from '../../../providers/screen-visibility';
-import { BackHeader, Button, Card, EmptyState, Screen, ScreenScrollView } from '../../../ui';
+import {
+  BackHeader,
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  ScreenScrollView,
+  useLayoutClass,
+} from '../../../ui';
 import { LoadingRows, ReadFailure } from '../../records/query-states';
 import { openAddArea } from '../offline-routes';
 import { SizeSummary } from '../size-summary';
@@ -24,6 +33,8 @@ export function OfflineAreasScreen() {
   const { list, retryLoad } = useRuntime().offlineAreas;
   const { loadStatus, areas } = useLiveStore(list, (state) => state);
   const [isEditing, setIsEditing] = useState(false);
+  // A footer would leave a phone in landscape room for only one area.
+  const hasFooter = useLayoutClass() !== 'landscape';
   const hasAreas = areas.length > 0;
 
   function handleAddPress(): void {
@@ -39,11 +50,25 @@ export function OfflineAreasScreen() {
     />
   );
   const addButton = loadStatus === 'ready' && (
-    <Button icon={Plus} label="Add area" onPress={handleAddPress} />
+    <Button
+      variant={hasFooter ? 'primary' : 'link'}
+      icon={Plus}
+      label="Add area"
+      onPress={handleAddPress}
+    />
+  );
+  const headerActions = (
+    <View style={styles.headerActions}>
+      {!hasFooter && addButton}
+      {editButton}
+    </View>
   );
 
   return (
-    <Screen header={<BackHeader title="Offline areas" trailing={editButton} />} footer={addButton}>
+    <Screen
+      header={<BackHeader title="Offline areas" trailing={headerActions} />}
+      footer={hasFooter && addButton}
+    >
       <ScreenScrollView>
         {loadStatus === 'loading' && <LoadingRows />}
         {loadStatus === 'failed' && <ReadFailure subject="your areas" onRetry={retryLoad} />}
@@ -62,3 +87,7 @@ export function OfflineAreasScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerActions: { flexDirection: 'row', gap: 24 },
+});
