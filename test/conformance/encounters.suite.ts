@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { createAlertVolume } from '../../src/core/alerts/alert-level';
+import { createAltitudeBand } from '../../src/core/alerts/alert-level';
 import {
   computeRelativeMotion,
   computeTimeToClosestApproachS,
@@ -56,8 +56,8 @@ function verifyEncounter({
     computeBearingDeg(ownship, intruder),
     intruder.altitudeFt - ownship.altitudeFt,
   );
-  const volume = createAlertVolume(cylinder.rangeNm, cylinder.altitudeFt, false, 0);
-  const entryS = computeTimeToEntryS(motion, volume, lookaheadS);
+  const band = createAltitudeBand(cylinder.altitudeFt, false, 0);
+  const entryS = computeTimeToEntryS(motion, cylinder.rangeNm, band, lookaheadS);
   const closestS = Math.min(computeTimeToClosestApproachS(motion), lookaheadS);
 
   assertClose('currentRangeNm', distanceNm, expected.currentRangeNm, DISTANCE_TOLERANCE_NM);

@@ -142,6 +142,25 @@ describe('own aircraft', () => {
     expect(harness.audio.isWarningToneActive()).toBe(false);
   });
 
+  it('is removed as soon as the receiver reports its address', () => {
+    const harness = startHarness();
+    harness.sendAircraft({ address: 'AB4549', distanceNm: 0 });
+
+    harness.sendFrames(encodeReceiverOwnship({ address: 'AB4549' }));
+
+    expect(harness.getSnapshot().targets).toEqual([]);
+  });
+
+  it('does not alert when its traffic report is the first after a loss of the receiver', () => {
+    const harness = startHarness({ hasHeartbeat: false });
+    harness.sendFrames(encodeReceiverOwnship({ address: 'AB4549' }));
+    harness.advanceSeconds(10);
+
+    harness.sendAircraft({ address: 'AB4549', distanceNm: 0 });
+
+    expect(harness.getTones()).toEqual(['sourceLost']);
+  });
+
   it('does not hide a TIS-B track file with the same number', () => {
     const harness = startHarness({ alerts: { ownAircraftAddresses: ['2709B2'] } });
 

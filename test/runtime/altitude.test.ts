@@ -64,6 +64,16 @@ describe('aircraft altitude', () => {
     });
   });
 
+  it('does not widen the bands between the failure of a receiver and the loss of its link', () => {
+    const harness = startHarness({ pressureHpa: null, hasHeartbeat: false });
+    harness.sendFrames(encodeStratuxStatus({ hasBarometer: true }), encodeReceiverOwnship());
+    harness.sendAircraft({ distanceNm: 0.5, pressureAltFt: 1200 });
+
+    harness.advanceSeconds(10);
+
+    expect(harness.getTarget()).toMatchObject({ alertLevel: 'caution', isStale: true });
+  });
+
   it('widens the bands for a receiver that says nothing about a barometer', () => {
     const harness = startHarness({ pressureHpa: null });
     harness.sendFrames(encodeReceiverOwnship({ pressureAltFt: 100 }));

@@ -34,6 +34,22 @@ describe('converging alert', () => {
     expect(harness.getTarget().timeToWarningS).toBeNull();
   });
 
+  it.each([
+    ['repeats the position', INBOUND.distanceNm, []],
+    ['has a new position', INBOUND.distanceNm - 0.02, ['caution']],
+  ])(
+    'with a report after 250 ms that %s (%s NM), gives the tones %j',
+    (_description, distanceNm, expectedTones) => {
+      const harness = startHarness();
+      harness.sendAircraft(INBOUND);
+      harness.clock.advanceTime(250);
+
+      harness.sendAircraft({ ...INBOUND, distanceNm });
+
+      expect(harness.getTones()).toEqual(expectedTones);
+    },
+  );
+
   it('is not confirmed by reports that are not consecutive', () => {
     const harness = startHarness();
 

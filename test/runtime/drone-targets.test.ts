@@ -174,6 +174,16 @@ describe('drone targets', () => {
     expect(harness.getTones()).toEqual(['caution']);
   });
 
+  it('does not repeat the caution of a second address when its ID arrives', () => {
+    const harness = startHarness();
+    harness.sendDrone({ position: null });
+    harness.sendDrone({ broadcasterAddress: SECOND_ADDRESS, distanceNm: 2, uasId: null });
+
+    harness.sendDrone({ broadcasterAddress: SECOND_ADDRESS, distanceNm: 2 });
+
+    expect(harness.getTones()).toEqual(['caution']);
+  });
+
   it('keeps two drones apart that share a registration', () => {
     const harness = startHarness();
     harness.sendDroneMessage(REGISTRATION);

@@ -1,4 +1,4 @@
-import { startHarness } from './traffic-harness';
+import { encodeAircraft, startHarness } from './traffic-harness';
 
 const NO_ALERT = { distanceNm: 4 };
 const CAUTION = { distanceNm: 2 };
@@ -144,6 +144,27 @@ describe('hysteresis', () => {
     expect(harness.getTones()).toEqual(['warning', 'warning']);
   });
 
+  it('is not started by a warning that a later report of the same datagram replaces', () => {
+    const harness = startHarness();
+    harness.sendFrames(encodeAircraft(WARNING), encodeAircraft(CAUTION));
+
+    harness.sendAircraft(WARNING);
+
+    expect(harness.audio.isWarningToneActive()).toBe(true);
+  });
+
+  it('is not started by an exit from warning while muted', () => {
+    const harness = startHarness();
+    harness.monitor.setAllMuted(true);
+    harness.sendAircraft(WARNING);
+    harness.sendAircraft(CAUTION);
+    harness.monitor.setAllMuted(false);
+
+    harness.sendAircraft(WARNING);
+
+    expect(harness.audio.isWarningToneActive()).toBe(true);
+  });
+
   it('resumes the tone at once within half the warning range', () => {
     const harness = startAfterWarningExit();
 
@@ -217,6 +238,21 @@ describe('mute', () => {
     harness.advanceSeconds(120);
 
     harness.sendAircraft(WARNING);
+
+    expect(harness.getTones()).toEqual([]);
+  });
+
+  it.each([
+    ['before its ID arrives', {}, { uasId: null }],
+    ['with its first ID', { uasId: null }, {}],
+    ['from another address', {}, { broadcasterAddress: '02:00:00:00:00:02' }],
+  ])('covers a removed drone that returns %s', (_description, mutedFields, returningFields) => {
+    const harness = startHarness();
+    harness.sendDrone({ ...NO_ALERT, ...mutedFields });
+    harness.monitor.setTargetMuted(harness.getTarget().key, true);
+    harness.advanceSeconds(120);
+
+    harness.sendDrone({ ...WARNING, ...returningFields });
 
     expect(harness.getTones()).toEqual([]);
   });

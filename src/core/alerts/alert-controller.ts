@@ -10,8 +10,10 @@ const CONVERGING_REPEAT_DELAY_MS = 120_000;
 const UAS_ID_INTERVAL_MS = 3000;
 
 interface AlertController {
-  /** Applies hysteresis and mute to a target that has just been assessed. */
-  updateTarget: (tracked: TrackedTarget, settings: AlertSettings, nowMs: number) => void;
+  /** Updates the mute of a target that has just been assessed, and queues it for `updateSounds`. */
+  updateTarget: (tracked: TrackedTarget, nowMs: number) => void;
+  /** Applies hysteresis and mute to the latest level of each queued target. */
+  updateSounds: (settings: AlertSettings, nowMs: number) => void;
   /** Returns true when neither the target nor all targets are muted. */
   isAudible: (target: Target, nowMs: number) => boolean;
   /** Ends the sound of a removed target, and keeps its mute in case it returns. */
@@ -28,8 +30,8 @@ export function createAlertController(
   emitEvent: (event: TargetAlertEvent) => void,
 ): AlertController {
   const audibleWarnings = new Set<TrackedTarget>();
-  /** The mute deadlines of removed targets, by UAS ID or else by key. */
-  const retainedMutes = new Map<string, number>();
+  const queuedTargets = new Set<TrackedTarget>();
+  let removedMutedTargets: Target[] = [];
   let allMutedUntilMs: number | null = null;
 
   function isAudible({ mutedUntilMs }: Target, nowMs: number): boolean {
@@ -42,23 +44,24 @@ export function createAlertController(
   }
 
   function restoreMute(tracked: TrackedTarget): void {
-    const muteId = getMuteId(tracked.draft);
-    const mutedUntilMs = retainedMutes.get(muteId);
-    if (mutedUntilMs === undefined) return;
-    retainedMutes.delete(muteId);
-    setMutedUntil(tracked, mutedUntilMs);
+    const { key, uasId } = tracked.draft;
+    const removed = removedMutedTargets.find(
+      (target) => target.key === key || (uasId !== null && target.uasId === uasId),
+    );
+    if (!removed) return;
+    removedMutedTargets = removedMutedTargets.filter((target) => target !== removed);
+    setMutedUntil(tracked, removed.mutedUntilMs);
   }
 
-  function updateSound(tracked: TrackedTarget, settings: AlertSettings, nowMs: number): void {
+  function updateSound(tracked: TrackedTarget, nowMs: number): void {
     const { draft, alertState: previousState } = tracked;
     const canSound = isAudible(draft, nowMs);
-    const isWithinHalfRange =
-      (tracked.warningDistanceNm ?? Infinity) <= settings.warningRangeNm / 2;
     tracked.alertState = advanceAlertState(
       previousState,
       draft.alertLevel,
-      isWithinHalfRange,
+      tracked.levelEncounter?.isWithinHalfWarningRange ?? false,
       nowMs,
+      audibleWarnings.has(tracked),
     );
     const { value } = tracked.alertState.snapshot;
 
@@ -81,24 +84,30 @@ export function createAlertController(
   }
 
   return {
-    updateTarget(tracked, settings, nowMs) {
+    updateTarget(tracked, nowMs) {
       const { draft } = tracked;
-      if (retainedMutes.size > 0) restoreMute(tracked);
+      if (removedMutedTargets.length > 0) restoreMute(tracked);
       if (draft.mutedUntilMs !== null && nowMs >= draft.mutedUntilMs) setMutedUntil(tracked, null);
 
-      const isIdle =
-        draft.alertLevel === 'none' &&
-        tracked.alertState.level === 'none' &&
-        draft.timeToWarningS === null;
-      if (!isIdle && !isAwaitingUasId(tracked, settings, nowMs)) {
-        updateSound(tracked, settings, nowMs);
+      const canSoundChange =
+        draft.alertLevel !== tracked.alertState.level ||
+        draft.alertLevel === 'warning' ||
+        draft.timeToWarningS !== null;
+      if (canSoundChange) queuedTargets.add(tracked);
+    },
+    updateSounds(settings, nowMs) {
+      if (queuedTargets.size === 0) return;
+      for (const tracked of queuedTargets) {
+        if (!isAwaitingUasId(tracked, settings, nowMs)) updateSound(tracked, nowMs);
       }
+      queuedTargets.clear();
     },
     isAudible,
     releaseTarget(tracked) {
       const { draft } = tracked;
       audibleWarnings.delete(tracked);
-      if (draft.mutedUntilMs !== null) retainedMutes.set(getMuteId(draft), draft.mutedUntilMs);
+      queuedTargets.delete(tracked);
+      if (draft.mutedUntilMs !== null) removedMutedTargets.push(draft);
     },
     setTargetMuted(tracked, isMuted, nowMs) {
       setMutedUntil(tracked, isMuted ? nowMs + MUTE_DURATION_MS : null);
@@ -108,17 +117,13 @@ export function createAlertController(
     },
     removeExpiredMutes(nowMs) {
       if (allMutedUntilMs !== null && nowMs >= allMutedUntilMs) allMutedUntilMs = null;
-      for (const [muteId, mutedUntilMs] of retainedMutes) {
-        if (nowMs >= mutedUntilMs) retainedMutes.delete(muteId);
-      }
+      removedMutedTargets = removedMutedTargets.filter(
+        ({ mutedUntilMs }) => nowMs < (mutedUntilMs ?? nowMs),
+      );
     },
     getAllMutedUntilMs: () => allMutedUntilMs,
     isWarningToneRequired: () => audibleWarnings.size > 0,
   };
-}
-
-function getMuteId({ source, uasId, key }: Target): string {
-  return `${source}:${uasId ?? key}`;
 }
 
 /** A drone without an ID may turn out to be the user's own. */

@@ -6,53 +6,48 @@ export const ALERT_LEVEL_RANK: Record<AlertLevel, number> = { none: 0, caution: 
 /** Covers the usual difference between a pressure altitude and a GPS altitude. */
 export const APPROXIMATE_ALTITUDE_MARGIN_FT = 600;
 
-/** A cylinder around a reference point. Its floor and ceiling are relative altitudes. */
-export interface AlertVolume {
-  rangeNm: number;
+/** The vertical limits of an alert volume, as relative altitudes. */
+export interface AltitudeBand {
   floorFt: number;
   ceilingFt: number;
 }
 
-export function createAlertVolume(
-  rangeNm: number,
-  altitudeBandFt: number,
+type RangeAndAltitude = Omit<Separation, 'bearingDeg'>;
+
+export function createAltitudeBand(
+  thresholdFt: number,
   isAltitudeApproximate: boolean,
   plannedHeightFt: number,
-): AlertVolume {
-  const bandFt = altitudeBandFt + (isAltitudeApproximate ? APPROXIMATE_ALTITUDE_MARGIN_FT : 0);
-  return { rangeNm, floorFt: -bandFt, ceilingFt: plannedHeightFt + bandFt };
+): AltitudeBand {
+  const limitFt = thresholdFt + (isAltitudeApproximate ? APPROXIMATE_ALTITUDE_MARGIN_FT : 0);
+  return { floorFt: -limitFt, ceilingFt: plannedHeightFt + limitFt };
 }
 
-function isInsideVolume({ distanceNm, relativeAltFt }: Separation, volume: AlertVolume): boolean {
-  return (
-    distanceNm <= volume.rangeNm &&
-    (relativeAltFt === null ||
-      (relativeAltFt >= volume.floorFt && relativeAltFt <= volume.ceilingFt))
-  );
+function isInsideBand(
+  { relativeAltFt, isAltitudeApproximate }: RangeAndAltitude,
+  thresholdFt: number,
+  plannedHeightFt: number,
+): boolean {
+  if (relativeAltFt === null) return true;
+  const band = createAltitudeBand(thresholdFt, isAltitudeApproximate, plannedHeightFt);
+  return relativeAltFt >= band.floorFt && relativeAltFt <= band.ceilingFt;
 }
 
 /** Range alone decides when `separation` has no relative altitude. */
 export function computeAlertLevel(
-  separation: Separation,
+  separation: RangeAndAltitude,
   thresholds: AlertThresholds,
   plannedHeightFt = 0,
 ): AlertLevel {
-  const { cautionRangeNm, warningRangeNm } = thresholds;
-  const { distanceNm, isAltitudeApproximate } = separation;
-  if (distanceNm > cautionRangeNm && distanceNm > warningRangeNm) return 'none';
-
-  const warningVolume = createAlertVolume(
-    warningRangeNm,
-    thresholds.warningAltFt,
-    isAltitudeApproximate,
-    plannedHeightFt,
-  );
-  if (isInsideVolume(separation, warningVolume)) return 'warning';
-  const cautionVolume = createAlertVolume(
-    cautionRangeNm,
-    thresholds.cautionAltFt,
-    isAltitudeApproximate,
-    plannedHeightFt,
-  );
-  return isInsideVolume(separation, cautionVolume) ? 'caution' : 'none';
+  const { distanceNm } = separation;
+  if (
+    distanceNm <= thresholds.warningRangeNm &&
+    isInsideBand(separation, thresholds.warningAltFt, plannedHeightFt)
+  ) {
+    return 'warning';
+  }
+  return distanceNm <= thresholds.cautionRangeNm &&
+    isInsideBand(separation, thresholds.cautionAltFt, plannedHeightFt)
+    ? 'caution'
+    : 'none';
 }

@@ -13,6 +13,8 @@ interface Deadlines {
 interface LevelEvent {
   type: AlertLevel | 'resume';
   nowMs: number;
+  /** False when the target was muted, so that leaving the warning level stops no tone. */
+  wasToneActive: boolean;
 }
 
 /** Decides what one target sounds. It has no `after`, since Android pauses timers in the background. */
@@ -27,7 +29,7 @@ const alertMachine = setup({
       cautionSilentUntilMs: ({ event }) => event.nowMs + HYSTERESIS_MS,
     }),
     startWarningHysteresis: assign({
-      warningSilentUntilMs: ({ event }) => event.nowMs + HYSTERESIS_MS,
+      warningSilentUntilMs: ({ event }) => event.nowMs + (event.wasToneActive ? HYSTERESIS_MS : 0),
     }),
   },
 }).createMachine({
@@ -74,16 +76,17 @@ export function advanceAlertState(
   level: AlertLevel,
   isWithinHalfWarningRange: boolean,
   nowMs: number,
+  wasToneActive = true,
 ): AlertState {
   let { snapshot } = state;
   if (level !== state.level) {
-    [snapshot] = transition(alertMachine, snapshot, { type: level, nowMs });
+    [snapshot] = transition(alertMachine, snapshot, { type: level, nowMs, wasToneActive });
   }
   if (
     snapshot.value === 'warningSilent' &&
     (isWithinHalfWarningRange || nowMs >= snapshot.context.warningSilentUntilMs)
   ) {
-    [snapshot] = transition(alertMachine, snapshot, { type: 'resume', nowMs });
+    [snapshot] = transition(alertMachine, snapshot, { type: 'resume', nowMs, wasToneActive });
   }
   return snapshot === state.snapshot ? state : { level, snapshot };
 }

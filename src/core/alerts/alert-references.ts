@@ -18,11 +18,17 @@ export interface AlertReference {
 }
 
 function expandReference(
-  reference: Omit<AlertReference, 'pressureAltitude'>,
+  { motion, altGeoFt, plannedHeightFt, isOwnDrone }: Omit<AlertReference, 'pressureAltitude'>,
   pressureAltitudes: readonly PressureAltitude[],
 ): AlertReference[] {
   const candidates = pressureAltitudes.length > 0 ? pressureAltitudes : [null];
-  return candidates.map((pressureAltitude) => ({ ...reference, pressureAltitude }));
+  return candidates.map((pressureAltitude) => ({
+    motion,
+    altGeoFt,
+    pressureAltitude,
+    plannedHeightFt,
+    isOwnDrone,
+  }));
 }
 
 function raiseAltitude(altitude: PressureAltitude, heightFt: number): PressureAltitude {
@@ -41,7 +47,9 @@ export function createOwnshipReferences(
 ): AlertReference[] {
   if (!state || (state.isGpsLost && state.ownship.isInFlight)) return [];
   const { ownship, positionAtMs, verticalRateFpm } = state;
-  const velocity = state.isGpsLost ? STATIONARY : { ...ownship, verticalRateFpm };
+  const velocity = state.isGpsLost
+    ? STATIONARY
+    : { speedKt: ownship.speedKt, trackDeg: ownship.trackDeg, verticalRateFpm };
   const motion = createMotion(ownship.position, (nowMs - positionAtMs) / 1000, velocity);
   const altGeoFt = computeOwnshipAltGeoFt(state);
   return expandReference(

@@ -1,8 +1,9 @@
-import { computeDistanceAndBearing, computeDistanceNm } from '../geo/geodesy';
+import { computeBearingDeg, computeDistanceNm } from '../geo/geodesy';
 import type { AlertLevel, ClosestApproach, Separation, Target } from '../traffic/target';
 import type { TrackedTarget } from '../traffic/tracked-target';
-import { computeAlertLevel, createAlertVolume } from './alert-level';
+import { computeAlertLevel, createAltitudeBand } from './alert-level';
 import type { AlertReference } from './alert-references';
+import type { AlertSettings } from './alert-settings';
 import type { AssessmentContext } from './assessment-context';
 import { isLimitedToCaution } from './exemptions';
 import {
@@ -12,103 +13,141 @@ import {
   createMotion,
   predictDistanceNm,
   predictPosition,
+  SECONDS_PER_HOUR,
+  type Motion,
 } from './prediction';
 
 const CONVERGING_LOOKAHEAD_S = 45;
 /** A constant velocity says little about a later time. */
 const CLOSEST_APPROACH_LOOKAHEAD_S = 180;
+/** Exceeds the age of any position that is extrapolated: older ones are stale or lost. */
+const MAX_POSITION_AGE_S = 20;
 
-/** One target's situation relative to one reference, or the combination of several. */
-export interface Encounter {
-  separation: Separation;
-  /** Set when a combination takes its alert from the user's drone. */
-  ownDroneSeparation: Separation | null;
+/** One target's situation relative to one reference. */
+export interface Encounter extends Omit<Separation, 'bearingDeg'> {
+  reference: AlertReference;
+  context: AssessmentContext;
   alertLevel: AlertLevel;
-  /** Null unless `alertLevel` is warning. */
-  warningDistanceNm: number | null;
-  closestApproach: ClosestApproach | null;
+  /** False unless `alertLevel` is warning. */
+  isWithinHalfWarningRange: boolean;
   timeToWarningS: number | null;
 }
 
+/** The target may be anywhere on a ring around the ownship, so its nearest point counts. */
+function measureBearinglessDistanceNm(
+  { bearinglessRangeNm }: TrackedTarget,
+  reference: AlertReference,
+  { ownshipState }: AssessmentContext,
+): number | null {
+  if (bearinglessRangeNm === null || !ownshipState) return null;
+  const ringOffsetNm = computeDistanceNm(reference.motion.position, ownshipState.ownship.position);
+  return Math.abs(bearinglessRangeNm - ringOffsetNm);
+}
+
 /** Compares geometric with geometric altitude, or pressure with pressure altitude. */
-function createSeparation(
-  target: Target,
-  { altGeoFt, pressureAltitude }: AlertReference,
-  distanceNm: number,
-  bearingDeg: number | null,
-): Separation {
-  let relativeAltFt: number | null = null;
-  let isAltitudeApproximate = false;
+function compareAltitudes(target: Target, encounter: Encounter): void {
+  const { altGeoFt, pressureAltitude } = encounter.reference;
   if (target.altGeoFt !== null && altGeoFt !== null) {
-    relativeAltFt = Math.round(target.altGeoFt - altGeoFt);
+    encounter.relativeAltFt = Math.round(target.altGeoFt - altGeoFt);
   } else if (
     target.pressureAltFt !== null &&
     pressureAltitude &&
     (target.source === 'adsb' || pressureAltitude.source !== 'gps')
   ) {
-    relativeAltFt = Math.round(target.pressureAltFt - pressureAltitude.valueFt);
-    isAltitudeApproximate = pressureAltitude.isApproximate;
+    encounter.relativeAltFt = Math.round(target.pressureAltFt - pressureAltitude.valueFt);
+    encounter.isAltitudeApproximate = pressureAltitude.isApproximate;
   }
-  return { distanceNm, bearingDeg, relativeAltFt, isAltitudeApproximate };
 }
 
-function measureSeparation(
-  { draft, bearinglessRangeNm }: TrackedTarget,
-  reference: AlertReference,
-  { ownshipState }: AssessmentContext,
-): Separation | null {
-  const origin = reference.motion.position;
-  if (draft.position) {
-    const { distanceNm, bearingDeg } = computeDistanceAndBearing(origin, draft.position);
-    return createSeparation(draft, reference, distanceNm, bearingDeg);
-  }
-  if (bearinglessRangeNm === null || !ownshipState) return null;
-  // The target may be anywhere on a ring around the ownship, so its nearest point counts.
-  const ringOffsetNm = computeDistanceNm(origin, ownshipState.ownship.position);
-  return createSeparation(draft, reference, Math.abs(bearinglessRangeNm - ringOffsetNm), null);
-}
-
-function addPrediction(
-  encounter: Encounter,
+/** Returns the least distance that the target can reach in `durationS`, whatever its track. */
+function computeReachableDistanceNm(
   target: Target,
-  reference: AlertReference,
-  { settings, nowMs }: AssessmentContext,
-): void {
-  const { distanceNm, bearingDeg, relativeAltFt, isAltitudeApproximate } = encounter.separation;
-  if (!target.position || bearingDeg === null) return;
+  encounter: Encounter,
+  durationS: number,
+): number {
+  const maxClosureKt = (target.speedKt ?? 0) + encounter.reference.motion.speedKt;
+  return encounter.distanceNm - (maxClosureKt * durationS) / SECONDS_PER_HOUR;
+}
 
-  const motion = createMotion(target.position, (nowMs - target.lastSeenAtMs) / 1000, target);
-  const relativeMotion = computeRelativeMotion(
-    reference.motion,
-    motion,
-    distanceNm,
-    bearingDeg,
-    relativeAltFt,
-  );
+/** Returns null for a target that is not predicted. */
+function createTargetMotion(target: Target, context: AssessmentContext): Motion | null {
+  if (!context.settings.predictionEnabled || target.isStale || target.exemption) return null;
+  const ageS = (context.nowMs - target.lastSeenAtMs) / 1000;
+  return target.position && createMotion(target.position, ageS, target);
+}
 
-  const timeS = computeTimeToClosestApproachS(relativeMotion);
-  const missDistanceNm = predictDistanceNm(relativeMotion, timeS);
-  if (timeS > 0 && timeS <= CLOSEST_APPROACH_LOOKAHEAD_S) {
-    encounter.closestApproach = {
-      timeS,
-      distanceNm: missDistanceNm,
-      position: predictPosition(motion, timeS),
-    };
-  }
+function predictTimeToWarningS(target: Target, encounter: Encounter): number | null {
+  const motion = createTargetMotion(target, encounter.context);
+  if (!motion || isLimitedToCaution(target)) return null;
 
-  if (missDistanceNm > settings.warningRangeNm) return;
-  if (encounter.alertLevel === 'warning' || isLimitedToCaution(target)) return;
-  const warningVolume = createAlertVolume(
+  const { settings } = encounter.context;
+  const { reference, distanceNm, relativeAltFt } = encounter;
+  const bearingDeg = computeBearingDeg(reference.motion.position, motion.position);
+  return computeTimeToEntryS(
+    computeRelativeMotion(reference.motion, motion, distanceNm, bearingDeg, relativeAltFt),
     settings.warningRangeNm,
-    settings.warningAltFt,
-    isAltitudeApproximate,
-    reference.plannedHeightFt,
-  );
-  encounter.timeToWarningS = computeTimeToEntryS(
-    relativeMotion,
-    warningVolume,
+    createAltitudeBand(
+      settings.warningAltFt,
+      encounter.isAltitudeApproximate,
+      reference.plannedHeightFt,
+    ),
     CONVERGING_LOOKAHEAD_S,
   );
+}
+
+/** `bearingDeg` is measured from the reference of `encounter`. */
+export function predictClosestApproach(
+  target: Target,
+  encounter: Encounter,
+  bearingDeg: number,
+): ClosestApproach | null {
+  const { context } = encounter;
+  const reachableDistanceNm = computeReachableDistanceNm(
+    target,
+    encounter,
+    CLOSEST_APPROACH_LOOKAHEAD_S,
+  );
+  if (reachableDistanceNm > context.settings.cautionRangeNm) return null;
+  const motion = createTargetMotion(target, context);
+  if (!motion) return null;
+
+  const relativeMotion = computeRelativeMotion(
+    encounter.reference.motion,
+    motion,
+    encounter.distanceNm,
+    bearingDeg,
+    encounter.relativeAltFt,
+  );
+  const timeS = computeTimeToClosestApproachS(relativeMotion);
+  if (timeS === 0 || timeS > CLOSEST_APPROACH_LOOKAHEAD_S) return null;
+  return {
+    timeS,
+    distanceNm: predictDistanceNm(relativeMotion, timeS),
+    position: predictPosition(motion, timeS),
+  };
+}
+
+function applyAlertRules(target: Target, encounter: Encounter, settings: AlertSettings): void {
+  const reachableDistanceNm = computeReachableDistanceNm(
+    target,
+    encounter,
+    CONVERGING_LOOKAHEAD_S + MAX_POSITION_AGE_S,
+  );
+  const canReachWarningRange = reachableDistanceNm <= settings.warningRangeNm;
+  if (!canReachWarningRange && encounter.distanceNm > settings.cautionRangeNm) return;
+
+  encounter.alertLevel = computeAlertLevel(
+    encounter,
+    settings,
+    encounter.reference.plannedHeightFt,
+  );
+  if (encounter.alertLevel !== 'warning') {
+    if (canReachWarningRange) encounter.timeToWarningS = predictTimeToWarningS(target, encounter);
+  } else if (isLimitedToCaution(target)) {
+    encounter.alertLevel = 'caution';
+  } else {
+    encounter.isWithinHalfWarningRange = encounter.distanceNm <= settings.warningRangeNm / 2;
+  }
 }
 
 /** Returns null for a target with neither a position nor a range. */
@@ -117,33 +156,23 @@ export function assessEncounter(
   reference: AlertReference,
   context: AssessmentContext,
 ): Encounter | null {
-  const separation = measureSeparation(tracked, reference, context);
-  if (!separation) return null;
-
   const { draft } = tracked;
+  const distanceNm = draft.position
+    ? computeDistanceNm(reference.motion.position, draft.position)
+    : measureBearinglessDistanceNm(tracked, reference, context);
+  if (distanceNm === null) return null;
+
   const encounter: Encounter = {
-    separation,
-    ownDroneSeparation: null,
+    reference,
+    context,
+    distanceNm,
+    relativeAltFt: null,
+    isAltitudeApproximate: false,
     alertLevel: 'none',
-    warningDistanceNm: null,
-    closestApproach: null,
+    isWithinHalfWarningRange: false,
     timeToWarningS: null,
   };
-  const { settings } = context;
-  // Most targets are too far away to come near within the lookahead, whatever their track.
-  const maxTravelNm =
-    (((draft.speedKt ?? 0) + reference.motion.speedKt) * CLOSEST_APPROACH_LOOKAHEAD_S) / 3600;
-  const minDistanceNm = separation.distanceNm - maxTravelNm;
-  const isOutOfReach =
-    minDistanceNm > settings.cautionRangeNm && minDistanceNm > settings.warningRangeNm;
-  if (isOutOfReach || draft.exemption) return encounter;
-
-  const alertLevel = computeAlertLevel(separation, settings, reference.plannedHeightFt);
-  encounter.alertLevel =
-    alertLevel === 'warning' && isLimitedToCaution(draft) ? 'caution' : alertLevel;
-  if (encounter.alertLevel === 'warning') encounter.warningDistanceNm = separation.distanceNm;
-  if (settings.predictionEnabled && !draft.isStale) {
-    addPrediction(encounter, draft, reference, context);
-  }
+  compareAltitudes(draft, encounter);
+  if (!draft.exemption) applyAlertRules(draft, encounter, context.settings);
   return encounter;
 }

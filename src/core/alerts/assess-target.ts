@@ -1,11 +1,11 @@
-import type { Separation } from '../traffic/target';
-import type { TrackedTarget } from '../traffic/tracked-target';
+import { UNKNOWN_DISTANCE_NM, type TrackedTarget } from '../traffic/tracked-target';
 import { ALERT_LEVEL_RANK } from './alert-level';
 import { assessEncounter, type Encounter } from './assess-encounter';
 import type { AssessmentContext } from './assessment-context';
 import { findExemption, isMatchingOwnship } from './exemptions';
 
-const CONFIRMING_REPORT_COUNT = 2;
+/** Transmitters send one position several times until the next is due. */
+const POSITION_INTERVAL_MS = 1000;
 
 /** On a tie the earlier reference stays, so that "near your drone" is said only when it adds something. */
 function isMoreUrgent(candidate: Encounter, current: Encounter): boolean {
@@ -19,115 +19,83 @@ function selectMinimum(first: number | null, second: number | null): number | nu
   return first === null || second === null ? (first ?? second) : Math.min(first, second);
 }
 
-function combineEncounters(
-  current: Encounter,
-  candidate: Encounter,
-  isOwnDrone: boolean,
-): Encounter {
-  let combined = current;
-  if (isMoreUrgent(candidate, current)) {
-    combined = isOwnDrone
-      ? { ...candidate, separation: current.separation, ownDroneSeparation: candidate.separation }
-      : candidate;
-  }
+/** Returns the more urgent encounter, with the earliest entry into either warning volume. */
+function combineEncounters(current: Encounter, candidate: Encounter): Encounter {
+  const moreUrgent = isMoreUrgent(candidate, current) ? candidate : current;
   return {
-    ...combined,
-    warningDistanceNm: selectMinimum(current.warningDistanceNm, candidate.warningDistanceNm),
+    ...moreUrgent,
+    isWithinHalfWarningRange:
+      current.isWithinHalfWarningRange || candidate.isWithinHalfWarningRange,
     timeToWarningS:
-      combined.alertLevel === 'warning'
+      moreUrgent.alertLevel === 'warning'
         ? null
         : selectMinimum(current.timeToWarningS, candidate.timeToWarningS),
   };
 }
 
+/** Records the encounter with the alert center, and returns the combination of all encounters. */
 function assessAllReferences(tracked: TrackedTarget, context: AssessmentContext): Encounter | null {
   const { center, otherReferences } = context;
   let combined = center && assessEncounter(tracked, center, context);
+  tracked.centerEncounter = combined;
+  tracked.distanceNm = combined ? combined.distanceNm : UNKNOWN_DISTANCE_NM;
   if (!combined || otherReferences.length === 0) return combined;
+
   for (const reference of otherReferences) {
     const encounter = assessEncounter(tracked, reference, context);
-    if (encounter) combined = combineEncounters(combined, encounter, reference.isOwnDrone);
+    if (encounter) combined = combineEncounters(combined, encounter);
+    if (!combined.reference.isOwnDrone) tracked.centerEncounter = combined;
   }
   return combined;
 }
 
-function isSameSeparation(first: Separation | null, second: Separation | null): boolean {
-  return (
-    first?.distanceNm === second?.distanceNm &&
-    first?.bearingDeg === second?.bearingDeg &&
-    first?.relativeAltFt === second?.relativeAltFt &&
-    first?.isAltitudeApproximate === second?.isAltitudeApproximate
-  );
-}
-
-function hasAssessmentChanged({ draft, published }: TrackedTarget): boolean {
-  return (
-    draft.alertLevel !== published?.alertLevel ||
-    draft.exemption !== published.exemption ||
-    draft.altMslFt !== published.altMslFt ||
-    draft.timeToWarningS !== published.timeToWarningS ||
-    draft.closestApproach?.timeS !== published.closestApproach?.timeS ||
-    !isSameSeparation(draft.separation, published.separation) ||
-    !isSameSeparation(draft.ownDroneSeparation, published.ownDroneSeparation)
-  );
-}
-
-/**
- * Only a report can end the match. Between reports the ownship flies on, away from a radar track
- * that is merely late.
- */
-function updateOwnshipDuplicate(
-  tracked: TrackedTarget,
-  { ownshipState }: AssessmentContext,
-  isNewPosition: boolean,
-): void {
-  const isDue =
-    tracked.isOwnshipDuplicate === null || (tracked.isOwnshipDuplicate && isNewPosition);
-  if (isDue && tracked.draft.position && ownshipState && !ownshipState.isGpsLost) {
+function compareWithOwnship(tracked: TrackedTarget, { ownshipState }: AssessmentContext): void {
+  if (tracked.draft.position && ownshipState && !ownshipState.isGpsLost) {
     tracked.isOwnshipDuplicate = isMatchingOwnship(tracked.draft, ownshipState);
   }
 }
 
-function confirmPrediction(
-  tracked: TrackedTarget,
-  timeToWarningS: number | null,
-  isNewPosition: boolean,
-): number | null {
-  if (timeToWarningS === null) tracked.predictedReportCount = 0;
-  else if (isNewPosition) tracked.predictedReportCount += 1;
-  return tracked.predictedReportCount >= CONFIRMING_REPORT_COUNT ? timeToWarningS : null;
+/** A prediction needs a second report, and a repeated transmission of the first is not one. */
+function recordPredictingReport(tracked: TrackedTarget): void {
+  const { position, lastSeenAtMs } = tracked.draft;
+  tracked.prediction ??= { firstPosition: position, firstAtMs: lastSeenAtMs, isConfirmed: false };
+  const { firstPosition, firstAtMs } = tracked.prediction;
+  tracked.prediction.isConfirmed ||=
+    lastSeenAtMs - firstAtMs >= POSITION_INTERVAL_MS ||
+    position?.lat !== firstPosition?.lat ||
+    position?.lon !== firstPosition?.lon;
 }
 
-/** Updates the displayed alert fields of `tracked`. `isNewPosition` is true for a position report. */
+/**
+ * Updates what decides the alerts of `tracked`, and leaves what is only displayed to
+ * `publishTarget`. `isNewPosition` is true for a position report.
+ */
 export function assessTarget(
   tracked: TrackedTarget,
   context: AssessmentContext,
   isNewPosition: boolean,
 ): void {
   const { draft } = tracked;
-  const { pressureOffsetFt } = context;
-  updateOwnshipDuplicate(tracked, context, isNewPosition);
-  draft.exemption = findExemption(draft, tracked.isOwnshipDuplicate === true, context.settings);
-  if (draft.source === 'adsb') {
-    draft.altMslFt =
-      draft.pressureAltFt === null || pressureOffsetFt === null
-        ? null
-        : Math.round(draft.pressureAltFt - pressureOffsetFt);
+  // Only a report can end the match: between reports the ownship flies away from its radar track.
+  if (tracked.isOwnshipDuplicate === null || (tracked.isOwnshipDuplicate && isNewPosition)) {
+    compareWithOwnship(tracked, context);
   }
+  draft.exemption = findExemption(draft, tracked.isOwnshipDuplicate === true, context.settings);
+
+  tracked.isAssessmentPublished = false;
 
   const encounter = assessAllReferences(tracked, context);
-  draft.separation = encounter?.separation ?? null;
-  draft.closestApproach = encounter?.closestApproach ?? null;
-  draft.timeToWarningS = confirmPrediction(
-    tracked,
-    encounter?.timeToWarningS ?? null,
-    isNewPosition,
-  );
-  const isLevelFrozen = draft.isStale && encounter !== null && draft.exemption === null;
-  if (!isLevelFrozen) {
-    draft.alertLevel = encounter?.alertLevel ?? 'none';
-    draft.ownDroneSeparation = encounter?.ownDroneSeparation ?? null;
-    tracked.warningDistanceNm = encounter?.warningDistanceNm ?? null;
+  if (encounter === null || encounter.timeToWarningS === null) {
+    tracked.prediction = null;
+    draft.timeToWarningS = null;
+  } else {
+    if (isNewPosition) recordPredictingReport(tracked);
+    draft.timeToWarningS = tracked.prediction?.isConfirmed ? encounter.timeToWarningS : null;
   }
-  if (tracked.published && hasAssessmentChanged(tracked)) tracked.published = null;
+
+  const isLevelFrozen = draft.isStale && encounter !== null && draft.exemption === null;
+  if (isLevelFrozen) return;
+  tracked.levelEncounter = encounter;
+  draft.alertLevel = encounter ? encounter.alertLevel : 'none';
+  tracked.levelRank = ALERT_LEVEL_RANK[draft.alertLevel];
 }

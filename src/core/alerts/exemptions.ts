@@ -15,14 +15,14 @@ const DUPLICATE_TOLERANCE = {
   trackDeg: 20,
 } as const;
 
-export function isOwnDrone(
-  { uasId, secondaryUasId }: Target,
-  { ownDroneIds }: AlertSettings,
-): boolean {
-  return (
-    (uasId !== null && ownDroneIds.includes(uasId)) ||
-    (secondaryUasId !== null && ownDroneIds.includes(secondaryUasId))
-  );
+/** Ignores case, because a typed ID is stored in upper case and a broadcast one need not be. */
+export function hasDroneId({ uasId, secondaryUasId }: Target, droneId: string): boolean {
+  const expectedId = droneId.toUpperCase();
+  return uasId?.toUpperCase() === expectedId || secondaryUasId?.toUpperCase() === expectedId;
+}
+
+export function isOwnDrone(target: Target, { ownDroneIds }: AlertSettings): boolean {
+  return ownDroneIds.some((droneId) => hasDroneId(target, droneId));
 }
 
 function isGroundTraffic({ category, kind, isOnGround, speedKt }: Target): boolean {

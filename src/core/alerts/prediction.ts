@@ -1,17 +1,17 @@
 import type { Coordinate } from '../geo/coordinate';
-import { normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from '../geo/geodesy';
-import type { AlertVolume } from './alert-level';
+import { NM_PER_DEGREE, normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from '../geo/geodesy';
+import type { AltitudeBand } from './alert-level';
 
-const SECONDS_PER_HOUR = 3600;
-const NM_PER_DEGREE = 60;
+export const SECONDS_PER_HOUR = 3600;
 
 /** A position of age `ageS`, and a velocity that is assumed constant. */
 export interface Motion {
   position: Coordinate;
   ageS: number;
   speedKt: number;
-  trackDeg: number;
-  verticalRateFpm: number;
+  eastNmPerS: number;
+  northNmPerS: number;
+  upFtPerS: number;
 }
 
 /** A target's present state relative to a reference, in the reference's east-north plane. */
@@ -37,12 +37,16 @@ export function createMotion(
   ageS: number,
   { speedKt, trackDeg, verticalRateFpm }: ReportedVelocity,
 ): Motion {
+  const knownSpeedKt = trackDeg === null ? 0 : (speedKt ?? 0);
+  const speedNmPerS = knownSpeedKt / SECONDS_PER_HOUR;
+  const trackRad = (trackDeg ?? 0) * RADIANS_PER_DEGREE;
   return {
     position,
     ageS,
-    speedKt: trackDeg === null ? 0 : (speedKt ?? 0),
-    trackDeg: trackDeg ?? 0,
-    verticalRateFpm: verticalRateFpm ?? 0,
+    speedKt: knownSpeedKt,
+    eastNmPerS: speedNmPerS * Math.sin(trackRad),
+    northNmPerS: speedNmPerS * Math.cos(trackRad),
+    upFtPerS: (verticalRateFpm ?? 0) / 60,
   };
 }
 
@@ -54,37 +58,30 @@ export function computeRelativeMotion(
   bearingDeg: number,
   relativeAltFt: number | null,
 ): RelativeMotion {
-  // True north at the target is not parallel to true north at the reference.
-  const meridianConvergenceDeg =
+  // True north at the target is rotated by this small angle from true north at the reference.
+  const convergenceRad =
     normalizeSignedAngleDeg(target.position.lon - reference.position.lon) *
+    RADIANS_PER_DEGREE *
     Math.sin(reference.position.lat * RADIANS_PER_DEGREE);
-  const targetTrackRad = (target.trackDeg - meridianConvergenceDeg) * RADIANS_PER_DEGREE;
-  const targetEastNmPerS = (target.speedKt * Math.sin(targetTrackRad)) / SECONDS_PER_HOUR;
-  const targetNorthNmPerS = (target.speedKt * Math.cos(targetTrackRad)) / SECONDS_PER_HOUR;
-  const targetUpFtPerS = target.verticalRateFpm / 60;
-
-  const referenceTrackRad = reference.trackDeg * RADIANS_PER_DEGREE;
-  const referenceEastNmPerS = (reference.speedKt * Math.sin(referenceTrackRad)) / SECONDS_PER_HOUR;
-  const referenceNorthNmPerS = (reference.speedKt * Math.cos(referenceTrackRad)) / SECONDS_PER_HOUR;
-  const referenceUpFtPerS = reference.verticalRateFpm / 60;
+  const eastNmPerS = target.eastNmPerS - target.northNmPerS * convergenceRad;
+  const northNmPerS = target.northNmPerS + target.eastNmPerS * convergenceRad;
+  const { ageS, upFtPerS } = target;
 
   const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
   return {
     eastNm:
-      distanceNm * Math.sin(bearingRad) +
-      targetEastNmPerS * target.ageS -
-      referenceEastNmPerS * reference.ageS,
+      distanceNm * Math.sin(bearingRad) + eastNmPerS * ageS - reference.eastNmPerS * reference.ageS,
     northNm:
       distanceNm * Math.cos(bearingRad) +
-      targetNorthNmPerS * target.ageS -
-      referenceNorthNmPerS * reference.ageS,
+      northNmPerS * ageS -
+      reference.northNmPerS * reference.ageS,
     upFt:
       relativeAltFt === null
         ? null
-        : relativeAltFt + targetUpFtPerS * target.ageS - referenceUpFtPerS * reference.ageS,
-    eastNmPerS: targetEastNmPerS - referenceEastNmPerS,
-    northNmPerS: targetNorthNmPerS - referenceNorthNmPerS,
-    upFtPerS: targetUpFtPerS - referenceUpFtPerS,
+        : relativeAltFt + upFtPerS * ageS - reference.upFtPerS * reference.ageS,
+    eastNmPerS: eastNmPerS - reference.eastNmPerS,
+    northNmPerS: northNmPerS - reference.northNmPerS,
+    upFtPerS: upFtPerS - reference.upFtPerS,
   };
 }
 
@@ -107,26 +104,26 @@ export function predictDistanceNm(motion: RelativeMotion, timeS: number): number
 
 /** Follows the rhumb line, which is accurate over the few miles of a prediction. */
 export function predictPosition(
-  { position, ageS, speedKt, trackDeg }: Motion,
+  { position, ageS, eastNmPerS, northNmPerS }: Motion,
   timeS: number,
 ): Coordinate {
-  const arcDeg = (speedKt * (ageS + timeS)) / SECONDS_PER_HOUR / NM_PER_DEGREE;
-  const trackRad = trackDeg * RADIANS_PER_DEGREE;
-  const lonChangeDeg = (arcDeg * Math.sin(trackRad)) / Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const durationS = ageS + timeS;
+  const nmPerLonDegree = NM_PER_DEGREE * Math.cos(position.lat * RADIANS_PER_DEGREE);
   return {
-    lat: Math.max(-90, Math.min(90, position.lat + arcDeg * Math.cos(trackRad))),
-    lon: normalizeSignedAngleDeg(position.lon + lonChangeDeg),
+    lat: Math.max(-90, Math.min(90, position.lat + (northNmPerS * durationS) / NM_PER_DEGREE)),
+    lon: normalizeSignedAngleDeg(position.lon + (eastNmPerS * durationS) / nmPerLonDegree),
   };
 }
 
 /**
- * Returns the first time within `lookaheadS` at which the target is inside `volume`, or null.
+ * Returns the first time within `lookaheadS` that the target is inside `rangeNm` and `band`, or null.
  * It intersects the horizontal and vertical intervals, because a climbing or descending target can
  * cross the volume before or after its closest approach.
  */
 export function computeTimeToEntryS(
   motion: RelativeMotion,
-  volume: AlertVolume,
+  rangeNm: number,
+  band: AltitudeBand,
   lookaheadS: number,
 ): number | null {
   const { eastNm, northNm, upFt, eastNmPerS, northNmPerS, upFtPerS } = motion;
@@ -136,7 +133,7 @@ export function computeTimeToEntryS(
   // The roots of |position + velocity × t|² = range².
   const speedSquared = eastNmPerS * eastNmPerS + northNmPerS * northNmPerS;
   const closure = -(eastNm * eastNmPerS + northNm * northNmPerS);
-  const rangeExcess = eastNm * eastNm + northNm * northNm - volume.rangeNm * volume.rangeNm;
+  const rangeExcess = eastNm * eastNm + northNm * northNm - rangeNm * rangeNm;
   if (speedSquared > 0) {
     const discriminant = closure * closure - speedSquared * rangeExcess;
     if (discriminant < 0) return null;
@@ -147,11 +144,11 @@ export function computeTimeToEntryS(
   }
 
   if (upFt !== null && upFtPerS !== 0) {
-    const floorTimeS = (volume.floorFt - upFt) / upFtPerS;
-    const ceilingTimeS = (volume.ceilingFt - upFt) / upFtPerS;
+    const floorTimeS = (band.floorFt - upFt) / upFtPerS;
+    const ceilingTimeS = (band.ceilingFt - upFt) / upFtPerS;
     entryS = Math.max(entryS, Math.min(floorTimeS, ceilingTimeS));
     exitS = Math.min(exitS, Math.max(floorTimeS, ceilingTimeS));
-  } else if (upFt !== null && (upFt < volume.floorFt || upFt > volume.ceilingFt)) {
+  } else if (upFt !== null && (upFt < band.floorFt || upFt > band.ceilingFt)) {
     return null;
   }
 

@@ -1,5 +1,4 @@
 import { decodeAscii } from '../bytes/decode-ascii';
-import { readInt16BE, readInt24BE, readUint16BE, readUint8 } from '../bytes/read-integer';
 import type { Gdl90Message, PositionReport } from './messages';
 
 const MESSAGE_ID = {
@@ -35,51 +34,53 @@ const MAX_VERTICAL_RATE_UNITS = 0x1fe;
 
 function decodePositionReport(
   type: PositionReport['type'],
-  bytes: Uint8Array,
+  view: DataView,
   offset: number,
 ): PositionReport {
-  const lat = readInt24BE(bytes, offset + 5) * DEGREES_PER_UNIT;
-  const lon = readInt24BE(bytes, offset + 8) * DEGREES_PER_UNIT;
-  const altitudeAndFlags = readUint16BE(bytes, offset + 11);
-  const integrityAndAccuracy = readUint8(bytes, offset + 13);
-  const speedKt = readUint16BE(bytes, offset + 14) >> 4;
+  const typeAndAddress = view.getInt32(offset + 1);
+  // The shift leaves the signed 24-bit field.
+  const lat = (view.getInt32(offset + 5) >> 8) * DEGREES_PER_UNIT;
+  const lon = (view.getInt32(offset + 8) >> 8) * DEGREES_PER_UNIT;
+  const altitudeAndFlags = view.getUint16(offset + 11);
+  const integrityAndAccuracy = view.getUint8(offset + 13);
+  const speedKt = view.getUint16(offset + 14) >> 4;
   // The shifts extend the sign of the 12-bit field.
-  const verticalRateUnits = (readUint16BE(bytes, offset + 15) << 20) >> 20;
+  const verticalRateUnits = (view.getUint16(offset + 15) << 20) >> 20;
 
   const altitudeUnits = altitudeAndFlags >> 4;
   const hasTrack = (altitudeAndFlags & 0b0011) !== 0;
   const hasPosition =
-    (lat !== 0 || lon !== 0 || integrityAndAccuracy >> 4 !== 0) && Math.abs(lat) <= 90;
+    (lat !== 0 || lon !== 0 || integrityAndAccuracy >> 4 !== 0) && lat >= -90 && lat <= 90;
   const hasVerticalRate = Math.abs(verticalRateUnits) <= MAX_VERTICAL_RATE_UNITS;
   return {
     type,
-    addressType: readUint8(bytes, offset + 1) & 0x0f,
-    address: readInt24BE(bytes, offset + 2) & 0xffffff,
+    addressType: (typeAndAddress >> 24) & 0x0f,
+    address: typeAndAddress & 0xffffff,
     position: hasPosition ? { lat, lon } : null,
     pressureAltFt: altitudeUnits === UNAVAILABLE_ALTITUDE ? null : altitudeUnits * 25 - 1000,
     isAirborne: (altitudeAndFlags & 0b1000) !== 0,
     nacp: integrityAndAccuracy & 0x0f,
     speedKt: speedKt === UNAVAILABLE_SPEED ? null : speedKt,
     verticalRateFpm: hasVerticalRate ? verticalRateUnits * 64 : null,
-    trackDeg: hasTrack ? (readUint8(bytes, offset + 17) * 360) / 256 : null,
-    emitterCategory: readUint8(bytes, offset + 18),
-    callsign: decodeAscii(bytes, offset + 19, offset + 27),
-    emergencyCode: readUint8(bytes, offset + 27) >> 4,
+    trackDeg: hasTrack ? (view.getUint8(offset + 17) * 360) / 256 : null,
+    emitterCategory: view.getUint8(offset + 18),
+    callsign: decodeAscii(view, offset + 19, 8),
+    emergencyCode: view.getUint8(offset + 27) >> 4,
   };
 }
 
-function decodeDeviceId(bytes: Uint8Array, offset: number): Gdl90Message {
+function decodeDeviceId(view: DataView, offset: number): Gdl90Message {
   return {
     type: 'deviceId',
-    name: decodeAscii(bytes, offset + 11, offset + 19),
-    geometricAltitudeDatum: readUint8(bytes, offset + 38) & 0b1 ? 'msl' : 'ellipsoid',
+    name: decodeAscii(view, offset + 11, 8),
+    geometricAltitudeDatum: view.getUint8(offset + 38) & 0b1 ? 'msl' : 'ellipsoid',
   };
 }
 
 /** Vendors reuse each other's message IDs, so the sub-ID and the length must match too. */
-function decodeExtension(bytes: Uint8Array, offset: number, length: number): Gdl90Message {
-  const messageId = readUint8(bytes, offset);
-  const subId = bytes[offset + 1];
+function decodeExtension(view: DataView, offset: number, length: number): Gdl90Message {
+  const messageId = view.getUint8(offset);
+  const subId = view.getUint8(offset + 1);
   if (messageId === MESSAGE_ID.stratuxHeartbeat && length === MESSAGE_LENGTH.stratuxHeartbeat) {
     return { type: 'stratuxHeartbeat' };
   }
@@ -90,7 +91,7 @@ function decodeExtension(bytes: Uint8Array, offset: number, length: number): Gdl
   ) {
     return {
       type: 'stratuxStatus',
-      hasBarometer: (readUint8(bytes, offset + 13) & 0b1000) !== 0,
+      hasBarometer: (view.getUint8(offset + 13) & 0b1000) !== 0,
     };
   }
   if (
@@ -98,38 +99,34 @@ function decodeExtension(bytes: Uint8Array, offset: number, length: number): Gdl
     subId === DEVICE_ID_SUB_ID &&
     length >= MESSAGE_LENGTH.deviceId
   ) {
-    return decodeDeviceId(bytes, offset);
+    return decodeDeviceId(view, offset);
   }
   return { type: 'unsupported', messageId };
 }
 
 /** Decodes the unescaped message at `offset`. Returns null when `length` is wrong for its ID. */
-export function decodeMessage(
-  bytes: Uint8Array,
-  offset: number,
-  length: number,
-): Gdl90Message | null {
-  switch (bytes[offset]) {
+export function decodeMessage(view: DataView, offset: number, length: number): Gdl90Message | null {
+  switch (view.getUint8(offset)) {
     case MESSAGE_ID.traffic:
       return length === MESSAGE_LENGTH.positionReport
-        ? decodePositionReport('traffic', bytes, offset)
+        ? decodePositionReport('traffic', view, offset)
         : null;
     case MESSAGE_ID.ownship:
       return length === MESSAGE_LENGTH.positionReport
-        ? decodePositionReport('ownship', bytes, offset)
+        ? decodePositionReport('ownship', view, offset)
         : null;
     case MESSAGE_ID.heartbeat:
       // Leading zero bytes do not change the CRC, so only the length identifies a real heartbeat.
       return length === MESSAGE_LENGTH.heartbeat ? { type: 'heartbeat' } : null;
     case MESSAGE_ID.geometricAltitude:
       return length === MESSAGE_LENGTH.geometricAltitude
-        ? { type: 'geometricAltitude', altitudeFt: readInt16BE(bytes, offset + 1) * 5 }
+        ? { type: 'geometricAltitude', altitudeFt: view.getInt16(offset + 1) * 5 }
         : null;
     case MESSAGE_ID.uplink:
       return length === MESSAGE_LENGTH.uplink
         ? { type: 'unsupported', messageId: MESSAGE_ID.uplink }
         : null;
     default:
-      return decodeExtension(bytes, offset, length);
+      return decodeExtension(view, offset, length);
   }
 }

@@ -40,6 +40,14 @@ describe('framing', () => {
     );
   });
 
+  it('decodes a datagram of 2,000 frames', () => {
+    expect(decodeBytes(decodeHex(TRAFFIC_FRAME.repeat(2000))).messages).toHaveLength(2000);
+  });
+
+  it('unescapes adjacent flag and escape bytes', () => {
+    expect(decodeModifiedReport(2, '7d7d7e')).toMatchObject({ address: 0x7d7d7e });
+  });
+
   it('unescapes the CRC', () => {
     expect(decodeBytes(decodeHex('7e009120c620d0007d5d7d5e7e')).messages).toEqual([
       { type: 'heartbeat' },

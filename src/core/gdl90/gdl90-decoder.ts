@@ -1,4 +1,4 @@
-import { readUint16LE } from '../bytes/read-integer';
+import { copyToScratchBuffer, type ScratchBuffer } from '../bytes/scratch-buffer';
 import { computeCrc } from './crc';
 import { decodeMessage } from './decode-message';
 import type { Gdl90Message } from './messages';
@@ -28,60 +28,63 @@ function concatenateBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
   return bytes;
 }
 
-function decodeFrame(bytes: Uint8Array, startIndex: number, endIndex: number): Gdl90Message | null {
+function decodeFrame(
+  { bytes, view }: ScratchBuffer,
+  startIndex: number,
+  endIndex: number,
+): Gdl90Message | null {
   const crcIndex = endIndex - CRC_LENGTH;
   const isCrcValid =
     crcIndex > startIndex &&
-    computeCrc(bytes, startIndex, crcIndex) === readUint16LE(bytes, crcIndex);
-  return isCrcValid ? decodeMessage(bytes, startIndex, crcIndex - startIndex) : null;
+    computeCrc(bytes, startIndex, crcIndex) === view.getUint16(crcIndex, true);
+  return isCrcValid ? decodeMessage(view, startIndex, crcIndex - startIndex) : null;
 }
 
-/** Unescapes `frame` into `scratch`, then decodes it. */
-function decodeEscapedFrame(frame: Uint8Array, scratch: Uint8Array): Gdl90Message | null {
-  if (frame.length > scratch.length) return null;
-  let readIndex = 0;
-  let writeIndex = 0;
+/** Unescapes the frame in place, then decodes it. */
+function decodeEscapedFrame(
+  scratch: ScratchBuffer,
+  startIndex: number,
+  endIndex: number,
+): Gdl90Message | null {
+  let length = endIndex - startIndex;
+  if (length > MAX_FRAME_LENGTH) return null;
+  const frame = scratch.bytes.subarray(startIndex, endIndex);
   let escapeIndex = frame.indexOf(ESCAPE_BYTE);
-  while (escapeIndex !== -1) {
-    const escapedByte = frame[escapeIndex + 1];
-    if (escapedByte === undefined) return null;
-    scratch.set(frame.subarray(readIndex, escapeIndex), writeIndex);
-    writeIndex += escapeIndex - readIndex;
-    scratch[writeIndex] = escapedByte ^ ESCAPE_MASK;
-    writeIndex += 1;
-    readIndex = escapeIndex + 2;
-    escapeIndex = frame.indexOf(ESCAPE_BYTE, readIndex);
+  while (escapeIndex !== -1 && escapeIndex < length) {
+    length -= 1;
+    if (escapeIndex === length) return null;
+    frame.copyWithin(escapeIndex, escapeIndex + 1);
+    frame[escapeIndex] = (frame[escapeIndex] ?? 0) ^ ESCAPE_MASK;
+    escapeIndex = frame.indexOf(ESCAPE_BYTE, escapeIndex + 1);
   }
-  scratch.set(frame.subarray(readIndex), writeIndex);
-  return decodeFrame(scratch, 0, writeIndex + frame.length - readIndex);
+  return decodeFrame(scratch, startIndex, startIndex + length);
 }
 
-/** Decodes each frame that a flag terminates. Frames without an escape are read in place. */
-function decodeFrames(bytes: Uint8Array, scratch: Uint8Array): DecodedDatagram {
-  const decoded: DecodedDatagram = { messages: [], droppedFrameCount: 0 };
+/** Decodes each frame up to the flag at `lastFlagIndex`. */
+function decodeFrames(bytes: Uint8Array, lastFlagIndex: number): DecodedDatagram {
+  const scratch = copyToScratchBuffer(bytes);
+  const messages: Gdl90Message[] = [];
+  let droppedFrameCount = 0;
   let escapeIndex = bytes.indexOf(ESCAPE_BYTE);
-  let startIndex = 0;
-  while (startIndex < bytes.length) {
-    while (bytes[startIndex] === FLAG_BYTE) startIndex += 1;
+  for (let startIndex = 0; startIndex < lastFlagIndex; startIndex += 1) {
+    if (bytes[startIndex] === FLAG_BYTE) continue;
     const endIndex = bytes.indexOf(FLAG_BYTE, startIndex);
-    if (endIndex === -1) break;
 
     let message: Gdl90Message | null;
     if (escapeIndex !== -1 && escapeIndex < endIndex) {
-      message = decodeEscapedFrame(bytes.subarray(startIndex, endIndex), scratch);
+      message = decodeEscapedFrame(scratch, startIndex, endIndex);
       escapeIndex = bytes.indexOf(ESCAPE_BYTE, endIndex);
     } else {
-      message = decodeFrame(bytes, startIndex, endIndex);
+      message = decodeFrame(scratch, startIndex, endIndex);
     }
-    if (message) decoded.messages.push(message);
-    else decoded.droppedFrameCount += 1;
-    startIndex = endIndex + 1;
+    if (message) messages.push(message);
+    else droppedFrameCount += 1;
+    startIndex = endIndex;
   }
-  return decoded;
+  return { messages, droppedFrameCount };
 }
 
 export function createGdl90Decoder(): Gdl90Decoder {
-  const scratch = new Uint8Array(MAX_FRAME_LENGTH);
   const partialFramesBySender = new Map<string, Uint8Array>();
 
   return {
@@ -93,11 +96,11 @@ export function createGdl90Decoder(): Gdl90Decoder {
         partialFramesBySender.delete(senderAddress);
       }
 
-      const decoded = decodeFrames(bytes, scratch);
-
-      if (bytes[bytes.length - 1] === FLAG_BYTE) return decoded;
+      const lastIndex = bytes.length - 1;
+      if (bytes[lastIndex] === FLAG_BYTE) return decodeFrames(bytes, lastIndex);
 
       const remainderIndex = bytes.lastIndexOf(FLAG_BYTE) + 1;
+      const decoded = decodeFrames(bytes, remainderIndex - 1);
       if (
         bytes.length - remainderIndex <= MAX_FRAME_LENGTH &&
         partialFramesBySender.size < MAX_PARTIAL_FRAME_COUNT

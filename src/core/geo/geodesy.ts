@@ -28,21 +28,8 @@ export function computeDistanceNm(from: Coordinate, to: Coordinate): number {
 
 /** Returns the initial true bearing, from 0 up to 360. */
 export function computeBearingDeg(from: Coordinate, to: Coordinate): number {
-  return normalizeBearingDeg(bearing([from.lon, from.lat], [to.lon, to.lat]));
-}
-
-/** Gives both results for less than the cost of the two functions above. */
-export function computeDistanceAndBearing(
-  from: Coordinate,
-  to: Coordinate,
-): { distanceNm: number; bearingDeg: number } {
-  const start = [from.lon, from.lat];
-  const end = [to.lon, to.lat];
-  const signedBearingDeg = bearing(start, end);
-  return {
-    distanceNm: distance(start, end, NAUTICAL_MILES),
-    bearingDeg: signedBearingDeg < 0 ? (signedBearingDeg + 360) % 360 : signedBearingDeg,
-  };
+  const signedBearingDeg = bearing([from.lon, from.lat], [to.lon, to.lat]);
+  return signedBearingDeg < 0 ? (signedBearingDeg + 360) % 360 : signedBearingDeg;
 }
 
 /** The longitude of the result is wrapped at the antimeridian. */

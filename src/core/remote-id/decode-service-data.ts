@@ -1,4 +1,4 @@
-import { readUint8 } from '../bytes/read-integer';
+import { copyToScratchBuffer } from '../bytes/scratch-buffer';
 import { decodeMessage, MESSAGE_TYPE } from './decode-message';
 import type { RemoteIdMessage } from './messages';
 
@@ -14,23 +14,23 @@ const MAX_AUTH_PAGE_INDEX = 15;
 const PACK_LIMITS = [2, 1, MAX_PACK_MESSAGE_COUNT, 1, 1, 1];
 
 /** Page 0 declares a data length that its 17 bytes and the 23 of each later page must hold. */
-function isAuthPageValid(bytes: Uint8Array): boolean {
-  const pageIndex = readUint8(bytes, MESSAGE_OFFSET + 1) & 0x0f;
-  const lastPageIndex = readUint8(bytes, MESSAGE_OFFSET + 2);
-  const dataLength = readUint8(bytes, MESSAGE_OFFSET + 3);
+function isAuthPageValid(view: DataView): boolean {
+  const pageIndex = view.getUint8(MESSAGE_OFFSET + 1) & 0x0f;
+  const lastPageIndex = view.getUint8(MESSAGE_OFFSET + 2);
+  const dataLength = view.getUint8(MESSAGE_OFFSET + 3);
   return (
     pageIndex > 0 || (lastPageIndex <= MAX_AUTH_PAGE_INDEX && dataLength <= 17 + 23 * lastPageIndex)
   );
 }
 
-function decodePack(bytes: Uint8Array): RemoteIdMessage[] | null {
-  const messageLength = readUint8(bytes, MESSAGE_OFFSET + 1);
-  const messageCount = readUint8(bytes, MESSAGE_OFFSET + 2);
+function decodePack(view: DataView, byteCount: number): RemoteIdMessage[] | null {
+  const messageLength = view.getUint8(MESSAGE_OFFSET + 1);
+  const messageCount = view.getUint8(MESSAGE_OFFSET + 2);
   const endOffset = PACK_CONTENT_OFFSET + messageCount * MESSAGE_LENGTH;
   if (
     messageLength !== MESSAGE_LENGTH ||
     messageCount > MAX_PACK_MESSAGE_COUNT ||
-    endOffset > bytes.length
+    endOffset > byteCount
   ) {
     return null;
   }
@@ -38,11 +38,11 @@ function decodePack(bytes: Uint8Array): RemoteIdMessage[] | null {
   const messages: RemoteIdMessage[] = [];
   const remainingCounts = PACK_LIMITS.slice();
   for (let offset = PACK_CONTENT_OFFSET; offset < endOffset; offset += MESSAGE_LENGTH) {
-    const messageType = readUint8(bytes, offset) >> 4;
+    const messageType = view.getUint8(offset) >> 4;
     const remainingCount = remainingCounts[messageType] ?? 0;
     if (remainingCount === 0) return null;
     remainingCounts[messageType] = remainingCount - 1;
-    const message = decodeMessage(bytes, offset);
+    const message = decodeMessage(messageType, view, offset);
     if (message) messages.push(message);
   }
   return messages;
@@ -53,13 +53,15 @@ function decodePack(bytes: Uint8Array): RemoteIdMessage[] | null {
  * no messages for an Auth page, an empty pack or another application's data.
  */
 export function decodeServiceData(bytes: Uint8Array): RemoteIdMessage[] | null {
-  if (bytes.length > 0 && bytes[0] !== APPLICATION_CODE) return [];
-  if (bytes.length < PACK_CONTENT_OFFSET) return null;
+  const byteCount = bytes.length;
+  if (byteCount > 0 && bytes[0] !== APPLICATION_CODE) return [];
+  if (byteCount < PACK_CONTENT_OFFSET) return null;
 
-  const messageType = readUint8(bytes, MESSAGE_OFFSET) >> 4;
-  if (messageType === MESSAGE_TYPE.pack) return decodePack(bytes);
-  if (bytes.length < MESSAGE_OFFSET + MESSAGE_LENGTH) return null;
-  if (messageType === MESSAGE_TYPE.auth) return isAuthPageValid(bytes) ? [] : null;
-  const message = decodeMessage(bytes, MESSAGE_OFFSET);
+  const { view } = copyToScratchBuffer(bytes);
+  const messageType = view.getUint8(MESSAGE_OFFSET) >> 4;
+  if (messageType === MESSAGE_TYPE.pack) return decodePack(view, byteCount);
+  if (byteCount < MESSAGE_OFFSET + MESSAGE_LENGTH) return null;
+  if (messageType === MESSAGE_TYPE.auth) return isAuthPageValid(view) ? [] : null;
+  const message = decodeMessage(messageType, view, MESSAGE_OFFSET);
   return message && [message];
 }

@@ -1,4 +1,4 @@
-import { getGeoidHeightFt } from '../geo/geoid';
+import { ALERT_LEVEL_RANK } from '../alerts/alert-level';
 import {
   ID_TYPE,
   OPERATIONAL_STATUS,
@@ -70,8 +70,6 @@ function applyLocation(tracked: TrackedTarget, message: LocationMessage, nowMs: 
   draft.position = position;
   draft.pressureAltFt = convertToFeet(message.pressureAltM);
   draft.altGeoFt = convertToFeet(message.altGeoM);
-  draft.altMslFt =
-    position && draft.altGeoFt !== null ? draft.altGeoFt - getGeoidHeightFt(position) : null;
   draft.height =
     heightM === null
       ? null
@@ -112,7 +110,7 @@ function applyMessage(tracked: TrackedTarget, message: RemoteIdMessage, nowMs: n
   }
 }
 
-/** `original` keeps its key, trail and alert state, and takes the newer data of `duplicate`. */
+/** `original` keeps its key and trail, and takes the newer data and the alerts of `duplicate`. */
 function absorbDuplicate(
   table: TargetTable,
   original: TrackedTarget,
@@ -135,8 +133,13 @@ function absorbDuplicate(
   Object.assign(original.uasIds, duplicate.uasIds);
   selectUasIds(original);
 
+  if (ALERT_LEVEL_RANK[duplicate.alertState.level] > ALERT_LEVEL_RANK[original.alertState.level]) {
+    original.alertState = duplicate.alertState;
+  }
+  original.lastConvergingAtMs = duplicate.lastConvergingAtMs ?? original.lastConvergingAtMs;
+
   newer.mutedUntilMs = null;
-  table.removeTargets((tracked) => tracked === duplicate);
+  table.removeTargets(new Set([duplicate]));
   for (const alias of duplicate.aliases) table.addAlias(original, alias);
 }
 
@@ -166,7 +169,7 @@ export function mergeRemoteIdBroadcast(
     );
 
   const previousUasId = tracked.draft.uasId;
-  for (const message of messages) applyMessage(tracked, message, nowMs);
+  messages.forEach((message) => applyMessage(tracked, message, nowMs));
   const { uasId } = tracked.draft;
   if (uasId !== null && uasId !== previousUasId) tracked = joinByUasId(table, tracked, uasId);
 

@@ -63,11 +63,7 @@ export function getReportAlias(report: PositionReport): number {
   return hasIcaoAddress(report) ? report.address : (report.addressType << 24) | report.address;
 }
 
-function findOrAddTarget(table: TargetTable, report: PositionReport, nowMs: number): TrackedTarget {
-  const alias = getReportAlias(report);
-  const existing = table.findTarget(alias);
-  if (existing) return existing;
-
+function addTarget(table: TargetTable, report: PositionReport, nowMs: number): TrackedTarget {
   const isIcao = hasIcaoAddress(report);
   const address = formatAddress(report.address);
   const key = isIcao ? `icao-${address}` : `type${report.addressType}-${address}`;
@@ -75,7 +71,7 @@ function findOrAddTarget(table: TargetTable, report: PositionReport, nowMs: numb
   tracked.draft.icao = address;
   tracked.draft.isAddressTemporary = !isIcao;
   tracked.draft.category = CATEGORIES_BY_ADDRESS_TYPE[report.addressType] ?? 'unknown';
-  return table.addTarget(tracked, alias);
+  return table.addTarget(tracked, getReportAlias(report));
 }
 
 /** A blank callsign or category never replaces a known one. */
@@ -103,15 +99,16 @@ export function mergeTrafficReport(
   report: PositionReport,
   nowMs: number,
 ): TrackedTarget {
-  const tracked = findOrAddTarget(table, report, nowMs);
+  const tracked = table.findTarget(getReportAlias(report)) ?? addTarget(table, report, nowMs);
   const { draft } = tracked;
+  const { position } = report;
   tracked.published = null;
   applyIdentity(draft, report);
   // A report without a position does not refresh an old position.
-  if (!report.position && draft.position) return tracked;
+  if (!position && draft.position) return tracked;
 
-  if (report.position) extendTrail(tracked, report.position, nowMs);
-  draft.position = report.position;
+  if (position) extendTrail(tracked, position, nowMs);
+  draft.position = position;
   draft.pressureAltFt = report.pressureAltFt;
   draft.speedKt = report.speedKt;
   draft.trackDeg = report.trackDeg;

@@ -108,19 +108,20 @@ export function createOwnshipTracker(): OwnshipTracker {
       barometer.getPressureAltitude(altMslFt, nowMs),
       getReceiverPressureAltitude(receiver, nowMs),
     ].filter((measurement) => measurement !== null);
-    const solution = solvePressureAltitude(
+    const { pressureAltitudes, pressureOffsetFt } = solvePressureAltitude(
       measurements,
       altMslFt,
       getAltimeterOffsetFt(fix.position, nowMs),
     );
     return {
-      ...solution,
+      pressureAltitudes,
+      pressureOffsetFt,
       ownship: {
         position: fix.position,
         positionSource: source,
         accuracyM: fix.accuracyM,
         altMslFt,
-        altitudeSource: solution.pressureAltitudes[0]?.source ?? 'none',
+        altitudeSource: pressureAltitudes[0]?.source ?? 'none',
         speedKt: fix.speedKt,
         trackDeg: fix.trackDeg,
         isInFlight: nowMs < inFlightUntilMs,

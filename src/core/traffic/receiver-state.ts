@@ -1,8 +1,14 @@
 import { ADDRESS_TYPE, type Gdl90Message, type PositionReport } from '../gdl90/messages';
 import type { LocationFix } from './location-fix';
 import type { PressureAltitude } from './pressure-altitude';
+import { HEARTBEAT_TIMEOUT_MS } from './receiver-link';
 
 export const RECEIVER_REPORT_TIMEOUT_MS = 3000;
+/**
+ * Outlasts the link by one report interval. Otherwise the wider bands of GPS altitude would raise
+ * the levels of a failed receiver's targets just before they freeze as stale.
+ */
+const PRESSURE_ALTITUDE_TIMEOUT_MS = HEARTBEAT_TIMEOUT_MS + 1000;
 
 /** Receivers without a configured address send one of these. */
 const PLACEHOLDER_ADDRESSES = [0x000000, 0xf00000];
@@ -16,6 +22,8 @@ export interface ReceiverState {
   /** Null while the receiver has said nothing either way. */
   hasBarometer: boolean | null;
   declaredDatum: 'msl' | 'ellipsoid' | null;
+  /** The address of the user's aircraft, if one is configured. */
+  ownshipAddress: number | null;
   ownshipReport: PositionReport | null;
   ownshipReportAtMs: number;
   geometricAltitudeFt: number;
@@ -26,6 +34,7 @@ export const INITIAL_RECEIVER_STATE: ReceiverState = {
   isStratux: false,
   hasBarometer: null,
   declaredDatum: null,
+  ownshipAddress: null,
   ownshipReport: null,
   ownshipReportAtMs: -Infinity,
   geometricAltitudeFt: 0,
@@ -43,7 +52,10 @@ export function reduceReceiverState(
       // Some receivers without a fix send 0°, 0° with a nonzero integrity category.
       const hasNoFix = message.position?.lat === 0 && message.position.lon === 0;
       const ownshipReport = hasNoFix ? { ...message, position: null } : message;
-      return { ...state, ownshipReport, ownshipReportAtMs: nowMs };
+      const ownshipAddress = PLACEHOLDER_ADDRESSES.includes(message.address)
+        ? null
+        : message.address;
+      return { ...state, ownshipAddress, ownshipReport, ownshipReportAtMs: nowMs };
     }
     case 'geometricAltitude':
       // Some receivers send 0 ft while they have no fix.
@@ -88,18 +100,13 @@ export function getReceiverPressureAltitude(
   nowMs: number,
 ): PressureAltitude | null {
   const valueFt = state.ownshipReport?.pressureAltFt ?? null;
-  const isCurrent = nowMs - state.ownshipReportAtMs < RECEIVER_REPORT_TIMEOUT_MS;
+  const isCurrent = nowMs - state.ownshipReportAtMs < PRESSURE_ALTITUDE_TIMEOUT_MS;
   if (valueFt === null || !isCurrent || state.hasBarometer === false) return null;
   return { valueFt, source: 'receiver', isApproximate: state.hasBarometer === null };
 }
 
-export function isReceiverOwnship(
-  { ownshipReport }: ReceiverState,
-  report: PositionReport,
-): boolean {
+export function isReceiverOwnship(state: ReceiverState, report: PositionReport): boolean {
   return (
-    report.address === ownshipReport?.address &&
-    report.addressType !== ADDRESS_TYPE.tisbTrackFile &&
-    !PLACEHOLDER_ADDRESSES.includes(report.address)
+    report.address === state.ownshipAddress && report.addressType !== ADDRESS_TYPE.tisbTrackFile
   );
 }

@@ -1,4 +1,3 @@
-import { ALERT_LEVEL_RANK } from '../alerts/alert-level';
 import type { TargetAlias, TrackedTarget } from './tracked-target';
 
 export const MAX_TARGET_COUNT = 2000;
@@ -12,7 +11,7 @@ export interface TargetTable {
   findTarget: (alias: TargetAlias) => TrackedTarget | undefined;
   addTarget: (tracked: TrackedTarget, alias: TargetAlias) => TrackedTarget;
   addAlias: (tracked: TrackedTarget, alias: TargetAlias) => void;
-  removeTargets: (shouldRemove: (tracked: TrackedTarget) => boolean) => void;
+  removeTargets: (removedTargets: ReadonlySet<TrackedTarget>) => void;
   /** Removes the least relevant targets beyond the limit, and returns true if there were any. */
   enforceTargetLimit: () => boolean;
   getTargets: () => readonly TrackedTarget[];
@@ -20,19 +19,11 @@ export interface TargetTable {
   sortTargets: () => readonly TrackedTarget[];
 }
 
-function compareRelevance(
-  { draft: first }: TrackedTarget,
-  { draft: second }: TrackedTarget,
-): number {
-  if (first.alertLevel !== second.alertLevel) {
-    return ALERT_LEVEL_RANK[second.alertLevel] - ALERT_LEVEL_RANK[first.alertLevel];
-  }
-  if (first.separation && second.separation) {
-    return first.separation.distanceNm - second.separation.distanceNm;
-  }
+function compareRelevance(first: TrackedTarget, second: TrackedTarget): number {
   return (
-    Number(!first.separation) - Number(!second.separation) ||
-    Number(!first.position) - Number(!second.position)
+    second.levelRank - first.levelRank ||
+    first.distanceNm - second.distanceNm ||
+    Number(!first.draft.position) - Number(!second.draft.position)
   );
 }
 
@@ -76,8 +67,7 @@ export function createTargetTable(onRemove: (tracked: TrackedTarget) => void): T
       return tracked;
     },
     addAlias,
-    removeTargets(shouldRemove) {
-      const removedTargets = new Set(targets.filter(shouldRemove));
+    removeTargets(removedTargets) {
       if (removedTargets.size === 0) return;
       targets = targets.filter((tracked) => !removedTargets.has(tracked));
       removedTargets.forEach(releaseTarget);

@@ -8,7 +8,6 @@ import { isOwnDrone } from '../alerts/exemptions';
 import { createOwnDroneWatch } from '../alerts/own-drone-watch';
 import { createSourceWatch } from '../alerts/source-watch';
 import type { Gdl90Message, PositionReport } from '../gdl90/messages';
-import type { RemoteIdMessage } from '../remote-id/messages';
 import type { LocationFix } from './location-fix';
 import { mergeRemoteIdBroadcast, type RemoteIdBroadcast } from './merge-remote-id';
 import {
@@ -19,6 +18,7 @@ import {
   mergeTrafficReport,
 } from './merge-traffic-report';
 import { createOwnshipTracker, type AltimeterObservation } from './ownship-tracker';
+import { publishTarget } from './publish-target';
 import {
   INITIAL_RECEIVER_STATE,
   isReceiverOwnship,
@@ -28,7 +28,7 @@ import {
 import { shareUnchangedParts } from './share-snapshot';
 import type { Target } from './target';
 import { createTargetTable, MAX_TARGET_COUNT } from './target-table';
-import { publishTarget, type TrackedTarget } from './tracked-target';
+import type { TrackedTarget } from './tracked-target';
 import type { Ownship, TrafficSnapshot } from './traffic-snapshot';
 import { removeExpiredTrailPoints } from './trail';
 
@@ -38,10 +38,6 @@ const STALE_TIMEOUT_MS: Record<Target['source'], number> = { remoteId: 10_000, a
 const REMOVAL_TIMEOUT_MS = 60_000;
 /** Between snapshots, a flood is evicted in batches of this size, with one sort each. */
 const EVICTION_BATCH_SIZE = 100;
-
-function hasPosition(message: RemoteIdMessage): boolean {
-  return message.type === 'location' && message.position !== null;
-}
 
 /**
  * Tracks the ownship and the targets, and decides the alerts. A target is assessed when its report
@@ -113,9 +109,18 @@ export class TrafficEngine {
     else this.updateReceiver(reduceReceiverState(this.receiver, message, nowMs), nowMs);
   }
 
+  /**
+   * Follows the last message of a datagram. A level that lasted only between two of its reports
+   * never sounded, so it must not start the hysteresis.
+   */
+  completeDatagram(nowMs: number): void {
+    this.alerts.updateSounds(this.settings, nowMs);
+  }
+
   receiveRemoteIdBroadcast(broadcast: RemoteIdBroadcast, nowMs: number): void {
     const tracked = mergeRemoteIdBroadcast(this.table, broadcast, nowMs);
-    this.assessReportedTarget(tracked, broadcast.messages.some(hasPosition), nowMs);
+    this.assessReportedTarget(tracked, nowMs);
+    this.alerts.updateSounds(this.settings, nowMs);
     if (tracked.draft.exemption === 'ownDrone') {
       if (!this.ownDrones.includes(tracked.draft)) this.ownDrones.push(tracked.draft);
       this.contexts.invalidate();
@@ -124,7 +129,9 @@ export class TrafficEngine {
 
   /** Makes the receiver's targets stale, and forgets its properties, since another may replace it. */
   handleReceiverLoss(nowMs: number): void {
-    this.updateReceiver(INITIAL_RECEIVER_STATE, nowMs);
+    // The user's aircraft is the same when the link returns, and its traffic report may come first.
+    const { ownshipAddress } = this.receiver;
+    this.updateReceiver({ ...INITIAL_RECEIVER_STATE, ownshipAddress }, nowMs);
     for (const tracked of this.table.getTargets()) {
       if (tracked.draft.source === 'adsb') this.markStale(tracked, nowMs);
     }
@@ -133,6 +140,7 @@ export class TrafficEngine {
   assessAllTargets(nowMs: number): void {
     this.alerts.removeExpiredMutes(nowMs);
     this.ageTargets(nowMs);
+    this.ownDrones = this.findOwnDrones();
     this.ownDrones.forEach(this.reportOwnDrone);
     this.hadFix = this.ownshipTracker.getGpsState(nowMs) === 'available';
     this.reportGpsHealth(this.hadFix ? 'working' : 'failed');
@@ -140,17 +148,17 @@ export class TrafficEngine {
     this.contexts.invalidate();
     const context = this.contexts.getContext(nowMs);
     // A recent report was assessed on arrival, and that result stands unless the context has changed.
-    const assessedAfterMs = Math.max(
-      nowMs - ASSESSMENT_INTERVAL_MS,
-      this.contexts.getChangedAtMs(),
-    );
-    for (const tracked of this.table.getTargets()) {
+    const contextChangedAtMs = this.contexts.getChangedAtMs();
+    this.table.getTargets().forEach((tracked) => {
       const { lastSeenAtMs, isStale, timeToWarningS } = tracked.draft;
-      if (lastSeenAtMs <= assessedAfterMs || isStale || timeToWarningS !== null) {
+      const isAssessmentCurrent =
+        lastSeenAtMs > contextChangedAtMs && nowMs - lastSeenAtMs <= ASSESSMENT_INTERVAL_MS;
+      if (!isAssessmentCurrent || isStale || timeToWarningS !== null) {
         assessTarget(tracked, context, false);
       }
-      this.alerts.updateTarget(tracked, this.settings, nowMs);
-    }
+      this.alerts.updateTarget(tracked, nowMs);
+    });
+    this.alerts.updateSounds(this.settings, nowMs);
   }
 
   /** Returns true when a fix has arrived that the last `assessAllTargets` lacked. */
@@ -165,7 +173,8 @@ export class TrafficEngine {
   /** Returns null for a target that is muted or no longer tracked. */
   findAudibleTarget(targetKey: string, nowMs: number): Target | null {
     const tracked = this.table.findTarget(targetKey);
-    return tracked && this.alerts.isAudible(tracked.draft, nowMs) ? publishTarget(tracked) : null;
+    if (!tracked || !this.alerts.isAudible(tracked.draft, nowMs)) return null;
+    return publishTarget(tracked, this.contexts.getContext(nowMs).pressureOffsetFt);
   }
 
   getOwnship(nowMs: number): Ownship | null {
@@ -174,12 +183,13 @@ export class TrafficEngine {
 
   createSnapshot(nowMs: number): TrafficSnapshot {
     this.enforceTargetLimit();
+    const { center, pressureOffsetFt } = this.contexts.getContext(nowMs);
     const snapshot: TrafficSnapshot = {
       nowMs,
       gpsState: this.ownshipTracker.getGpsState(nowMs),
       ownship: this.getOwnship(nowMs),
-      alertCenter: this.contexts.getContext(nowMs).center?.motion.position ?? null,
-      targets: this.table.sortTargets().map(publishTarget),
+      alertCenter: center?.motion.position ?? null,
+      targets: this.table.sortTargets().map((tracked) => publishTarget(tracked, pressureOffsetFt)),
       allMutedUntilMs: this.alerts.getAllMutedUntilMs(),
       isTargetLimitReached: this.hasEvictedTargets,
     };
@@ -189,7 +199,7 @@ export class TrafficEngine {
 
   private receiveTrafficReport(sentReport: PositionReport, nowMs: number): void {
     const isSavedAddress =
-      hasIcaoAddress(sentReport) && this.ownAircraftAddresses.includes(sentReport.address);
+      this.ownAircraftAddresses.includes(sentReport.address) && hasIcaoAddress(sentReport);
     if (isSavedAddress || isReceiverOwnship(this.receiver, sentReport)) {
       this.removeTarget(getReportAlias(sentReport));
       return;
@@ -202,33 +212,38 @@ export class TrafficEngine {
     const tracked = isBearinglessReport(report)
       ? mergeBearinglessReport(this.table, report, this.getOwnship(nowMs)?.position ?? null, nowMs)
       : mergeTrafficReport(this.table, report, nowMs);
-    this.assessReportedTarget(tracked, report.position !== null, nowMs);
+    this.assessReportedTarget(tracked, nowMs);
   }
 
-  private assessReportedTarget(
-    tracked: TrackedTarget,
-    isNewPosition: boolean,
-    nowMs: number,
-  ): void {
+  private assessReportedTarget(tracked: TrackedTarget, nowMs: number): void {
+    // Only a position refreshes a target that has one.
+    const isNewPosition = tracked.draft.lastSeenAtMs === nowMs;
     assessTarget(tracked, this.contexts.getContext(nowMs), isNewPosition);
-    this.alerts.updateTarget(tracked, this.settings, nowMs);
-    if (this.table.getTargets().length >= MAX_TARGET_COUNT + EVICTION_BATCH_SIZE) {
+    this.alerts.updateTarget(tracked, nowMs);
+    const isNewTarget = tracked.firstSeenAtMs === nowMs;
+    if (isNewTarget && this.table.getTargets().length >= MAX_TARGET_COUNT + EVICTION_BATCH_SIZE) {
       this.enforceTargetLimit();
     }
   }
 
-  /** Applies the timeouts, and finds the user's drones among the targets that remain. */
   private ageTargets(nowMs: number): void {
-    this.table.removeTargets(({ draft }) => nowMs - draft.lastSeenAtMs >= REMOVAL_TIMEOUT_MS);
-    this.ownDrones = [];
-    for (const tracked of this.table.getTargets()) {
-      const { draft } = tracked;
-      if (nowMs - draft.lastSeenAtMs >= STALE_TIMEOUT_MS[draft.source]) {
-        this.markStale(tracked, nowMs);
-      }
-      if (draft.uasId !== null && isOwnDrone(draft, this.settings)) this.ownDrones.push(draft);
+    const expiredTargets = new Set<TrackedTarget>();
+    this.table.getTargets().forEach((tracked) => {
+      const ageMs = nowMs - tracked.draft.lastSeenAtMs;
+      if (ageMs <= ASSESSMENT_INTERVAL_MS) return;
       removeExpiredTrailPoints(tracked, nowMs);
-    }
+      if (ageMs >= REMOVAL_TIMEOUT_MS) expiredTargets.add(tracked);
+      else if (ageMs >= STALE_TIMEOUT_MS[tracked.draft.source]) this.markStale(tracked, nowMs);
+    });
+    this.table.removeTargets(expiredTargets);
+  }
+
+  private findOwnDrones(): Target[] {
+    if (this.settings.ownDroneIds.length === 0) return [];
+    return this.table
+      .getTargets()
+      .map(({ draft }) => draft)
+      .filter((draft) => isOwnDrone(draft, this.settings));
   }
 
   private enforceTargetLimit(): void {
@@ -239,7 +254,7 @@ export class TrafficEngine {
 
   private removeTarget(alias: number): void {
     const removed = this.table.findTarget(alias);
-    if (removed) this.table.removeTargets((tracked) => tracked === removed);
+    if (removed) this.table.removeTargets(new Set([removed]));
   }
 
   private markStale(tracked: TrackedTarget, nowMs: number): void {
@@ -255,6 +270,7 @@ export class TrafficEngine {
   private updateReceiver(receiver: ReceiverState, nowMs: number): void {
     if (receiver === this.receiver) return;
     this.receiver = receiver;
+    if (receiver.ownshipAddress !== null) this.removeTarget(receiver.ownshipAddress);
     this.ownshipTracker.setReceiverState(receiver, nowMs);
     this.contexts.invalidate();
   }

@@ -6,21 +6,22 @@ const POINT_INTERVAL_MS = 3000;
 /** Longer than the 12 s between the updates of an en route radar. */
 export const MAX_GAP_MS = 15_000;
 
-export function extendTrail(
-  { draft, trailTimesMs }: TrackedTarget,
-  position: Coordinate,
-  nowMs: number,
-): void {
-  const elapsedMs = nowMs - (trailTimesMs.at(-1) ?? -Infinity);
+export function extendTrail(tracked: TrackedTarget, position: Coordinate, nowMs: number): void {
+  const elapsedMs = nowMs - (tracked.lastTrailPointAtMs ?? -Infinity);
   if (elapsedMs < POINT_INTERVAL_MS) return;
 
+  const { draft, trailTimesMs } = tracked;
   const segments = draft.trail.slice();
-  const isContinuous = elapsedMs < MAX_GAP_MS && !draft.isStale;
-  const lastSegment = (isContinuous ? segments.pop()?.slice() : null) ?? [];
-  lastSegment.push(position);
-  segments.push(lastSegment);
+  const lastSegment = segments[segments.length - 1];
+  if (lastSegment && elapsedMs < MAX_GAP_MS && !draft.isStale) {
+    segments[segments.length - 1] = [...lastSegment, position];
+  } else {
+    segments.push([position]);
+  }
   draft.trail = segments;
   trailTimesMs.push(nowMs);
+  tracked.lastTrailPointAtMs = nowMs;
+  removeExpiredTrailPoints(tracked, nowMs);
 }
 
 export function removeExpiredTrailPoints(tracked: TrackedTarget, nowMs: number): void {

@@ -40,19 +40,25 @@ export function createReceiverInput(
   function handleDatagram(datagram: Uint8Array, senderAddress: string): void {
     const nowMs = clock.getMonotonicMs();
     const decoded = decoder.decodeDatagram(datagram, senderAddress);
+    const { messages } = decoded;
     droppedFrameCount += decoded.droppedFrameCount;
 
+    // Frames that follow a timeout can come from another receiver.
+    if (messages.length > 0 && nowMs - lastFrameAtMs >= HEARTBEAT_TIMEOUT_MS) deviceName = null;
+
     let hasHeartbeat = false;
-    for (const message of decoded.messages) {
-      if (message.type === 'heartbeat') hasHeartbeat = true;
-      if (message.type === 'deviceId') deviceName = message.name || deviceName;
-      if (message.type === 'stratuxHeartbeat') deviceName ??= 'Stratux';
+    messages.forEach((message) => {
+      const { type } = message;
+      if (type === 'heartbeat') hasHeartbeat = true;
+      if (type === 'deviceId') deviceName = message.name || deviceName;
+      if (type === 'stratuxHeartbeat') deviceName ??= 'Stratux';
       engine.receiveGdl90Message(message, nowMs);
-    }
-    if (decoded.messages.length > 0) {
+    });
+    engine.completeDatagram(nowMs);
+    if (messages.length > 0) {
       lastFrameAtMs = nowMs;
       link.receiveFrames(senderAddress, hasHeartbeat, nowMs);
-      messageCounter.addMessages(decoded.messages.length, nowMs);
+      messageCounter.addMessages(messages.length, nowMs);
     }
     if (link.getState() === linkState) advanceTime(nowMs);
     else refresh();
@@ -97,10 +103,7 @@ export function createReceiverInput(
       if (hasChanged) {
         linkState = link.getState();
         reportHealth(linkState === 'connected' ? 'working' : 'failed');
-        if (linkState === 'lost') {
-          deviceName = null;
-          engine.handleReceiverLoss(nowMs);
-        }
+        if (linkState === 'lost') engine.handleReceiverLoss(nowMs);
       }
       if (linkState !== 'connected' && nowMs - boundAtMs >= REBIND_INTERVAL_MS) rebindIfDown();
       return hasChanged;
