@@ -73,7 +73,9 @@ export async function publishCatalog(
 ): Promise<Catalog> {
   const previous = await getCatalog(transaction);
   const otherDatasets = previous?.datasets.filter(({ name }) => name !== dataset.name) ?? [];
-  const datasets = [...otherDatasets, dataset].sort((a, b) => a.name.localeCompare(b.name));
+  const datasets = [...otherDatasets, dataset].sort((first, second) =>
+    first.name.localeCompare(second.name),
+  );
   const catalog: Catalog = {
     version: (previous?.version ?? 0) + 1,
     publishedAt: new Date().toISOString(),

@@ -1,3 +1,5 @@
+import { crc32, deflateRawSync } from 'node:zlib';
+
 import {
   AIRSPACE_MANIFEST_FILE_NAME,
   airspaceManifestSchema,
@@ -5,20 +7,40 @@ import {
   type CellFeatures,
   type PackageLayer,
 } from '@drone-airspace/contract';
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, Zip, type ZipInputFile } from 'fflate';
 
-/** ZIP stores local time. A constant makes equal content give an equal archive. */
-const ENTRY_TIME = new Date(2000, 0, 1);
+import { ZIP_ENTRY_TIME } from '../zip-entry-time';
 
-/** Node's zlib, with one context per file, adds about 200 MB to the peak of a national import. */
+const DEFLATE_METHOD = 8;
+/**
+ * Each zlib call retains its first output chunk until a full garbage collection. At the default
+ * `chunkSize`, those of a national import take over 100 MB.
+ */
+const DEFLATE_OPTIONS = { level: 3, chunkSize: 4_096 };
+
+/** fflate writes the container. The entries are compressed by zlib, which is several times faster. */
 export function createPackageArchive(textByFileName: Record<string, string>) {
-  const files = Object.entries(textByFileName).map(
-    ([name, text]) => [name, Buffer.from(text)] as const,
-  );
-  return {
-    archive: Buffer.from(zipSync(Object.fromEntries(files), { level: 3, mtime: ENTRY_TIME })),
-    unpackedSizeBytes: files.reduce((total, [, bytes]) => total + bytes.length, 0),
-  };
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error !== null) throw error;
+    chunks.push(chunk);
+  });
+  let unpackedSizeBytes = 0;
+  for (const [filename, text] of Object.entries(textByFileName)) {
+    const bytes = Buffer.from(text);
+    const entry: ZipInputFile = {
+      filename,
+      size: bytes.length,
+      crc: crc32(bytes),
+      compression: DEFLATE_METHOD,
+      mtime: ZIP_ENTRY_TIME,
+    };
+    zip.add(entry);
+    entry.ondata?.(null, deflateRawSync(bytes, DEFLATE_OPTIONS), true);
+    unpackedSizeBytes += bytes.length;
+  }
+  zip.end();
+  return { archive: Buffer.concat(chunks), unpackedSizeBytes };
 }
 
 export function parsePackageArchive(archive: Uint8Array): CellFeatures {

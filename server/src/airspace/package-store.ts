@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import { Readable } from 'node:stream';
+import { hash } from 'node:crypto';
 
 import { assembleAirspacePackage, PACKAGE_LAYERS } from '@drone-airspace/contract';
 import { sql, type Insertable } from 'kysely';
@@ -11,8 +10,7 @@ import { createPackageArchive } from './package-archive';
 
 /** A paused download can resume for this long with the catalog that it started from. */
 const SUPERSEDED_RETENTION = '7 days';
-/** The database reads one cell while another is being compressed. */
-const CELL_CONCURRENCY = 2;
+const CELLS_PER_BATCH = 50;
 
 type PackageRow = Insertable<Tables['airspace_package']>;
 
@@ -22,8 +20,22 @@ async function buildPackageRows(transaction: Database, cellId: string): Promise<
   if (PACKAGE_LAYERS.every((layer) => texts[layer].length === 0)) return [];
   const files = assembleAirspacePackage(cellId, (layer) => texts[layer]);
   const { archive, unpackedSizeBytes } = createPackageArchive(files);
-  const md5 = createHash('md5').update(archive).digest('hex');
+  const md5 = hash('md5', archive);
   return [{ md5, cell_id: cellId, archive, unpacked_size_bytes: unpackedSizeBytes }];
+}
+
+/** The queries queue on one connection, so PostgreSQL reads a cell while another is compressed. */
+async function insertPackages(transaction: Database, cellIds: string[]): Promise<void> {
+  const rowsByCell = await Promise.all(
+    cellIds.map((cellId) => buildPackageRows(transaction, cellId)),
+  );
+  const rows = rowsByCell.flat();
+  if (rows.length === 0) return;
+  await transaction
+    .insertInto('airspace_package')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('md5').doUpdateSet({ superseded_at: null }))
+    .execute();
 }
 
 /** Supersedes the packages of `cellIds` with new ones, and deletes those past their retention. */
@@ -43,18 +55,10 @@ export async function rebuildPackages(
     .where('cell_id', '=', sql<string>`ANY(${cellIds})`)
     .execute();
 
-  const rows: AsyncIterable<PackageRow> = Readable.from(cellIds).flatMap(
-    (cellId: string) => buildPackageRows(transaction, cellId),
-    { concurrency: CELL_CONCURRENCY },
-  );
-  let packagedCellCount = 0;
-  for await (const row of rows) {
-    await transaction
-      .insertInto('airspace_package')
-      .values(row)
-      .onConflict((conflict) => conflict.column('md5').doUpdateSet({ superseded_at: null }))
-      .execute();
-    onProgress(++packagedCellCount);
+  for (let startIndex = 0; startIndex < cellIds.length; startIndex += CELLS_PER_BATCH) {
+    const batch = cellIds.slice(startIndex, startIndex + CELLS_PER_BATCH);
+    await insertPackages(transaction, batch);
+    onProgress(startIndex + batch.length);
   }
 }
 

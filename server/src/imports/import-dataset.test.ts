@@ -1,6 +1,10 @@
 import { getAirspacePackagePath } from '@drone-airspace/contract';
 
-import { buildAirport, buildObstacleLine } from '../../../dev/server/faa/faa-records';
+import {
+  buildAirport,
+  buildObstacleLine,
+  formatObstacleNumber,
+} from '../../../dev/server/faa/faa-records';
 import {
   buildObstacleLines,
   clearAirspace,
@@ -67,6 +71,14 @@ describe('publication', () => {
     expect(await publishPackagePaths([NORTHERN_LINE])).toEqual([
       expect.stringContaining('N40W123'),
     ]);
+  });
+
+  it('packages every cell of an import that spans several batches', async () => {
+    const lines = Array.from({ length: 51 }, (_, index) =>
+      buildObstacleLine({ OAS: formatObstacleNumber(index), LONDEC: String(index - 120) }),
+    );
+
+    expect(await publishPackagePaths(lines)).toHaveLength(51);
   });
 
   it('combines two datasets that are imported at the same time', async () => {

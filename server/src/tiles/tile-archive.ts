@@ -7,6 +7,7 @@ import {
 import { zipSync } from 'fflate';
 
 import { UpstreamError, type UpstreamClient } from '../upstream/upstream-client';
+import { ZIP_ENTRY_TIME } from '../zip-entry-time';
 
 interface TileArchive {
   /** Null when the source has none of the package's tiles. */
@@ -16,8 +17,6 @@ interface TileArchive {
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47]);
-/** ZIP stores local time. A fixed one gives equal tiles an equal ETag in every process. */
-const ENTRY_TIME = new Date(2000, 0, 1);
 
 function isImage(body: Buffer): boolean {
   return [JPEG_SIGNATURE, PNG_SIGNATURE].some((signature) =>
@@ -64,6 +63,6 @@ export async function buildTileArchive(
   });
   if (entries.length === 0) return { zip: null, hasEveryTile: false };
   // Level 0 stores the images, which are compressed already.
-  const zip = zipSync(Object.fromEntries(entries), { level: 0, mtime: ENTRY_TIME });
+  const zip = zipSync(Object.fromEntries(entries), { level: 0, mtime: ZIP_ENTRY_TIME });
   return { zip: Buffer.from(zip), hasEveryTile: entries.length === tiles.length };
 }

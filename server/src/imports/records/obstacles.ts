@@ -52,11 +52,13 @@ function parseLitFlag(lightingCode: string): boolean | null {
   return lightingCode === 'L' || LIGHTING_BY_CODE.has(lightingCode) ? true : null;
 }
 
-/** Converts a year and a day of the year, such as `2018107`, to `2018-04-17`. */
+/** Converts `2018107`, a year and its day, to `2018-04-17`. `toISOString` is several times slower. */
 function parseOrdinalDate(text: string): string | null {
   if (!ORDINAL_DATE_PATTERN.test(text)) return null;
-  const timeMs = Date.UTC(Number(text.slice(0, 4)), 0, Number(text.slice(4)));
-  return new Date(timeMs).toISOString().slice(0, 10);
+  const date = new Date(Date.UTC(Number(text.slice(0, 4)), 0, Number(text.slice(4))));
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(date.getUTCDate()).padStart(2, '0');
+  return `${date.getUTCFullYear()}-${month}-${day}`;
 }
 
 export function parseObstacle(record: SourceRecord): PointRow<ObstructionProperties> {
