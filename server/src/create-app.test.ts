@@ -24,6 +24,12 @@ describe('rate limit', () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
+  it("omits the client's counters from a response within the limit", async () => {
+    const response = await injectRequest('192.0.2.11');
+
+    expect(response.headers).not.toHaveProperty('x-ratelimit-remaining');
+  });
+
   it('counts the clients behind a trusted proxy separately', async () => {
     await injectRequest(PROXY_ADDRESS, { forwardedFor: '192.0.2.2' });
 

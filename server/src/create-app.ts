@@ -14,6 +14,19 @@ const MAX_BODY_BYTES = 1_024;
 /** Limits the time in which a client must send its request, not the time to answer it. */
 const REQUEST_TIMEOUT_MS = 10_000;
 
+/** Fastify closes only idle connections. A busy one would stay open for its keep-alive timeout. */
+function disableKeepAliveOnClose(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export function createApp(context: ServerContext): FastifyInstance {
   const { config } = context;
   const loggerInstance: FastifyBaseLogger = context.logger;
@@ -26,6 +39,7 @@ export function createApp(context: ServerContext): FastifyInstance {
     frameworkErrors: sendError,
   });
 
+  disableKeepAliveOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'No route matches the method and path');
@@ -34,7 +48,16 @@ export function createApp(context: ServerContext): FastifyInstance {
     request.log.info({ req: request, statusCode, durationMs: Math.round(elapsedTime) }, 'Request');
     done();
   });
-  app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
+  app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: 60_000,
+    // A CDN would store one client's counters with the response, and send them to every other.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
 
   app.register(healthRoutes, context);
   app.register(airspaceRoutes, context);

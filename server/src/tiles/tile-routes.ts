@@ -45,7 +45,8 @@ export const tileRoutes: FastifyPluginAsync<ServerContext> = async (app, context
     maxRetryCount: 2,
     retryDelayMs: 250,
   });
-  app.addHook('onClose', client.close);
+  // The queued builds can take longer than the shutdown timeout, so they fail and the app retries.
+  app.addHook('preClose', client.close);
   const loadTilePackage = await createTilePackageLoader(context, client);
 
   const responseCache = new LRUCache<string, { response: CachedResponse | null }, TilePackage>({
