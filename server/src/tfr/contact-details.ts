@@ -1,10 +1,12 @@
 const OMISSION_MARK = '[Contact details omitted.]';
 
 const CONTACT_PATTERNS = [
-  /(?<!\d)\d{3}[-.)/ ]*\d{3}[-. ]+\d{4}(?!\d)/,
-  /\b(?:TEL|TELEPHONE|PHONE)\W{1,3}\d{3}/i,
+  // A phone number with a separator. Ten digits without one can be a time, YYMMDDhhmm.
+  /(?<!\d)\d{3}(?:[-.)/ ]*\d{3}[-. ]+|[-)] ?\d{3})\d{4}(?!\d)/,
+  /\b(?:TEL|TELEPHONE|PHONE|CELL|CALL)\W{1,3}\d{3}/i,
   /\w ?@ ?\w/,
-  /\bIS (?:THE POINT OF CONTACT|IN CHARGE)\b/i,
+  /\b(?:IS|ARE) (?:THE (?:POINTS? OF CONTACT|POC)|IN CHARGE)\b/i,
+  /\b(?:POINT OF CONTACT|POC)(?::| IS\b)/i,
 ];
 
 /** A period after a single character ends an initial, a list marker or "U.S.", not a sentence. */

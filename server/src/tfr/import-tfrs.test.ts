@@ -260,6 +260,15 @@ describe('a later import', () => {
     ]);
   });
 
+  it('lists a notice with an unexpected id, and publishes the others', async () => {
+    await importNotices([NOTICE, { ...NOTICE, notamId: 'A0043/27' }]);
+
+    expect((await fetchDocument()).features).toMatchObject([
+      { properties: { notamId: '7/0042', detailStatus: 'current' } },
+      { properties: { notamId: 'A0043/27', detailStatus: 'unavailable' } },
+    ]);
+  });
+
   it('rejects the details of another notice', async () => {
     feeds.tfrDetails.setReply(200, buildXnotam(NOTICE));
 

@@ -23,9 +23,7 @@ const DESCRIPTION_DATES = /(?:^|, )(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day, .
 
 const listSchema = array(
   object({
-    notam_id: string()
-      .matches(/^\d\/\d{4,5}$/)
-      .required(),
+    notam_id: string().required(),
     type: string().nullable(),
     description: string().nullable(),
     mod_abs_time: string().nullable(),

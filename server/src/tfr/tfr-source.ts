@@ -12,8 +12,10 @@ export interface TfrSource {
 }
 
 const LIST_FILE_PATTERN = /TfrList.*\.json$/i;
+const NOTAM_ID_PATTERN = /^\d\/\d{4,5}$/;
 
 function getDetailFileName(notamId: string): string {
+  if (!NOTAM_ID_PATTERN.test(notamId)) throw new Error('notam_id must have the form 6/0100');
   return `detail_${notamId.replace('/', '_')}.xml`;
 }
 
