@@ -51,7 +51,10 @@ const layerZones = layerNames.map((layer) => ({
     .map((other) => `./src/${other}`),
 }));
 const workspaceZones = [
-  { target: ['./index.ts', './src', './server', './contract'], from: ['./dev', './test'] },
+  {
+    target: ['./index.ts', './src', './server', './contract'],
+    from: ['./bench', './dev', './scripts', './test'],
+  },
   { target: './src', from: './server' },
   { target: './server', from: './src' },
   { target: './contract', from: ['./src', './server'] },

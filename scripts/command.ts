@@ -1,23 +1,5 @@
-import path from 'node:path';
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
-/** Resolves against the directory where the user typed the command; npm runs it in the root. */
-export function resolveUserPath(userPath: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '', userPath);
-}
-
-/** Runs the body of a command. A failure prints its message to stderr and sets exit code 1. */
-export function runCommand(main: () => void | Promise<void>): void {
-  Promise.resolve()
-    .then(main)
-    .catch((error: unknown) => {
-      console.error(getErrorMessage(error));
-      process.exitCode = 1;
-    });
-}
+export { resolveUserPath, runCommand } from '../server/src/commands/run-command';
+export { getErrorMessage } from '../server/src/error-message';
 
 /** Returns the entries that `names` selects, or all of them when it is empty. */
 export function selectEntries<Value>(

@@ -9,13 +9,13 @@ import {
 } from './airspace-features';
 import { CELL_ID_PATTERN } from './cell-grid';
 
-export const AIRSPACE_FORMAT_VERSION = 1;
+const AIRSPACE_FORMAT_VERSION = 1;
 export const AIRSPACE_MANIFEST_FILE_NAME = 'manifest.json';
 
 /** Bounds the time for which one file blocks the app's thread. Only a single feature exceeds it. */
 const MAX_FILE_LENGTH = 64_000;
 
-export interface AirspaceManifestFile<Layer extends PackageLayer = PackageLayer> {
+interface AirspaceManifestFile<Layer extends PackageLayer = PackageLayer> {
   /** The name of a GeoJSON FeatureCollection in the root of the archive. */
   name: string;
   layer: Layer;
@@ -23,7 +23,7 @@ export interface AirspaceManifestFile<Layer extends PackageLayer = PackageLayer>
 }
 
 /** Holds no date or dataset version, so that an unchanged cell keeps its checksum and its URL. */
-export interface AirspaceManifest {
+interface AirspaceManifest {
   formatVersion: number;
   cellId: string;
   files: AirspaceManifestFile[];

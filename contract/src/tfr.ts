@@ -10,7 +10,7 @@ export const TFR_PATH = '/v1/tfrs';
 /** Three refresh intervals: one each for the server and the app, and one missed. */
 const MAX_DOCUMENT_AGE_MS = 15 * 60_000;
 
-export const TFR_CATEGORIES = [
+const TFR_CATEGORIES = [
   'security',
   'vip',
   'hazard',

@@ -20,7 +20,7 @@ export interface TilePackage {
   row: number;
 }
 
-export interface TileDownloadEstimate {
+interface TileDownloadEstimate {
   /** Packages download whole, so this includes their tiles outside the requested box. */
   tileCount: number;
   sizeBytes: number;

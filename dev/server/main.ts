@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 
-import { runCommand } from '../../scripts/command';
 import { getCatalogVersion } from '../../server/src/airspace/catalog-store';
+import { runCommand } from '../../server/src/commands/run-command';
 import { createApp } from '../../server/src/create-app';
 import { AIRSPACE_JOB } from '../../server/src/imports/airspace-job';
 import { SCHEDULED_JOBS } from '../../server/src/jobs/scheduled-jobs';

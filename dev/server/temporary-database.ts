@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
-import { getErrorMessage } from '../../scripts/command';
 import { createPool } from '../../server/src/database/database';
+import { getErrorMessage } from '../../server/src/error-message';
 import { createLogger } from '../../server/src/logger';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }

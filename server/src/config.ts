@@ -37,7 +37,7 @@ const configSchema = object({
     .typeError('RUN_JOBS must be true or false, received ${originalValue}')
     .default(true),
   UPSTREAM_USER_AGENT: string().default('drone-airspace-awareness'),
-  FAA_FEATURE_SERVICES_URL: createUrlSchema().default(
+  FAA_FEATURE_SERVICES_URL: createBaseUrlSchema(
     'https://services6.arcgis.com/ssFJjBXIUyZDrSYZ/arcgis/rest/services',
   ),
   FAA_OBSTACLES_URL: createUrlSchema().default(

@@ -1,4 +1,4 @@
-import { runCommand } from '../../scripts/command';
+import { runCommand } from './commands/run-command';
 import { parseConfig } from './config';
 import { createApp } from './create-app';
 import { SCHEDULED_JOBS } from './jobs/scheduled-jobs';

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { startScheduler, type ScheduledJob, type Scheduler } from './jobs/scheduler';
 import type { ServerContext } from './server-context';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Finishes the requests in progress, cancels the running jobs and ends the context's pool. */
   close: () => Promise<void>;

@@ -1,6 +1,6 @@
 /** A server process whose only job inserts a row into the table job_run. It is due on February 29. */
-import { runCommand } from '../../scripts/command';
 import { parseLoopbackConfig } from '../../dev/server/fake-upstreams';
+import { runCommand } from '../../server/src/commands/run-command';
 import { createApp } from '../../server/src/create-app';
 import type { ScheduledJob } from '../../server/src/jobs/scheduler';
 import { openServerContext } from '../../server/src/server-context';

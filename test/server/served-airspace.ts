@@ -1,6 +1,6 @@
 /** Reads airspace as the app does: from the catalog route and the packages that it lists. */
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import {
   CATALOG_PATH,
@@ -31,7 +31,7 @@ export async function getServedCell(
 
   const { rawPayload } = await server.app.inject(getAirspacePackagePath(entry.cellId, entry.md5));
   assert.equal(rawPayload.length, entry.sizeBytes);
-  assert.equal(createHash('md5').update(rawPayload).digest('hex'), entry.md5);
+  assert.equal(hash('md5', rawPayload), entry.md5);
   return parsePackageArchive(rawPayload);
 }
 

@@ -11,7 +11,7 @@ import { buildSampleLayers, SAMPLE_OBSTACLE_CSV } from './sample-records';
 type Query = Record<string, string | undefined>;
 
 /** What the fake serves. A test changes it in place. */
-export interface FakeFaa {
+interface FakeFaa {
   layers: Record<FeatureDatasetName, FaaFeature[]>;
   obstacleCsv: string;
   editedAtMs: number;

@@ -6,7 +6,7 @@ type FakeRequest = FastifyRequest<{
 }>;
 type FakeHandler = (request: FakeRequest, reply: FastifyReply) => unknown;
 
-export interface FakeEndpoint {
+interface FakeEndpoint {
   requests: FakeRequest[];
   defaultHandler: FakeHandler;
   setHandler: (handler: FakeHandler) => void;

@@ -1,11 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { resolveUserPath, runCommand } from '../../../scripts/command';
 import { buildStarterSet } from '../airspace/starter-set';
 import { parseConfig } from '../config';
 import { openServerContext } from '../server-context';
 import { parseBounds } from './parse-bounds';
+import { resolveUserPath, runCommand } from './run-command';
 
 const USAGE = 'Usage: npm run export:starter -- --bounds=WEST,SOUTH,EAST,NORTH --output FILE';
 

@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { DATASET_NAMES, type BoundingBox } from '@drone-airspace/contract';
 
-import { resolveUserPath } from '../../../scripts/command';
 import { parseBounds } from './parse-bounds';
+import { resolveUserPath } from './run-command';
 
 const IMPORT_NAMES = [...DATASET_NAMES, 'tfrs'] as const;
 type ImportName = (typeof IMPORT_NAMES)[number];

@@ -1,13 +1,14 @@
 import type { DatasetName } from '@drone-airspace/contract';
 
-import { getErrorMessage, runCommand } from '../../../scripts/command';
 import { parseConfig } from '../config';
+import { getErrorMessage } from '../error-message';
 import { importDataset, type ImportProgress } from '../imports/import-dataset';
 import { openFileSource, openLiveSource } from '../imports/sources/open-source';
 import { openServerContext, type ServerContext } from '../server-context';
 import { importLiveTfrs, importLocalTfrs } from '../tfr/import-tfrs';
 import { createUpstreamClient } from '../upstream/upstream-client';
 import { parseImportArguments, type ImportArguments } from './import-arguments';
+import { runCommand } from './run-command';
 
 const PROGRESS_INTERVAL_MS = 1_000;
 

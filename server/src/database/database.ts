@@ -36,7 +36,7 @@ export function createDatabase(pool: Pool): Database {
 /** Runs a transaction that also exposes its client, because Kysely has no interface for COPY. */
 export function runBulkTransaction<Result>(
   pool: Pool,
-  work: (transaction: Transaction<Tables>, client: PoolClient) => Promise<Result>,
+  callback: (transaction: Transaction<Tables>, client: PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const pendingClient = pool.connect();
   const dialect = new PostgresDialect({
@@ -44,7 +44,7 @@ export function runBulkTransaction<Result>(
   });
   return new Kysely<Tables>({ dialect })
     .transaction()
-    .execute(async (transaction) => work(transaction, await pendingClient));
+    .execute(async (transaction) => callback(transaction, await pendingClient));
 }
 
 /** Waits until no other process holds `lockName`, and holds it until the transaction ends. */

@@ -1,6 +1,6 @@
 import { Migrator, type Migration } from 'kysely';
 
-import { getErrorMessage } from '../../../scripts/command';
+import { getErrorMessage } from '../error-message';
 import type { Database } from './database';
 import { airspaceMigration } from './migrations/0001-airspace';
 import { tfrMigration } from './migrations/0002-tfr';
@@ -19,8 +19,6 @@ export async function migrateDatabase(database: Database): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (error !== undefined) {
-    // A refused connection to a host with several addresses is an AggregateError without a message.
-    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
-    throw new Error(`Cannot prepare the database at DATABASE_URL: ${getErrorMessage(cause)}`);
+    throw new Error(`Cannot prepare the database at DATABASE_URL: ${getErrorMessage(error)}`);
   }
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
@@ -13,20 +13,16 @@ export interface CachedResponse {
   md5: string;
 }
 
-function computeMd5(body: Buffer): string {
-  return createHash('md5').update(body).digest('hex');
-}
-
 export function createJsonResponse(
   value: unknown,
   contentType = 'application/json; charset=utf-8',
 ): CachedResponse {
   const body = Buffer.from(JSON.stringify(value));
-  return { contentType, body, gzipBody: gzipSync(body), md5: computeMd5(body) };
+  return { contentType, body, gzipBody: gzipSync(body), md5: hash('md5', body) };
 }
 
 export function createZipResponse(body: Buffer): CachedResponse {
-  return { contentType: 'application/zip', body, gzipBody: null, md5: computeMd5(body) };
+  return { contentType: 'application/zip', body, gzipBody: null, md5: hash('md5', body) };
 }
 
 /** Sends `response` with an ETag, or 304 when the request's `If-None-Match` names it. */

@@ -6,13 +6,13 @@ import {
   type DatasetName,
 } from '@drone-airspace/contract';
 
-import { getErrorMessage } from '../../../scripts/command';
 import {
   getCatalogDataset,
   PUBLICATION_LOCK_NAME,
   publishCatalog,
 } from '../airspace/catalog-store';
 import { acquireAdvisoryLock, type Database } from '../database/database';
+import { getErrorMessage } from '../error-message';
 import type { ScheduledJob } from '../jobs/scheduler';
 import type { ServerContext } from '../server-context';
 import { createUpstreamClient, type UpstreamClient } from '../upstream/upstream-client';

@@ -5,6 +5,7 @@ import type { PoolClient } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 
 import type { Database } from '../database/database';
+import { addRejection, type LoadSummary } from './load-summary';
 import { RecordError, type RecordBatch, type SourceRecord } from './source-record';
 
 export interface LoadContext {
@@ -16,18 +17,6 @@ export interface LoadContext {
   onBatchRead: (readCount: number) => void;
 }
 
-export interface LoadSummary {
-  readCount: number;
-  /** Valid records that the app has no use for, such as foreign airspace and closed airports. */
-  skippedCount: number;
-  rejectedCount: number;
-  /** The reasons for the first few rejections. */
-  rejections: string[];
-  currencyDate?: Date;
-}
-
-const MAX_REPORTED_REJECTION_COUNT = 20;
-
 export function getPartitionName(dataset: DatasetName): string {
   return `feature_${dataset.replaceAll('-', '_')}`;
 }
@@ -35,13 +24,6 @@ export function getPartitionName(dataset: DatasetName): string {
 /** In COPY's text format only backslashes need escaping here: JSON has no raw tab or line break. */
 export function formatJsonField(value: object): string {
   return JSON.stringify(value).replaceAll('\\', '\\\\');
-}
-
-export function addRejection(summary: LoadSummary, location: string, reason: string): void {
-  summary.rejectedCount++;
-  if (summary.rejections.length < MAX_REPORTED_REJECTION_COUNT) {
-    summary.rejections.push(`${location}: ${reason}`);
-  }
 }
 
 /**

@@ -9,22 +9,9 @@ import {
 } from '../airspace/catalog-store';
 import { rebuildPackages } from '../airspace/package-store';
 import { acquireAdvisoryLock, runBulkTransaction, type Database } from '../database/database';
-import { getPartitionName, type LoadContext, type LoadSummary } from './copy-records';
-import { loadAirspace } from './load-airspace';
-import { loadPoints } from './load-points';
-import { parseAirport } from './records/airports';
-import {
-  parseBoundaryAirspace,
-  parseClassAirspace,
-  parseSpecialUseAirspace,
-} from './records/charted-airspace';
-import {
-  parseNationalSecurityArea,
-  parsePartTimeNationalSecurityArea,
-  parseStadium,
-} from './records/drone-restrictions';
-import { parseFacilityMapCell } from './records/facility-map';
-import { parseObstacle } from './records/obstacles';
+import { getPartitionName } from './copy-records';
+import { DATASET_LOADERS } from './dataset-loaders';
+import { assertLoadComplete, getRecordCount, type LoadSummary } from './load-summary';
 import type { DatasetSource } from './source-record';
 
 export type ImportProgress =
@@ -38,52 +25,10 @@ export interface ImportOptions {
   onProgress?: (progress: ImportProgress) => void;
 }
 
-export interface ImportResult extends LoadSummary {
+interface ImportResult extends LoadSummary {
   recordCount: number;
   changedCellCount: number;
   catalogVersion: number;
-}
-
-const MAX_REJECTED_FRACTION = 0.01;
-const MAX_SHRINK_FRACTION = 0.1;
-/** Keeps the two fractions from failing a small dataset over a few records. */
-const TOLERATED_RECORD_COUNT = 10;
-
-const LOADERS: Record<DatasetName, (context: LoadContext) => Promise<LoadSummary>> = {
-  'class-airspace': (context) => loadAirspace(context, parseClassAirspace),
-  'special-use': (context) => loadAirspace(context, parseSpecialUseAirspace),
-  'boundary-airspace': (context) => loadAirspace(context, parseBoundaryAirspace),
-  'national-security': (context) => loadAirspace(context, parseNationalSecurityArea),
-  'part-time-national-security': (context) =>
-    loadAirspace(context, parsePartTimeNationalSecurityArea),
-  stadiums: (context) => loadAirspace(context, parseStadium),
-  airports: (context) => loadPoints(context, parseAirport),
-  'facility-map': (context) => loadPoints(context, parseFacilityMapCell),
-  obstacles: (context) => loadPoints(context, parseObstacle),
-};
-
-function getRecordCount({ readCount, skippedCount, rejectedCount }: LoadSummary): number {
-  return readCount - skippedCount - rejectedCount;
-}
-
-function assertComplete(summary: LoadSummary, previousCount: number): void {
-  const { readCount, rejectedCount, rejections } = summary;
-  const recordCount = getRecordCount(summary);
-  const maxRejectedCount = Math.max(TOLERATED_RECORD_COUNT, readCount * MAX_REJECTED_FRACTION);
-  const maxShrinkCount = Math.max(TOLERATED_RECORD_COUNT, previousCount * MAX_SHRINK_FRACTION);
-
-  if (readCount === 0) throw new Error('The source has no records');
-  if (rejectedCount > Math.min(maxRejectedCount, recordCount)) {
-    const reasons = rejections.slice(0, 3).join('; ');
-    throw new Error(`${rejectedCount} of ${readCount} records were rejected (${reasons})`);
-  }
-  if (recordCount === 0) throw new Error(`None of the ${readCount} records belongs to the dataset`);
-  if (previousCount - recordCount > maxShrinkCount) {
-    throw new Error(
-      `The source appears truncated: it has ${recordCount} records, and the version in service ` +
-        `has ${previousCount}. Import with --allow-shrink if that is intended`,
-    );
-  }
 }
 
 /** Returns, by cell id, a hash of the dataset's rows that does not depend on their order. */
@@ -124,14 +69,14 @@ export function importDataset(
     const previousHashes = await computeCellHashes(transaction, dataset);
 
     await sql`TRUNCATE ${sql.table(getPartitionName(dataset))}`.execute(transaction);
-    const summary = await LOADERS[dataset]({
+    const summary = await DATASET_LOADERS[dataset]({
       dataset,
       batches: source.batches,
       transaction,
       client,
       onBatchRead: (readCount) => reportProgress({ phase: 'reading', readCount }),
     });
-    assertComplete(summary, isShrinkAllowed ? 0 : (previous?.recordCount ?? 0));
+    assertLoadComplete(summary, isShrinkAllowed ? 0 : (previous?.recordCount ?? 0));
 
     const hashes = await computeCellHashes(transaction, dataset);
     const changedCellIds = [...new Set([...previousHashes.keys(), ...hashes.keys()])].filter(

@@ -2,13 +2,8 @@ import { getCellId } from '@drone-airspace/contract';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
-import {
-  addRejection,
-  copyRecords,
-  formatJsonField,
-  type LoadContext,
-  type LoadSummary,
-} from './copy-records';
+import { copyRecords, formatJsonField, type LoadContext } from './copy-records';
+import { addRejection, type LoadSummary } from './load-summary';
 import { computeContentId, type AirspaceRow } from './records/rows';
 import type { SourceRecord } from './source-record';
 

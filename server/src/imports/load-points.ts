@@ -1,14 +1,20 @@
 import { getCellId } from '@drone-airspace/contract';
 
-import {
-  copyRecords,
-  formatJsonField,
-  getPartitionName,
-  type LoadContext,
-  type LoadSummary,
-} from './copy-records';
+import { copyRecords, formatJsonField, getPartitionName, type LoadContext } from './copy-records';
+import type { LoadSummary } from './load-summary';
 import type { PointRow } from './records/rows';
 import { RecordError, type SourceRecord } from './source-record';
+
+/** Little-endian, a point with an SRID, 4326. */
+const EWKB_POINT_HEADER = '0101000020E6100000';
+const coordinateBytes = Buffer.alloc(16);
+
+/** Returns hexadecimal EWKB, which PostGIS reads much faster than WKT. */
+function formatPointField(lat: number, lon: number): string {
+  coordinateBytes.writeDoubleLE(lon, 0);
+  coordinateBytes.writeDoubleLE(lat, 8);
+  return EWKB_POINT_HEADER + coordinateBytes.toString('hex');
+}
 
 /** Loads point records into the dataset's empty partition. */
 export function loadPoints(
@@ -22,7 +28,7 @@ export function loadPoints(
     const { id, lat, lon, properties } = row;
     if (loadedIds.has(id)) throw new RecordError(`an earlier record has the id ${id}`);
     loadedIds.add(id);
-    const geometry = `SRID=4326;POINT(${lon} ${lat})`;
+    const geometry = formatPointField(lat, lon);
     return [context.dataset, getCellId(lat, lon), id, formatJsonField(properties), geometry];
   });
 }

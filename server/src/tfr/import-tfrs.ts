@@ -1,5 +1,5 @@
-import { getErrorMessage } from '../../../scripts/command';
 import type { Database } from '../database/database';
+import { getErrorMessage } from '../error-message';
 import type { ServerContext } from '../server-context';
 import { createUpstreamClient } from '../upstream/upstream-client';
 import { buildTfrGeometry } from './tfr-geometry';
@@ -9,7 +9,7 @@ import { createHttpTfrSource, openLocalTfrSource, type TfrSource } from './tfr-s
 import { readTfrSet, replaceTfrSet } from './tfr-store';
 import { parseXnotam } from './xnotam';
 
-export interface TfrImportResult {
+interface TfrImportResult {
   noticeCount: number;
   /** One for each notice whose details were rejected or need checking. */
   warnings: string[];

@@ -16,7 +16,7 @@ interface IndexEntry {
 }
 
 /** Keys consist of letters, digits and hyphens. */
-export interface DiskCache {
+interface DiskCache {
   /** Returns null for an entry that is absent, expired or unreadable. */
   readEntry: (key: string, nowEpochMs: number) => Promise<DiskCacheEntry | null>;
   writeEntry: (key: string, entry: DiskCacheEntry) => Promise<void>;

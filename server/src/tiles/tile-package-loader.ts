@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { getTilePackageId, type TilePackage } from '@drone-airspace/contract';
 import pLimit from 'p-limit';
@@ -31,7 +31,7 @@ export async function createTilePackageLoader(
   client: UpstreamClient,
 ): Promise<(tilePackage: TilePackage) => Promise<LoadedTilePackage>> {
   const urlTemplate = config.TILE_URL_TEMPLATE;
-  const sourceId = createHash('md5').update(urlTemplate).digest('hex').slice(0, 8);
+  const sourceId = hash('md5', urlTemplate).slice(0, 8);
   const diskCache = await openDiskCache(config.TILE_CACHE_DIRECTORY, config.TILE_CACHE_MB * 1e6);
   const enqueueBuild = pLimit(MAX_CONCURRENT_BUILD_COUNT);
 

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 
 import { createUpstreamClient } from './upstream-client';
@@ -124,24 +123,18 @@ it('returns null for an empty JSON body', async () => {
   expect(await client.getJson(url)).toBeNull();
 });
 
-it('decompresses a streamed body', async () => {
+it('decompresses a body', async () => {
   const { url } = await startUpstream([
-    createReply(200, gzipSync('first,second'), { 'content-encoding': 'gzip' }),
+    createReply(200, gzipSync('[1]'), { 'content-encoding': 'gzip' }),
   ]);
 
-  expect(await text(await client.getStream(url))).toBe('first,second');
+  expect(await client.getJson(url)).toEqual([1]);
 });
 
-it('fails the stream of a truncated body', async () => {
-  let pendingResponse;
-  const sendFirstBytes = (response) => {
-    pendingResponse = response.writeHead(200, { 'content-length': '100' });
-    pendingResponse.write('partial');
-  };
+it('rejects a truncated body', async () => {
+  const sendFirstBytes = (response) =>
+    response.writeHead(200, { 'content-length': '100' }).write('partial', () => response.destroy());
   const { url } = await startUpstream([sendFirstBytes], { maxRetryCount: 0 });
-  const stream = await client.getStream(url);
 
-  pendingResponse.destroy();
-
-  await expect(text(stream)).rejects.toThrow('terminated');
+  await expect(client.getBuffer(url)).rejects.toThrow('other side closed');
 });

@@ -1,8 +1,8 @@
-import { Readable } from 'node:stream';
-
 import { Agent, fetch, interceptors, type Response } from 'undici';
 
-export interface UpstreamClientOptions {
+import { getErrorMessage } from '../error-message';
+
+interface UpstreamClientOptions {
   /** Names the deployment and its contact. The NWS and the FAA refuse requests without one. */
   userAgent: string;
   /** Limits each attempt's wait for the connection, for the headers and for the next body chunk. */
@@ -12,8 +12,6 @@ export interface UpstreamClientOptions {
   maxRetryCount?: number;
   /** The delay before the first retry. It doubles with each retry; `Retry-After` replaces it. */
   retryDelayMs?: number;
-  /** Per origin. Further requests wait in a queue. */
-  maxConnectionCount?: number;
 }
 
 interface UpstreamRequestOptions {
@@ -32,8 +30,6 @@ export interface UpstreamClient {
   getBuffer: UpstreamRequest<Buffer>;
   /** Resolves to null for an empty body. */
   getJson: UpstreamRequest<unknown>;
-  /** The stream emits an error when the body is truncated, stalls or exceeds the size limit. */
-  getStream: UpstreamRequest<Readable>;
   /** Aborts the requests in progress and closes the connections. */
   close: () => Promise<void>;
 }
@@ -41,7 +37,7 @@ export interface UpstreamClient {
 /** The message names only the host, because a path or query can hold a position or an API key. */
 export class UpstreamError extends Error {
   override readonly name = 'UpstreamError';
-  /** Null when the failure is not an HTTP status. */
+  /** Null when the upstream reported no status. */
   readonly statusCode: number | null;
   // A private field stays out of the logs, and an error body can repeat the requested position.
   readonly #responseText: string;
@@ -57,12 +53,15 @@ export class UpstreamError extends Error {
   }
 }
 
+/** Further requests wait in a queue. Open-Meteo rejects more than five at a time. */
+const MAX_CONNECTIONS_PER_ORIGIN = 4;
 const MAX_RETRY_DELAY_MS = 120_000;
 const RETRYABLE_ERROR_CODES = [
   'EAI_AGAIN',
   'ECONNREFUSED',
   'ECONNRESET',
   'EPIPE',
+  'ETIMEDOUT',
   'UND_ERR_CONNECT_TIMEOUT',
   'UND_ERR_HEADERS_TIMEOUT',
   'UND_ERR_SOCKET',
@@ -70,8 +69,8 @@ const RETRYABLE_ERROR_CODES = [
 
 /** `fetch` reports every network failure as a TypeError, with the reason in `cause`. */
 function getRootCauseMessage(error: unknown): string {
-  const { cause, message } = error as Error;
-  return cause === undefined ? message : getRootCauseMessage(cause);
+  const { cause } = error as Error;
+  return cause === undefined ? getErrorMessage(error) : getRootCauseMessage(cause);
 }
 
 export function createUpstreamClient({
@@ -80,10 +79,9 @@ export function createUpstreamClient({
   maxResponseBytes = 256 * 1024 * 1024,
   maxRetryCount = 3,
   retryDelayMs = 500,
-  maxConnectionCount = 4,
 }: UpstreamClientOptions): UpstreamClient {
   const agent = new Agent({
-    connections: maxConnectionCount,
+    connections: MAX_CONNECTIONS_PER_ORIGIN,
     connectTimeout: timeoutMs,
     headersTimeout: timeoutMs,
     bodyTimeout: timeoutMs,
@@ -100,7 +98,7 @@ export function createUpstreamClient({
   );
 
   function createRequest<Result>(
-    readBody: (response: Response) => Result | Promise<Result>,
+    readBody: (response: Response) => Promise<Result>,
   ): UpstreamRequest<Result> {
     return async (url, { headers, signal } = {}) => {
       try {
@@ -125,7 +123,6 @@ export function createUpstreamClient({
 
   return {
     getBuffer: createRequest(async (response) => Buffer.from(await response.arrayBuffer())),
-    getStream: createRequest(({ body }) => Readable.from(body ?? [], { objectMode: false })),
     async getJson(url, options) {
       const text = await getText(url, options);
       try {

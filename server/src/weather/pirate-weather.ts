@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { MinutePrecip, WeatherAlert, WeatherPosition } from '@drone-airspace/contract';
 import { array, number, object, string, type InferType } from 'yup';
@@ -58,7 +58,7 @@ function formatEpochSeconds(epochS: number | null): string | null {
 function readAlert(alert: InferType<typeof alertSchema>): WeatherAlert {
   const identity = JSON.stringify([alert.title, alert.time, alert.regions]);
   return {
-    id: createHash('md5').update(identity).digest('hex'),
+    id: hash('md5', identity),
     title: alert.title,
     severity: parseAlertSeverity(alert.severity),
     onset: formatEpochSeconds(alert.time),

@@ -2,7 +2,7 @@ import type { WeatherPosition } from '@drone-airspace/contract';
 import { LRUCache } from 'lru-cache';
 import { ValidationError } from 'yup';
 
-import { getErrorMessage } from '../../../scripts/command';
+import { getErrorMessage } from '../error-message';
 import { SHARED_CACHE_OPTIONS } from '../http/cache-options';
 import type { ServerContext } from '../server-context';
 import type { UpstreamClient } from '../upstream/upstream-client';

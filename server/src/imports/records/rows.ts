@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { AirspaceProperties } from '@drone-airspace/contract';
 import type { MultiPolygon, Polygon } from 'geojson';
@@ -19,5 +19,5 @@ export interface AirspaceRow {
 
 /** The FAA does not promise that its record ids survive a republication, so ids hash the content. */
 export function computeContentId(content: object): string {
-  return createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 16);
+  return hash('sha256', JSON.stringify(content)).slice(0, 16);
 }

@@ -59,6 +59,17 @@ it('halves the page size after a gateway timeout', async () => {
   expect(await readNames()).toEqual(NAMES);
 });
 
+it('repeats a page at its full size after HTTP 429', async () => {
+  interceptFirstPage((_page, _query, reply) => reply.code(429).send());
+
+  await readNames();
+
+  expect(faa.interceptPage.mock.calls[1][1]).toMatchObject({
+    resultOffset: '0',
+    resultRecordCount: '100',
+  });
+});
+
 it.each([400, 429])('fails with the message of a persistent error %d', async (code) => {
   faa.interceptPage = () => ({ error: { code, message: 'Query refused' } });
 

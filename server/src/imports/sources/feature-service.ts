@@ -10,10 +10,11 @@ export interface FeatureService {
   name: string;
   /** Lowers the layer's own limit. */
   maxPageSize?: number;
-  isGeometryOmitted?: boolean;
+  /** Added to each page's query. */
+  queryParameters?: Record<string, string>;
 }
 
-export interface FeatureServiceConnection {
+interface FeatureServiceConnection {
   client: UpstreamClient;
   servicesUrl: string;
   signal?: AbortSignal;
@@ -48,23 +49,37 @@ const pageSchema = object({
   properties: object({ exceededTransferLimit: boolean() }).nullable().optional(),
 }).required();
 
-/** Requests a layer resource. ArcGIS reports errors, the quota included, inside HTTP 200 replies. */
+/** ArcGIS reports most errors inside HTTP 200 replies. */
+async function fetchReply({ client, signal }: FeatureServiceConnection, url: string) {
+  const body = await client.getJson(url, { signal });
+  if (!errorReplySchema.isValidSync(body, { strict: true })) return body;
+  const { code, message, details } = body.error;
+  const description = `ArcGIS error ${code}: ${message ?? ''} ${details?.join(' ') ?? ''}`.trim();
+  throw new UpstreamError(url, description, { statusCode: code, text: description });
+}
+
+/** An exhausted quota is also reported with code 400. */
+function isQuotaError(error: unknown): boolean {
+  return (
+    error instanceof UpstreamError &&
+    (error.statusCode === 429 || /too many requests/i.test(error.getResponseText()))
+  );
+}
+
+/** Requests and validates a layer resource, and waits while the request quota is exhausted. */
 async function requestResource<Reply>(
-  { client, signal, quotaDelayMs = QUOTA_DELAY_MS }: FeatureServiceConnection,
+  connection: FeatureServiceConnection,
   url: string,
   schema: Schema<Reply>,
 ): Promise<Reply> {
+  const { signal, quotaDelayMs = QUOTA_DELAY_MS } = connection;
   for (let waitCount = 0; ; waitCount++) {
-    const body = await client.getJson(url, { signal });
-    if (!errorReplySchema.isValidSync(body, { strict: true })) {
-      return schema.validateSync(body, { strict: true });
+    try {
+      return schema.validateSync(await fetchReply(connection, url), { strict: true });
+    } catch (error) {
+      if (!isQuotaError(error) || waitCount === MAX_QUOTA_WAIT_COUNT) throw error;
+      await delay(quotaDelayMs, undefined, { signal });
     }
-    const { code, message, details } = body.error;
-    const description = `ArcGIS error ${code}: ${message ?? ''} ${details?.join(' ') ?? ''}`.trim();
-    const isQuotaError = code === 429 || /too many requests/i.test(description);
-    if (!isQuotaError) throw new UpstreamError(url, description);
-    if (waitCount === MAX_QUOTA_WAIT_COUNT) throw new Error(description);
-    await delay(quotaDelayMs, undefined, { signal });
   }
 }
 
@@ -89,7 +104,8 @@ async function* readPages(
   while (hasNextPage && offset < expectedCount && emptyPageCount < MAX_EMPTY_PAGE_COUNT) {
     const url = `${queryUrl}&resultOffset=${offset}&resultRecordCount=${pageSize}`;
     const page = await requestResource(connection, url, pageSchema).catch((error: unknown) => {
-      if (!(error instanceof UpstreamError) || pageSize <= MIN_PAGE_SIZE) throw error;
+      const isPageFailure = error instanceof UpstreamError && !isQuotaError(error);
+      if (!isPageFailure || pageSize <= MIN_PAGE_SIZE) throw error;
       return null;
     });
     if (page === null) {
@@ -113,9 +129,9 @@ async function* readPages(
 /** Reads the metadata of an ArcGIS layer. Its pages are requested only as `batches` is consumed. */
 export async function openFeatureService(
   connection: FeatureServiceConnection,
-  { name, maxPageSize = Infinity, isGeometryOmitted = false }: FeatureService,
+  { name, maxPageSize = Infinity, queryParameters }: FeatureService,
 ): Promise<DatasetSource> {
-  const layerUrl = `${connection.servicesUrl.replace(/\/$/, '')}/${name}/FeatureServer/0`;
+  const layerUrl = `${connection.servicesUrl}/${name}/FeatureServer/0`;
   const retrievedAt = new Date();
   const { editedAtMs, maxRecordCount, objectIdField } = await getLayerMetadata(
     connection,
@@ -129,10 +145,10 @@ export async function openFeatureService(
       where: '1=1',
       outFields: '*',
       orderByFields: objectIdField,
-      returnGeometry: String(!isGeometryOmitted),
       outSR: '4326',
       geometryPrecision: '6',
       f: 'geojson',
+      ...queryParameters,
     });
     const pageSize = Math.min(maxRecordCount, maxPageSize);
     yield* readPages(connection, `${layerUrl}/query?${query.toString()}`, pageSize, count);

@@ -1,6 +1,6 @@
 import { JSONParser } from '@streamparser/json';
 
-import { getErrorMessage } from '../../../../scripts/command';
+import { getErrorMessage } from '../../error-message';
 import type { RecordBatch, SourceRecord } from '../source-record';
 
 export function createFeatureRecord(feature: unknown, ordinal: number): SourceRecord {

@@ -13,14 +13,22 @@ import { readObstacleFile } from './obstacle-file';
 export type FeatureDatasetName = Exclude<DatasetName, 'obstacles'>;
 
 export const FEATURE_SERVICES: Record<FeatureDatasetName, FeatureService> = {
-  'class-airspace': { name: 'Class_Airspace', maxPageSize: 200 },
+  // A circle has over 6,000 vertices. A tolerance of 1 m removes nine tenths of the download.
+  'class-airspace': {
+    name: 'Class_Airspace',
+    maxPageSize: 200,
+    queryParameters: { maxAllowableOffset: '0.00001' },
+  },
   'special-use': { name: 'Special_Use_Airspace', maxPageSize: 500 },
   'boundary-airspace': { name: 'Boundary_Airspace', maxPageSize: 200 },
   'national-security': { name: 'DoD_Mar_13' },
   'part-time-national-security': { name: 'Part_Time_National_Security_UAS_Flight_Restrictions' },
   stadiums: { name: 'Stadiums' },
   airports: { name: 'US_Airport' },
-  'facility-map': { name: 'FAA_UAS_FacilityMap_Data', isGeometryOmitted: true },
+  'facility-map': {
+    name: 'FAA_UAS_FacilityMap_Data',
+    queryParameters: { returnGeometry: 'false' },
+  },
 };
 
 export async function openLiveSource(
