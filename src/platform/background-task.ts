@@ -28,7 +28,7 @@ TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NA
 });
 
 /** Location updates are what both systems accept as a reason to keep the process running. */
-export async function setBackgroundOperation(isEnabled: boolean): Promise<void> {
+export async function setBackgroundLocationEnabled(isEnabled: boolean): Promise<void> {
   if (isEnabled) {
     await Location.startLocationUpdatesAsync(TASK_NAME, {
       ...LOCATION_OPTIONS,
@@ -53,8 +53,8 @@ export function watchBackgroundLocation(listener: LocationListener): Unsubscribe
 }
 
 /**
- * Calls `onTick` about once a second or more often. Android pauses timers in the background, where
- * the task's location updates supply the ticks.
+ * Calls `onTick` about once a second or more often. The task's location updates tick too, so that
+ * an alert in the background does not depend on timers alone.
  */
 export function watchTicks(clock: Clock, onTick: () => void): Unsubscribe {
   const stopInterval = clock.startInterval(onTick, TICK_INTERVAL_MS);

@@ -2,11 +2,14 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 
 import type { AppLifecycle } from '../services/system';
-import { setBackgroundOperation } from './background-task';
+import { createBackgroundExecution } from './background-execution';
+import { setBackgroundLocationEnabled } from './background-task';
 
 const KEEP_AWAKE_TAG = 'traffic-monitoring';
 
 export function createLifecycle(): AppLifecycle {
+  const { setTimersEnabled, watchAppClose } = createBackgroundExecution();
+
   return {
     watchForeground(listener) {
       // An `inactive` app is still visible, behind a system prompt or Control Center.
@@ -21,11 +24,17 @@ export function createLifecycle(): AppLifecycle {
         for (const subscription of subscriptions) subscription.remove();
       };
     },
+    watchAppClose,
     setKeepScreenAwake(isEnabled) {
       const applySetting = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
       // Android rejects while it has no activity, and so no screen to keep awake.
       applySetting(KEEP_AWAKE_TAG).catch(() => undefined);
     },
-    setBackgroundOperation,
+    async setBackgroundOperation(isEnabled) {
+      // In this order, no failure leaves the wake lock held without the foreground service.
+      if (!isEnabled) await setTimersEnabled(false);
+      await setBackgroundLocationEnabled(isEnabled);
+      if (isEnabled) await setTimersEnabled(true);
+    },
   };
 }

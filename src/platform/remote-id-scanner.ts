@@ -86,7 +86,7 @@ function startScan(clock: Clock, handlers: RemoteIdScanHandlers): Unsubscribe {
       rssi: device.rssi === RSSI_UNAVAILABLE ? null : device.rssi,
       serviceData: toByteArray(serviceDataBase64),
     });
-    // Android's background has no other tick while there is no location fix.
+    // Keeps the periodic restart independent of timers and of location fixes.
     checkDeadlines();
   }
 

@@ -4,7 +4,7 @@ export interface Clock {
   /** Never jumps, and counts the time that the device sleeps. The origin is arbitrary. */
   getMonotonicMs: () => number;
   getEpochMs: () => number;
-  /** Android pauses both kinds of timer in the background. */
+  /** In the background, Android runs both kinds of timer only during background operation. */
   startInterval: (callback: () => void, intervalMs: number) => Unsubscribe;
   startTimeout: (callback: () => void, delayMs: number) => Unsubscribe;
 }
@@ -34,10 +34,12 @@ export interface Connectivity {
 export interface AppLifecycle {
   /** Calls `listener` with the current state, on every change, and when a system overlay closes. */
   watchForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
+  /** Calls `listener` when the user closes the app and its process survives, as on Android. */
+  watchAppClose: (listener: () => void) => Unsubscribe;
   setKeepScreenAwake: (isEnabled: boolean) => void;
   /**
-   * Keeps the process running in the background, where `LocationSource` then continues to deliver
-   * fixes. Requires the location permission, and must be enabled from the foreground.
+   * Keeps the process, its timers and `LocationSource` running in the background. Requires the
+   * location permission, and must be enabled from the foreground.
    */
   setBackgroundOperation: (isEnabled: boolean) => Promise<void>;
 }

@@ -6,7 +6,7 @@ import type {
   Permissions,
   PermissionStatus,
 } from '../../../src/services/system';
-import { createStateEmitter } from './emitter';
+import { createEmitter, createStateEmitter } from './emitter';
 
 export type PermissionStatuses = Partial<Record<PermissionName, PermissionStatus>>;
 
@@ -64,16 +64,19 @@ export function createSimulatedConnectivity(): SimulatedConnectivity {
 
 export interface SimulatedLifecycle extends AppLifecycle {
   setForeground: (isForeground: boolean) => void;
+  emitAppClose: () => void;
   isScreenKeptAwake: () => boolean;
   isBackgroundOperationEnabled: () => boolean;
 }
 
 export function createSimulatedLifecycle(): SimulatedLifecycle {
   const foregroundState = createStateEmitter(true);
+  const appClose = createEmitter<undefined>();
   let isScreenKeptAwake = false;
   let isBackgroundOperationEnabled = false;
   return {
     watchForeground: foregroundState.subscribe,
+    watchAppClose: appClose.subscribe,
     setKeepScreenAwake(isEnabled) {
       isScreenKeptAwake = isEnabled;
     },
@@ -82,6 +85,7 @@ export function createSimulatedLifecycle(): SimulatedLifecycle {
       return Promise.resolve();
     },
     setForeground: foregroundState.emit,
+    emitAppClose: () => appClose.emit(undefined),
     isScreenKeptAwake: () => isScreenKeptAwake,
     isBackgroundOperationEnabled: () => isBackgroundOperationEnabled,
   };
