@@ -179,6 +179,23 @@ it('gives dashes a butt cap, and physical pixels on Android', async () => {
   });
 });
 
+it('mounts a line again when it changes from dashed to solid', async () => {
+  const map = await renderMap({
+    children: <Polyline coordinates={[ORIGIN]} dashPattern={[6, 4]} />,
+  });
+  mockOnMount.mockClear();
+
+  map.setProps({ children: <Polyline coordinates={[ORIGIN]} /> });
+
+  expect(mockOnMount.mock.calls).toEqual([['polyline']]);
+});
+
+it('passes an empty list for a polygon without holes', async () => {
+  await renderMap({ children: <Polygon coordinates={[ORIGIN]} /> });
+
+  expect(getNativeProps('polygon').holes).toEqual([]);
+});
+
 it('reads offline tiles from a plain path', async () => {
   await renderMap({
     children: <TileOverlay directoryUri="file:///app%20data/tiles/" maxZoom={13} />,

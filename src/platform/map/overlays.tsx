@@ -24,7 +24,8 @@ export function Polyline({ coordinates, color, width, dashPattern, zIndex = 0 }:
 
   return (
     <NativePolyline
-      key={drawOrderKey}
+      // Android ignores the removal of a dash pattern.
+      key={`${drawOrderKey}:${dashPattern ? 'dashed' : 'solid'}`}
       coordinates={nativeCoordinates}
       strokeColor={color}
       strokeWidth={width}
@@ -39,7 +40,11 @@ export function Polyline({ coordinates, color, width, dashPattern, zIndex = 0 }:
 export function Polygon({ coordinates, holes, fillColor }: PolygonProps) {
   const drawOrderKey = useDrawOrderKey('polygon');
   const nativeCoordinates = useMemo(() => coordinates.map(convertToLatLng), [coordinates]);
-  const nativeHoles = useMemo(() => holes?.map((hole) => hole.map(convertToLatLng)), [holes]);
+  // Android keeps the previous holes unless it receives an empty list.
+  const nativeHoles = useMemo(
+    () => (holes ?? []).map((hole) => hole.map(convertToLatLng)),
+    [holes],
+  );
 
   return (
     <NativePolygon
