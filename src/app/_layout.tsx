@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 
 import { AlertBannerFrame } from '../features/shell/alert-banner-frame';
 import { AppFrame } from '../features/shell/app-frame';
-import { renderScreenLayout } from '../providers/screen-visibility';
+import { STACK_PROPS } from '../features/shell/stack-props';
 import { useSettings } from '../providers/use-runtime-state';
 
 export { RecoveryScreen as ErrorBoundary } from '../features/shell/recovery-screen';
@@ -12,12 +12,11 @@ export default function RootLayout() {
   return (
     <AppFrame>
       <AlertBannerFrame>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack {...STACK_PROPS}>
           <Stack.Protected guard={hasCompletedOnboarding}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="flight-site" />
-            {/* A back swipe from anywhere would compete with the corner handles on iOS 26. */}
-            <Stack.Screen name="add-area" options={{ fullScreenGestureEnabled: false }} />
+            <Stack.Screen name="add-area" />
             <Stack.Screen name="history/[id]" />
             <Stack.Screen name="sightings/[id]" />
             <Stack.Screen name="sightings/edit" />

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { PreflightProvider } from '../../../features/preflight/preflight-context';
-import { renderScreenLayout } from '../../../providers/screen-visibility';
+import { STACK_PROPS } from '../../../features/shell/stack-props';
 
 /** A link to a finding opens it over Preflight, so that Back leads there. */
 export const unstable_settings = { anchor: 'index' };
@@ -9,7 +9,7 @@ export const unstable_settings = { anchor: 'index' };
 export default function PreflightLayout() {
   return (
     <PreflightProvider>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      <Stack {...STACK_PROPS} />
     </PreflightProvider>
   );
 }

@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 
-import { renderScreenLayout } from '../../../providers/screen-visibility';
+import { STACK_PROPS } from '../../../features/shell/stack-props';
 
 /** A link to a settings screen opens it over Settings, so that Back leads there. */
 export const unstable_settings = { anchor: 'index' };
 
 export default function SettingsLayout() {
-  return <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />;
+  return <Stack {...STACK_PROPS} />;
 }

@@ -1,14 +1,14 @@
 import { Stack } from 'expo-router';
 
 import { AlertFormProvider } from '../../../../features/alerts/alert-form';
-import { renderScreenLayout } from '../../../../providers/screen-visibility';
+import { STACK_PROPS } from '../../../../features/shell/stack-props';
 
 export const unstable_settings = { anchor: 'index' };
 
 export default function AlertsLayout() {
   return (
     <AlertFormProvider>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      <Stack {...STACK_PROPS} />
     </AlertFormProvider>
   );
 }
