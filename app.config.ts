@@ -6,6 +6,7 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { FONT_OPTIONS } from './plugins/font-options';
 import { UNUSED_ANDROID_PERMISSIONS } from './plugins/unused-android-permissions';
 import { withBluetoothPermissions } from './plugins/with-bluetooth-permissions';
 import { withCleartextHost } from './plugins/with-cleartext-host';
@@ -66,6 +67,7 @@ const config: ExpoConfig = {
     ],
     // iOS terminates an app built with Xcode 27 that lacks the scene lifecycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-font', FONT_OPTIONS],
     [
       'expo-location',
       {

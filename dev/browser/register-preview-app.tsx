@@ -13,6 +13,7 @@ import { createBrowserServices } from './create-browser-services';
 import { imitateFontScale } from './phone-shell/font-scale';
 import { PhoneShell } from './phone-shell/phone-shell';
 import type { PreviewHandle } from './preview-globals';
+import { usePreviewFonts } from './use-preview-fonts';
 
 const CLOCK_RESOLUTION_MS = 50;
 const MAX_CLOCK_STEP_MS = 1000;
@@ -71,13 +72,14 @@ export function registerPreviewApp(): void {
 
   function PreviewWrapper({ children }: { children: ReactNode }) {
     const runtime = useRuntime();
+    const areFontsReady = usePreviewFonts();
     const [isStarted, setIsStarted] = useState(false);
     useEffect(() => {
       // Fast Refresh runs effects again.
       simulationPromise ??= startSimulation(runtime);
       void simulationPromise.then(() => setIsStarted(true));
     }, [runtime]);
-    return <PhoneShell>{isStarted && children}</PhoneShell>;
+    return <PhoneShell>{isStarted && areFontsReady && children}</PhoneShell>;
   }
 
   window.preview = preview;

@@ -1,9 +1,12 @@
 import { toast } from 'burnt';
-import { Alert, Platform } from 'react-native';
+import { Alert, Appearance, Keyboard, Platform } from 'react-native';
 
 import { createDialogs } from './dialogs';
 
 jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
+  default: { LONG: 1 },
+}));
 
 it('shows both sentences of a toast', () => {
   createDialogs().showToast('Could not save. Try again.', 'error');
@@ -14,6 +17,31 @@ it('shows both sentences of a toast', () => {
       android: { title: 'Could not save. Try again.' },
     }),
   );
+});
+
+it('shows an error for the long duration', () => {
+  createDialogs().showToast('Could not save', 'error');
+
+  expect(toast.mock.lastCall[0].duration * 1000).toBe(Platform.select({ ios: 5000, android: 1 }));
+});
+
+it("overrides the system's color scheme with the theme", () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  createDialogs().setTheme('dark');
+
+  expect(setColorScheme).toHaveBeenCalledWith('dark');
+});
+
+it.each([
+  ['bottom', false],
+  ['top', true],
+])('shows a toast at the %s when Keyboard.isVisible() is %s', (expectedEdge, isVisible) => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(isVisible);
+
+  createDialogs().showToast('Saved', 'success');
+
+  expect(toast.mock.lastCall[0].from).toBe(expectedEdge);
 });
 
 describe('requestConfirmation', () => {

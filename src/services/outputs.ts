@@ -1,4 +1,5 @@
 import type { ToneSet } from '../core/alerts/alert-settings';
+import type { ThemeName } from '../core/settings/settings';
 import type { Unsubscribe } from './system';
 
 export interface AlertAudio {
@@ -36,6 +37,8 @@ export interface Confirmation {
 }
 
 export interface Dialogs {
+  /** Applies to everything that the system draws for the app, such as the share sheet. */
+  setTheme: (themeName: ThemeName) => void;
   showToast: (message: string, kind: 'success' | 'error') => void;
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
 }

@@ -57,11 +57,12 @@ export const LIGHT_COLORS: Colors = {
   ownship: '#1E88FF',
 };
 
+/** PostScript names, by which iOS finds an embedded font. */
 export const FONT_FAMILIES = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
 } as const;
 
 export const TEXT_VARIANTS = {

@@ -102,6 +102,7 @@ export function createFakeDialogs(): FakeDialogs {
   const confirmations: Confirmation[] = [];
   let confirmationResult = true;
   return {
+    setTheme: () => undefined,
     showToast: (message, kind) => toasts.push({ message, kind }),
     requestConfirmation(confirmation) {
       confirmations.push(confirmation);

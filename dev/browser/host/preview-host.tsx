@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DARK_COLORS, SegmentedControl, Text, useAppFonts } from '../../../src/ui';
+import { DARK_COLORS, SegmentedControl, Text } from '../../../src/ui';
 import { ControlPanel } from '../../simulator/panel/control-panel';
 import type { Simulator } from '../../simulator/simulator';
 import { DEVICES, type Device } from '../devices';
+import { usePreviewFonts } from '../use-preview-fonts';
 import { RecordingPicker } from './recording-picker';
 
 const PANEL_WIDTH = 392;
@@ -46,7 +47,7 @@ function DeviceFrame({ device, onLaunch }: DeviceFrameProps) {
 }
 
 export function PreviewHost() {
-  const areFontsReady = useAppFonts();
+  const areFontsReady = usePreviewFonts();
   const [device, setDevice] = useState<Device>(DEVICES.phone);
   const [simulator, setSimulator] = useState<Simulator>();
   if (!areFontsReady) return null;

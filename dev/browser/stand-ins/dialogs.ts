@@ -33,6 +33,8 @@ async function showConfirmation(confirmation: Confirmation): Promise<boolean> {
 }
 
 export const dialogs: Dialogs = {
+  // The overlays read the theme from its context.
+  setTheme: () => undefined,
   showToast(message, kind) {
     overlayState.setState({ toast: { message, kind } });
     // A screenshot must not race with the dismissal.

@@ -1,14 +1,12 @@
 import { DarkTheme, ThemeProvider } from 'expo-router';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useAppFonts, useTheme, type Theme } from '../../ui';
-
-void SplashScreen.preventAutoHideAsync();
+import { useServices } from '../../providers/app-context';
+import { useTheme, type Theme } from '../../ui';
 
 function createNavigationTheme({ name, colors }: Theme): typeof DarkTheme {
   return {
@@ -25,22 +23,21 @@ function createNavigationTheme({ name, colors }: Theme): typeof DarkTheme {
   };
 }
 
-/** Applies the theme to the system's views, and keeps the splash screen until the fonts load. */
+/** Applies the theme to the system's views and to the navigators. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const theme = useTheme();
   const backgroundColor = theme.colors.background;
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const areFontsReady = useAppFonts();
+  const { dialogs } = useServices();
 
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(backgroundColor);
   }, [backgroundColor]);
 
   useEffect(() => {
-    if (areFontsReady) SplashScreen.hide();
-  }, [areFontsReady]);
+    dialogs.setTheme(theme.name);
+  }, [dialogs, theme.name]);
 
-  if (!areFontsReady) return null;
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor }]}>
       <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
