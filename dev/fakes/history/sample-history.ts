@@ -29,7 +29,7 @@ const HELICOPTER = buildIdentity({
   category: 'helicopter',
   source: 'adsb',
   uasId: null,
-  icao: 'AC9B12',
+  icao: 'AC9B7D',
   callsign: 'N911MH',
 });
 

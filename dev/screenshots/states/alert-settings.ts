@@ -22,21 +22,34 @@ export const states: ScreenshotState[] = [
       alerts: { warningRangeNm: 0.3, warningAltFt: 200, plannedHeightFt: 400 },
     },
   },
-  { name: 'alerts-sound', route, interact: ({ page }) => scrollToHeading(page, 'Sound') },
+  {
+    name: 'alerts-sound',
+    route,
+    settings: {
+      alerts: {
+        fixedSite: {
+          name: 'Norman Y Mineta San Jose International, north ramp',
+          position: { lat: 37.37, lon: -121.93 },
+          elevationMslFt: 62,
+        },
+      },
+    },
+    interact: ({ page }) => scrollToHeading(page, 'Sound'),
+  },
   {
     name: 'alerts-own-traffic',
     route,
     settings: {
       alerts: {
         ownDroneIds: ['1596F35A000042917C21'],
+        ownAircraftAddresses: ['AB4549', 'C01234'],
         plannedHeightFt: 400,
-        fixedSite: { name: 'Quarry', position: { lat: 37.46, lon: -122.11 }, elevationMslFt: 120 },
       },
     },
     async interact({ page }) {
-      await page.getByLabel('ICAO address').fill('N825V');
+      await page.getByLabel('Tail number').fill('C-GABC');
       await clickButton(page, 'Add aircraft');
-      await scrollToHeading(page, 'My drones');
+      await scrollToHeading(page, 'My aircraft');
     },
   },
   {

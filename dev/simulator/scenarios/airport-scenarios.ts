@@ -5,10 +5,10 @@ import type { Scenario, SimulatedAircraft, SimulatedDrone } from './scenario';
 const RUNWAY_TRACK_DEG = 320;
 const PATTERN_SPACING_S = 71;
 const PATTERN_IDENTITIES = [
-  { address: 'A9E5C1', callsign: 'N738GE' },
-  { address: 'A68801', callsign: 'N52PA' },
-  { address: 'A4F6D3', callsign: 'N419JL' },
-  { address: 'A1277B', callsign: 'N172SP' },
+  { address: 'A9E95E', callsign: 'N738GE' },
+  { address: 'A687DB', callsign: 'N52PA' },
+  { address: 'A4F662', callsign: 'N419JL' },
+  { address: 'A12239', callsign: 'N172SP' },
 ];
 
 /** Left traffic at 1,000 ft. `finalStart` is where the final approach begins. */
@@ -41,7 +41,7 @@ function createTaxiPath(offset: Offset, speedKt: number) {
 
 const GROUND_TRAFFIC: SimulatedAircraft[] = [
   {
-    fields: { address: 'A83D20', callsign: 'N63TX' },
+    fields: { address: 'A83D22', callsign: 'N63TX' },
     path: createTaxiPath(computeOffset(0.35, 110), 12),
   },
   {

@@ -37,7 +37,7 @@ const SURVEY_DRONE: SimulatedDrone = {
 
 /** Comes into reception at 20 s, reaches warning at about 46 s, and returns every 6 minutes. */
 const HELICOPTER: SimulatedAircraft = {
-  fields: { address: 'AC9B12', callsign: 'N911MH', emitterCategory: EMITTER_CATEGORIES.rotorcraft },
+  fields: { address: 'AC9B7D', callsign: 'N911MH', emitterCategory: EMITTER_CATEGORIES.rotorcraft },
   path: createStraightPath({
     referenceTimeS: 55,
     offset: computeOffset(0.8, 45),
@@ -53,7 +53,7 @@ const HELICOPTER: SimulatedAircraft = {
 };
 
 const PATTERN_AIRCRAFT: SimulatedAircraft = {
-  fields: { address: 'A9E5C1', callsign: 'N738GE' },
+  fields: { address: 'A9E95E', callsign: 'N738GE' },
   path: createCircuitPath({
     offset: computeOffset(0.4, 320, computeOffset(2.3, 42)),
     trackDeg: 140,
@@ -65,7 +65,7 @@ const PATTERN_AIRCRAFT: SimulatedAircraft = {
 };
 
 const TRANSITING_AIRCRAFT: SimulatedAircraft = {
-  fields: { address: 'A68801', callsign: 'N52PA' },
+  fields: { address: 'A687DB', callsign: 'N52PA' },
   path: createStraightPath({
     referenceTimeS: REFERENCE_TIME_S,
     offset: computeOffset(3.5, 205),
@@ -80,7 +80,7 @@ const TRANSITING_AIRCRAFT: SimulatedAircraft = {
 
 /** Leaves reception after its first reports, so that the Map shows a stale target. */
 const INTERMITTENT_AIRCRAFT: SimulatedAircraft = {
-  fields: { address: 'A4F6D3', callsign: 'N419JL' },
+  fields: { address: 'A4F662', callsign: 'N419JL' },
   path: createStraightPath({
     offset: computeOffset(3.6, 321),
     trackDeg: 30,

@@ -55,9 +55,9 @@ const AIRCRAFT: SimulatedAircraft[] = [
     fields: { address: 'AA6C55', callsign: 'N7700E', emergencyCode: 1 },
     path: createOrbit(2.8, 315, 2200, 85),
   },
-  { fields: { address: 'A83D20', callsign: 'N63TX' }, path: createOrbit(0.7, 60, 0, 10) },
+  { fields: { address: 'A83D22', callsign: 'N63TX' }, path: createOrbit(0.7, 60, 0, 10) },
   {
-    fields: { address: 'A4F6D3', callsign: 'N419JL' },
+    fields: { address: 'A4F662', callsign: 'N419JL' },
     path: interruptReception(createOrbit(3.4, 170, 1700, 100)),
   },
   {

@@ -11,7 +11,7 @@ export const OWN_DRONE_SCENARIO: Scenario = {
   aircraft: [
     {
       fields: {
-        address: 'A4C8E2',
+        address: 'A4C85F',
         callsign: 'N407TV',
         emitterCategory: EMITTER_CATEGORIES.rotorcraft,
       },
@@ -53,7 +53,7 @@ export const IN_FLIGHT_SCENARIO: Scenario = {
       path: (timeS) => OWNSHIP_PATH(timeS - 2),
     },
     {
-      fields: { address: 'A68801', callsign: 'N52PA' },
+      fields: { address: 'A687DB', callsign: 'N52PA' },
       path: createStraightPath({
         referenceTimeS: 70,
         offset: computeOffset(2.6, 320),

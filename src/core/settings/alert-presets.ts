@@ -11,6 +11,8 @@ export const ALERT_PRESETS: Record<AlertPresetName, Partial<AlertSettings>> = {
     warningAltFt: DEFAULT_ALERT_SETTINGS.warningAltFt,
     aircraftEnabled: true,
     dronesEnabled: true,
+    // A site that remains from an airport watch would center the volumes away from the pilot.
+    fixedSite: null,
   },
   inFlight: {
     // Two aircraft that meet head-on at 120 kt cover 5 NM in 75 s, and 2 NM in 30 s.

@@ -11,7 +11,7 @@ import type { Units } from '../units/units';
 
 export const CAUTION_RANGE_LIMITS_NM = { min: 0.5, max: 10 };
 export const ALTITUDE_BAND_LIMITS_FT = { min: 100, max: 5000 };
-export const MAX_SITE_NAME_LENGTH = 60;
+const MAX_SITE_NAME_LENGTH = 60;
 
 /** A binary UAS ID of 20 bytes is displayed as 40 hexadecimal digits. */
 const MAX_DRONE_ID_LENGTH = 40;
@@ -23,7 +23,7 @@ export const droneIdSchema = string()
 export const aircraftAddressSchema = string()
   .defined()
   .matches(/^[0-9A-F]{6}$/, {
-    message: 'An ICAO address has six characters, 0 to 9 and A to F, like AB4549.',
+    message: 'Type a US tail number like N825V, or a six-character hex ICAO address like AB4549.',
     excludeEmptyString: true,
   });
 

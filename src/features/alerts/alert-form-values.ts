@@ -6,6 +6,7 @@ import {
   createAlertSettingsSchema,
   droneIdSchema,
 } from '../../core/settings/alert-settings-schema';
+import { convertNNumberToAddress } from '../../core/settings/n-number';
 import type { Units } from '../../core/units/units';
 import type { WithQuantityInputs } from '../../ui';
 
@@ -24,10 +25,16 @@ export function normalizeIdentifier(text: string): string {
   return text.replace(/\s/g, '').toUpperCase();
 }
 
+/** Converts a typed N-number or hexadecimal address. Other text fails `aircraftAddressSchema`. */
+export function normalizeAircraftAddress(text: string): string {
+  const identifier = normalizeIdentifier(text).replace(/^N-/, 'N');
+  return convertNNumberToAddress(identifier) ?? identifier.replace(/^0X(?=.)/, '');
+}
+
 export function createAlertFormSchema(units: Units): ObjectSchema<AlertFormOutput> {
   return createAlertSettingsSchema(units).shape({
     newDroneId: droneIdSchema.transform(normalizeIdentifier),
-    newAircraftAddress: aircraftAddressSchema.transform(normalizeIdentifier),
+    newAircraftAddress: aircraftAddressSchema.transform(normalizeAircraftAddress),
   });
 }
 

@@ -11,6 +11,7 @@ import {
 import { DEFAULT_ALERT_SETTINGS } from '../../core/alerts/alert-settings';
 
 const METRIC_UNITS = { length: 'm', speed: 'kmh' };
+const FIXED_SITE = { name: 'Home', position: { lat: 37, lon: -122 }, elevationMslFt: 7 };
 
 async function renderAlerts(settings = {}) {
   const app = await renderApp({ initialUrl: '/settings/alerts', settings });
@@ -160,13 +161,21 @@ describe('presets', () => {
   });
 
   it('centers the alerts on the user in flight', async () => {
-    const fixedSite = { name: 'Home', position: { lat: 37, lon: -122 }, elevationMslFt: 7 };
-    const app = await renderAlerts({ alerts: { fixedSite, plannedHeightFt: 400 } });
+    const app = await renderAlerts({ alerts: { fixedSite: FIXED_SITE, plannedHeightFt: 400 } });
 
     await selectOption('In flight');
     await pressButton('Save');
 
     expect(app.getSavedAlerts()).toMatchObject({ fixedSite: null, plannedHeightFt: null });
+  });
+
+  it('centers the alerts on a drone pilot who watched a fixed site before', async () => {
+    const app = await renderAlerts({ alerts: { fixedSite: FIXED_SITE } });
+
+    await selectOption('Drone pilot');
+    await pressButton('Save');
+
+    expect(app.getSavedAlerts().fixedSite).toBeNull();
   });
 });
 
@@ -205,28 +214,58 @@ describe('own drones and aircraft', () => {
     expect(app.getSavedAlerts().ownDroneIds).toEqual(['1596F35A0001']);
   });
 
-  it('saves an address that was typed but not added', async () => {
+  it('exempts a drone that broadcasts the typed ID in lower case', async () => {
+    const app = await renderAlerts();
+    await enterText('Serial number', 'FIN87astrdge12k8');
+    await pressButton('Save');
+
+    await app.sendOwnship();
+    await app.sendDrone({ uasId: 'FIN87astrdge12k8' });
+
+    expect(app.runtime.traffic.snapshot.getState().targets).toMatchObject([{ alertLevel: 'none' }]);
+  });
+
+  it('saves a tail number that was typed but not added', async () => {
     const app = await renderAlerts();
 
-    await enterText('ICAO address', 'ab4549');
+    await enterText('Tail number', 'N825V');
     await pressButton('Save');
 
     expect(app.getSavedAlerts().ownAircraftAddresses).toEqual(['AB4549']);
   });
 
-  it('rejects a tail number as an address', async () => {
+  it.each(['N825V', ' n825v ', 'N-825V', 'N 825 V', 'ab4549', '0xAB4549'])(
+    'adds %j as the address AB4549',
+    async (text) => {
+      const app = await renderAlerts();
+
+      await enterText('Tail number', text);
+      await pressButton('Add aircraft');
+      await pressButton('Save');
+
+      expect(app.getSavedAlerts().ownAircraftAddresses).toEqual(['AB4549']);
+    },
+  );
+
+  it.each(['C-GABC', '825V', 'N82OV', '0x'])('rejects %j as an aircraft', async (text) => {
     await renderAlerts();
 
-    await enterText('ICAO address', 'N825V');
+    await enterText('Tail number', text);
     await pressButton('Add aircraft');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/An ICAO address has six characters/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Type a US tail number like N825V/);
+  });
+
+  it('lists a US address under its tail number', async () => {
+    await renderAlerts({ alerts: { ownAircraftAddresses: ['AB4549'] } });
+
+    expect(screen.getByText('N825V')).toBeOnTheScreen();
   });
 
   it('removes an entry', async () => {
     const app = await renderAlerts({ alerts: { ownAircraftAddresses: ['AB4549', 'A00001'] } });
 
-    await pressButton('Remove AB4549');
+    await pressButton('Remove N825V');
     await pressButton('Save');
 
     expect(app.getSavedAlerts().ownAircraftAddresses).toEqual(['A00001']);

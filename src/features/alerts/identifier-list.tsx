@@ -2,12 +2,22 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, DividedRows, IconButton, Text, TextField } from '../../ui';
+import {
+  Button,
+  DividedRows,
+  IconButton,
+  ListRow,
+  Text,
+  TextField,
+  type ListRowProps,
+} from '../../ui';
 import { useAlertForm } from './alert-form';
 import { FieldErrorMessage } from './alert-form-rows';
-import { appendIdentifier, normalizeIdentifier } from './alert-form-values';
+import { appendIdentifier } from './alert-form-values';
 
 const MIN_INPUT_WIDTH = 140;
+
+type IdentifierLabels = Pick<ListRowProps, 'title' | 'subtitle'>;
 
 interface IdentifierListProps {
   listName: 'ownDroneIds' | 'ownAircraftAddresses';
@@ -15,6 +25,22 @@ interface IdentifierListProps {
   inputLabel: string;
   addLabel: string;
   description: string;
+  /** Converts valid typed text to the stored identifier. */
+  normalizeText: (text: string) => string;
+  describeIdentifier: (identifier: string) => IdentifierLabels;
+}
+
+function IdentifierRow({ onRemove, ...labels }: IdentifierLabels & { onRemove: () => void }) {
+  const removeButton = (
+    <IconButton
+      icon={CircleMinus}
+      color="warning"
+      accessibilityLabel={`Remove ${labels.title}`}
+      onPress={onRemove}
+      style={styles.removeButton}
+    />
+  );
+  return <ListRow {...labels} trailing={removeButton} />;
 }
 
 /** The user's own drones or aircraft, with a field that adds one. */
@@ -24,6 +50,8 @@ export function IdentifierList({
   inputLabel,
   addLabel,
   description,
+  normalizeText,
+  describeIdentifier,
 }: IdentifierListProps) {
   const { fontScale } = useWindowDimensions();
   const { control, resetField, trigger } = useAlertForm();
@@ -38,7 +66,7 @@ export function IdentifierList({
 
   async function addIdentifier(): Promise<void> {
     if (!(await trigger(inputName))) return;
-    setIdentifiers(appendIdentifier(identifiers, normalizeIdentifier(text)));
+    setIdentifiers(appendIdentifier(identifiers, normalizeText(text)));
     resetField(inputName);
   }
 
@@ -50,18 +78,11 @@ export function IdentifierList({
   return (
     <DividedRows>
       {identifiers.map((identifier) => (
-        <View key={identifier} style={styles.entryRow}>
-          <Text selectable weight="medium" style={styles.identifier}>
-            {identifier}
-          </Text>
-          <IconButton
-            icon={CircleMinus}
-            color="warning"
-            accessibilityLabel={`Remove ${identifier}`}
-            onPress={() => setIdentifiers(identifiers.filter((other) => other !== identifier))}
-            style={styles.removeButton}
-          />
-        </View>
+        <IdentifierRow
+          key={identifier}
+          {...describeIdentifier(identifier)}
+          onRemove={() => setIdentifiers(identifiers.filter((other) => other !== identifier))}
+        />
       ))}
       <View>
         <Text variant="caption" color="textSecondary" style={styles.description}>
@@ -99,10 +120,8 @@ export function IdentifierList({
 }
 
 const styles = StyleSheet.create({
-  identifier: { flex: 1, minWidth: 0 },
   input: { flexGrow: 1, flexShrink: 1 },
-  entryRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
-  removeButton: { marginRight: -10 },
+  removeButton: { marginRight: -10, marginVertical: -6 },
   description: { paddingTop: 12 },
   inputRow: {
     flexDirection: 'row',

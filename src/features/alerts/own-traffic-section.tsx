@@ -1,8 +1,17 @@
+import { convertAddressToNNumber } from '../../core/settings/n-number';
 import { getLengthInputUnit } from '../../core/units/quantity-input';
 import { useUnits } from '../../providers/use-runtime-state';
 import { ListCard, SectionHeader } from '../../ui';
 import { AlertQuantityRow } from './alert-form-rows';
+import { normalizeAircraftAddress, normalizeIdentifier } from './alert-form-values';
 import { IdentifierList } from './identifier-list';
+
+function describeAircraft(address: string) {
+  const nNumber = convertAddressToNNumber(address);
+  return nNumber === null
+    ? { title: address, subtitle: 'ICAO address' }
+    : { title: nNumber, subtitle: `ICAO address ${address}` };
+}
 
 export function OwnTrafficSection() {
   const units = useUnits();
@@ -16,11 +25,13 @@ export function OwnTrafficSection() {
           inputLabel="Serial number"
           addLabel="Add drone"
           description="Your own drone doesn't alert you, and traffic near it does. Add its Remote ID serial number."
+          normalizeText={normalizeIdentifier}
+          describeIdentifier={(uasId) => ({ title: uasId })}
         />
         <AlertQuantityRow
           name="plannedHeightFt"
           title="Planned height"
-          subtitle="Raises the alerts for a drone that this phone can't receive"
+          subtitle="Extends alerts upward, for a drone that isn't detected"
           placeholder="None"
           unit={getLengthInputUnit(units)}
         />
@@ -30,9 +41,11 @@ export function OwnTrafficSection() {
         <IdentifierList
           listName="ownAircraftAddresses"
           inputName="newAircraftAddress"
-          inputLabel="ICAO address"
+          inputLabel="Tail number"
           addLabel="Add aircraft"
-          description="Your own aircraft isn't shown as traffic. Add the Mode S hex code from its registration."
+          description="Your own aircraft isn't shown as traffic. Add its N-number or, outside the US, its ICAO address."
+          normalizeText={normalizeAircraftAddress}
+          describeIdentifier={describeAircraft}
         />
       </ListCard>
     </>

@@ -1,5 +1,6 @@
 import Plane from 'lucide-react-native/icons/plane';
 
+import { hasDroneId } from '../../../core/alerts/exemptions';
 import type { Target } from '../../../core/traffic/target';
 import { useRuntime, useServices } from '../../../providers/app-context';
 import { useSettings } from '../../../providers/use-runtime-state';
@@ -7,21 +8,14 @@ import { Button, closeSheet, RaisedCard, SwitchRow } from '../../../ui';
 
 /** Marks the target as the user's own. A target without a lasting ID cannot be marked. */
 export function OwnershipControl({ target }: { target: Target }) {
-  if (target.uasId !== null)
-    return <OwnDroneSwitch uasId={target.uasId} secondaryUasId={target.secondaryUasId} />;
+  if (target.uasId !== null) return <OwnDroneSwitch uasId={target.uasId} target={target} />;
   if (target.icao === null || target.isAddressTemporary) return null;
   return <OwnAircraftButton icao={target.icao} name={target.callsign ?? target.icao} />;
 }
 
-function OwnDroneSwitch({
-  uasId,
-  secondaryUasId,
-}: {
-  uasId: string;
-  secondaryUasId: string | null;
-}) {
+function OwnDroneSwitch({ uasId, target }: { uasId: string; target: Target }) {
   const { updateSettings } = useRuntime().settings;
-  const isTargetId = (id: string) => id === uasId || id === secondaryUasId;
+  const isTargetId = (id: string) => hasDroneId(target, id);
   const isOwnDrone = useSettings((settings) => settings.alerts.ownDroneIds.some(isTargetId));
 
   function setIsOwnDrone(isOn: boolean): void {
