@@ -13,7 +13,10 @@ const MIN_NOTCH_HEIGHT = 40;
 function StatusBar({ height }: { height: number }) {
   const hasNotch = height >= MIN_NOTCH_HEIGHT;
   return (
-    <View style={[styles.statusBar, { height }, hasNotch && styles.notchedStatusBar]}>
+    <View
+      id="system-status-bar"
+      style={[styles.statusBar, { height }, hasNotch && styles.notchedStatusBar]}
+    >
       <Text
         variant={hasNotch ? 'rowTitle' : 'caption'}
         weight="semibold"
@@ -51,7 +54,7 @@ export function PhoneShell({ children }: { children: ReactNode }) {
         {top > 0 && <StatusBar height={top} />}
         {bottom > 0 && <View style={[styles.homeIndicator, { backgroundColor: colors.text }]} />}
       </View>
-      <SystemOverlays topInset={top} />
+      <SystemOverlays bottomInset={bottom} />
     </View>
   );
 }

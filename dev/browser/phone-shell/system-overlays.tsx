@@ -6,10 +6,10 @@ import { useStore } from 'zustand';
 import { Button, FloatingCard, Icon, Text } from '../../../src/ui';
 import { overlayState, type PendingConfirmation, type Toast } from '../stand-ins/dialogs';
 
-function ToastView({ toast, top }: { toast: Toast; top: number }) {
+function ToastView({ toast, bottom }: { toast: Toast; bottom: number }) {
   const isSuccess = toast.kind === 'success';
   return (
-    <FloatingCard role="status" style={[styles.toast, { top }]}>
+    <FloatingCard role="status" style={[styles.toast, { bottom }]}>
       <Icon
         icon={isSuccess ? CircleCheck : CircleAlert}
         color={isSuccess ? 'success' : 'warning'}
@@ -51,11 +51,11 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
   );
 }
 
-export function SystemOverlays({ topInset }: { topInset: number }) {
+export function SystemOverlays({ bottomInset }: { bottomInset: number }) {
   const { toast, confirmation } = useStore(overlayState);
   return (
     <>
-      {toast && <ToastView toast={toast} top={topInset + 8} />}
+      {toast && <ToastView toast={toast} bottom={Math.max(bottomInset, 8)} />}
       {confirmation && <ConfirmationDialog confirmation={confirmation} />}
     </>
   );
