@@ -19,8 +19,14 @@ interface InlineMessageProps {
 
 export function InlineMessage({ message, kind = 'info' }: InlineMessageProps) {
   const { icon, color } = MESSAGE_KINDS[kind];
+  const isError = kind === 'error';
   return (
-    <View accessible role={kind === 'error' ? 'alert' : undefined} style={styles.row}>
+    <View
+      accessible
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'polite' : undefined}
+      style={styles.row}
+    >
       <Icon icon={icon} color={color} size={18} />
       <Text variant="caption" color={color} style={styles.message}>
         {message}

@@ -54,12 +54,14 @@ export function QuantityField<Input extends FieldValues, Output>({
     formState,
   } = useController({ control, name, rules: { deps: dependentName } });
   const initialInput = get<unknown, QuantityInput>(formState.defaultValues, name, null);
+  const displayedText = formatInputText(value, unit);
+  const isPlaceholderVisible = displayedText === '' && textFieldProps.placeholder !== undefined;
 
   return (
     <TextField
       ref={ref}
-      value={formatInputText(value, unit)}
-      unit={unit.symbol}
+      value={displayedText}
+      unit={isPlaceholderVisible ? '' : unit.symbol}
       isInvalid={fieldState.invalid}
       keyboardType="decimal-pad"
       returnKeyType="done"

@@ -13,7 +13,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Set on a screen without the tab bar, which otherwise covers the bottom safe area. */
   hasBottomInset?: boolean;
-  /** Widens the header and the `ScreenScrollView` of a screen with several columns. */
+  /** Widens a screen with several columns. */
   maxContentWidth?: number;
   children: ReactNode;
 }
@@ -34,17 +34,20 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: hasBottomInset ? insets.bottom : 0,
   };
+  const columnStyle = [styles.column, { maxWidth: maxContentWidth }];
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom safe area.
+      keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={[styles.fill, safeAreaPadding]}>
-        <View style={[styles.column, { maxWidth: maxContentWidth }]}>{header}</View>
+        <View style={columnStyle}>{header}</View>
         <View style={styles.fill}>
           <MaxContentWidthContext value={maxContentWidth}>{children}</MaxContentWidthContext>
         </View>
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,12 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Text } from './text';
 import { useTheme } from './theme';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, TEXT_VARIANTS } from './tokens';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
-  ref?: Ref<TextInput>;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
   accessibilityLabel: string;
   /** Shown after the text, which is then aligned as a number. */
   unit?: string;
@@ -16,7 +16,9 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   onBlur?: () => void;
 }
 
+/** A press anywhere in the field, such as on its unit, focuses the input. */
 export function TextField({
+  ref,
   accessibilityLabel,
   unit,
   leading,
@@ -29,15 +31,26 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.surfaceRaised;
   const borderColor = isInvalid ? colors.warning : validBorderColor;
+  const inputRef = useRef<TextInput>(null);
+  const focusInput = () => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
 
   return (
-    <View style={[styles.field, { backgroundColor: colors.surfaceRaised, borderColor }]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+      style={[styles.field, { backgroundColor: colors.surfaceRaised, borderColor }]}
+    >
       {leading}
       <TextInput
+        ref={inputRef}
         aria-label={accessibilityLabel}
         keyboardAppearance={themeName}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.stale}
+        // A multiline field grows instead, so that iOS scrolls the screen to keep the caret visible.
+        scrollEnabled={!props.multiline}
         selectionColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
@@ -52,13 +65,13 @@ export function TextField({
         ]}
         {...props}
       />
-      {unit !== undefined && (
+      {unit !== undefined && unit !== '' && (
         <Text variant="caption" weight="medium" color="textSecondary">
           {unit}
         </Text>
       )}
       {trailing}
-    </View>
+    </Pressable>
   );
 }
 

@@ -14,6 +14,7 @@ async function writeAppThresholds({ page, advanceTime }: PreviewPage): Promise<v
 export const states: ScreenshotState[] = [
   { name: 'receivers', route: RECEIVERS_ROUTE },
   { name: 'receivers-under-warning', route: RECEIVERS_ROUTE, timeS: 62 },
+  { name: 'receivers-target-limit', route: RECEIVERS_ROUTE, scenario: 'targetLimit', timeS: 3 },
   {
     name: 'receivers-waiting',
     route: RECEIVERS_ROUTE,
@@ -52,6 +53,16 @@ export const states: ScreenshotState[] = [
   { name: 'alert-device-reading', route: DEVICE_ROUTE, faults: ['alertDeviceSlowRead'] },
   { name: 'alert-device-disconnected', route: DEVICE_ROUTE, faults: ['alertDeviceDisconnected'] },
   { name: 'alert-device-unsupported', route: DEVICE_ROUTE, faults: ['alertDeviceUnsupported'] },
+  {
+    name: 'alert-device-lost-metric',
+    route: DEVICE_ROUTE,
+    scenario: 'noTraffic',
+    settings: { units: { length: 'm', speed: 'kmh' } },
+    async interact({ setFaultActive, advanceTime }) {
+      await setFaultActive('alertDeviceDisconnected', true);
+      await advanceTime(10_000);
+    },
+  },
   {
     name: 'alert-device-clamped',
     route: DEVICE_ROUTE,

@@ -16,6 +16,7 @@ export const SCENARIOS = {
   default: DEFAULT_SCENARIO,
   noTraffic: NO_TRAFFIC_SCENARIO,
   dense: createDenseScenario(),
+  targetLimit: { ...createDenseScenario({ aircraftCount: 2000 }), label: 'Target limit' },
   trafficPattern: TRAFFIC_PATTERN_SCENARIO,
   ownDrone: OWN_DRONE_SCENARIO,
   inFlight: IN_FLIGHT_SCENARIO,

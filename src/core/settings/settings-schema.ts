@@ -1,7 +1,7 @@
 import { array, boolean, mixed, number, object, string, type ObjectSchema } from 'yup';
 
-import { createQuantitySchema, getSpeedInputUnit, UNITLESS_INPUT } from '../units/quantity-input';
-import { LENGTH_UNITS, SPEED_UNITS, type Units } from '../units/units';
+import { createQuantitySchema, UNITLESS_INPUT } from '../units/quantity-input';
+import { LENGTH_UNITS, SPEED_UNITS } from '../units/units';
 import { MAX_WIND_LIMIT_KT, MIN_WIND_LIMIT_KT } from '../weather/wind-limit';
 import { createAlertSettingsSchema } from './alert-settings-schema';
 import {
@@ -20,15 +20,6 @@ export const gdl90PortSchema = createQuantitySchema({
   min: 1024,
   max: 65_535,
 }).integer('Port must be a whole number.');
-
-export function createWindLimitSchema(units: Units) {
-  return createQuantitySchema({
-    label: 'Wind limit',
-    unit: getSpeedInputUnit(units),
-    min: MIN_WIND_LIMIT_KT,
-    max: MAX_WIND_LIMIT_KT,
-  });
-}
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -52,7 +43,7 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   backgroundMonitoringEnabled: boolean().required(),
   remoteIdScanEnabled: boolean().required(),
   gdl90Port: gdl90PortSchema,
-  windLimitKt: createWindLimitSchema(DEFAULT_SETTINGS.units),
+  windLimitKt: number().min(MIN_WIND_LIMIT_KT).max(MAX_WIND_LIMIT_KT).required(),
   historyRetentionDays: number().integer().min(0).max(365).required(),
   hasCompletedOnboarding: boolean().required(),
   dismissedPermissionPrompts: array(string().oneOf(OPTIONAL_PERMISSIONS).required()).required(),

@@ -1,13 +1,7 @@
 import { number } from 'yup';
 
 import { parseNumber } from './parse-number';
-import {
-  getDistanceUnit,
-  getLengthUnit,
-  getSpeedUnit,
-  type DisplayUnit,
-  type Units,
-} from './units';
+import { getDistanceUnit, getLengthUnit, type DisplayUnit, type Units } from './units';
 
 /** A form field's value: an exact number in the stored unit, or typed text in the display unit. */
 export type QuantityInput = number | string | null;
@@ -35,10 +29,6 @@ export function getDistanceInputUnit(units: Units): InputUnit {
 
 export function getLengthInputUnit(units: Units): InputUnit {
   return { ...getLengthUnit(units), numberFormat: INTEGER_FORMAT };
-}
-
-export function getSpeedInputUnit(units: Units): InputUnit {
-  return { ...getSpeedUnit(units), numberFormat: INTEGER_FORMAT };
 }
 
 /** Returns the text that a field displays for `input`. */

@@ -6,17 +6,16 @@ import {
   type WeatherAlert,
   type WeatherSnapshot,
 } from '@drone-airspace/contract';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Coordinate } from '../geo/coordinate';
 import { computeDistanceNm } from '../geo/geodesy';
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_HOUR = 3_600_000;
 /** Three refresh intervals. */
-const MAX_SNAPSHOT_AGE_MS = 15 * MS_PER_MINUTE;
+const MAX_SNAPSHOT_AGE_MS = 15 * millisecondsInMinute;
 const MAX_SNAPSHOT_DISTANCE_NM = 5;
 /** Stations report at least once an hour. */
-const MAX_METAR_AGE_MS = 90 * MS_PER_MINUTE;
+const MAX_METAR_AGE_MS = 90 * millisecondsInMinute;
 
 /** A stale snapshot can lack alerts that are in force. Its forecast for later hours still applies. */
 export function isWeatherStale(snapshot: WeatherSnapshot, nowEpochMs: number): boolean {
@@ -44,7 +43,7 @@ export function listForecastHours(
 ): HourlyForecast[] {
   return hourly.filter(({ time }) => {
     const hourEpochMs = Date.parse(time);
-    return hourEpochMs + MS_PER_HOUR > startEpochMs && hourEpochMs <= endEpochMs;
+    return hourEpochMs + millisecondsInHour > startEpochMs && hourEpochMs <= endEpochMs;
   });
 }
 
@@ -55,10 +54,10 @@ export function listNextHourPrecip(snapshot: WeatherSnapshot, nowEpochMs: number
   );
   // A phone whose clock is behind the server's starts at the snapshot's first point.
   const firstMinute = Math.floor(
-    Math.max(nowEpochMs, Date.parse(snapshot.fetchedAt)) / MS_PER_MINUTE,
+    Math.max(nowEpochMs, Date.parse(snapshot.fetchedAt)) / millisecondsInMinute,
   );
   return Array.from({ length: MINUTE_PRECIP_POINT_COUNT }, (_, index) => {
-    const epochMs = (firstMinute + index) * MS_PER_MINUTE;
+    const epochMs = (firstMinute + index) * millisecondsInMinute;
     const time = new Date(epochMs).toISOString();
     return pointsByTime.get(epochMs) ?? { time, intensityMmH: null, chance: null, type: null };
   });

@@ -30,7 +30,7 @@ export function AlertCenterSection() {
             />
             <OptionRow
               title="Fixed site"
-              subtitle="An airfield or any point. Reception still depends on where this phone is."
+              subtitle="An airfield or any point. Reception still depends on where you are."
               isSelected={site !== null}
               onSelect={openSiteScreen}
             />

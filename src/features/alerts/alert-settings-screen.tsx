@@ -1,7 +1,16 @@
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { useRuntime, useServices } from '../../providers/app-context';
-import { BackHeader, Button, Screen, ScreenScrollView, useLayoutClass } from '../../ui';
+import {
+  BackHeader,
+  Button,
+  MAX_TWO_COLUMN_WIDTH,
+  Screen,
+  ScreenColumns,
+  ScreenScrollView,
+  SectionHeader,
+  useHasTwoColumns,
+} from '../../ui';
 import { AlertCenterSection } from './alert-center-section';
 import { useAlertForm } from './alert-form';
 import { toAlertFormInput, toAlertSettings, type AlertFormOutput } from './alert-form-values';
@@ -10,6 +19,9 @@ import { PresetCard } from './preset-card';
 import { SoundSection, TestAlertButton } from './sound-section';
 import { ThresholdsCard } from './thresholds-card';
 import { TrafficSwitchesCard } from './traffic-switches-card';
+
+/** In a shorter window, a footer and the keyboard would leave no room for the fields. */
+const MIN_FOOTER_WINDOW_HEIGHT = 700;
 
 function SaveButton() {
   const { dialogs } = useServices();
@@ -29,22 +41,34 @@ function SaveButton() {
 }
 
 export function AlertSettingsScreen() {
-  // In landscape, a footer and the keyboard would leave no room for the fields.
-  const hasFooter = useLayoutClass() !== 'landscape';
+  const hasTwoColumns = useHasTwoColumns();
+  const hasFooter = useWindowDimensions().height >= MIN_FOOTER_WINDOW_HEIGHT && !hasTwoColumns;
   return (
     <Screen
       hasBottomInset
+      maxContentWidth={MAX_TWO_COLUMN_WIDTH}
       header={<BackHeader title="Alerts" trailing={<SaveButton />} />}
       footer={hasFooter && <TestAlertButton />}
     >
       <ScreenScrollView>
-        <PresetCard />
-        <ThresholdsCard />
-        <TrafficSwitchesCard />
-        <SoundSection />
-        {!hasFooter && <TestAlertButton />}
-        <AlertCenterSection />
-        <OwnTrafficSection />
+        <ScreenColumns
+          first={
+            <>
+              {hasTwoColumns && <SectionHeader title="When to alert" />}
+              <PresetCard />
+              <ThresholdsCard />
+              <TrafficSwitchesCard />
+              <SoundSection />
+              {!hasFooter && <TestAlertButton />}
+            </>
+          }
+          second={
+            <>
+              <AlertCenterSection />
+              <OwnTrafficSection />
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { createNearbyReport, type NearbyReport } from '../../core/airspace/airspace-queries';
 import { computeRadiusBounds, toCoordinate } from '../../core/airspace/feature-geometry';
+import { joinText } from '../../core/descriptions/join-text';
 import type { Coordinate } from '../../core/geo/coordinate';
 import { getCompassPoint } from '../../core/units/format-direction';
 import { formatDistance, formatLength } from '../../core/units/format-quantity';
@@ -23,13 +24,11 @@ function useNearbyReport(center: Coordinate): NearbyReport | null {
 
 function describeAirport(airport: NearbyReport['airports'][number], units: Units): string {
   const { icaoId, faaId, elevationMslFt } = airport.feature.properties;
-  return [
+  return joinText([
     icaoId ?? faaId,
     `${formatDistance(airport.distanceNm, units)} ${getCompassPoint(airport.bearingDeg).abbreviation}`,
     elevationMslFt === null ? null : `${formatLength(elevationMslFt, units)} MSL`,
-  ]
-    .filter((part) => part !== null)
-    .join(' · ');
+  ]);
 }
 
 export function AirportListMessage({ message }: { message: string }) {
@@ -53,7 +52,7 @@ export function NearbyAirports({ center, selectedPosition, onSelect }: NearbyAir
   if (report.airports.length === 0) {
     const cause = report.isComplete
       ? `No airports found within ${formatDistance(SEARCH_RADIUS_NM, units)}.`
-      : 'Airports for this area are not on this phone yet, and need internet.';
+      : 'Airports for this area are not downloaded yet, and need internet.';
     return <AirportListMessage message={`${cause} Choose the site on the map instead.`} />;
   }
   return (

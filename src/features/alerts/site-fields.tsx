@@ -67,7 +67,7 @@ export function ElevationField({ control }: SiteFieldProps) {
       />
       {ownshipAltMslFt !== null && (
         <Text variant="caption" color="textSecondary">
-          {`This phone is at about ${formatLength(ownshipAltMslFt, units)}.`}
+          {`You are at about ${formatLength(ownshipAltMslFt, units)}.`}
         </Text>
       )}
     </LabeledField>

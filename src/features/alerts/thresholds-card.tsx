@@ -9,12 +9,12 @@ import {
 import { formatLength } from '../../core/units/format-quantity';
 import { getDistanceInputUnit, getLengthInputUnit } from '../../core/units/quantity-input';
 import { useUnits } from '../../providers/use-runtime-state';
-import { Card, QuantityField, RowMessage, Text } from '../../ui';
+import { Card, QuantityField, RowMessage, Text, useColumnWidth } from '../../ui';
 import { useAlertForm, useEditedAlertSettings } from './alert-form';
 import { FieldErrorMessage, useQuantityFieldWidth } from './alert-form-rows';
 
-/** In a narrower window, each level's name moves above its fields. */
-const MIN_TABLE_WINDOW_WIDTH = 360;
+/** In a narrower card, each level's name moves above its fields. */
+const MIN_TABLE_CARD_WIDTH = 328;
 const LEVEL_LABELS = { caution: 'Caution', warning: 'Warning' };
 const FIELD_NAMES = ['cautionRangeNm', 'cautionAltFt', 'warningRangeNm', 'warningAltFt'] as const;
 
@@ -86,8 +86,8 @@ function WellClearNote() {
 }
 
 export function ThresholdsCard() {
-  const { width, fontScale } = useWindowDimensions();
-  const isTable = width / fontScale >= MIN_TABLE_WINDOW_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isTable = useColumnWidth() >= MIN_TABLE_CARD_WIDTH * fontScale;
   return (
     <Card style={styles.card}>
       <View style={styles.block}>

@@ -9,8 +9,15 @@ import { formatCoordinate } from '../../core/units/format-direction';
 import { usePositionParams } from '../../map/position-route';
 import { useServices } from '../../providers/app-context';
 import { useIsScreenVisible } from '../../providers/screen-visibility';
-import { IconButton, Screen, ScreenScrollView, TitleHeader } from '../../ui';
-import { MAX_TWO_COLUMN_WIDTH, useHasTwoColumns, WeatherColumns } from '../weather/weather-columns';
+import {
+  IconButton,
+  MAX_TWO_COLUMN_WIDTH,
+  Screen,
+  ScreenColumns,
+  ScreenScrollView,
+  TitleHeader,
+  useHasTwoColumns,
+} from '../../ui';
 import { CheckScope } from './check-scope';
 import { FindingList } from './finding-list';
 import { MissingPosition } from './missing-position';
@@ -83,7 +90,7 @@ function PreflightReport() {
   const findings = result?.findings.filter(({ status }) => !isPending || status !== 'unknown');
   const scope = result && !isPending && <CheckScope result={result} />;
   return (
-    <WeatherColumns
+    <ScreenColumns
       first={
         <>
           <PlanBar />

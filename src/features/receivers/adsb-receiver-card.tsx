@@ -33,7 +33,7 @@ function describeLinkProblem({ socketState, linkState }: ReceiverStatus, port: n
     return `Can't listen on port ${port}. Check that Wi-Fi is on. The app keeps trying.`;
   }
   if (linkState === 'lost') {
-    return 'Aircraft are not updating. Check that the receiver is on and this phone is on its Wi-Fi.';
+    return 'Aircraft are not updating. Check that the receiver is on and you are on its Wi-Fi.';
   }
   return null;
 }
@@ -76,6 +76,7 @@ export function AdsbReceiverCard() {
   return (
     <Card style={styles.card}>
       <LinkSummary />
+      <InlineMessage message="Aircraft without ADS-B Out may not appear." />
       <View>
         <Divider />
         <DividedRows>

@@ -10,9 +10,12 @@ import {
   InlineMessage,
   ListCard,
   ListRow,
+  MAX_TWO_COLUMN_WIDTH,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
   SliderRow,
+  useHasTwoColumns,
 } from '../../ui';
 import { ALERT_DEVICE_FIELDS } from './alert-device-fields';
 import { AlertDeviceStatusCard } from './alert-device-status-card';
@@ -21,10 +24,13 @@ import { useAlertDeviceForm, type AlertDeviceForm } from './use-alert-device-for
 
 const HEADER = <BackHeader title="Alert device" />;
 
-interface DeviceSliderProps {
-  name: keyof AlertDeviceSettings;
+interface SliderCardProps {
   form: AlertDeviceForm;
   isDisabled: boolean;
+}
+
+interface DeviceSliderProps extends SliderCardProps {
+  name: keyof AlertDeviceSettings;
 }
 
 function DeviceSlider({ name, form, isDisabled }: DeviceSliderProps) {
@@ -44,13 +50,41 @@ function DeviceSlider({ name, form, isDisabled }: DeviceSliderProps) {
   );
 }
 
+function AlarmCard(props: SliderCardProps) {
+  const { cautionRangeNm, cautionAltFt } = useSettings((settings) => settings.alerts);
+  return (
+    <Card style={styles.sliderCard}>
+      <DeviceSlider name="alarmRangeNm" {...props} />
+      <DeviceSlider name="alarmAltFt" {...props} />
+      <Button
+        label="Copy from app thresholds"
+        variant="tonal"
+        icon={Copy}
+        isDisabled={props.isDisabled}
+        onPress={() =>
+          props.form.editSettings({ alarmRangeNm: cautionRangeNm, alarmAltFt: cautionAltFt })
+        }
+      />
+    </Card>
+  );
+}
+
+function OutputCard(props: SliderCardProps) {
+  return (
+    <Card style={styles.sliderCard}>
+      <DeviceSlider name="volume" {...props} />
+      <DeviceSlider name="ledBrightness" {...props} />
+    </Card>
+  );
+}
+
 function AlertDeviceEditor({ deviceSettings }: { deviceSettings: AlertDeviceSettings }) {
   const { connection, isWriting } = useAlertDevice();
-  const { cautionRangeNm, cautionAltFt } = useSettings((settings) => settings.alerts);
+  const hasTwoColumns = useHasTwoColumns();
   const form = useAlertDeviceForm(deviceSettings);
   const isDisabled = connection !== 'connected' || isWriting;
 
-  const footer = (
+  const writeControls = (
     <>
       {form.notice && <InlineMessage {...form.notice} />}
       <Button
@@ -62,28 +96,34 @@ function AlertDeviceEditor({ deviceSettings }: { deviceSettings: AlertDeviceSett
     </>
   );
   return (
-    <Screen header={HEADER} footer={footer}>
+    <Screen
+      maxContentWidth={MAX_TWO_COLUMN_WIDTH}
+      header={HEADER}
+      footer={!hasTwoColumns && writeControls}
+    >
       <ScreenScrollView>
         <AlertDeviceStatusCard />
-        <Card style={styles.sliderCard}>
-          <DeviceSlider name="alarmRangeNm" form={form} isDisabled={isDisabled} />
-          <DeviceSlider name="alarmAltFt" form={form} isDisabled={isDisabled} />
-          <Button
-            label="Copy from app thresholds"
-            variant="tonal"
-            icon={Copy}
-            isDisabled={isDisabled}
-            onPress={() =>
-              form.editSettings({ alarmRangeNm: cautionRangeNm, alarmAltFt: cautionAltFt })
-            }
-          />
-        </Card>
-        <Card style={styles.sliderCard}>
-          <DeviceSlider name="volume" form={form} isDisabled={isDisabled} />
-          <DeviceSlider name="ledBrightness" form={form} isDisabled={isDisabled} />
-        </Card>
+        <ScreenColumns
+          first={<AlarmCard form={form} isDisabled={isDisabled} />}
+          second={
+            <>
+              <OutputCard form={form} isDisabled={isDisabled} />
+              {hasTwoColumns && writeControls}
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
+  );
+}
+
+function UnreadSettingsCard() {
+  return (
+    <ListCard>
+      {Object.values(ALERT_DEVICE_FIELDS).map(({ title }) => (
+        <ListRow key={title} title={title} value="Not read yet" />
+      ))}
+    </ListCard>
   );
 }
 
@@ -92,19 +132,14 @@ export function AlertDeviceScreen() {
   useAlertDevicePolling(true);
   if (settings !== null) return <AlertDeviceEditor deviceSettings={settings} />;
   return (
-    <Screen header={HEADER}>
+    <Screen maxContentWidth={MAX_TWO_COLUMN_WIDTH} header={HEADER}>
       <ScreenScrollView>
-        <AlertDeviceStatusCard />
-        <ListCard>
-          {Object.values(ALERT_DEVICE_FIELDS).map(({ title }) => (
-            <ListRow key={title} title={title} value="Not read yet" />
-          ))}
-        </ListCard>
+        <ScreenColumns first={<AlertDeviceStatusCard />} second={<UnreadSettingsCard />} />
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  sliderCard: { gap: 4 },
+  sliderCard: { flexGrow: 1, gap: 4 },
 });

@@ -10,7 +10,7 @@ import { useAlertDevice } from './use-alert-device';
 const CONNECTION_STEPS = [
   'Turn on your uAvionix skyAlert.',
   'Join its Wi-Fi network.',
-  'If your phone asks, allow local network access. The app needs it to reach the device.',
+  'If asked, allow local network access. The app needs it to reach the device.',
 ];
 
 function SearchProgress({ message }: { message: string }) {

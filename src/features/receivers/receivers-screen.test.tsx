@@ -56,6 +56,25 @@ describe('the ADS-B receiver', () => {
     expect(screen.getByText('Receiver lost')).toBeOnTheScreen();
   });
 
+  it('keeps the name of a lost receiver', async () => {
+    const app = await renderReceivers();
+    await app.sendFrames(encodeHeartbeat(), encodeDeviceId({ name: 'SkyEcho' }));
+
+    await app.advanceTime(5500);
+
+    expect(screen.getByText('SkyEcho')).toBeOnTheScreen();
+  });
+
+  it("does not give a lost receiver's name to the next receiver", async () => {
+    const app = await renderReceivers();
+    await app.sendFrames(encodeHeartbeat(), encodeDeviceId({ name: 'SkyEcho' }));
+    await app.advanceTime(5500);
+
+    await app.sendFrames(encodeHeartbeat());
+
+    expect(screen.queryByText('SkyEcho')).toBeNull();
+  });
+
   it('suggests closing the other app while the port is in use', async () => {
     const app = await renderReceivers();
 

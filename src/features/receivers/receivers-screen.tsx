@@ -10,9 +10,10 @@ import {
   InlineMessage,
   ListCard,
   ListRow,
+  MAX_TWO_COLUMN_WIDTH,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
-  Text,
 } from '../../ui';
 import { AdsbReceiverCard } from './adsb-receiver-card';
 import { RemoteIdCard } from './remote-id-card';
@@ -49,17 +50,20 @@ function AlertDeviceRow() {
 
 export function ReceiversScreen() {
   return (
-    <Screen header={<BackHeader title="Receivers" />}>
+    <Screen maxContentWidth={MAX_TWO_COLUMN_WIDTH} header={<BackHeader title="Receivers" />}>
       <ScreenScrollView>
         <TargetLimitNotice />
-        <AdsbReceiverCard />
-        <RemoteIdCard />
-        <ListCard>
-          <AlertDeviceRow />
-        </ListCard>
-        <Text variant="caption" color="textSecondary" align="center">
-          Aircraft that don&apos;t transmit ADS-B may not appear.
-        </Text>
+        <ScreenColumns
+          first={<AdsbReceiverCard />}
+          second={
+            <>
+              <RemoteIdCard />
+              <ListCard>
+                <AlertDeviceRow />
+              </ListCard>
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );

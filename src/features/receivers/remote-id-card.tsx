@@ -25,12 +25,12 @@ const SCAN_STATES: Record<ScanStatus['state'], { subtitle: string; color: ColorN
   disabled: { subtitle: "Off. Drones can't be detected.", color: 'stale' },
   poweredOff: { subtitle: "Bluetooth is off. Drones can't be detected.", color: 'warning' },
   denied: { subtitle: "Bluetooth isn't allowed. Drones can't be detected.", color: 'warning' },
-  unsupported: { subtitle: "This phone can't scan for drones.", color: 'warning' },
+  unsupported: { subtitle: "This device can't scan for drones.", color: 'warning' },
   failed: { subtitle: 'The scan stopped. Trying again.', color: 'warning' },
 };
 
 const WIFI_LIMITATION =
-  "This phone hears Bluetooth broadcasts only. Drones that use Wi-Fi Remote ID, such as DJI and Parrot, won't appear.";
+  "The app hears Bluetooth broadcasts only. Drones that use Wi-Fi Remote ID, such as DJI and Parrot, won't appear.";
 
 const COVERAGE_MESSAGE =
   Platform.OS === 'ios'

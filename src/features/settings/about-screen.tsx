@@ -63,7 +63,7 @@ function PrivacyCard() {
       />
       <ListRow
         icon={Smartphone}
-        title="Stored on this phone"
+        title="Stored on this device"
         subtitle="Settings, history, sightings and downloads are never sent to our server."
       />
     </ListCard>

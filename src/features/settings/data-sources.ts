@@ -10,7 +10,7 @@ export const DATA_SOURCES: readonly DataSource[] = [
   {
     title: 'Drones',
     attribution:
-      'Remote ID broadcasts (ASTM F3411) that this phone hears over Bluetooth. Broadcasts are not verified.',
+      'Remote ID broadcasts (ASTM F3411) received over Bluetooth. Broadcasts are not verified.',
   },
   { title: 'Aircraft', attribution: 'ADS-B and TIS-B reports from your own GDL-90 receiver.' },
   {

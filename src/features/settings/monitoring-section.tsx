@@ -43,7 +43,7 @@ export function MonitoringSection() {
         <View>
           <SwitchRow
             title="Background monitoring"
-            subtitle="Alerts with the phone in your pocket"
+            subtitle="Alerts with the screen off"
             isOn={isBackgroundEnabled}
             onChange={(backgroundMonitoringEnabled) =>
               void updateSettings({ backgroundMonitoringEnabled })

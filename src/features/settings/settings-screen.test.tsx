@@ -20,6 +20,20 @@ describe('Settings', () => {
     expect(runtime.settings.state.getState().alerts).toEqual(DEFAULT_ALERT_SETTINGS);
   });
 
+  it.each([
+    [{ aircraftEnabled: false }, /drones only$/],
+    [{ dronesEnabled: false }, /aircraft only$/],
+    [{ aircraftEnabled: false, dronesEnabled: false }, 'Off for all traffic'],
+    [
+      { fixedSite: { name: 'Home', position: { lat: 37, lon: -122 }, elevationMslFt: 7 } },
+      /fixed site$/,
+    ],
+  ])('summarizes the alert settings %j as %s', async (alerts, expectedText) => {
+    await renderSettings({ settings: { alerts } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('changes the map style', async () => {
     const { runtime } = await renderSettings();
 

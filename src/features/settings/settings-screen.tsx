@@ -6,30 +6,28 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { joinPhrases } from '../../core/descriptions/join-text';
-import { formatInputQuantity, getDistanceInputUnit } from '../../core/units/quantity-input';
 import { useRuntime } from '../../providers/app-context';
-import {
-  useReceiverStatus,
-  useScanStatus,
-  useSettings,
-  useUnits,
-} from '../../providers/use-runtime-state';
+import { useReceiverStatus, useScanStatus, useSettings } from '../../providers/use-runtime-state';
 import { LOAD_FAILURE_MESSAGES } from '../../runtime/settings-store';
 import {
   Card,
   InlineMessage,
   ListCard,
   ListRow,
+  MAX_TWO_COLUMN_WIDTH,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
   SectionHeader,
   TitleHeader,
+  useHasTwoColumns,
 } from '../../ui';
 import { HistorySettingsRow } from '../history/history-settings-screen';
 import { OfflineSettingsRow } from '../offline/offline-settings-row';
 import { PermissionRow } from '../onboarding/permission-row';
 import { DisplaySection } from './display-section';
 import { MonitoringSection } from './monitoring-section';
+import { summarizeAlerts } from './summarize-alerts';
 
 const LINK_SUMMARIES = { waiting: 'No ADS-B', connected: 'ADS-B connected', lost: 'ADS-B lost' };
 
@@ -44,21 +42,13 @@ function LoadFailureNotice() {
 }
 
 function AlertsRow() {
-  const alerts = useSettings((settings) => settings.alerts);
-  const unit = getDistanceInputUnit(useUnits());
-  const cautionRange = formatInputQuantity(alerts.cautionRangeNm, unit);
-  const warningRange = formatInputQuantity(alerts.warningRangeNm, unit);
-  const isAlerting = alerts.aircraftEnabled || alerts.dronesEnabled;
+  const summary = useSettings(({ alerts, units }) => summarizeAlerts(alerts, units));
   return (
     <ListRow
       icon={TriangleAlert}
       iconColor="caution"
       title="Alerts"
-      subtitle={
-        isAlerting
-          ? joinPhrases(`Caution ${cautionRange}`, `warning ${warningRange}`)
-          : 'Off for all traffic'
-      }
+      subtitle={summary}
       onPress={() => router.navigate('/settings/alerts')}
     />
   );
@@ -78,34 +68,68 @@ function ReceiversRow() {
   );
 }
 
+function GeneralSection() {
+  const hasTwoColumns = useHasTwoColumns();
+  return (
+    <>
+      {hasTwoColumns && <SectionHeader title="General" />}
+      <ListCard>
+        <AlertsRow />
+        <ReceiversRow />
+        <OfflineSettingsRow />
+        <HistorySettingsRow />
+      </ListCard>
+    </>
+  );
+}
+
+function PermissionsSection() {
+  return (
+    <>
+      <SectionHeader title="Permissions" />
+      <ListCard>
+        <PermissionRow name="location" />
+        <PermissionRow name="bluetooth" />
+        {Platform.OS === 'ios' && <PermissionRow name="motion" />}
+        <PermissionRow name="notifications" />
+      </ListCard>
+    </>
+  );
+}
+
+function AboutCard() {
+  return (
+    <ListCard>
+      <ListRow
+        icon={Info}
+        title="About"
+        subtitle="Data sources, privacy and version"
+        onPress={() => router.navigate('/settings/about')}
+      />
+    </ListCard>
+  );
+}
+
 export function SettingsScreen() {
   return (
-    <Screen header={<TitleHeader title="Settings" />}>
+    <Screen maxContentWidth={MAX_TWO_COLUMN_WIDTH} header={<TitleHeader title="Settings" />}>
       <ScreenScrollView>
         <LoadFailureNotice />
-        <ListCard>
-          <AlertsRow />
-          <ReceiversRow />
-          <OfflineSettingsRow />
-          <HistorySettingsRow />
-        </ListCard>
-        <DisplaySection />
-        <MonitoringSection />
-        <SectionHeader title="Permissions" />
-        <ListCard>
-          <PermissionRow name="location" />
-          <PermissionRow name="bluetooth" />
-          {Platform.OS === 'ios' && <PermissionRow name="motion" />}
-          <PermissionRow name="notifications" />
-        </ListCard>
-        <ListCard>
-          <ListRow
-            icon={Info}
-            title="About"
-            subtitle="Data sources, privacy and version"
-            onPress={() => router.navigate('/settings/about')}
-          />
-        </ListCard>
+        <ScreenColumns
+          first={
+            <>
+              <GeneralSection />
+              <DisplaySection />
+            </>
+          }
+          second={
+            <>
+              <MonitoringSection />
+              <PermissionsSection />
+              <AboutCard />
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { HourlyForecast, WeatherSnapshot } from '@drone-airspace/contract';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,7 +12,6 @@ import { useSettings, useUnits } from '../../providers/use-runtime-state';
 import { Button, Card, Divider, Text, useTheme, useTint } from '../../ui';
 import { WindLimitEditor } from './wind-limit-editor';
 
-const DISPLAYED_DURATION_MS = 24 * 3_600_000;
 const CARD_PADDING = 16;
 const MIN_CELL_WIDTH = 42;
 
@@ -28,7 +28,7 @@ export function GustsCard({ snapshot, nowEpochMs }: GustsCardProps) {
   const [draftLimitKt, setDraftLimitKt] = useState<number | null>(null);
   const isEditing = draftLimitKt !== null;
   const limitKt = draftLimitKt ?? savedLimitKt;
-  const hours = listForecastHours(snapshot, nowEpochMs, nowEpochMs + DISPLAYED_DURATION_MS);
+  const hours = listForecastHours(snapshot, nowEpochMs, nowEpochMs + millisecondsInDay);
 
   function saveLimit(windLimitKt: number): void {
     if (windLimitKt !== savedLimitKt) void updateSettings({ windLimitKt });

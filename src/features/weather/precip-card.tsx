@@ -1,12 +1,11 @@
 import type { MinutePrecip, WeatherSnapshot } from '@drone-airspace/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 
 import { listForecastHours, listNextHourPrecip } from '../../core/weather/current-weather';
 import { summarizePrecip } from '../../core/weather/precip-summary';
 import { Card, InlineMessage, Text } from '../../ui';
 import { PrecipChart } from './precip-chart';
-
-const MS_PER_HOUR = 3_600_000;
 
 function describeForecast(knownPoints: MinutePrecip[], resolutionMin: number | null): string {
   if (knownPoints.length === 0 || resolutionMin === null) return 'Precipitation is unknown';
@@ -23,9 +22,11 @@ interface PrecipCardProps {
 export function PrecipCard({ snapshot, nowEpochMs }: PrecipCardProps) {
   const points = listNextHourPrecip(snapshot, nowEpochMs);
   const knownPoints = points.filter(({ intensityMmH }) => intensityMmH !== null);
-  const hasThunderstorm = listForecastHours(snapshot, nowEpochMs, nowEpochMs + MS_PER_HOUR).some(
-    (hour) => hour.hasThunderstorm,
-  );
+  const hasThunderstorm = listForecastHours(
+    snapshot,
+    nowEpochMs,
+    nowEpochMs + millisecondsInHour,
+  ).some((hour) => hour.hasThunderstorm);
   return (
     <Card style={styles.card}>
       <View>

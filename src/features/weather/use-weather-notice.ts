@@ -1,3 +1,5 @@
+import type { WeatherSnapshot } from '@drone-airspace/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Locate from 'lucide-react-native/icons/locate';
@@ -5,9 +7,11 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ServerOff from 'lucide-react-native/icons/server-off';
 
+import type { Coordinate } from '../../core/geo/coordinate';
 import { computeDistanceNm } from '../../core/geo/geodesy';
 import { formatDistance } from '../../core/units/format-quantity';
 import { formatClockTime, formatDuration } from '../../core/units/format-time';
+import type { Units } from '../../core/units/units';
 import { isWeatherNear } from '../../core/weather/current-weather';
 import type { Notice } from '../../map/map-notice';
 import { useDeviceState, useTraffic, useUnits } from '../../providers/use-runtime-state';
@@ -21,7 +25,7 @@ const NOTICES = {
     icon: LocateOff,
     color: 'caution',
     title: 'Weather needs your location',
-    message: 'Allow precise location. Only a rounded position leaves this phone.',
+    message: 'Allow precise location. Only a rounded position is sent.',
   },
   locating: {
     icon: Locate,
@@ -39,7 +43,8 @@ const NOTICES = {
     icon: CloudOff,
     color: 'caution',
     title: 'Weather needs internet',
-    message: 'It updates when you reconnect. Traffic alerts keep working.',
+    message:
+      "A receiver's Wi-Fi has none. Weather updates when you reconnect, and traffic alerts keep working.",
   },
   unreachable: {
     icon: ServerOff,
@@ -95,6 +100,16 @@ function useNoticeName(weather: WeatherState, isCurrent: boolean): NoticeName | 
   return snapshot?.conditionsSource === 'forecast' ? null : 'forecastUnavailable';
 }
 
+function formatPositionSuffix(
+  snapshot: WeatherSnapshot,
+  position: Coordinate | null,
+  units: Units,
+): string {
+  if (position === null) return ', for your last position';
+  if (isWeatherNear(snapshot, position)) return '';
+  return `, for a place ${formatDistance(computeDistanceNm(snapshot, position), units)} away`;
+}
+
 /** Says why the weather is missing, outdated or incomplete. Returns null when it is none of these. */
 export function useWeatherNotice(options: WeatherNoticeOptions): WeatherNotice | null {
   const { weather, isCurrent, nowEpochMs, onRetry } = options;
@@ -115,14 +130,10 @@ export function useWeatherNotice(options: WeatherNoticeOptions): WeatherNotice |
   if (snapshot === null || name === 'forecastUnavailable') return notice;
 
   const fetchedAtEpochMs = Date.parse(snapshot.fetchedAt);
-  const age = formatDuration(Math.max(60_000, nowEpochMs - fetchedAtEpochMs));
-  const place =
-    position === null || isWeatherNear(snapshot, position)
-      ? ''
-      : `, for a place ${formatDistance(computeDistanceNm(snapshot, position), units)} away`;
+  const age = formatDuration(Math.max(millisecondsInMinute, nowEpochMs - fetchedAtEpochMs));
   return {
     ...notice,
     title: `${notice.title}; last updated ${formatClockTime(fetchedAtEpochMs, nowEpochMs)}`,
-    message: `This report is ${age} old${position === null ? ', for your last position' : place}.`,
+    message: `This report is ${age} old${formatPositionSuffix(snapshot, position, units)}.`,
   };
 }

@@ -1,6 +1,7 @@
 import type { WeatherSnapshot } from '@drone-airspace/contract';
 
 import { listUnexpiredAlerts } from '../../core/weather/current-weather';
+import { ScreenColumns } from '../../ui';
 import { isSevereAlert } from './alert-severity';
 import { AlertsCard } from './alerts-card';
 import { ConditionsCard } from './conditions-card';
@@ -8,12 +9,11 @@ import { GustsCard } from './gusts-card';
 import { MetarCard } from './metar-card';
 import { PrecipCard } from './precip-card';
 import { WeatherAttribution } from './weather-attribution';
-import { WeatherColumns } from './weather-columns';
 import { WindCard } from './wind-card';
 
 interface WeatherReportProps {
   snapshot: WeatherSnapshot;
-  /** False when `snapshot` is stale, or may be for another place. */
+  /** False when `snapshot` is stale, or may be for another position. */
   isCurrent: boolean;
   nowEpochMs: number;
 }
@@ -32,7 +32,7 @@ export function WeatherReport({ snapshot, isCurrent, nowEpochMs }: WeatherReport
 
   return (
     <>
-      <WeatherColumns
+      <ScreenColumns
         first={
           <>
             {hasSevereAlert && alertsCard}

@@ -33,6 +33,12 @@ describe('the report', () => {
     expectTexts('At 260 ft', '13 kt', 'At 390 ft', '15 kt');
   });
 
+  it('shows no gust that is below the steady wind', async () => {
+    await renderWeather(() => ({ windKt: 19, gustKt: 4 }));
+
+    expectTexts('19 kt');
+  });
+
   it('shows the nearest METAR with its distance and age', async () => {
     await renderWeather();
 
@@ -186,7 +192,7 @@ describe('an old report', () => {
     expectTexts(expectedText);
   });
 
-  it('says when it is for another place', async () => {
+  it('says when it is for another position', async () => {
     await skipMinutesOffline(await renderWeather(() => ({ lat: 38.5 })), 1);
 
     expectTexts(/for a place 60 NM away/);

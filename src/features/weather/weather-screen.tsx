@@ -13,13 +13,13 @@ import {
   IconTile,
   InlineMessage,
   ListCard,
+  MAX_TWO_COLUMN_WIDTH,
   Screen,
   ScreenScrollView,
   Text,
   TitleHeader,
 } from '../../ui';
 import { useWeatherNotice } from './use-weather-notice';
-import { MAX_TWO_COLUMN_WIDTH } from './weather-columns';
 import { WeatherReport } from './weather-report';
 import { WeatherSkeleton } from './weather-skeleton';
 

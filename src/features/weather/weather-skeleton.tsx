@@ -1,14 +1,13 @@
 import { ActivityIndicator, StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { Card, Text, useTheme } from '../../ui';
-import { WeatherColumns } from './weather-columns';
+import { Card, ScreenColumns, Text, useTheme } from '../../ui';
 import { COMPASS_SIZE } from './wind-compass';
 
 /** Has the outline of the report, so that little moves when the first snapshot arrives. */
 export function WeatherSkeleton({ title, message }: { title: string; message: string }) {
   const { colors } = useTheme();
   return (
-    <WeatherColumns
+    <ScreenColumns
       first={
         <>
           <Card accessible aria-busy style={styles.statusCard}>

@@ -1,14 +1,13 @@
 import type { WeatherConditions } from '@drone-airspace/contract';
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { METERS_PER_FOOT } from '../../core/units/conversions';
 import { formatBearing, getCompassPoint } from '../../core/units/format-direction';
 import { toSpeedQuantity } from '../../core/units/format-quantity';
 import { getLengthUnit, type Units } from '../../core/units/units';
-import { exceedsWindLimit } from '../../core/weather/wind-limit';
+import { exceedsWindLimit, getPeakGustKt } from '../../core/weather/wind-limit';
 import { useSettings, useUnits } from '../../providers/use-runtime-state';
-import { Card, Metric, MetricRow } from '../../ui';
+import { Card, Metric, MetricRow, useColumnWidth } from '../../ui';
 import { COMPASS_SIZE, WindCompass } from './wind-compass';
 
 /** The card's width from which two columns of metrics fit beside the compass. */
@@ -30,11 +29,10 @@ interface WindCardProps {
 }
 
 export function WindCard({ conditions, isCurrent }: WindCardProps) {
-  const { windKt, windDirDeg, gustKt, wind80mKt, wind120mKt } = conditions;
+  const { windKt, windDirDeg, wind80mKt, wind120mKt } = conditions;
   const units = useUnits();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [cardWidth, setCardWidth] = useState(windowWidth);
-  const isWide = cardWidth >= MIN_WIDE_CARD_WIDTH * fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isWide = useColumnWidth() >= MIN_WIDE_CARD_WIDTH * fontScale;
   const currentColor = useIsOverWindLimit(windKt) ? 'warning' : 'accent';
   const isCalm = windKt !== null && Math.round(windKt) === 0;
   const directionDeg = isCalm ? null : windDirDeg;
@@ -47,10 +45,7 @@ export function WindCard({ conditions, isCurrent }: WindCardProps) {
   );
 
   return (
-    <Card
-      style={styles.card}
-      onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
-    >
+    <Card style={styles.card}>
       <View style={[styles.row, isWide && styles.wideRow]}>
         <View style={!isWide && styles.compassColumn}>
           <WindCompass
@@ -70,7 +65,7 @@ export function WindCard({ conditions, isCurrent }: WindCardProps) {
                 unit={getCompassPoint(directionDeg).abbreviation}
               />
             )}
-            <SpeedMetric label="Gusts" speedKt={gustKt} />
+            <SpeedMetric label="Gusts" speedKt={getPeakGustKt(conditions)} />
           </MetricRow>
           {isWide && windsAloft}
         </View>

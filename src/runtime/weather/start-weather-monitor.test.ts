@@ -238,7 +238,7 @@ describe('getWeatherAt', () => {
     });
   });
 
-  it("does not substitute another place's weather after a failure", async () => {
+  it("does not substitute another position's weather after a failure", async () => {
     const monitor = await startMonitor();
     services.weatherSource.setFailure('badResponse');
 

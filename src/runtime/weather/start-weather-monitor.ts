@@ -1,4 +1,4 @@
-import { roundWeatherPosition, type WeatherSnapshot } from '@drone-airspace/contract';
+import { roundWeatherPosition, type Metar, type WeatherSnapshot } from '@drone-airspace/contract';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -8,7 +8,7 @@ import type { Services } from '../../services/services';
 import { readWeatherSnapshot, writeWeatherSnapshot } from '../../storage/weather-storage';
 import type { DeviceState } from '../device-monitor';
 import type { ReadonlyStore } from '../store';
-import type { TrafficMonitor } from '../traffic/traffic-monitor';
+import type { AltimeterSetting, TrafficMonitor } from '../traffic/traffic-monitor';
 import { fetchWeather, REFRESH_INTERVAL_MS } from './fetch-weather';
 import { createPointWeatherGetter } from './point-weather';
 import type { WeatherMonitor, WeatherState } from './weather-monitor';
@@ -23,6 +23,21 @@ interface WeatherMonitorOptions {
   services: Pick<Services, 'clock' | 'keyValueStore' | 'weatherSource'>;
   deviceState: ReadonlyStore<DeviceState>;
   traffic: Pick<TrafficMonitor, 'snapshot' | 'setAltimeterSetting'>;
+}
+
+function getAltimeterSetting({
+  altimeterHpa,
+  lat,
+  lon,
+  observedAt,
+}: Metar): AltimeterSetting | null {
+  if (altimeterHpa === null) return null;
+  if (altimeterHpa < MIN_ALTIMETER_HPA || altimeterHpa > MAX_ALTIMETER_HPA) return null;
+  return {
+    pressureHpa: altimeterHpa,
+    stationPosition: { lat, lon },
+    observedAtEpochMs: Date.parse(observedAt),
+  };
 }
 
 export function startWeatherMonitor({
@@ -45,17 +60,8 @@ export function startWeatherMonitor({
   function publishSnapshot(snapshot: WeatherSnapshot): void {
     if (isStopped) return;
     state.setState({ snapshot });
-    if (snapshot.metar === null) return;
-    const { altimeterHpa: pressureHpa, lat, lon, observedAt } = snapshot.metar;
-    if (
-      pressureHpa === null ||
-      pressureHpa < MIN_ALTIMETER_HPA ||
-      pressureHpa > MAX_ALTIMETER_HPA
-    ) {
-      return;
-    }
-    const observedAtEpochMs = Date.parse(observedAt);
-    traffic.setAltimeterSetting({ pressureHpa, stationPosition: { lat, lon }, observedAtEpochMs });
+    const altimeterSetting = snapshot.metar && getAltimeterSetting(snapshot.metar);
+    if (altimeterSetting !== null) traffic.setAltimeterSetting(altimeterSetting);
   }
 
   async function runRefresh(position: Coordinate): Promise<void> {

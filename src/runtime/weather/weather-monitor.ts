@@ -14,7 +14,7 @@ export interface WeatherResult {
 export interface WeatherState extends WeatherResult {
   /**
    * The rounded position of the fixed site or the user; null while it is unknown. A cached
-   * `snapshot` can be for another place: see `isWeatherNear`.
+   * `snapshot` can be for another position: see `isWeatherNear`.
    */
   position: Coordinate | null;
   isRefreshing: boolean;
