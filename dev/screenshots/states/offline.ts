@@ -72,8 +72,6 @@ const swipeArea = dragPointer(
   { x: 60, y: 0 },
   { x: -80, y: 0 },
 );
-const locateSizeLabel = (page: Page) => page.getByLabel('Area size');
-const panNorth = dragPointer(locateSizeLabel, { x: 0, y: 50 }, { x: 0, y: 380 });
 const dragCorner = dragPointer(
   (page) => page.getByTestId('corner-handle').first(),
   { x: 0, y: 0 },
@@ -101,6 +99,11 @@ function createState(name: string, steps: Step[], options?: Partial<ScreenshotSt
   } satisfies ScreenshotState;
 }
 
+const SITE_AT_COVERAGE_EDGE = {
+  name: 'Point Pinole',
+  position: { lat: 37.99, lon: -122.36 },
+  elevationMslFt: 20,
+};
 const ADD_AREA = { route: '/add-area' };
 const MAP = { route: '/', scenario: 'default', timeS: 18 } as const;
 
@@ -136,7 +139,10 @@ export const states: ScreenshotState[] = [
   ]),
   createState('add', [], ADD_AREA),
   createState('add-resized', [dragCorner, dragHighestZoom], ADD_AREA),
-  createState('add-partial-coverage', [panNorth], ADD_AREA),
+  createState('add-partial-coverage', [], {
+    ...ADD_AREA,
+    settings: { alerts: { fixedSite: SITE_AT_COVERAGE_EDGE } },
+  }),
   createState('add-no-space', [], { ...ADD_AREA, faults: ['storageFull'] }),
   createState('add-no-name', [clearName, pressButton('Download')], ADD_AREA),
   createState('add-no-internet', [], { ...ADD_AREA, faults: ['offline'] }),
