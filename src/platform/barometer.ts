@@ -1,4 +1,5 @@
 import { Barometer as PressureSensor } from 'expo-sensors';
+import { AppState } from 'react-native';
 
 import type { Barometer } from '../services/sensors';
 
@@ -8,11 +9,25 @@ const UPDATE_INTERVAL_MS = 1000;
 export function createBarometer(): Barometer {
   return {
     watchPressure(listener) {
-      PressureSensor.setUpdateInterval(UPDATE_INTERVAL_MS);
-      const subscription = PressureSensor.addListener(({ pressure }) => {
-        if (pressure > 0) listener(pressure);
+      function subscribeToSensor() {
+        PressureSensor.setUpdateInterval(UPDATE_INTERVAL_MS);
+        return PressureSensor.addListener(({ pressure }) => {
+          if (pressure > 0) listener(pressure);
+        });
+      }
+
+      let sensorSubscription = subscribeToSensor();
+      // expo-sensors ends its subscription when Android destroys the activity.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState !== 'active') return;
+        sensorSubscription.remove();
+        sensorSubscription = subscribeToSensor();
       });
-      return () => subscription.remove();
+
+      return () => {
+        appStateSubscription.remove();
+        sensorSubscription.remove();
+      };
     },
   };
 }
