@@ -12,7 +12,7 @@ import {
   renderLocatedApp,
 } from '../support/render-airspace';
 import { renderApp } from '../support/render-app';
-import { pressButton, selectOption, setControlValue } from '../support/user-actions';
+import { enterText, pressButton, selectOption, setControlValue } from '../support/user-actions';
 
 const BASE_POSITION = { lat: 37.3, lon: -122.3 };
 const BASE = buildAirspace(buildCircle(BASE_POSITION, 1), {
@@ -124,6 +124,27 @@ it('returns from a map point to the position of the user', async () => {
   await selectOption(/My location/);
 
   expect(await findHeading('No restrictions found')).toBeVisible();
+});
+
+describe('typed coordinates', () => {
+  async function submitCoordinates(text) {
+    await renderPreflight('No restrictions found');
+    await pressButton('Place: My location');
+    await enterText('Coordinates', text);
+    await pressButton('Use these coordinates');
+  }
+
+  it('become the place of the check', async () => {
+    await submitCoordinates('37 18 N 122 18 W');
+
+    expect(await findHeading('Restricted')).toBeVisible();
+  });
+
+  it('show the accepted notations when they are invalid', async () => {
+    await submitCoordinates('-122.3, 37.3');
+
+    expect(screen.getByText(/^Enter latitude, then longitude/)).toBeVisible();
+  });
 });
 
 it('checks a picked point when location access is denied', async () => {

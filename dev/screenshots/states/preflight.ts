@@ -54,6 +54,14 @@ const statesWithData: ScreenshotState[] = [
   { name: 'preflight-metric', settings: { units: { length: 'm', speed: 'kmh' } } },
   { name: 'preflight-sources', interact: ({ page }) => scrollToHeading(page, 'Sources') },
   { name: 'preflight-place', interact: openRow(/^Place/) },
+  {
+    name: 'preflight-place-invalid',
+    async interact({ page }) {
+      await clickButton(page, /^Place/);
+      await page.getByRole('textbox', { name: 'Coordinates' }).fill('-122.139, 37.5045');
+      await clickButton(page, 'Use these coordinates');
+    },
+  },
   { name: 'preflight-height', interact: openRow(/^Height/) },
   {
     name: 'preflight-time',

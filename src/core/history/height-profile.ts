@@ -1,14 +1,13 @@
+import { MAX_DRONE_HEIGHT_AGL_FT } from '../airspace/drone-limits';
 import type { Rect } from '../geo/screen-geometry';
 import { listKnownHeights, type DatumHeight, type HeightDatum } from './target-state';
 import { listDrawnSegments, type RecordedTrack } from './track';
 
-/** 14 CFR 107.51(b). The rule counts from the ground, so it is only a guide above takeoff. */
-const DRONE_HEIGHT_LIMIT_FT = 400;
 const MIN_AXIS_SPAN_FT = 30;
 
 export interface HeightProfile {
   maxHeight: DatumHeight;
-  /** Set when a drone reached at least half of the limit. */
+  /** Set when a drone reached at least half of it. Above takeoff, it is only a guide. */
   limit: DatumHeight | null;
   /** SVG path data. */
   linePath: string;
@@ -32,9 +31,9 @@ export function computeHeightProfile(
   const segments = listDrawnSegments(points.filter(({ heightsFt }) => heightsFt[datum] !== null));
   if (segments.length === 0) return null;
 
-  const hasLimit = isRelativeDatum(datum) && maxHeight.valueFt >= DRONE_HEIGHT_LIMIT_FT / 2;
+  const hasLimit = isRelativeDatum(datum) && maxHeight.valueFt >= MAX_DRONE_HEIGHT_AGL_FT / 2;
   const bottomFt = Math.min(0, ...segments.flat().map(({ heightsFt }) => heightsFt[datum] ?? 0));
-  const topFt = Math.max(maxHeight.valueFt, hasLimit ? DRONE_HEIGHT_LIMIT_FT : MIN_AXIS_SPAN_FT);
+  const topFt = Math.max(maxHeight.valueFt, hasLimit ? MAX_DRONE_HEIGHT_AGL_FT : MIN_AXIS_SPAN_FT);
   const projectTime = (elapsedMs: number) =>
     area.left + ((area.right - area.left) * elapsedMs) / Math.max(1, entry.durationMs);
   const projectHeight = (heightFt: number) =>
@@ -52,6 +51,6 @@ export function computeHeightProfile(
     linePath += `M${vertices.join('L')}h0`;
     areaPath += `M${startX.toFixed(1)} ${area.bottom}L${vertices.join('L')}V${area.bottom}Z`;
   }
-  const limit = hasLimit ? { valueFt: DRONE_HEIGHT_LIMIT_FT, datum } : null;
+  const limit = hasLimit ? { valueFt: MAX_DRONE_HEIGHT_AGL_FT, datum } : null;
   return { maxHeight, limit, linePath, areaPath, projectTime, projectHeight };
 }

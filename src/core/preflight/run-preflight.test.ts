@@ -71,6 +71,12 @@ describe('the verdict', () => {
     expect(verdict).toMatchObject({ status: 'authorization', note: 'Could not fully check TFRs.' });
   });
 
+  it('names the cautions when authorization is needed', () => {
+    const options = { airspace: [buildOverheadAirspace()], weather: { gustKt: 40 } };
+
+    expect(runTestPreflight(options).verdict.note).toBe('Also review wind.');
+  });
+
   it('ranks a restriction above authorization', () => {
     const airspace = [
       buildOverheadAirspace(),

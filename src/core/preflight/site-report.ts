@@ -22,8 +22,7 @@ import { searchFeatures } from '../airspace/cell-index';
 import { computeRadiusBounds } from '../airspace/feature-geometry';
 import { computeRegionCoverage, type RegionCoverage } from '../airspace/region-coverage';
 import { comparePrecedence, createTfrIndex, type TfrVolume, type Volume } from '../airspace/volume';
-import { getCompassPoint } from '../units/format-direction';
-import { formatDistance } from '../units/format-quantity';
+import { formatOffset } from '../units/format-offset';
 import type { Units } from '../units/units';
 import type { Site } from './flight-plan';
 
@@ -91,8 +90,6 @@ export function hasCurrentDataset({ coverage }: SiteReport, dataset: DatasetName
   return coverage.status === 'current' && !coverage.missingDatasets.includes(dataset);
 }
 
-/** Returns a text such as "0.4 NM northwest". */
-export function formatOffset({ distanceNm, bearingDeg }: Nearby<unknown>, units: Units): string {
-  if (distanceNm === 0) return 'at this spot';
-  return `${formatDistance(distanceNm, units)} ${getCompassPoint(bearingDeg).name}`;
+export function formatSiteOffset(nearby: Nearby<unknown>, units: Units): string {
+  return nearby.distanceNm === 0 ? 'at this spot' : formatOffset(nearby, units);
 }

@@ -38,6 +38,7 @@ export function computeVerdict(findings: readonly Finding[]): Verdict {
   const unknownTopics = formatTopics(findings, 'unknown');
   const cautionTopics = formatTopics(findings, 'caution');
   const gapText = `Could not fully check ${unknownTopics}.`;
+  const cautionNote = cautionTopics === '' ? undefined : `Also review ${cautionTopics}.`;
 
   switch (firstFinding?.status) {
     case 'restricted':
@@ -46,14 +47,14 @@ export function computeVerdict(findings: readonly Finding[]): Verdict {
         status: firstFinding.status,
         message: firstFinding.explanation,
         emphasis: firstFinding.emphasis,
-        note: unknownTopics === '' ? undefined : gapText,
+        note: unknownTopics === '' ? cautionNote : gapText,
       };
     case 'unknown':
       return {
         status: 'unknown',
         message: `${gapText} Use another source before you fly.`,
         emphasis: unknownTopics,
-        note: cautionTopics === '' ? undefined : `Also review ${cautionTopics}.`,
+        note: cautionNote,
       };
     case 'caution':
       return {

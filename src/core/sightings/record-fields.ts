@@ -10,7 +10,8 @@ import { hasRealData, type CoverageStatus } from '../history/airspace-visits';
 import { formatDatumHeight, formatElapsedTime, formatOtherDays } from '../history/describe-entry';
 import { listKnownHeights, type Heights } from '../history/target-state';
 import type { RecordedTrack } from '../history/track';
-import { formatBearing, formatCoordinate, getCompassPoint } from '../units/format-direction';
+import { formatBearing, formatCoordinate } from '../units/format-direction';
+import { formatOffset } from '../units/format-offset';
 import { formatDistance, formatSpeed } from '../units/format-quantity';
 import type { Units } from '../units/units';
 import type { ReportContent } from './export-content';
@@ -42,12 +43,12 @@ function formatHeights(heightsFt: Heights, units: Units): string {
   return lines.join('\n') || 'Unknown';
 }
 
-function formatOffset(distanceNm: number, bearingDeg: number, units: Units): string {
-  return `${formatDistance(distanceNm, units)} ${getCompassPoint(bearingDeg).name}`;
-}
-
 function formatRelativePosition(from: Coordinate, to: Coordinate, units: Units): string {
-  return formatOffset(computeDistanceNm(from, to), computeBearingDeg(from, to), units);
+  const offset = {
+    distanceNm: computeDistanceNm(from, to),
+    bearingDeg: computeBearingDeg(from, to),
+  };
+  return formatOffset(offset, units);
 }
 
 /** Says "None found" only when the data was complete and current. */
@@ -129,8 +130,7 @@ export function listSurroundingsFields(
     {
       label: 'From the airport',
       value:
-        airport &&
-        `${formatOffset(airport.distanceNm, airport.bearingDeg, units)}, ${formatBearing(airport.bearingDeg)} true`,
+        airport && `${formatOffset(airport, units)}, ${formatBearing(airport.bearingDeg)} true`,
     },
   ];
 }

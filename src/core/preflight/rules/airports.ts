@@ -4,7 +4,7 @@ import type { Nearby } from '../../airspace/airspace-queries';
 import { AIRPORT_TYPE_NAMES, formatFaaName } from '../../airspace/format-names';
 import { joinText } from '../../descriptions/join-text';
 import type { Finding, PreflightInput } from '../finding';
-import { FLIGHT_RADIUS_NM, formatOffset, SEARCH_RADIUS_NM } from '../site-report';
+import { FLIGHT_RADIUS_NM, formatSiteOffset, SEARCH_RADIUS_NM } from '../site-report';
 
 const RADII_NM = {
   // On a 3° approach an airplane is below 500 ft within 1.5 NM of the runway's end.
@@ -32,7 +32,7 @@ export function checkAirports({ site, units }: PreflightInput): Finding[] {
       title: formatFaaName(name),
       subtitle: joinText([
         AIRPORT_TYPE_NAMES[type],
-        formatOffset(nearest, units),
+        formatSiteOffset(nearest, units),
         others.length > 0 ? `${others.length} more` : null,
       ]),
       explanation: isClose
@@ -41,7 +41,7 @@ export function checkAirports({ site, units }: PreflightInput): Finding[] {
       facts: Object.fromEntries(
         others.map((other) => [
           formatFaaName(other.feature.properties.name),
-          formatOffset(other, units),
+          formatSiteOffset(other, units),
         ]),
       ),
       source: { type: 'airport', airport: nearest.feature },

@@ -46,6 +46,15 @@ describe('controlled airspace', () => {
   });
 
   it.each([
+    [400, 'Request further coordination in a LAANC app.'],
+    [425, 'Apply through FAADroneZone.'],
+  ])('says where to apply for %d ft, above the facility map ceiling', (heightAglFt, expected) => {
+    const options = { facilityMap: [buildFacilityCell()], flight: { heightAglFt } };
+
+    expect(getVerdict({}, options).message).toContain(expected);
+  });
+
+  it.each([
     ['has LAANC disabled', [buildFacilityCell({ isLaancEnabled: false })]],
     ['is missing', []],
   ])('does not mention LAANC when the grid cell %s', (_, facilityMap) => {

@@ -9,20 +9,21 @@ const MIN_VERTICAL_CLEARANCE_FT = 500;
 const MIN_HORIZONTAL_CLEARANCE_FT = 2000;
 /** Two eighths of the sky, which a METAR reports as "few". */
 const MAX_CLEAR_SKY_PERCENT = 25;
-/** Captures hundreds of feet. A METAR lists its layers from the lowest up. */
-const SCATTERED_LAYER_PATTERN = / SCT(\d{3})/;
+/** Captures the cover and hundreds of feet. A METAR lists its layers from the lowest up. */
+const PARTIAL_LAYER_PATTERN = / (FEW|SCT)(\d{3})/;
 /** Cloud bases are reported in steps of 100 ft. */
 const BASE_RESOLUTION_FT = 100;
 
 type Assessment = Pick<Finding, 'status' | 'title' | 'subtitle' | 'note'>;
 
-/** The clearance applies to every cloud, so a scattered layer under the ceiling counts too. */
+/** The clearance applies to every cloud, so a layer under the ceiling counts too. */
 function findLowestLayer({ ceilingAglFt, rawText }: Metar) {
-  const scatteredHundreds = SCATTERED_LAYER_PATTERN.exec(rawText.replace(/ RMK .*/, ''))?.[1];
-  const scatteredAglFt = scatteredHundreds === undefined ? null : Number(scatteredHundreds) * 100;
-  const baseAglFt = findExtreme(Math.min, [ceilingAglFt, scatteredAglFt]);
-  if (baseAglFt === null) return null;
-  return { baseAglFt, name: baseAglFt === ceilingAglFt ? 'Ceiling' : 'Scattered clouds at' };
+  const [, cover, hundredsFt] = PARTIAL_LAYER_PATTERN.exec(rawText.replace(/ RMK .*/, '')) ?? [];
+  const baseAglFt = hundredsFt === undefined ? Infinity : Number(hundredsFt) * 100;
+  if (baseAglFt < (ceilingAglFt ?? Infinity)) {
+    return { baseAglFt, name: cover === 'FEW' ? 'Few clouds at' : 'Scattered clouds at' };
+  }
+  return ceilingAglFt === null ? null : { baseAglFt: ceilingAglFt, name: 'Ceiling' };
 }
 
 /** A site below the station gets no credit, because a cloud base can follow the terrain down. */

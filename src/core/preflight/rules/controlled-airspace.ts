@@ -1,5 +1,6 @@
 import type { AirspaceFeature } from '@drone-airspace/contract';
 
+import { MAX_DRONE_HEIGHT_AGL_FT } from '../../airspace/drone-limits';
 import { formatLimits } from '../../airspace/format-limits';
 import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../airspace/format-names';
 import { sortByAltitude } from '../../airspace/vertical-extent';
@@ -13,7 +14,7 @@ import { joinText } from '../../descriptions/join-text';
 import { formatLength } from '../../units/format-quantity';
 import type { Finding, PreflightInput } from '../finding';
 import { compareWithFloor, describeIndeterminateFloor } from '../floor-comparison';
-import { formatOffset, hasCurrentDataset } from '../site-report';
+import { formatSiteOffset, hasCurrentDataset } from '../site-report';
 
 const PART_TIME_NOTE =
   'This airspace may be part-time. The app does not know its hours, and counts it as active.';
@@ -32,9 +33,18 @@ function describeApproval({ site, plan, units }: PreflightInput) {
   const ceiling = `${formatLength(ceilingAglFt, units)} AGL`;
   const statement = `The facility map ceiling is ${ceiling} in this grid`;
   if (!isLaancEnabled) return { ceiling, text: `${statement}. Apply through FAADroneZone.` };
-  return plan.heightAglFt <= ceilingAglFt
-    ? { ceiling, text: `LAANC can approve up to ${ceiling} in this grid.` }
-    : { ceiling, text: `${statement}, so LAANC can’t approve your height automatically.` };
+  if (plan.heightAglFt <= ceilingAglFt) {
+    return { ceiling, text: `LAANC can approve up to ${ceiling} in this grid.` };
+  }
+  // FAA Order JO 7210.3, on the LAANC program.
+  const advice =
+    plan.heightAglFt <= MAX_DRONE_HEIGHT_AGL_FT
+      ? 'Request further coordination in a LAANC app.'
+      : 'Apply through FAADroneZone.';
+  return {
+    ceiling,
+    text: `${statement}, so LAANC can’t approve your height automatically. ${advice}`,
+  };
 }
 
 function checkOverheadVolume(volume: AirspaceFeature, input: PreflightInput): Finding[] {
@@ -99,7 +109,7 @@ export function checkControlledAirspace(input: PreflightInput): Finding[] {
       ...describeVolume(nearby.feature),
       topic: 'adjacentAirspace',
       status: needsAuthorization ? 'info' : 'caution',
-      subtitle: `Surface area begins ${formatOffset(nearby, units)}`,
+      subtitle: `Surface area begins ${formatSiteOffset(nearby, units)}`,
       explanation: 'This spot is outside it, but close. Crossing its edge needs authorization.',
     }));
   const isClear = overheadFindings.length === 0 && hasCurrentDataset(site, 'class-airspace');

@@ -7,7 +7,7 @@ import { formatDistance, formatLength } from '../../units/format-quantity';
 import type { Finding, PreflightInput } from '../finding';
 import {
   FLIGHT_RADIUS_NM,
-  formatOffset,
+  formatSiteOffset,
   hasCurrentDataset,
   OBSTRUCTION_RADIUS_NM,
 } from '../site-report';
@@ -39,7 +39,7 @@ function describeObstruction(nearby: NearbyObstruction, input: PreflightInput): 
     status: hasConflict ? 'caution' : 'info',
     title: `${formatObstructionType(type)}, ${formatLength(heightAglFt, units)} AGL`,
     subtitle: capitalizeText(
-      joinText([formatOffset(nearby, units), lit === null ? null : lighting]),
+      joinText([formatSiteOffset(nearby, units), lit === null ? null : lighting]),
     ),
     explanation: hasConflict
       ? 'It is close, and your planned height does not clear it safely. Check your return-to-home height, and look for wires.'

@@ -8,7 +8,7 @@ import { joinText } from '../../descriptions/join-text';
 import type { Finding, PreflightInput } from '../finding';
 import { overlapsFlight } from '../flight-plan';
 import { compareWithFloor, describeIndeterminateFloor } from '../floor-comparison';
-import { formatOffset } from '../site-report';
+import { formatSiteOffset } from '../site-report';
 import { describeVolume } from './controlled-airspace';
 
 type Assessment = Pick<Finding, 'status' | 'explanation'>;
@@ -91,7 +91,7 @@ function checkAdjacentVolume(nearby: Nearby<AirspaceFeature>, { units }: Preflig
     ...describeVolume(nearby.feature),
     topic: 'specialAirspace',
     status: CLOSED_TYPES.includes(type) ? 'caution' : 'info',
-    subtitle: joinText([VOLUME_TYPE_NAMES[type], formatOffset(nearby, units)]),
+    subtitle: joinText([VOLUME_TYPE_NAMES[type], formatSiteOffset(nearby, units)]),
     explanation: 'This spot is outside it, but close enough to fly or drift in.',
   };
 }

@@ -1,6 +1,6 @@
 import { joinText } from '../../descriptions/join-text';
 import type { Finding, PreflightInput } from '../finding';
-import { formatOffset } from '../site-report';
+import { formatSiteOffset } from '../site-report';
 import { describeVolume } from './controlled-airspace';
 
 /** Individual events are not in the FAA's TFR list, so a stadium is never `restricted`. */
@@ -8,7 +8,7 @@ export function checkStadiums({ site, units }: PreflightInput): Finding[] {
   const overhead = site.overheadAirspace.map((feature) => ({ feature, offset: null }));
   const adjacent = site.adjacentAirspace.map((nearby) => ({
     feature: nearby.feature,
-    offset: formatOffset(nearby, units),
+    offset: formatSiteOffset(nearby, units),
   }));
   return [...overhead, ...adjacent]
     .filter(({ feature }) => feature.properties.type === 'stadium')

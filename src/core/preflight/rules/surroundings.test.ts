@@ -69,4 +69,15 @@ describe('the height limit', () => {
   ])('rates %d ft as %s', (heightAglFt, expected) => {
     expect(runTestPreflight({ flight: { heightAglFt } }).verdict.status).toBe(expected);
   });
+
+  it.each([
+    [0.06, 'Up to 710 ft within 400 ft of the structure here'],
+    [0.07, 'Allowed only near a structure or with a waiver'],
+  ])('describes the allowance for a 310 ft tower %d NM away', (distanceNm, subtitle) => {
+    const obstructions = [buildObstruction('tower', offsetFromCenter(distanceNm, 0))];
+
+    expect(listFindings('height', { obstructions, flight: { heightAglFt: 425 } })).toMatchObject([
+      { subtitle },
+    ]);
+  });
 });

@@ -15,7 +15,7 @@ import { formatDistance } from '../../units/format-quantity';
 import { formatClockTime } from '../../units/format-time';
 import type { Finding, PreflightInput } from '../finding';
 import { compareWithFloor, describeIndeterminateFloor } from '../floor-comparison';
-import { FLIGHT_RADIUS_NM, formatOffset, SEARCH_RADIUS_NM } from '../site-report';
+import { FLIGHT_RADIUS_NM, formatSiteOffset, SEARCH_RADIUS_NM } from '../site-report';
 import { formatSourceAge } from '../source-ages';
 
 /** A flight can start early or run late. */
@@ -60,7 +60,7 @@ function assessActiveTfr(
     const isDistantAndPermanent = isPermanent(feature) && distanceNm > FLIGHT_RADIUS_NM;
     return {
       status: isDistantAndPermanent ? 'info' : 'caution',
-      explanation: `This spot is outside it. Stay clear of its edge, ${formatOffset(nearby, input.units)}.`,
+      explanation: `This spot is outside it. Stay clear of its edge, ${formatSiteOffset(nearby, input.units)}.`,
     };
   }
   if (duplicatesFlightRulesArea(feature, input)) {
@@ -117,7 +117,7 @@ function checkTfr(nearby: Nearby<TfrVolume>, input: PreflightInput): Finding[] {
       id: `tfr:${notamId}`,
       topic: 'tfr',
       title: formatVolumeName(nearby.feature),
-      subtitle: capitalizeText(joinText([timing, formatOffset(nearby, units)])),
+      subtitle: capitalizeText(joinText([timing, formatSiteOffset(nearby, units)])),
       source: { type: 'volume', volume: nearby.feature },
       ...(isActive ? assessActiveTfr(nearby, period, input) : assessInactiveTfr(nearby, input)),
     },
@@ -134,7 +134,7 @@ function checkRevision(nearby: Nearby<TfrVolume>, { units }: PreflightInput): Fi
       topic: 'tfr',
       status: 'unknown',
       title: `${formatVolumeName(nearby.feature)} has changed`,
-      subtitle: `Last known ${formatOffset(nearby, units)}`,
+      subtitle: `Last known ${formatSiteOffset(nearby, units)}`,
       explanation: 'Its new area and times are unknown, so it may cover your flight.',
       source: { type: 'volume', volume: nearby.feature },
     },

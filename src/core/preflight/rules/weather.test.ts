@@ -46,6 +46,14 @@ describe('wind', () => {
     expect(listFindings('wind', options)).toMatchObject([{ status }]);
   });
 
+  it('states no wind for a height above the forecast', () => {
+    const options = { weather: buildForecast(), flight: { heightAglFt: 700 } };
+
+    expect(listFindings('wind', options)).toMatchObject([
+      { status: 'caution', title: 'Wind 15 kt at 400 ft, unknown above' },
+    ]);
+  });
+
   it('counts a gust in the last hour of the flight', () => {
     expect(listFindings('wind', { weather: buildForecast(1, { gustKt: 26 }) })).toMatchObject([
       { status: 'caution', subtitle: 'Gusts 26 kt · over your 21 kt limit' },
@@ -128,8 +136,18 @@ describe('clouds', () => {
     ]);
   });
 
+  it('counts a few low clouds without a ceiling', () => {
+    const rawText = 'METAR KPAO 091717Z 10SM FEW003 A2992';
+    const weather = buildObservation({ rawText, hasCeiling: false, ceilingAglFt: null });
+
+    expect(listFindings('clouds', { weather })).toMatchObject([
+      { status: 'caution', title: 'Few clouds at 300 ft' },
+    ]);
+  });
+
   it('lowers the ceiling for a site above the station', () => {
-    const weather = { elevationM: 800, ...buildObservation({ ceilingAglFt: 3200 }) };
+    const rawText = 'METAR KPAO 091717Z 10SM BKN032 A2992';
+    const weather = { elevationM: 800, ...buildObservation({ rawText, ceilingAglFt: 3200 }) };
 
     expect(listFindings('clouds', { weather })).toMatchObject([
       { status: 'caution', title: 'Ceiling 600 ft' },

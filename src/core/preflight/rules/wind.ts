@@ -6,6 +6,9 @@ import { exceedsWindLimit, getPeakGustKt } from '../../weather/wind-limit';
 import type { Finding, PreflightInput } from '../finding';
 import { findExtreme, getWeatherStatus, isComplete, type FlightWeather } from '../flight-weather';
 
+/** The model's highest level, 120 m, stands for heights up to this one. */
+const MAX_FORECAST_HEIGHT_FT = 400;
+
 function interpolateSpeed(lowerKt: number | null, upperKt: number | null, fraction: number) {
   return lowerKt === null || upperKt === null ? null : lowerKt + (upperKt - lowerKt) * fraction;
 }
@@ -36,24 +39,29 @@ export function checkWind(weather: FlightWeather, input: PreflightInput): Findin
   const isOverLimit = [speedKt, gustKt, surfaceKt].some((valueKt) =>
     exceedsWindLimit(valueKt, windLimitKt, units),
   );
+  const status = getWeatherStatus(
+    isOverLimit,
+    isComplete(weather, [speedKt, ...speedsKt, ...gustsKt]),
+  );
 
   const formatWind = (valueKt: number | null) =>
     valueKt === null ? 'unknown' : formatSpeed(valueKt, units);
-  const height = formatLength(plan.heightAglFt, units);
+  const isAboveForecast = plan.heightAglFt > MAX_FORECAST_HEIGHT_FT;
+  const height = formatLength(Math.min(plan.heightAglFt, MAX_FORECAST_HEIGHT_FT), units);
   const limit = formatSpeed(windLimitKt, units);
   const peakKt = gustKt === null ? null : Math.max(gustKt, surfaceKt ?? 0);
   return [
     {
       id: 'wind',
       topic: 'wind',
-      status: getWeatherStatus(
-        isOverLimit,
-        isComplete(weather, [speedKt, ...speedsKt, ...gustsKt]),
-      ),
-      title: `Wind ${formatWind(speedKt)} at ${height}`,
+      status: isAboveForecast && status === 'clear' ? 'caution' : status,
+      title: `Wind ${formatWind(speedKt)} at ${height}${isAboveForecast ? ', unknown above' : ''}`,
       subtitle: `Gusts ${formatWind(peakKt)} · ${isOverLimit ? `over your ${limit} limit` : `your limit is ${limit}`}`,
       explanation:
         'These are the strongest winds expected during your flight. Gusts are for the surface, and can be stronger aloft and near buildings or ridges.',
+      note: isAboveForecast
+        ? `The forecast ends at ${height}. Expect more wind at your height.`
+        : undefined,
       facts: {
         [`Wind at ${height}`]: formatWind(speedKt),
         'Surface wind': formatWind(surfaceKt),

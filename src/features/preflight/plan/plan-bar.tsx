@@ -12,7 +12,7 @@ import { useEpochMs } from '../../../providers/use-epoch-ms';
 import { useUnits } from '../../../providers/use-runtime-state';
 import { Icon, RADIUS, Text, Touchable, useIsNarrowWindow, useTheme } from '../../../ui';
 import { usePreflight } from '../preflight-context';
-import { HeightEditor, PlaceEditor, TimeEditor } from './plan-editors';
+import { HeightEditor, SiteEditor, TimeEditor } from './plan-editors';
 
 /** Below this the chips never wrap, so that a longer label cannot move a slider that is in use. */
 const MIN_WRAPPING_FONT_SCALE = 1.2;
@@ -74,7 +74,7 @@ export function PlanBar() {
           />
         ))}
       </View>
-      {editorName === 'Place' && <PlaceEditor onDone={() => setEditorName(null)} />}
+      {editorName === 'Place' && <SiteEditor onDone={() => setEditorName(null)} />}
       {editorName === 'Time' && <TimeEditor nowEpochMs={nowEpochMs} />}
       {editorName === 'Height' && <HeightEditor />}
     </>

@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet } from 'react-native';
 
+import type { Coordinate } from '../../../core/geo/coordinate';
 import {
   formatStartTime,
   getSlotIndex,
@@ -15,6 +16,7 @@ import { getLengthUnit } from '../../../core/units/units';
 import { useUnits } from '../../../providers/use-runtime-state';
 import { Card, ListCard, OptionList } from '../../../ui';
 import { usePreflight } from '../preflight-context';
+import { CoordinateField } from './coordinate-field';
 import { openSitePicker } from './site-picker-screen';
 import { SteppedSlider } from './stepped-slider';
 
@@ -25,13 +27,18 @@ const HEIGHT_RANGES = {
   m: { min: 5, max: 300, step: 5 },
 };
 
-export function PlaceEditor({ onDone }: { onDone: () => void }) {
+export function SiteEditor({ onDone }: { onDone: () => void }) {
   const { point } = usePreflight();
 
-  function selectPlace(isMapPoint: boolean): void {
+  function selectSiteType(isMapPoint: boolean): void {
     onDone();
     if (isMapPoint) openSitePicker(point);
     else router.setParams({ lat: undefined, lon: undefined });
+  }
+
+  function selectCoordinate(position: Coordinate): void {
+    onDone();
+    router.setParams({ ...position });
   }
 
   return (
@@ -53,8 +60,9 @@ export function PlaceEditor({ onDone }: { onDone: () => void }) {
           },
         ]}
         selectedValue={point !== null}
-        onChange={selectPlace}
+        onChange={selectSiteType}
       />
+      <CoordinateField onSubmit={selectCoordinate} />
     </ListCard>
   );
 }

@@ -1,0 +1,56 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import type { Coordinate } from '../../../core/geo/coordinate';
+import { parseCoordinate } from '../../../core/units/parse-coordinate';
+import { IconButton, LabeledField, TextField } from '../../../ui';
+
+const LABEL = 'Coordinates';
+const FORMAT_MESSAGE =
+  'Enter latitude, then longitude, such as 37.4611, -122.115 or 37 27 40 N 122 06 54 W.';
+const MAX_TEXT_LENGTH = 80;
+
+export function CoordinateField({ onSubmit }: { onSubmit: (position: Coordinate) => void }) {
+  const [text, setText] = useState('');
+  const [rejectedText, setRejectedText] = useState<string | null>(null);
+  const isInvalid = text === rejectedText;
+
+  function submitText(): void {
+    const position = parseCoordinate(text);
+    if (position === null) setRejectedText(text);
+    else onSubmit(position);
+  }
+
+  const submitButton = (
+    <IconButton
+      icon={ArrowRight}
+      accessibilityLabel="Use these coordinates"
+      onPress={submitText}
+      style={styles.submitButton}
+    />
+  );
+  return (
+    <LabeledField label={LABEL} errorMessage={isInvalid ? FORMAT_MESSAGE : undefined}>
+      <TextField
+        accessibilityLabel={LABEL}
+        placeholder="Latitude, longitude"
+        value={text}
+        isInvalid={isInvalid}
+        trailing={text !== '' && submitButton}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        // The numeric keypads have no letters for the hemispheres.
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+        maxLength={MAX_TEXT_LENGTH}
+        returnKeyType="go"
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+      />
+    </LabeledField>
+  );
+}
+
+const styles = StyleSheet.create({
+  submitButton: { marginRight: -12 },
+});
