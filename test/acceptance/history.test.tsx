@@ -116,6 +116,34 @@ describe('the History list', () => {
   });
 });
 
+describe('while database writes fail', () => {
+  async function renderAfterFailedWrite() {
+    const app = await renderApp({ initialUrl: '/traffic' });
+    const adapter = await app.runtime.database.read(async (database) => database.adapter);
+    jest.spyOn(adapter, 'batch').mockRejectedValue(new Error('disk I/O error'));
+    await selectOption('History');
+    await app.sendDrone();
+    await app.advanceTime(4000);
+    return app;
+  }
+
+  it('History says that nothing is saved', async () => {
+    await renderAfterFailedWrite();
+
+    expect(screen.getByText(/^New history is not being saved/)).toBeOnTheScreen();
+  });
+
+  it('an aircraft still causes a warning', async () => {
+    const app = await renderAfterFailedWrite();
+    await app.advanceTime(61_000);
+    await app.sendOwnship();
+
+    await app.sendTraffic({ position: offsetFromCenter(0.8, 45), pressureAltFt: 300 });
+
+    expect(app.services.audio.isWarningToneActive()).toBe(true);
+  });
+});
+
 describe('replay', () => {
   it('says on how many other days the drone was seen', async () => {
     await openReplay();

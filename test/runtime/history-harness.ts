@@ -51,7 +51,7 @@ export async function startHistoryHarness(services = createSqliteServices()) {
   }
 
   async function getEntries(searchText = '') {
-    return (await history.getEntryPage({ searchText, offset: 0, limit: 1000 })).items;
+    return (await history.getEntryPage({ searchText, limit: 1000, cursor: null })).items;
   }
 
   async function getLatestTrack() {

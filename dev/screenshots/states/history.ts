@@ -20,6 +20,12 @@ const expandSheet: Step = async ({ page, waitUntilSettled }) => {
   if (await handle.isVisible()) await handle.click();
 };
 
+/** A tablet has the list beside the Map. */
+const openTrafficList: Step = async ({ page }) => {
+  const isOpen = await page.getByRole('radio', { name: 'History' }).isVisible();
+  if (!isOpen) await page.getByRole('tab', { name: 'Traffic' }).click();
+};
+
 const failReads: Step = ({ page }) =>
   page.evaluate(() => {
     const history = window.preview?.runtime?.history;
@@ -90,9 +96,12 @@ const LIVE_FORM = [
   enterText('Notes', 'Over the school'),
 ];
 const WITH_TRAFFIC = { scenario: 'default', timeS: 18 } as const;
+const ON_MAP = { ...WITH_TRAFFIC, route: '/' };
+const IN_METRIC_UNITS = { settings: { units: { length: 'm', speed: 'kmh' } } } as const;
 
 export const states: ScreenshotState[] = [
   createState('history-list', HISTORY),
+  createState('history-side-panel', [openTrafficList, ...HISTORY], ON_MAP),
   createState('history-loading', [stallReads, selectOption('History')]),
   createState('history-empty', [selectOption('History')]),
   createState('history-off', [selectOption('History')], { settings: { historyRetentionDays: 0 } }),
@@ -101,6 +110,7 @@ export const states: ScreenshotState[] = [
   createState('history-read-error', [failReads, selectOption('History')]),
   createState('history-write-error', [...HISTORY, failWrites, advanceSeconds(4)], WITH_TRAFFIC),
   createState('history-replay', REPLAY),
+  createState('history-replay-metric', REPLAY, IN_METRIC_UNITS),
   createState('history-replay-scrubbed', [...REPLAY, dragScrubber]),
   createState('history-replay-details', [...REPLAY, expandSheet, scrollTo('Sightings')]),
   createState('history-replay-warning', [...REPLAY, advanceSeconds(37)], WITH_TRAFFIC),
@@ -111,6 +121,7 @@ export const states: ScreenshotState[] = [
   createState('history-replay-deleted', [], { route: '/history/deleted' }),
   createState('history-settings', [storeSamples], { route: '/settings/history' }),
   createState('sightings-list', SIGHTINGS),
+  createState('sightings-side-panel', [openTrafficList, ...SIGHTINGS], ON_MAP),
   createState('sightings-empty', [selectOption('Sightings')]),
   createState('sightings-detail', SIGHTING),
   createState('sightings-detail-end', [...SIGHTING, scrollTo('Operator')]),

@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { hasRealData } from '../history/airspace-visits';
+import { chunkItems } from '../history/chunk-items';
 import type { AlertLevel } from '../traffic/target';
 import type { ExportContent } from './export-content';
 import type { Observation, Sighting } from './sighting';
@@ -8,6 +10,8 @@ import type { Observation, Sighting } from './sighting';
 const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
+const LINE_BREAK = '\r\n';
+const ROWS_PER_CHUNK = 100;
 
 interface Row extends Observation {
   sighting?: Sighting;
@@ -18,6 +22,15 @@ type Cell = string | number | null | undefined;
 
 function roundCell(value: number | null | undefined, decimalCount: number): Cell {
   return typeof value === 'number' ? Number(value.toFixed(decimalCount)) : null;
+}
+
+/** A cell cannot say that it comes from sample data, so such data is omitted. */
+function getSurroundings({ sighting }: Row) {
+  return hasRealData(sighting?.surroundings?.coverage) ? sighting?.surroundings : null;
+}
+
+function getAirport(row: Row) {
+  return getSurroundings(row)?.nearestAirport;
 }
 
 const COLUMNS: Record<string, (row: Row) => Cell> = {
@@ -42,6 +55,10 @@ const COLUMNS: Record<string, (row: Row) => Cell> = {
   operator_latitude: (row) => roundCell(row.operator?.position.lat, 7),
   operator_longitude: (row) => roundCell(row.operator?.position.lon, 7),
   operator_position_type: (row) => row.operator?.positionType,
+  airspace: (row) => getSurroundings(row)?.airspaceNames.join('; '),
+  nearest_airport: (row) => getAirport(row)?.identifier ?? getAirport(row)?.name,
+  distance_from_airport_nm: (row) => roundCell(getAirport(row)?.distanceNm, 2),
+  bearing_from_airport_deg_true: (row) => roundCell(getAirport(row)?.bearingDeg, 0),
   description: (row) => row.sighting?.description,
   activity: (row) => row.sighting?.activity,
   observer: (row) => row.sighting?.observer,
@@ -49,18 +66,27 @@ const COLUMNS: Record<string, (row: Row) => Cell> = {
   notes: (row) => row.sighting?.note,
 };
 
-/** Writes one row for each sighting, then one for each track point. Unknown values are empty. */
-export function serializeCsv({ sightings, track }: ExportContent): string {
-  const sightingRows = sightings.map((sighting) => ({ ...sighting.observation, sighting }));
-  const pointRows = track?.points.map((point) => ({
-    ...point,
-    identity: track.entry.identity,
-    observedAtEpochMs: track.entry.startedAtEpochMs + point.elapsedMs,
-  }));
+function serializeRows(rows: Row[]): string {
   const cellGetters = Object.values(COLUMNS);
-  const data = [...sightingRows, ...(pointRows ?? [])].map((row) =>
-    cellGetters.map((getCell) => getCell(row)),
-  );
-  const fields = Object.keys(COLUMNS);
-  return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN });
+  const cells = rows.map((row) => cellGetters.map((getCell) => getCell(row)));
+  return LINE_BREAK + Papa.unparse(cells, { newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN });
+}
+
+/** Writes one row for each sighting, then one for each track point. Unknown values are empty. */
+export function* generateCsvChunks({ sightings, track }: ExportContent): Generator<string> {
+  yield BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS)]);
+  for (const chunk of chunkItems(sightings, ROWS_PER_CHUNK)) {
+    yield serializeRows(chunk.map((sighting) => ({ ...sighting.observation, sighting })));
+  }
+  if (track === null) return;
+  const { identity, startedAtEpochMs } = track.entry;
+  for (const chunk of chunkItems(track.points, ROWS_PER_CHUNK)) {
+    yield serializeRows(
+      chunk.map((point) => ({
+        ...point,
+        identity,
+        observedAtEpochMs: startedAtEpochMs + point.elapsedMs,
+      })),
+    );
+  }
 }

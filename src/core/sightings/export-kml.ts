@@ -21,6 +21,9 @@ import {
 } from './record-fields';
 import { getObservationTitle, type Observation, type Sighting } from './sighting';
 
+const DOCUMENT_START =
+  '<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document>\n';
+const DOCUMENT_END = '</Document></kml>\n';
 /** Map viewers render names and descriptions as HTML, so text is escaped as HTML, then as XML. */
 const DESCRIPTION_TEMPLATE = '{{#fields}}{{#value}}<p>{{label}}: {{.}}</p>{{/value}}{{/fields}}';
 /** XML 1.0 cannot represent these, even as character references. */
@@ -102,20 +105,21 @@ function createSightingPlacemark(sighting: Sighting, units: Units): object {
   });
 }
 
-export function serializeKml({ sightings, track }: ExportContent, units: Units): string {
+function* generatePlacemarks({ sightings, track }: ExportContent, units: Units): Generator<object> {
+  if (track) yield createTrackPlacemark(track, units);
+  for (const sighting of sightings) yield createSightingPlacemark(sighting, units);
   const observations =
     track && sightings.every(({ observation }) => observation.operator === null)
       ? [createTrackContent(track, sightings).observation]
       : sightings.map(({ observation }) => observation);
-  const placemarks = [
-    ...(track ? [createTrackPlacemark(track, units)] : []),
-    ...sightings.map((sighting) => createSightingPlacemark(sighting, units)),
-    ...observations.flatMap((observation) => listOperatorPlacemarks(observation, units)),
-  ];
-  return new XmlBuilder({ ignoreAttributes: false, format: true })
-    .build({
-      '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
-      kml: { '@_xmlns': 'http://www.opengis.net/kml/2.2', Document: { Placemark: placemarks } },
-    })
-    .replace(NON_XML_CHARACTERS, '');
+  for (const observation of observations) yield* listOperatorPlacemarks(observation, units);
+}
+
+export function* generateKmlChunks(content: ExportContent, units: Units): Generator<string> {
+  const builder = new XmlBuilder({ format: true });
+  yield DOCUMENT_START;
+  for (const placemark of generatePlacemarks(content, units)) {
+    yield builder.build({ Placemark: placemark }).replace(NON_XML_CHARACTERS, '');
+  }
+  yield DOCUMENT_END;
 }

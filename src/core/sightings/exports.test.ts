@@ -9,12 +9,15 @@ import {
 } from '../../../dev/fakes/history/history-builders';
 import { UNKNOWN_HEIGHTS } from '../history/target-state';
 import { createSightingContent, createTrackContent, getExportName } from './export-content';
-import { serializeCsv } from './export-csv';
-import { serializeKml } from './export-kml';
+import { generateCsvChunks } from './export-csv';
+import { generateKmlChunks } from './export-kml';
 import { renderReport } from './report/render-report';
 import { createVisualObservation } from './sighting';
 
 const UNITS = { length: 'ft', speed: 'kt' };
+
+const serializeCsv = (content) => [...generateCsvChunks(content)].join('');
+const serializeKml = (content, units) => [...generateKmlChunks(content, units)].join('');
 
 /** The drone broadcasts `text` as its Self-ID, and the user has typed it as the note. */
 function buildContent(text = 'Roof survey', pointFields = {}) {
@@ -42,6 +45,24 @@ describe('CSV', () => {
       { record_type: 'sighting', notes: 'Roof survey', operator_position_type: 'live' },
       { record_type: 'track_point', latitude: 37.495, time_utc: new Date('2027-01-09T16:41:00Z') },
       { record_type: 'track_point', latitude: 37.496, time_utc: new Date('2027-01-09T16:41:01Z') },
+    ]);
+  });
+
+  it('has one row for each point of a track that spans several chunks', () => {
+    const points = Array.from({ length: 250 }, (_, elapsedMs) => buildTrackPoint({ elapsedMs }));
+
+    expect(parseCsv({ sightings: [], track: buildTrack({}, points) })).toHaveLength(250);
+  });
+
+  it.each([
+    ['current', { airspace: 'Palo Alto Class D', nearest_airport: 'KPAO' }],
+    ['sample', { airspace: null, nearest_airport: null }],
+  ])('exports the surroundings from %s data as %j', (coverage, expected) => {
+    const nearestAirport = { name: 'Palo Alto', identifier: 'KPAO', distanceNm: 1, bearingDeg: 90 };
+    const surroundings = { coverage, airspaceNames: ['Palo Alto Class D'], nearestAirport };
+
+    expect(parseCsv({ sightings: [buildSighting({ surroundings })], track: null })).toMatchObject([
+      expected,
     ]);
   });
 

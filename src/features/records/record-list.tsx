@@ -70,7 +70,7 @@ function DayHeader({ dayEpochMs }: { dayEpochMs: number }) {
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
   const { subject, getEpochMs, revision, Row } = props;
   const [list] = useState(() => createPagedList(props.getPage));
-  const { items, hasMore, status, searchText: appliedSearchText } = useStore(list.state);
+  const { items, nextCursor, status, searchText: appliedSearchText } = useStore(list.state);
   const [searchText, setSearchText] = useState('');
   const editCount = useEditCount();
   const sections = useMemo(() => groupByDay(items, getEpochMs), [items, getEpochMs]);
@@ -83,12 +83,13 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     if (list.state.getState().status === 'ready') void list.refreshFirstPage();
   }, [list, revision]);
 
+  const hasMore = nextCursor !== null;
   const isEmpty = status === 'ready' && items.length === 0;
   const isSearching = searchText !== '' || appliedSearchText !== '';
 
   function renderFooter() {
     if (status === 'failed') {
-      return <ReadFailure subject={subject} onRetry={() => void list.loadNextPage()} />;
+      return <ReadFailure subject={subject} onRetry={() => void list.reloadItems(searchText)} />;
     }
     if (status === 'loading' || hasMore) return <LoadingRows />;
     if (!isSearching) return isEmpty ? props.emptyState : props.footer;

@@ -1,8 +1,9 @@
 import type { ExportContent, ReportContent } from '../../core/sightings/export-content';
-import { serializeCsv } from '../../core/sightings/export-csv';
-import { serializeKml } from '../../core/sightings/export-kml';
+import { generateCsvChunks } from '../../core/sightings/export-csv';
+import { generateKmlChunks } from '../../core/sightings/export-kml';
 import { renderReport } from '../../core/sightings/report/render-report';
 import type { HistoryDependencies } from './history-dependencies';
+import { joinChunks } from './join-chunks';
 import { querySurroundings } from './query-surroundings';
 
 /** Each `name` is a file name without its extension. */
@@ -21,17 +22,17 @@ export function createExporter({ services, settings, airspace }: HistoryDependen
       const html = renderReport({ ...content, surroundings }, getUnits(), clock.getEpochMs());
       await sharing.sharePdf({ name: `${name}.pdf`, html });
     },
-    shareCsv: (content, name) =>
+    shareCsv: async (content, name) =>
       sharing.shareFile({
         name: `${name}.csv`,
         mimeType: 'text/csv',
-        content: serializeCsv(content),
+        content: await joinChunks(generateCsvChunks(content), clock),
       }),
-    shareKml: (content, name) =>
+    shareKml: async (content, name) =>
       sharing.shareFile({
         name: `${name}.kml`,
         mimeType: 'application/vnd.google-earth.kml+xml',
-        content: serializeKml(content, getUnits()),
+        content: await joinChunks(generateKmlChunks(content, getUnits()), clock),
       }),
   };
 }

@@ -5,9 +5,10 @@ const buildRows = (prefix, rowCount) =>
 
 async function loadList(rowCount = 10_000) {
   const rows = buildRows('old', rowCount);
-  const getPage = jest.fn(async ({ searchText, offset, limit }) => {
-    const items = rows.filter(({ id }) => id.includes(searchText)).slice(offset, offset + limit);
-    return { items, hasMore: items.length === limit };
+  const getPage = jest.fn(async ({ searchText, limit, cursor }) => {
+    const matches = rows.filter(({ id }) => id.includes(searchText));
+    const items = matches.slice(matches.indexOf(cursor) + 1).slice(0, limit);
+    return { items, nextCursor: items[limit - 1] ?? null };
   });
   const list = createPagedList(getPage);
   await list.reloadItems('');
@@ -24,7 +25,15 @@ it('appends the next page without a duplicate after a row was added', async () =
 
   await list.loadNextPage();
 
-  expect(list.getItems()).toEqual(buildRows('old', 59));
+  expect(list.getItems()).toEqual(buildRows('old', 60));
+});
+
+it('reads nothing after the last page', async () => {
+  const list = await loadList(10);
+
+  await list.loadNextPage();
+
+  expect(list.getPage).toHaveBeenCalledTimes(1);
 });
 
 it('keeps the later pages when the first is refreshed', async () => {

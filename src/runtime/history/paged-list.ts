@@ -11,7 +11,7 @@ export interface PagedListState<Item> extends Page<Item> {
   status: 'loading' | 'ready' | 'failed';
 }
 
-/** Appends the items of `second` that `first` lacks. New rows shift offsets, so pages can overlap. */
+/** Appends the items of `second` that `first` lacks. */
 function mergeItems<Item extends { id: string }>(first: Item[], second: Item[]): Item[] {
   const ids = new Set(first.map(({ id }) => id));
   return [...first, ...second.filter(({ id }) => !ids.has(id))];
@@ -23,7 +23,7 @@ export function createPagedList<Item extends { id: string }>(
 ) {
   const state = createStore<PagedListState<Item>>(() => ({
     items: [],
-    hasMore: false,
+    nextCursor: null,
     searchText: '',
     status: 'loading',
   }));
@@ -39,7 +39,9 @@ export function createPagedList<Item extends { id: string }>(
       if (searchText !== requestedSearchText) return;
       const current = state.getState();
       const base =
-        current.searchText === searchText ? current : { ...current, searchText, items: [] };
+        current.searchText === searchText
+          ? current
+          : { ...current, searchText, items: [], nextCursor: null };
       try {
         state.setState({ ...(await read(base)), searchText, status: 'ready' });
       } catch {
@@ -55,23 +57,23 @@ export function createPagedList<Item extends { id: string }>(
     reloadItems: (searchText: string) => {
       requestedSearchText = searchText;
       return updateItems(({ items }) =>
-        getPage({ searchText, offset: 0, limit: Math.max(PAGE_SIZE, items.length) }),
+        getPage({ searchText, limit: Math.max(PAGE_SIZE, items.length), cursor: null }),
       );
     },
 
     /** Reads only the first page, where new and growing items are. */
     refreshFirstPage: () =>
-      updateItems(async ({ items, hasMore, searchText }) => {
-        const page = await getPage({ searchText, offset: 0, limit: PAGE_SIZE });
-        const lastId = page.items.at(-1)?.id;
-        const isContiguous = page.hasMore && items.some(({ id }) => id === lastId);
-        return isContiguous ? { items: mergeItems(page.items, items), hasMore } : page;
+      updateItems(async ({ items, nextCursor, searchText }) => {
+        const page = await getPage({ searchText, limit: PAGE_SIZE, cursor: null });
+        const isContiguous = items.some(({ id }) => id === page.nextCursor?.id);
+        return isContiguous ? { items: mergeItems(page.items, items), nextCursor } : page;
       }),
 
     loadNextPage: () =>
-      updateItems(async ({ items, searchText }) => {
-        const page = await getPage({ searchText, offset: items.length, limit: PAGE_SIZE });
-        return { items: mergeItems(items, page.items), hasMore: page.hasMore };
+      updateItems(async ({ items, nextCursor, searchText }) => {
+        if (nextCursor === null) return { items, nextCursor };
+        const page = await getPage({ searchText, limit: PAGE_SIZE, cursor: nextCursor });
+        return { ...page, items: mergeItems(items, page.items) };
       }),
   };
 }

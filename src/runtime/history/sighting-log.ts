@@ -21,7 +21,7 @@ export function createSightingLog(
 
   /** Resolves to an empty text when there is no sighting, or none can be read. */
   async function getLatestObserver(): Promise<string> {
-    const query = { searchText: '', offset: 0, limit: 1 };
+    const query = { searchText: '', limit: 1, cursor: null };
     const page = await repository.getSightingPage(query).catch(() => null);
     return page?.items[0]?.observer ?? '';
   }

@@ -11,7 +11,7 @@ import type { AppDatabase } from '../app-database';
 import { ENTRY_TABLE, SEGMENT_TABLE, SIGHTING_TABLE } from './history-tables';
 import {
   createOperation,
-  createPageClauses,
+  getPage,
   getRows,
   parseRows,
   type Page,
@@ -119,13 +119,16 @@ export function createEntryRepository({ read, write }: AppDatabase) {
 
     getEntryPage: (query: PageQuery): Promise<Page<ListedEntry>> =>
       read(async (database) => {
-        const rows = await getRows(database, ENTRY_TABLE, createPageClauses('started_at', query));
-        const entries = parseRows(rows, parseEntry);
+        const { items: entries, nextCursor } = await getPage(
+          database,
+          { table: ENTRY_TABLE, timeColumn: 'started_at', parseValue: parseEntry },
+          query,
+        );
         const entryIds = entries.map(({ id }) => id);
         const idsWithSighting = await getEntryIdsWithSighting(database, entryIds);
         return {
           items: entries.map((entry) => ({ ...entry, hasSighting: idsWithSighting.has(entry.id) })),
-          hasMore: rows.length === query.limit,
+          nextCursor,
         };
       }),
 

@@ -6,15 +6,29 @@ import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 import { listSearchTerms } from '../../core/history/search-text';
 import { parseJson, serializeValue } from './versioned-json';
 
+/** The sort key of a page's last row. */
+export interface PageCursor {
+  epochMs: number;
+  id: string;
+}
+
 export interface PageQuery {
   searchText: string;
-  offset: number;
   limit: number;
+  /** Null selects the first page. */
+  cursor: PageCursor | null;
 }
 
 export interface Page<Item> {
   items: Item[];
-  hasMore: boolean;
+  /** Null on the last page. */
+  nextCursor: PageCursor | null;
+}
+
+interface PagedTable<TimeColumn, Item> {
+  table: string;
+  timeColumn: TimeColumn;
+  parseValue: (value: unknown) => Item;
 }
 
 export function createOperation(
@@ -43,16 +57,31 @@ export function parseRows<Value>(
   return rows.map(({ json }) => parseJson(json, parseValue)).filter((value) => value !== null);
 }
 
-/** Selects the newest rows that contain every term. Unlike `Q.like`, `Q.includes` has no wildcards. */
-export function createPageClauses(
-  timeColumn: string,
-  { searchText, offset, limit }: PageQuery,
-): Q.Clause[] {
+function createCursorClauses(timeColumn: string, { epochMs, id }: PageCursor): Q.Clause[] {
   return [
+    // SQLite seeks in the column's index only for a condition outside the `or`.
+    Q.where(timeColumn, Q.lte(epochMs)),
+    Q.or(Q.where(timeColumn, Q.lt(epochMs)), Q.where('id', Q.gt(id))),
+  ];
+}
+
+/** Selects the newest rows that contain every term. Unlike `Q.like`, `Q.includes` has no wildcards. */
+export async function getPage<TimeColumn extends string, Item>(
+  database: Database,
+  { table, timeColumn, parseValue }: PagedTable<TimeColumn, Item>,
+  { searchText, limit, cursor }: PageQuery,
+): Promise<Page<Item>> {
+  type Row = { id: string; json: string } & Record<TimeColumn, number>;
+  const rows = await getRows<Row>(database, table, [
     ...listSearchTerms(searchText).map((term) => Q.where('search_text', Q.includes(term))),
+    ...(cursor ? createCursorClauses(timeColumn, cursor) : []),
     Q.sortBy(timeColumn, Q.desc),
     Q.sortBy('id'),
-    Q.skip(offset),
     Q.take(limit),
-  ];
+  ]);
+  const lastRow = rows[limit - 1];
+  return {
+    items: parseRows(rows, parseValue),
+    nextCursor: lastRow ? { epochMs: lastRow[timeColumn], id: lastRow.id } : null,
+  };
 }

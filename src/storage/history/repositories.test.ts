@@ -26,7 +26,7 @@ async function createRepositories(tracks = []) {
   };
 }
 
-const FIRST_PAGE = { searchText: '', offset: 0, limit: 30 };
+const FIRST_PAGE = { searchText: '', limit: 30, cursor: null };
 const listIds = ({ items }) => items.map(({ id }) => id);
 
 describe('tracks', () => {
@@ -92,17 +92,28 @@ describe('entry pages', () => {
 
     expect(await getEntryPage({ ...FIRST_PAGE, limit: 2 })).toMatchObject({
       items: [{ id: 'entry-3' }, { id: 'entry-2' }],
-      hasMore: true,
+      nextCursor: { id: 'entry-2' },
     });
   });
 
   it('end with the oldest entry', async () => {
     const { getEntryPage } = await createRepositories(tracks);
 
-    expect(await getEntryPage({ ...FIRST_PAGE, offset: 2 })).toMatchObject({
+    const cursor = { epochMs: 2, id: 'entry-2' };
+
+    expect(await getEntryPage({ ...FIRST_PAGE, cursor })).toMatchObject({
       items: [{ id: 'entry-1' }],
-      hasMore: false,
+      nextCursor: null,
     });
+  });
+
+  it('continue between two entries with the same time', async () => {
+    const { getEntryPage } = await createRepositories(
+      ['c', 'a', 'b'].map((id) => buildTrack({ id })),
+    );
+    const { nextCursor } = await getEntryPage({ ...FIRST_PAGE, limit: 2 });
+
+    expect(listIds(await getEntryPage({ ...FIRST_PAGE, cursor: nextCursor }))).toEqual(['c']);
   });
 
   it('omit only a damaged entry', async () => {
@@ -162,6 +173,14 @@ describe('sightings', () => {
     expect((await getSightingPage({ ...FIRST_PAGE, searchText })).items).toMatchObject([
       { note: expectedNote },
     ]);
+  });
+
+  it('are all read when they span several pages', async () => {
+    const { saveSighting, getAllSightings } = await createRepositories();
+    for (let index = 0; index < 60; index += 1)
+      await saveSighting(buildSighting({ id: String(index) }));
+
+    expect(await getAllSightings()).toHaveLength(60);
   });
 
   it('are replaced when saved again', async () => {

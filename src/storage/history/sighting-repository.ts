@@ -11,13 +11,16 @@ import type { AppDatabase } from '../app-database';
 import { SIGHTING_TABLE } from './history-tables';
 import {
   createOperation,
-  createPageClauses,
+  getPage,
   getRows,
   parseRows,
   type Page,
   type PageQuery,
 } from './json-rows';
 import { parseSighting } from './stored-schemas';
+
+/** Validating more rows at once would delay an alert. */
+const ROWS_PER_READ = 25;
 
 function toColumns(sighting: Sighting) {
   const { id, entryId, observation } = sighting;
@@ -43,24 +46,36 @@ export function createSightingRepository({ read, write }: AppDatabase) {
     );
   }
 
+  function getSightingPage(query: PageQuery): Promise<Page<Sighting>> {
+    return read((database) =>
+      getPage(
+        database,
+        { table: SIGHTING_TABLE, timeColumn: 'observed_at', parseValue: parseSighting },
+        query,
+      ),
+    );
+  }
+
+  async function getAllSightings(): Promise<Sighting[]> {
+    const sightings: Sighting[] = [];
+    const query: PageQuery = { searchText: '', limit: ROWS_PER_READ, cursor: null };
+    do {
+      const page = await getSightingPage(query);
+      sightings.push(...page.items);
+      query.cursor = page.nextCursor;
+    } while (query.cursor !== null);
+    return sightings;
+  }
+
   return {
-    getAllSightings: () => getSightings(),
+    getSightingPage,
+    getAllSightings,
 
     getSighting: async (id: string) => (await getSightings(Q.where('id', id)))[0] ?? null,
 
     /** Resolves to the sightings that have either ID. A null ID matches none. */
     getRelatedSightings: (entryId: string | null, targetId: string | null) =>
       getSightings(Q.or(Q.where('entry_id', entryId ?? ''), Q.where('target_id', targetId ?? ''))),
-
-    getSightingPage: (query: PageQuery): Promise<Page<Sighting>> =>
-      read(async (database) => {
-        const rows = await getRows(
-          database,
-          SIGHTING_TABLE,
-          createPageClauses('observed_at', query),
-        );
-        return { items: parseRows(rows, parseSighting), hasMore: rows.length === query.limit };
-      }),
 
     saveSighting: (sighting: Sighting): Promise<void> =>
       write(async (database) => {
