@@ -3,13 +3,14 @@ import {
   catalogSchema,
   getAirspacePackagePath,
   TFR_PATH,
-  tfrDocumentSchema,
 } from '@drone-airspace/contract';
 
 import type { AirspaceSource } from '../airspace-source';
 import type { ApiClient } from './api-client';
+import { createTfrParser } from './tfr-parser';
 
 export function createHttpAirspaceSource(client: ApiClient): AirspaceSource {
+  const parseTfrs = createTfrParser();
   return {
     getCatalog: () =>
       client.getJson(CATALOG_PATH, (json) => ({
@@ -18,7 +19,6 @@ export function createHttpAirspaceSource(client: ApiClient): AirspaceSource {
       })),
     downloadPackage: ({ cellId, md5 }, destinationPath, options) =>
       client.downloadFile(getAirspacePackagePath(cellId, md5), destinationPath, options),
-    getTfrs: () =>
-      client.getJson(TFR_PATH, (json) => tfrDocumentSchema.validateSync(json, { strict: true })),
+    getTfrs: () => client.getJson(TFR_PATH, parseTfrs),
   };
 }
