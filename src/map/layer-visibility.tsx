@@ -5,15 +5,14 @@ import { useSettings } from '../providers/use-runtime-state';
 import { SwitchRow } from '../ui';
 
 export interface MapLayer {
-  /** The key in the `mapLayerVisibility` setting. */
+  /** The key in the `mapLayerVisibility` setting. A layer without an entry is visible. */
   id: string;
   title: string;
   subtitle?: string;
-  isVisibleByDefault: boolean;
 }
 
-export function useIsLayerVisible({ id, isVisibleByDefault }: MapLayer): boolean {
-  return useSettings((settings) => settings.mapLayerVisibility[id] ?? isVisibleByDefault);
+export function useIsLayerVisible({ id }: MapLayer): boolean {
+  return useSettings((settings) => settings.mapLayerVisibility[id] ?? true);
 }
 
 export function LayerSwitchRow({ layer, leading }: { layer: MapLayer; leading?: ReactNode }) {

@@ -11,20 +11,11 @@ export interface MapViewport extends Viewport {
   bounds: BoundingBox;
 }
 
-export interface CullingRegion {
-  /** Contains the visible area, with a margin. */
-  bounds: BoundingBox;
-  /** Within half a level of the camera's zoom. */
-  zoom: number;
-}
-
 export interface MapState {
   /** Changes on every frame of a camera movement. */
   liveViewport: Viewport;
   /** Changes when the camera stops, and at intervals during a long movement. */
   viewport: MapViewport;
-  /** Changes only when the view leaves it, so that large layers seldom render. */
-  cullingRegion: CullingRegion;
 }
 
 export interface MapControl {
@@ -63,8 +54,4 @@ export function useMapState<Value>(selector: (state: MapState) => Value): Value 
 
 export function useViewport(): MapViewport {
   return useMapState((state) => state.viewport);
-}
-
-export function useCullingRegion(): CullingRegion {
-  return useMapState((state) => state.cullingRegion);
 }

@@ -1,7 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, FloatingCard, ListRow, useIsNarrowWindow, type ColorName } from '../ui';
+import {
+  Button,
+  DividedRows,
+  FloatingCard,
+  Icon,
+  ListRow,
+  Text,
+  useIsNarrowWindow,
+  type ColorName,
+} from '../ui';
 
 export interface Notice {
   icon: LucideIcon;
@@ -34,7 +43,33 @@ export function MapNotice(notice: Notice) {
   );
 }
 
+/** Several notices in one banner of short rows, which leaves more of the map visible. */
+export function MapNoticeGroup({ notices }: { notices: readonly Notice[] }) {
+  return (
+    <FloatingCard style={styles.card}>
+      <DividedRows>
+        {notices.map(({ icon, color, title, message, action }) => (
+          <View key={title} style={styles.shortRow}>
+            <Icon icon={icon} color={color} />
+            <View style={styles.texts}>
+              <Text weight="semibold" maxFontSizeMultiplier={1.3}>
+                {title}
+              </Text>
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+                {message}
+              </Text>
+            </View>
+            {action && <Button variant="link" {...action} />}
+          </View>
+        ))}
+      </DividedRows>
+    </FloatingCard>
+  );
+}
+
 const styles = StyleSheet.create({
   // Notices are stacked in a scroll view, which would clip a shadow.
   card: { paddingHorizontal: 12, boxShadow: [] },
+  shortRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  texts: { flex: 1, paddingVertical: 5 },
 });

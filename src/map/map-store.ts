@@ -1,14 +1,10 @@
-import type { BoundingBox } from '@drone-airspace/contract';
 import { createStore } from 'zustand/vanilla';
 
 import type { MapCamera } from '../core/geo/coordinate';
 import { normalizeSignedAngleDeg } from '../core/geo/geodesy';
 import { computeViewportBounds, projectCoordinate, type Viewport } from '../core/geo/projection';
 import type { Size } from '../core/geo/screen-geometry';
-import type { CullingRegion, MapState, MapViewport } from './map-context';
-
-const CULLING_SCALE = 2;
-const CULLING_ZOOM_TOLERANCE = 0.5;
+import type { MapState, MapViewport } from './map-context';
 
 export interface CameraTolerance {
   /** In points. */
@@ -38,37 +34,16 @@ function createMapViewport(viewport: Viewport): MapViewport {
   return { ...viewport, bounds: computeViewportBounds(viewport) };
 }
 
-function createCullingRegion({ camera, width, height }: Viewport): CullingRegion {
-  const side = Math.max(width, height) * CULLING_SCALE;
-  // A north-up square contains the view at every heading.
-  const square = { camera: { ...camera, headingDeg: 0 }, width: side, height: side };
-  return { bounds: computeViewportBounds(square), zoom: camera.zoom };
-}
-
-function containsBounds([west, south, east, north]: BoundingBox, inner: BoundingBox): boolean {
-  return inner[0] >= west && inner[1] >= south && inner[2] <= east && inner[3] <= north;
-}
-
 /** Holds the state of one map view, and updates it from that view's events. */
 export function createMapStore(initialViewport: Viewport) {
   const state = createStore<MapState>(() => ({
     liveViewport: initialViewport,
     viewport: createMapViewport(initialViewport),
-    cullingRegion: createCullingRegion(initialViewport),
   }));
 
   function commitViewport(change: Partial<Viewport>): void {
-    const { cullingRegion, liveViewport: previousViewport } = state.getState();
-    const liveViewport = { ...previousViewport, ...change };
-    const viewport = createMapViewport(liveViewport);
-    const isRegionValid =
-      containsBounds(cullingRegion.bounds, viewport.bounds) &&
-      Math.abs(cullingRegion.zoom - viewport.camera.zoom) < CULLING_ZOOM_TOLERANCE;
-    state.setState({
-      liveViewport,
-      viewport,
-      cullingRegion: isRegionValid ? cullingRegion : createCullingRegion(viewport),
-    });
+    const liveViewport = { ...state.getState().liveViewport, ...change };
+    state.setState({ liveViewport, viewport: createMapViewport(liveViewport) });
   }
 
   return {

@@ -9,7 +9,7 @@ import { useMapComponents } from './map-context';
 import { selectOwnshipHeadingDeg } from './ownship-heading';
 import { MARKER_Z_INDEX } from './z-index';
 
-export const OWNSHIP_SIZE = 22;
+const OWNSHIP_SIZE = 22;
 const CONE_MARKER_SIZE = 96;
 const CONE_PATH = 'M0 0 L-19.4 -41.7 A46 46 0 0 1 19.4 -41.7 Z';
 

@@ -1,4 +1,4 @@
-/** A form and its position picker are two routes, which pass the position as parameters. */
+/** Returns the route's `lat` and `lon` parameters, or null when either is missing or invalid. */
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactNode } from 'react';
@@ -11,9 +11,9 @@ import { ListRow, RowMessage } from '../ui';
 import { PointPicker } from './point-picker';
 
 export function usePositionParams(): Coordinate | null {
-  const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  const { lat = '', lon = '' } = useLocalSearchParams<{ lat?: string; lon?: string }>();
   return useMemo(() => {
-    const position = { lat: Number(lat), lon: Number(lon) };
+    const position = { lat: Number.parseFloat(lat), lon: Number.parseFloat(lon) };
     return sitePositionSchema.isValidSync(position) ? position : null;
   }, [lat, lon]);
 }

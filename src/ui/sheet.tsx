@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import {
@@ -11,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from './button';
 import { Icon } from './icon';
 import { closeSheet } from './sheet-navigation';
 import { Text } from './text';
@@ -33,7 +35,9 @@ export function useSheetCoverage(): { left: number; bottom: number } {
 interface SheetProps {
   title: string;
   subtitle?: string;
-  /** A tile before the title. */
+  /** Adds a Back button, for the second page of a sheet. */
+  onBack?: () => void;
+  /** A decorative tile before the title. A narrow window omits it. */
   leading?: ReactNode;
   /** A badge after the title. */
   badge?: ReactNode;
@@ -53,11 +57,19 @@ export function Sheet({ children, ...headerProps }: SheetProps) {
   );
 }
 
-function SheetHeader({ title, subtitle, leading, badge }: Omit<SheetProps, 'children'>) {
+function SheetHeader({ title, subtitle, onBack, leading, badge }: Omit<SheetProps, 'children'>) {
   const { colors } = useTheme();
   const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          accessibilityLabel="Back"
+          onPress={onBack}
+          style={styles.backButton}
+        />
+      )}
       {!isNarrow && leading}
       <View style={styles.titles}>
         <View style={styles.titleRow}>
@@ -191,6 +203,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 12,
   },
+  backButton: { marginHorizontal: -14 },
   titles: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   title: { flexShrink: 1 },

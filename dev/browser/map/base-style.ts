@@ -98,11 +98,16 @@ function createAnnotationLayers(palette: Palette): LayerSpecification[] {
       layout: {
         'text-field': ['get', 'name'],
         'text-font': [FONT_FAMILIES.medium],
-        'text-size': 12,
+        'text-size': 11,
         'text-padding': 8,
         'symbol-sort-key': ['-', ['get', 'population']],
       },
-      paint: { 'text-color': palette.label, 'text-halo-color': palette.land, 'text-halo-width': 1 },
+      paint: {
+        'text-color': palette.label,
+        'text-opacity': 0.7,
+        'text-halo-color': palette.land,
+        'text-halo-width': 1,
+      },
     },
   ];
 }

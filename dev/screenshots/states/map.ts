@@ -2,6 +2,7 @@ import type { PreviewPage } from '../../automation/preview-page';
 import type { ScreenshotState } from '../screenshot-state';
 
 const WARNING_TIME_S = 55;
+const METRIC_UNITS = { length: 'm', speed: 'kmh' } as const;
 
 function pressButtons(...names: (string | RegExp)[]) {
   return async ({ page, waitUntilSettled }: PreviewPage) => {
@@ -31,6 +32,18 @@ function scrollToText(text: string, ...buttonNames: (string | RegExp)[]) {
   };
 }
 
+const RENDER_ERROR_MESSAGE = 'MapView failed to render';
+
+async function causeRenderError({ page, problems }: PreviewPage): Promise<void> {
+  await page.evaluate(`
+    preview.services.map.MapView = () => { throw new Error('${RENDER_ERROR_MESSAGE}'); };
+    preview.runtime.settings.updateSettings({ mapStyle: 'hybrid' });
+  `);
+  await page.getByText('This screen stopped working').waitFor();
+  const otherProblems = problems.filter((problem) => !problem.includes(RENDER_ERROR_MESSAGE));
+  problems.splice(0, problems.length, ...otherProblems);
+}
+
 const MAP_STATES: ScreenshotState[] = [
   { name: 'map-default' },
   { name: 'map-converging', timeS: 30 },
@@ -54,7 +67,7 @@ const MAP_STATES: ScreenshotState[] = [
   { name: 'map-mute-all', faults: ['lowVolume'], interact: pressButtons('Mute all') },
   { name: 'map-edge-pointers', timeS: WARNING_TIME_S, interact: panMap },
   { name: 'map-following', interact: pressButtons(/N738GE/, /^Follow$/, 'Close') },
-  { name: 'map-metric', timeS: WARNING_TIME_S, settings: { units: { length: 'm', speed: 'kmh' } } },
+  { name: 'map-metric', timeS: WARNING_TIME_S, settings: { units: METRIC_UNITS } },
   {
     name: 'map-permissions-denied',
     faults: ['noReceiver'],
@@ -70,12 +83,20 @@ const MAP_STATES: ScreenshotState[] = [
       await advanceTime(17_000);
     },
   },
+  { name: 'map-drone-alerts-off', settings: { alerts: { dronesEnabled: false } } },
+  { name: 'map-render-error', timeS: WARNING_TIME_S, interact: causeRenderError },
   { name: 'map-layers', route: '/layers' },
   { name: 'map-legend', route: '/layers', interact: scrollToText('A label gives the height') },
 ];
 
 const TARGET_STATES: ScreenshotState[] = [
   { name: 'target-drone', route: '/traffic', interact: pressButtons(/7C21/) },
+  {
+    name: 'target-own-drone',
+    route: '/traffic',
+    settings: { units: METRIC_UNITS },
+    interact: pressButtons(/My drone/),
+  },
   {
     name: 'target-warning',
     route: '/traffic',

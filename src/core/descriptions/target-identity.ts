@@ -1,4 +1,5 @@
 import type { Emergency, Target, TargetCategory } from '../traffic/target';
+import { joinText } from './join-text';
 
 const MAX_UNABBREVIATED_ID_LENGTH = 8;
 
@@ -67,8 +68,12 @@ export function getTargetSubject(target: Target): string {
   return `${getCategoryLabel(target)} ${getShortId(target) ?? ''}`.trim();
 }
 
+/** Omits a count of zero, because the source of that kind can be absent. */
 export function formatTargetCounts(targets: readonly Target[]): string {
   const droneCount = targets.filter((target) => target.kind === 'drone').length;
   const aircraftCount = targets.length - droneCount;
-  return `${aircraftCount} aircraft · ${droneCount} ${droneCount === 1 ? 'drone' : 'drones'}`;
+  return joinText([
+    aircraftCount === 0 ? null : `${aircraftCount} aircraft`,
+    droneCount === 0 ? null : `${droneCount} ${droneCount === 1 ? 'drone' : 'drones'}`,
+  ]);
 }

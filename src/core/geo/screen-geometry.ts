@@ -64,6 +64,12 @@ export function intersectsRect(rect: Rect, { left, top, right, bottom }: Rect): 
   return rect.left < right && left < rect.right && rect.top < bottom && top < rect.bottom;
 }
 
+export function computeOverlapArea(rect: Rect, { left, top, right, bottom }: Rect): number {
+  const width = Math.min(rect.right, right) - Math.max(rect.left, left);
+  const height = Math.min(rect.bottom, bottom) - Math.max(rect.top, top);
+  return Math.max(0, width) * Math.max(0, height);
+}
+
 /** Returns where the line from the center of `rect` to `outsidePoint` crosses its edge. */
 export function computeEdgeIntersection(rect: Rect, outsidePoint: Point): Point {
   const center = getRectCenter(rect);

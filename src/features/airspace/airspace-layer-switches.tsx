@@ -16,12 +16,7 @@ interface LayerRowProps {
 }
 
 function LayerRow({ children, ...layer }: LayerRowProps) {
-  return (
-    <LayerSwitchRow
-      layer={{ ...layer, isVisibleByDefault: true }}
-      leading={<CenteredSvg size={32}>{children}</CenteredSvg>}
-    />
-  );
+  return <LayerSwitchRow layer={layer} leading={<CenteredSvg size={32}>{children}</CenteredSvg>} />;
 }
 
 function Swatch({ type, side = 24 }: { type: keyof typeof VOLUME_STYLES; side?: number }) {

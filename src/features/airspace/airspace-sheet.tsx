@@ -1,18 +1,20 @@
-import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { createPointReport, type PointReport } from '../../core/airspace/airspace-queries';
 import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../core/airspace/format-names';
-import { getVolumeId, getVolumeType, type Volume } from '../../core/airspace/volume';
+import {
+  getVolumeId,
+  getVolumeType,
+  isClassAirspace,
+  type Volume,
+} from '../../core/airspace/volume';
 import type { Coordinate } from '../../core/geo/coordinate';
-import { Button, IconButton, InlineMessage, RaisedCard, Sheet, Text } from '../../ui';
+import { usePositionParams } from '../../map/position-route';
+import { InlineMessage, RaisedCard, Sheet, Text } from '../../ui';
+import { PreflightButton } from '../preflight/preflight-button';
 import { LoadingIndicator, NotFoundSheet } from './details/sheet-states';
 import { VolumeDetails } from './details/volume-details';
 import { usePublishSelection } from './selection-store';
-import { usePositionParams } from './sheet-routes';
 import { FacilityCellRow } from './stack/facility-cell-row';
 import { StackDiagram } from './stack/stack-diagram';
 import { CoverageBadge } from './status/coverage-badge';
@@ -53,16 +55,9 @@ function PointSheet({ position }: { position: Coordinate }) {
     return (
       <Sheet
         title={formatVolumeName(chosenVolume)}
-        subtitle={type.startsWith('class') ? 'Controlled airspace' : VOLUME_TYPE_NAMES[type]}
+        subtitle={isClassAirspace(chosenVolume) ? 'Controlled airspace' : VOLUME_TYPE_NAMES[type]}
         badge={type !== 'tfr' && badge}
-        leading={
-          <IconButton
-            icon={ChevronLeft}
-            accessibilityLabel="Back to all airspace here"
-            onPress={() => setChoice({ ...choice, isExpanded: false })}
-            style={styles.backButton}
-          />
-        }
+        onBack={() => setChoice({ ...choice, isExpanded: false })}
       >
         <VolumeDetails feature={chosenVolume} />
         {type !== 'tfr' && <DataIssueList coverage={report?.coverage ?? null} />}
@@ -117,16 +112,8 @@ function PointSummary({ position, ...props }: PointSummaryProps) {
           <FacilityCellRow cell={facilityCell} />
         </RaisedCard>
       )}
-      <Button
-        icon={ClipboardCheck}
-        label="Preflight for this spot"
-        onPress={() => router.navigate({ pathname: '/preflight', params: { ...position } })}
-      />
+      <PreflightButton position={position} />
       <DataIssueList coverage={coverage} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  backButton: { marginLeft: -14, marginRight: -14 },
-});

@@ -14,6 +14,7 @@ import {
   pressMap,
   renderLocatedApp,
 } from '../../../test/support/render-airspace';
+import { renderApp } from '../../../test/support/render-app';
 import { pressButton, setControlValue } from '../../../test/support/user-actions';
 import { DARK_COLORS } from '../../ui';
 
@@ -96,6 +97,17 @@ describe('details', () => {
     await pressMap(offsetFromCenter(1, 90));
 
     expect(screen.getByText('1.0 NM east of you · cycle 2613')).toBeOnTheScreen();
+  });
+
+  it('return to the list with Back on a narrow phone', async () => {
+    const services = await createServicesWithStoredData();
+    await renderApp({ services, windowSize: { width: 320, height: 568 } });
+    await pressMap(DEFAULT_CENTER);
+    await pressButton(/Sample Field Class D/);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Airspace here' })).toBeOnTheScreen();
   });
 
   it('open from an obstruction marker', async () => {

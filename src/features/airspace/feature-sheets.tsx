@@ -11,12 +11,14 @@ import {
   formatObstructionType,
 } from '../../core/airspace/format-names';
 import type { Coordinate } from '../../core/geo/coordinate';
+import { usePositionParams } from '../../map/position-route';
 import { Button, CenteredSvg, Sheet, Tile, useTheme } from '../../ui';
+import { PreflightButton } from '../preflight/preflight-button';
 import { AirportDetails } from './details/airport-details';
 import { ObstructionDetails } from './details/obstruction-details';
 import { LoadingIndicator, NotFoundMessage, NotFoundSheet } from './details/sheet-states';
 import { usePublishSelection } from './selection-store';
-import { openAirspaceSheet, usePositionParams } from './sheet-routes';
+import { openAirspaceSheet } from './sheet-routes';
 import { CoverageBadge } from './status/coverage-badge';
 import { AirportGlyph, ObstructionGlyph } from './symbols';
 import { usePointData } from './use-airspace-data';
@@ -85,6 +87,7 @@ function LocatedObstructionSheet({ position }: { position: Coordinate }) {
       }
     >
       {feature ? <ObstructionDetails obstruction={feature} /> : fallback}
+      <PreflightButton position={position} />
       <AirspaceButton position={position} />
     </Sheet>
   );

@@ -84,9 +84,15 @@ describe('traffic', () => {
     const app = await renderMap();
     await app.sendDrone();
 
-    await pressButton('Target list: 0 aircraft · 1 drone');
+    await pressButton('Target list: 1 drone');
 
     expect(app.getPathname()).toBe('/traffic');
+  });
+
+  it('does not report an absence of traffic while no source works', async () => {
+    await renderMap({ permissions: { bluetooth: 'denied' } });
+
+    expect(screen.getByText("Traffic can't be detected")).toBeVisible();
   });
 
   it('shows the list beside the map on a tablet', async () => {
@@ -154,6 +160,16 @@ describe('banners', () => {
     await app.advanceTime(5000);
 
     expect(screen.getByText('Sound returns in 9:55')).toBeVisible();
+  });
+
+  it.each([
+    ['Aircraft alerts off', { aircraftEnabled: false }],
+    ['Drone alerts off', { dronesEnabled: false }],
+    ['Alerts are off', { aircraftEnabled: false, dronesEnabled: false }],
+  ])('shows "%s" for the settings %j', async (expectedText, alerts) => {
+    await renderMap({ settings: { alerts } });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('names the fixed site', async () => {

@@ -48,10 +48,11 @@ function TrafficPanel() {
 /** Each layer subscribes to its own data, so that a traffic update renders no other layer. */
 const MapLayers = memo(function MapLayers() {
   const isOnRadar = useIsOnRadar();
+  const { setChartLabelPositions } = useLiveMap();
   return (
     <>
       {isOnRadar && <ScopeLayer />}
-      <AirspaceLayers />
+      <AirspaceLayers onLabelsChange={setChartLabelPositions} />
       <RingLayer />
       <OwnshipLayer />
       <TrafficLayer />

@@ -18,7 +18,14 @@ export interface LiveMapState {
   freeArea: Rect | null;
   /** The corner of `freeArea` that the map controls cover. */
   controlsArea: Rect | null;
+  /** The airspace and airport labels, which traffic labels avoid. */
+  chartLabelPositions: readonly Coordinate[];
   hiddenTargetCount: number;
+}
+
+export function isCameraCentered(state: LiveMapState): boolean {
+  const { isFollowingCenter, isFramingSelection, followedKey, focusPosition } = state;
+  return isFollowingCenter && !isFramingSelection && followedKey === null && focusPosition === null;
 }
 
 export type LiveMapStore = ReturnType<typeof createLiveMapStore>;
@@ -33,6 +40,7 @@ export function createLiveMapStore() {
     userZoom: null,
     freeArea: null,
     controlsArea: null,
+    chartLabelPositions: [],
     hiddenTargetCount: 0,
   }));
 
@@ -49,8 +57,12 @@ export function createLiveMapStore() {
       const isFramingSelection = state.getState().selectedKey !== null;
       state.setState({ followedKey: null, isFramingSelection, isFollowingCenter: true });
     },
+    setChartLabelPositions: (chartLabelPositions: readonly Coordinate[]) =>
+      state.setState({ chartLabelPositions }),
+    resumeFollowing: () => state.setState({ isFollowingCenter: true }),
     recenterCamera: () =>
       state.setState({
+        focusPosition: null,
         isFramingSelection: false,
         followedKey: null,
         isFollowingCenter: true,

@@ -45,6 +45,7 @@ export function AlertBannerFrame({ isAlwaysDocked = false, children }: AlertBann
         <>
           <StatusBar style={hasWarning ? 'light' : 'dark'} />
           <AlertBanner
+            testID="docked-alert-banner"
             isCompact
             style={[styles.banner, padding]}
             onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}

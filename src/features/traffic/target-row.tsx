@@ -1,38 +1,70 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { capitalizeText } from '../../core/descriptions/join-text';
+import { capitalizeText, joinText } from '../../core/descriptions/join-text';
 import { getVerticalTrend } from '../../core/descriptions/target-altitude';
-import { EMERGENCY_LABELS, getTargetName } from '../../core/descriptions/target-identity';
 import {
-  describeTarget,
+  EMERGENCY_LABELS,
+  getTargetName,
+  getTargetTitle,
+} from '../../core/descriptions/target-identity';
+import {
   describeTargetAltitude,
   describeTargetStatus,
+  getThreat,
 } from '../../core/descriptions/target-status';
 import type { Target } from '../../core/traffic/target';
 import { getCompassPoint } from '../../core/units/format-direction';
 import { toDistanceQuantity } from '../../core/units/format-quantity';
+import type { Units } from '../../core/units/units';
 import { TrendIcon } from '../../map/trend-icon';
 import { useTraffic, useUnits } from '../../providers/use-runtime-state';
-import { Icon, Text, Touchable, useIsNarrowWindow } from '../../ui';
+import { Icon, Text, Touchable, useIsLargeText, useIsNarrowWindow } from '../../ui';
 import { openTarget } from './open-target';
 import { TargetTile, ThreatBadge } from './target-tile';
 
-/** Above this text scale, the distance moves below the name. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+/** Returns "2.3" with "NM NE", or only a `caption` when the distance is unknown. */
+function describeDistance({ separation, position }: Target, units: Units) {
+  if (separation === null) {
+    return { value: null, caption: position === null ? 'No position' : 'Range unknown' };
+  }
+  const { value, unit } = toDistanceQuantity(separation.distanceNm, units);
+  const { bearingDeg } = separation;
+  const direction = bearingDeg === null ? 'away' : getCompassPoint(bearingDeg).abbreviation;
+  return { value, caption: `${unit} ${direction}` };
+}
+
+/** Voice control matches the visible text in its order, so what only a symbol shows comes last. */
+function buildAccessibilityLabel(
+  target: Target,
+  status: string,
+  hasBadge: boolean,
+  units: Units,
+): string {
+  const { value, caption } = describeDistance(target, units);
+  const visibleTexts = [
+    getTargetTitle(target),
+    hasBadge ? getThreat(target) : null,
+    target.emergency && EMERGENCY_LABELS[target.emergency],
+    status,
+    joinText([value, caption], ' '),
+    describeTargetAltitude(target, units),
+  ];
+  const symbolTexts = [getVerticalTrend(target), hasBadge ? null : getThreat(target)];
+  return joinText([...visibleTexts, ...symbolTexts], ', ');
+}
 
 export const TargetRow = memo(function TargetRow({ target }: { target: Target }) {
   const units = useUnits();
   const status = useTraffic(({ nowMs }) => describeTargetStatus(target, nowMs, units));
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = !useIsLargeText();
   const isNarrow = useIsNarrowWindow();
   const trend = getVerticalTrend(target);
 
   return (
     <Touchable
-      aria-label={describeTarget(target, units)}
-      accessibilityHint={status}
+      aria-label={buildAccessibilityLabel(target, status, !isNarrow, units)}
       onPress={() => openTarget(target.key)}
       style={[styles.row, isNarrow && styles.narrowRow]}
     >
@@ -77,22 +109,14 @@ export const TargetRow = memo(function TargetRow({ target }: { target: Target })
   );
 });
 
-function TargetDistance({ target: { separation, position } }: { target: Target }) {
-  const units = useUnits();
-  if (separation === null) {
-    return (
-      <Text variant="caption" weight="medium" color="textSecondary" style={styles.unknownDistance}>
-        {position === null ? 'No position' : 'Range unknown'}
-      </Text>
-    );
-  }
-  const { value, unit } = toDistanceQuantity(separation.distanceNm, units);
-  const { bearingDeg } = separation;
-  const direction = bearingDeg === null ? 'away' : getCompassPoint(bearingDeg).abbreviation;
+function TargetDistance({ target }: { target: Target }) {
+  const { value, caption } = describeDistance(target, useUnits());
   return (
     <Text variant="rowTitle" isNumeric>
       {value}
-      <Text variant="caption" weight="medium" color="textSecondary">{` ${unit} ${direction}`}</Text>
+      <Text variant="caption" weight="medium" color="textSecondary">
+        {value === null ? caption : ` ${caption}`}
+      </Text>
     </Text>
   );
 }
@@ -106,5 +130,4 @@ const styles = StyleSheet.create({
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   captionLine: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   shrink: { flexShrink: 1 },
-  unknownDistance: { paddingVertical: 2 },
 });

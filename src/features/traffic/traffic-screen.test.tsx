@@ -12,7 +12,7 @@ async function renderList(options) {
 
 function listRowNames() {
   return screen
-    .getAllByLabelText(/ NM, /)
+    .getAllByLabelText(/ NM [NESW]+, /)
     .map(({ props }) => props.accessibilityLabel.split(',')[0]);
 }
 
@@ -39,6 +39,20 @@ it('sorts by alert level, then by distance', async () => {
   );
 
   expect(listRowNames()).toEqual(['LOW', 'OVERHEAD', 'FAR']);
+});
+
+it('labels a row with its visible text, then the vertical trend', async () => {
+  const app = await renderList();
+
+  await app.sendTraffic({
+    position: offsetFromCenter(2.5),
+    pressureAltFt: 1000,
+    speedKt: 90,
+    verticalRateFpm: 640,
+  });
+
+  const name = 'N738GE, caution, Light aircraft · 90 kt, 2.5 NM N, 1,000 ft above, climbing';
+  expect(screen.getByRole('button', { name })).toBeVisible();
 });
 
 it('opens Target Detail from a row', async () => {

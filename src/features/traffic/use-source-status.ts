@@ -30,6 +30,10 @@ export interface SourceStatus extends Notice {
   action: Action;
 }
 
+export function isSourceWorking(status: SourceStatus): boolean {
+  return status.color === 'success';
+}
+
 function createReceiversAction(label: string): Action {
   return { label, onPress: () => router.navigate('/settings/receivers', { withAnchor: true }) };
 }
@@ -177,5 +181,9 @@ export function useSourceProblems(): SourceStatus[] {
   const failures = [useAdsbStatus(), useBluetoothStatus()].filter(
     ({ color }) => color === 'warning',
   );
-  return locationStatus.color === 'success' ? failures : [locationStatus, ...failures];
+  return isSourceWorking(locationStatus) ? failures : [locationStatus, ...failures];
+}
+
+export function useHasTrafficSource(): boolean {
+  return [useAdsbStatus(), useBluetoothStatus()].some(isSourceWorking);
 }

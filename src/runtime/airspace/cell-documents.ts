@@ -17,7 +17,7 @@ const ARCHIVE_PATH = `${STAGING_DIRECTORY}/package.zip`;
 
 const storedCatalogSchema = catalogSchema.shape({ isSample: boolean().required() });
 
-/** Keeps the results of recent loads in memory. A failed load is not kept. */
+/** Caches the results of recent loads. A failed load is not cached. */
 function createLoader<Value>(loadValue: (key: string) => Promise<Value>) {
   const promises = new QuickLRU<string, Promise<Value>>({ maxSize: MAX_REGION_CELL_COUNT });
   return {

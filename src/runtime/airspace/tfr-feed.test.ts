@@ -28,7 +28,7 @@ describe('TFRs', () => {
     expect(getState().activeTfrIds).toEqual(['0/0001']);
   });
 
-  it('are kept and become stale while the server fails', async () => {
+  it('are retained and become stale while the server fails', async () => {
     const { services, getState, advanceTime } = await startWithTfrs([buildTfr(CIRCLE)]);
     services.airspaceSource.setFailure('badResponse');
 

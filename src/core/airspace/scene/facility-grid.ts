@@ -88,7 +88,7 @@ function mergeBlock(ceilings: BlockCeilings, origin: FacilityCellIndex): Facilit
 }
 
 /** Moves the label away from the center when a symbol covers it. */
-function placeLabel(patch: FacilityPatch, layout: MarkerLayout): FacilityPatch {
+function positionLabel(patch: FacilityPatch, layout: MarkerLayout): FacilityPatch {
   const [west, south, east, north] = patch.bounds;
   for (const [x, y] of LABEL_ANCHORS) {
     const labelPosition = { lat: south + (north - south) * y, lon: west + (east - west) * x };
@@ -115,5 +115,5 @@ export function listFacilityPatches(
       patches.push(...mergeBlock(readBlock(data, origin, side), origin));
     }
   }
-  return patches.map((patch) => placeLabel(patch, layout));
+  return patches.map((patch) => positionLabel(patch, layout));
 }

@@ -2,8 +2,9 @@ import type { AirportFeature, BoundingBox, ObstructionFeature } from '@drone-air
 
 import type { Coordinate } from '../../geo/coordinate';
 import { computeViewportBounds, type Viewport } from '../../geo/projection';
+import type { Size } from '../../geo/screen-geometry';
 import { listIndexes, type AirspaceData } from '../airspace-queries';
-import { searchFeatures } from '../cell-index';
+import { getFeaturePosition, searchFeatures } from '../cell-index';
 import {
   comparePrecedence,
   filterActiveTfrs,
@@ -15,13 +16,17 @@ import { listFacilityPatches, type FacilityPatch } from './facility-grid';
 import { VOLUME_LAYERS, type AirspaceLayerId, type LayerVisibility } from './layer-ids';
 import { createMarkerLayout } from './marker-layout';
 import { selectAirports, selectObstructions } from './point-markers';
-import { placeVolumeLabels, type VolumeLabel } from './volume-labels';
+import { layOutVolumeLabels, type VolumeLabel } from './volume-labels';
 
 /** In points around the view. Markers cost more than shapes, so their margin is smaller. */
 const SHAPE_MARGIN = 256;
 const MARKER_MARGIN = 96;
 const MAX_VOLUME_COUNT = 300;
-const CLEAR_AREA_SIZE = { width: 80, height: 80 };
+/** Around each of `clearPositions`. A facility label has less room to move than a volume label. */
+const CLEAR_AREA_SIZES = {
+  facilityLabel: { width: 44, height: 32 },
+  volumeLabel: { width: 120, height: 120 },
+};
 
 export interface MapScene {
   volumes: Volume[];
@@ -76,16 +81,25 @@ export function buildMapScene(data: AirspaceData, options: SceneOptions): MapSce
 
   const volumes = selectVolumes(data, options);
   const layout = createMarkerLayout(viewport);
+  function blockClearAreas(size: Size): void {
+    for (const position of options.clearPositions) layout.blockArea(position, size);
+  }
+
   const airports = selectAirports(searchLayer('airports'), layout);
   const obstructions = selectObstructions(searchLayer('obstructions'), layout);
+  blockClearAreas(CLEAR_AREA_SIZES.facilityLabel);
   const facilityPatches = isVisible('facilityMap') ? listFacilityPatches(data, bounds, layout) : [];
-  for (const position of options.clearPositions) layout.blockArea(position, CLEAR_AREA_SIZE);
+  blockClearAreas(CLEAR_AREA_SIZES.volumeLabel);
 
   return {
     volumes: sortById(volumes),
-    labels: placeVolumeLabels(volumes, layout),
+    labels: layOutVolumeLabels(volumes, layout),
     facilityPatches,
     airports: sortById(airports),
     obstructions: sortById(obstructions),
   };
+}
+
+export function listLabelPositions({ labels, airports }: MapScene): Coordinate[] {
+  return [...labels.map(({ position }) => position), ...airports.map(getFeaturePosition)];
 }

@@ -20,17 +20,18 @@ const OBSTRUCTION_DETAIL_LEVELS = [
   { minZoom: 8.5, minHeightAglFt: 900 },
 ];
 
-function placeMarkers<Feature extends PointFeature>(
+function selectFittingMarkers<Feature extends PointFeature>(
   features: readonly Feature[],
   layout: MarkerLayout,
   maxCount: number,
 ): Feature[] {
-  const placedFeatures: Feature[] = [];
+  const selectedFeatures: Feature[] = [];
   for (const feature of features) {
-    if (placedFeatures.length === maxCount) break;
-    if (layout.reserveArea(getFeaturePosition(feature), MARKER_SIZE)) placedFeatures.push(feature);
+    if (selectedFeatures.length === maxCount) break;
+    if (layout.reserveArea(getFeaturePosition(feature), MARKER_SIZE))
+      selectedFeatures.push(feature);
   }
-  return placedFeatures;
+  return selectedFeatures;
 }
 
 function getAirportMinZoom({ properties }: AirportFeature): number {
@@ -43,7 +44,7 @@ export function selectAirports(airports: AirportFeature[], layout: MarkerLayout)
   const candidates = airports
     .filter((airport) => layout.viewport.camera.zoom >= getAirportMinZoom(airport))
     .sort((first, second) => getAirportMinZoom(first) - getAirportMinZoom(second));
-  return placeMarkers(candidates, layout, MAX_AIRPORT_COUNT);
+  return selectFittingMarkers(candidates, layout, MAX_AIRPORT_COUNT);
 }
 
 /** Of obstructions whose symbols would overlap, the tallest is drawn. */
@@ -57,5 +58,5 @@ export function selectObstructions(
   const candidates = obstructions
     .filter(({ properties }) => properties.heightAglFt >= level.minHeightAglFt)
     .sort((first, second) => second.properties.heightAglFt - first.properties.heightAglFt);
-  return placeMarkers(candidates, layout, MAX_OBSTRUCTION_COUNT);
+  return selectFittingMarkers(candidates, layout, MAX_OBSTRUCTION_COUNT);
 }

@@ -93,7 +93,10 @@ function findLabelPosition(volume: Volume, candidates: readonly Candidate[], lay
 }
 
 /** Labels each volume whose visible part has room, in the order of `volumes`. */
-export function placeVolumeLabels(volumes: readonly Volume[], layout: MarkerLayout): VolumeLabel[] {
+export function layOutVolumeLabels(
+  volumes: readonly Volume[],
+  layout: MarkerLayout,
+): VolumeLabel[] {
   const candidates = listCandidates(layout.viewport);
   const labels: VolumeLabel[] = [];
   for (const volume of volumes) {

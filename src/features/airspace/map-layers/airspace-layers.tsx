@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 
-import type { MapScene } from '../../../core/airspace/scene/map-scene';
+import { listLabelPositions, type MapScene } from '../../../core/airspace/scene/map-scene';
 import { getVolumeId } from '../../../core/airspace/volume';
+import type { Coordinate } from '../../../core/geo/coordinate';
 import { useAirspaceSelection } from '../selection-store';
 import { FacilityPatchShape } from './facility-patch-shape';
 import { AirportMarker, ObstructionMarker, SelectionMarker } from './point-markers';
@@ -37,11 +38,21 @@ export function AirspaceShapes({ scene, selectedVolumeId }: AirspaceShapesProps)
   );
 }
 
+interface AirspaceLayersProps {
+  /** Receives the position of each airspace and airport label. */
+  onLabelsChange?: (positions: readonly Coordinate[]) => void;
+}
+
 /** Airspace, TFRs, the facility map, airports and obstructions, as children of a `BaseMap`. */
-export const AirspaceLayers = memo(function AirspaceLayers() {
+export const AirspaceLayers = memo(function AirspaceLayers({
+  onLabelsChange,
+}: AirspaceLayersProps) {
   const viewport = useSceneViewport();
   const scene = useMapScene(viewport);
   const { position, featureId } = useAirspaceSelection();
+  useEffect(() => {
+    if (scene) onLabelsChange?.(listLabelPositions(scene));
+  }, [scene, onLabelsChange]);
   if (scene === null) return null;
 
   const hasCaptions = viewport.camera.zoom >= OBSTRUCTION_CAPTION_MIN_ZOOM;

@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { getBoundsRing } from '../../../core/airspace/feature-geometry';
 import type { FacilityPatch } from '../../../core/airspace/scene/facility-grid';
 import { toLengthQuantity } from '../../../core/units/format-quantity';
 import { useMapComponents } from '../../../map/map-context';
+import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useUnits } from '../../../providers/use-runtime-state';
 import { applyOpacity, useTheme } from '../../../ui';
 import { ChartText } from './chart-text';
-import { AIRSPACE_Z_INDEX } from './drawing-order';
 
 export const FacilityPatchShape = memo(
   function FacilityPatchShape({ patch }: { patch: FacilityPatch }) {
@@ -15,14 +16,7 @@ export const FacilityPatchShape = memo(
     const { name: themeName, colors } = useTheme();
     const ceiling = toLengthQuantity(patch.ceilingAglFt, useUnits()).value;
     const color = patch.ceilingAglFt === 0 ? 'restriction' : 'airspaceBlue';
-    const [west, south, east, north] = patch.bounds;
-    const ring = [
-      { lat: south, lon: west },
-      { lat: south, lon: east },
-      { lat: north, lon: east },
-      { lat: north, lon: west },
-      { lat: south, lon: west },
-    ];
+    const ring = getBoundsRing(patch.bounds);
     return (
       <>
         {patch.ceilingAglFt === 0 && (

@@ -12,13 +12,13 @@ import {
 import type { Coordinate } from '../../../core/geo/coordinate';
 import { formatQuantity, toLengthQuantity } from '../../../core/units/format-quantity';
 import { useMapComponents } from '../../../map/map-context';
+import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useUnits } from '../../../providers/use-runtime-state';
 import type { MarkerProps } from '../../../services/map';
 import { CenteredSvg, MIN_TOUCH_SIZE, useTheme } from '../../../ui';
 import { openFeatureSheet } from '../sheet-routes';
 import { AirportGlyph, ObstructionGlyph } from '../symbols';
 import { ChartText } from './chart-text';
-import { AIRSPACE_Z_INDEX } from './drawing-order';
 
 interface SymbolMarkerProps extends Pick<
   MarkerProps,

@@ -5,10 +5,10 @@ import { formatChartLimit } from '../../../core/airspace/format-limits';
 import { getVolumeType, isClassAirspace, isTfr, type Volume } from '../../../core/airspace/volume';
 import type { Coordinate } from '../../../core/geo/coordinate';
 import { useMapComponents } from '../../../map/map-context';
+import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useTheme } from '../../../ui';
 import { getVolumeStyle } from '../volume-style';
 import { ChartText } from './chart-text';
-import { AIRSPACE_Z_INDEX } from './drawing-order';
 
 /** The name of a restricted or prohibited area starts with its designator, such as R-2531A. */
 function getDesignator(volume: Volume): string {

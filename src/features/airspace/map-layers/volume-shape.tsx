@@ -4,9 +4,9 @@ import { memo } from 'react';
 import { listPolygons, toCoordinate } from '../../../core/airspace/feature-geometry';
 import { isTfr, type Volume } from '../../../core/airspace/volume';
 import { useMapComponents } from '../../../map/map-context';
+import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { applyOpacity, useTheme } from '../../../ui';
 import { getVolumeStyle, type VolumeStyle } from '../volume-style';
-import { AIRSPACE_Z_INDEX } from './drawing-order';
 
 const SELECTED_FILL_OPACITY = 0.2;
 

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { StyleSheet } from 'react-native';
 
-import { FloatingCard, Icon, openSheet, Text, Touchable } from '../../../ui';
+import { MapChip } from '../../../map/map-chip';
+import { openSheet } from '../../../ui';
 import { useSceneViewport } from '../map-layers/use-map-scene';
 import { useRegionCoverage } from '../use-airspace-data';
 import { useDataIssues } from './use-data-issues';
@@ -16,35 +16,14 @@ export function AirspaceNotice() {
   if (coverage?.isTooLarge) titles.unshift('Zoom in for airspace');
   if (coverage === null || titles.length === 0) return null;
 
+  const label = titles.join(' · ');
   return (
-    <Touchable
-      aria-label={`${titles.join(' · ')}. Show details`}
+    <MapChip
+      icon={issues.length > 0 ? TriangleAlert : ZoomIn}
+      color={issues.length > 0 ? 'caution' : 'textSecondary'}
+      label={label}
+      accessibilityLabel={`${label}. Show details`}
       onPress={() => openSheet({ pathname: '/airspace-data', params: { bounds: bounds.join() } })}
-      style={styles.button}
-    >
-      <FloatingCard style={styles.chip}>
-        {issues.length > 0 ? (
-          <Icon icon={TriangleAlert} color="caution" size={14} />
-        ) : (
-          <Icon icon={ZoomIn} color="textSecondary" size={14} />
-        )}
-        <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.3} style={styles.text}>
-          {titles.join(' · ')}
-        </Text>
-      </FloatingCard>
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // The touch target is taller than the chip, and supplies the gap above it.
-  button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -8 },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-  },
-  text: { flexShrink: 1 },
-});

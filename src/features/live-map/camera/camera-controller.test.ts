@@ -100,6 +100,15 @@ it('returns to the alert center at once on recenter after a pan', () => {
   expect(projectToScreen(CENTER)).toEqual([200, 400]);
 });
 
+it('leaves the position of an open airspace sheet on recenter', () => {
+  const { liveMap, projectToScreen } = startController();
+  liveMap.state.setState({ focusPosition: NORTH });
+
+  liveMap.recenterCamera();
+
+  expect(projectToScreen(CENTER)).toEqual([200, 400]);
+});
+
 it('keeps the zoom of the user while following', () => {
   const { getCamera, publishSnapshot, reportZoom } = startController();
 

@@ -27,13 +27,13 @@ function useRingCenterAxis(axis: keyof Coordinate): number | null {
   );
 }
 
-interface PlacedRing extends Omit<Ring, 'label'> {
+interface PositionedRing extends Omit<Ring, 'label'> {
   center: Coordinate;
   label: (LabelContent & { coordinate: Coordinate }) | null;
 }
 
 /** Returns the visible rings, each with its label toward the top of the screen. */
-export function useRings(): PlacedRing[] {
+export function useRings(): PositionedRing[] {
   const lat = useRingCenterAxis('lat');
   const lon = useRingCenterAxis('lon');
   const center = useMemo(() => (lat === null || lon === null ? null : { lat, lon }), [lat, lon]);

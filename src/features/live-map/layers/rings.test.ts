@@ -8,7 +8,13 @@ function listLabels(settings, pointsPerNm, units = UNITS) {
 }
 
 it('omits the range rings that coincide with an alert ring', () => {
-  expect(listLabels(SETTINGS, 50)).toEqual(['1 NM', '3 NM', '2', '4', '5']);
+  expect(listLabels(SETTINGS, 50)).toEqual(['1 NM', '3 NM', '2']);
+});
+
+it('draws range rings beyond a caution ring that is smaller than their spacing', () => {
+  const settings = { ...SETTINGS, rangeRingSpacingNm: 5 };
+
+  expect(listLabels(settings, 50)).toEqual(['1 NM', '3 NM', '5', '10', '15']);
 });
 
 it('keeps only the alert rings, without labels, when zoomed far out', () => {

@@ -1,7 +1,8 @@
 import type { AlertSettings } from '../../../core/alerts/alert-settings';
 import { getDistanceUnit, type Units } from '../../../core/units/units';
 
-const MIN_RANGE_RING_COUNT = 5;
+/** Range rings end at the caution ring, unless that leaves fewer than this many. */
+const MIN_RANGE_RING_COUNT = 3;
 /** Rings that are closer on the screen than this many points are clutter. */
 const MIN_RING_GAP = 24;
 

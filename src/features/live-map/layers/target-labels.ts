@@ -17,7 +17,7 @@ import { formatDuration } from '../../../core/units/format-time';
 import type { Units } from '../../../core/units/units';
 import { estimateLabelSize, type LabelContent } from '../../../map/label-content';
 import { getTargetColor, REDUCED_SYMBOL_SCALE } from '../../../map/target-appearance';
-import { placeLabels, type LabelRequest } from './place-labels';
+import { layOutLabels, type LabelRequest } from './label-layout';
 import type { TargetMarker } from './select-markers';
 
 const MAX_LABEL_COUNT = 40;
@@ -25,6 +25,7 @@ const GLYPH_RADIUS = 13;
 const FRAME_RADIUS = 20;
 const OWNSHIP_RADIUS = 11;
 const OPERATOR_RADIUS = 10;
+const CHART_LABEL_RADIUS = 15;
 const LABEL_GAP = 3;
 
 function getLabelValue(target: Target, nowMs: number, units: Units): string | null {
@@ -61,6 +62,7 @@ interface LabelScene {
   controlsArea: Rect | null;
   ownshipPosition: Coordinate | null;
   ringLabels: readonly (LabelContent & { coordinate: Coordinate })[];
+  chartLabelPositions: readonly Coordinate[];
   nowMs: number;
   units: Units;
 }
@@ -82,7 +84,7 @@ function createRequest(marker: TargetMarker, scene: LabelScene): LabelRequest {
 }
 
 /** Returns the label offsets of `markers`, which are in priority order, by target key. */
-export function placeTargetLabels(
+export function layOutTargetLabels(
   markers: readonly TargetMarker[],
   scene: LabelScene,
 ): Map<string, Point> {
@@ -93,7 +95,7 @@ export function placeTargetLabels(
   const warningRects = markers
     .filter(({ target }) => target.alertLevel === 'warning')
     .map(createSymbolRect);
-  return placeLabels(requests, {
+  return layOutLabels(requests, {
     bounds: freeArea ?? createViewRect(viewport),
     hardObstacles: [ownshipRect, controlsArea, ...warningRects].filter((rect) => rect !== null),
     softObstacles: [
@@ -105,5 +107,8 @@ export function placeTargetLabels(
         createCenteredRect(project(label.coordinate), estimateLabelSize(label)),
       ),
     ],
+    backgroundObstacles: scene.chartLabelPositions.map((position) =>
+      createSquare(project(position), CHART_LABEL_RADIUS),
+    ),
   });
 }

@@ -5,11 +5,11 @@ import { useViewport } from '../../../map/map-context';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
 import { BearinglessRing } from './bearingless-ring';
+import { TRAFFIC_LAYERS } from './layer-definitions';
 import { useRings } from './ring-layer';
 import { selectMarkers } from './select-markers';
 import { TargetGraphics } from './target-graphics';
-import { placeTargetLabels } from './target-labels';
-import { TRAFFIC_LAYERS } from './layer-definitions';
+import { layOutTargetLabels } from './target-labels';
 
 export function TrafficLayer() {
   const { targets, ownship, nowMs } = useTraffic((snapshot) => snapshot);
@@ -20,6 +20,7 @@ export function TrafficLayer() {
   const followedKey = useLiveMapState((state) => state.followedKey);
   const freeArea = useLiveMapState((state) => state.freeArea);
   const controlsArea = useLiveMapState((state) => state.controlsArea);
+  const chartLabelPositions = useLiveMapState((state) => state.chartLabelPositions);
   const ringLabels = useRings().flatMap(({ label }) => label ?? []);
   const hasLabels = useIsLayerVisible(TRAFFIC_LAYERS.labels);
   const hasVectors = useIsLayerVisible(TRAFFIC_LAYERS.vectors);
@@ -27,9 +28,16 @@ export function TrafficLayer() {
   const hasOperators = useIsLayerVisible(TRAFFIC_LAYERS.operators);
 
   const { markers, hiddenCount } = selectMarkers(targets, viewport, [selectedKey, followedKey]);
-  const ownshipPosition = ownship?.position ?? null;
-  const scene = { viewport, freeArea, controlsArea, ownshipPosition, ringLabels, nowMs, units };
-  const labelOffsets = placeTargetLabels(hasLabels ? markers : [], scene);
+  const labelOffsets = layOutTargetLabels(hasLabels ? markers : [], {
+    viewport,
+    freeArea,
+    controlsArea,
+    ownshipPosition: ownship?.position ?? null,
+    ringLabels,
+    chartLabelPositions,
+    nowMs,
+    units,
+  });
 
   useEffect(() => {
     liveMap.state.setState({ hiddenTargetCount: hiddenCount });

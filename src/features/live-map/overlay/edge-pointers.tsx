@@ -10,7 +10,7 @@ import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import { CenteredSvg, Touchable, useTheme, type ColorName } from '../../../ui';
 import { openTarget } from '../../traffic/open-target';
 import { useLiveMapState } from '../live-map-context';
-import { placeEdgePointers, type EdgePointerPlacement } from './place-edge-pointers';
+import { layOutEdgePointers, type EdgePointerLayout } from './edge-pointer-layout';
 
 const POINTER_SIZE = 48;
 /** A disk with a tip at the top. Being solid, it cannot be mistaken for a target's symbol. */
@@ -32,7 +32,7 @@ export function EdgePointerGlyph({ color, angleDeg }: { color: ColorName; angleD
   );
 }
 
-function EdgePointer({ target, point, angleDeg }: EdgePointerPlacement) {
+function EdgePointer({ target, point, angleDeg }: EdgePointerLayout) {
   const position = { left: point.x - POINTER_SIZE / 2, top: point.y - POINTER_SIZE / 2 };
   return (
     <Touchable
@@ -54,8 +54,8 @@ export function EdgePointers() {
   const viewport = useMapState((state) => state.liveViewport);
   const freeArea = useLiveMapState((state) => state.freeArea) ?? createViewRect(viewport);
   const controlsArea = useLiveMapState((state) => state.controlsArea);
-  return placeEdgePointers(threats, viewport, freeArea, controlsArea).map((placement) => (
-    <EdgePointer key={placement.target.key} {...placement} />
+  return layOutEdgePointers(threats, viewport, freeArea, controlsArea).map((pointer) => (
+    <EdgePointer key={pointer.target.key} {...pointer} />
   ));
 }
 

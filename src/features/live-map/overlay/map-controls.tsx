@@ -18,6 +18,7 @@ import {
   useTheme,
 } from '../../../ui';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
+import { isCameraCentered } from '../live-map-store';
 
 const BUTTON_SIZE = 46;
 const BUTTON_COUNT = 4;
@@ -65,7 +66,7 @@ function OrientationButton() {
 
   function toggleOrientation(): void {
     // Only a camera that follows a position turns with the track.
-    if (!isTrackUp) liveMap.state.setState({ isFollowingCenter: true });
+    if (!isTrackUp) liveMap.resumeFollowing();
     void updateSettings({ mapOrientation: isTrackUp ? 'northUp' : 'trackUp' });
   }
 
@@ -90,9 +91,7 @@ function OrientationButton() {
 function RecenterButton() {
   const { accent } = useTheme().colors;
   const { recenterCamera } = useLiveMap();
-  const isCentered = useLiveMapState(
-    (state) => state.isFollowingCenter && state.followedKey === null && !state.isFramingSelection,
-  );
+  const isCentered = useLiveMapState(isCameraCentered);
   return (
     <Touchable aria-label="Recenter" onPress={recenterCamera} style={styles.button}>
       <Navigation size={21} color={accent} fill={isCentered ? accent : 'none'} />

@@ -1,28 +1,26 @@
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { getTargetName } from '../../../core/descriptions/target-identity';
 import { formatCountdown } from '../../../core/descriptions/target-status';
-import { MapNotice } from '../../../map/map-notice';
+import { MapNotice, MapNoticeGroup } from '../../../map/map-notice';
 import { useRuntime } from '../../../providers/app-context';
 import { useDeviceState, useSettings, useTraffic } from '../../../providers/use-runtime-state';
 import { RADIUS } from '../../../ui';
 import { TopoNotice } from '../../offline/topo-notice';
 import { PermissionPrompt } from '../../onboarding/permission-prompt';
 import { useSourceProblems } from '../../traffic/use-source-status';
-import { useLiveMap, useLiveMapState } from '../live-map-context';
 
 /** Alerts are hard to hear outdoors below this media volume. */
 const MIN_AUDIBLE_VOLUME = 0.2;
 
-const ALERT_SETTINGS_ACTION = {
-  label: 'Change',
-  onPress: () => router.navigate('/settings/alerts', { withAnchor: true }),
-};
+const ALERT_SETTINGS_ACTION = { label: 'Change', onPress: openAlertSettings };
+
+export function openAlertSettings(): void {
+  router.navigate('/settings/alerts', { withAnchor: true });
+}
 
 /** The banners, most serious first. They scroll when the screen cannot hold them all. */
 export function MapNotices() {
@@ -38,7 +36,6 @@ export function MapNotices() {
       <LowVolumeNotice />
       <DisabledAlertsNotice />
       <FixedSiteNotice />
-      <FollowNotice />
       <TopoNotice />
       <PermissionPrompt />
     </ScrollView>
@@ -46,7 +43,9 @@ export function MapNotices() {
 }
 
 function SourceNotices() {
-  return useSourceProblems().map((status) => <MapNotice key={status.title} {...status} />);
+  const problems = useSourceProblems();
+  if (problems.length > 1) return <MapNoticeGroup notices={problems} />;
+  return problems[0] && <MapNotice {...problems[0]} />;
 }
 
 function MuteAllNotice() {
@@ -105,25 +104,6 @@ function FixedSiteNotice() {
       title={`Watching ${fixedSite.name}`}
       message="Alerts center there. Reception depends on where you are."
       action={ALERT_SETTINGS_ACTION}
-    />
-  );
-}
-
-function FollowNotice() {
-  const { unfollowTarget } = useLiveMap();
-  const followedKey = useLiveMapState((state) => state.followedKey);
-  const name = useTraffic(({ targets }) => {
-    const target = targets.find(({ key }) => key === followedKey);
-    return target ? getTargetName(target) : null;
-  });
-  if (name === null) return null;
-  return (
-    <MapNotice
-      icon={Crosshair}
-      color="accent"
-      title={`Following ${name}`}
-      message="The map stays centered on it"
-      action={{ label: 'Stop', accessibilityLabel: 'Stop following', onPress: unfollowTarget }}
     />
   );
 }

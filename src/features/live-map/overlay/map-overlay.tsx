@@ -18,12 +18,13 @@ import {
   useSheetCoverage,
   useSidePanelWidth,
 } from '../../../ui';
-import { AirspaceNotice } from '../../airspace/status/airspace-notice';
 import { useMapExposure } from '../../shell/use-map-exposure';
 import { AlertBanner } from '../../traffic/alert-banner/alert-banner';
+import { openTarget } from '../../traffic/open-target';
 import { useCameraController } from '../camera/use-camera-controller';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
 import { EdgePointers } from './edge-pointers';
+import { MapChips } from './map-chips';
 import { CONTROLS_SIZE, MapControls } from './map-controls';
 import { MapNotices } from './map-notices';
 import { MapStatusBar } from './map-status-bar';
@@ -112,13 +113,16 @@ function SheetLayout() {
 }
 
 function BannerStack({ isCompact }: { isCompact: boolean }) {
+  const isPortrait = useLayoutClass() === 'portrait';
   const isMapVisible = useMapExposure() === 'full';
   return (
     <View style={[styles.bannerStack, { paddingTop: useSafeAreaInsets().top + 8 }]}>
       <MapStatusBar />
-      {isMapVisible && <AlertBanner isCompact={isCompact} style={styles.alertBanner} />}
+      {isMapVisible && (
+        <AlertBanner isCompact={isCompact} onPressTarget={openTarget} style={styles.alertBanner} />
+      )}
       <MapNotices />
-      <AirspaceNotice />
+      <MapChips isSpaceLimited={isCompact && isPortrait} />
     </View>
   );
 }
@@ -174,7 +178,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 8,
     width: '100%',
-    maxWidth: 584,
+    maxWidth: 648,
     paddingHorizontal: MARGIN,
     pointerEvents: 'box-none',
   },

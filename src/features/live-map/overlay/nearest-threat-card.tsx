@@ -9,7 +9,7 @@ import { useTraffic } from '../../../providers/use-runtime-state';
 import { DividedRows, FloatingCard, Icon, Text, Touchable } from '../../../ui';
 import { hasBannerTarget } from '../../traffic/alert-banner/describe-alert';
 import { TargetRow } from '../../traffic/target-row';
-import { useSourceProblems } from '../../traffic/use-source-status';
+import { useHasTrafficSource, useSourceProblems } from '../../traffic/use-source-status';
 
 /** Returns undefined while the alert banner already shows the highest threat. */
 function findNearestThreat(targets: readonly Target[]): Target | undefined {
@@ -21,8 +21,9 @@ function findNearestThreat(targets: readonly Target[]): Target | undefined {
 export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean }) {
   const hasRow = useSourceProblems().length < 2 || !isSpaceLimited;
   const target = useTraffic(({ targets }) => findNearestThreat(targets));
+  const emptySummary = useHasTrafficSource() ? 'No traffic detected' : "Traffic can't be detected";
   const summary = useTraffic(({ targets }) =>
-    targets.length === 0 ? 'No traffic detected' : formatTargetCounts(targets),
+    targets.length === 0 ? emptySummary : formatTargetCounts(targets),
   );
   return (
     <FloatingCard style={styles.card}>

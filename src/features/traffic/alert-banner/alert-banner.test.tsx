@@ -38,6 +38,14 @@ it('keeps the banner after Mute stops the tone', async () => {
   expect(screen.getByLabelText('Warning')).toHaveTextContent(/Unmute/);
 });
 
+it('opens Target Detail from the banner on the Map', async () => {
+  await renderWarning();
+
+  await pressButton(/WARNING/);
+
+  expect(screen.getByRole('heading', { name: 'N738GE' })).toBeVisible();
+});
+
 it('ends Mute all from the banner', async () => {
   const app = await renderWarning();
   await pressButton('Mute all');

@@ -15,6 +15,7 @@ import {
 import { formatCountdown } from '../../../core/descriptions/target-status';
 import type { Target } from '../../../core/traffic/target';
 import { formatAge } from '../../../core/units/format-time';
+import { useRuntime } from '../../../providers/app-context';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import {
   Button,
@@ -33,6 +34,7 @@ import {
 } from '../../sightings/target-sightings';
 import { TargetTile, ThreatBadge } from '../target-tile';
 import { useTargetMute } from '../use-target-mute';
+import { isOwnDroneCandidate } from './own-drone-candidate';
 import { OwnershipControl } from './ownership-control';
 import { TargetFields } from './target-fields';
 import {
@@ -91,6 +93,11 @@ function LiveContent({
 }: FollowProps & LoggedTargetProps) {
   const units = useUnits();
   const isNarrow = useIsNarrowWindow();
+  const { snapshot } = useRuntime().traffic;
+  // Evaluated once, so that the control does not move while the sheet is open.
+  const [isOwnershipFirst] = useState(() =>
+    isOwnDroneCandidate(target, snapshot.getState().ownship),
+  );
   const muteButtonProps = useTargetMute(target);
   const muteCountdown = useTraffic(({ nowMs }) =>
     target.mutedUntilMs === null ? null : formatCountdown(target.mutedUntilMs - nowMs),
@@ -119,6 +126,7 @@ function LiveContent({
       {target.isStale && (
         <InlineMessage kind="caution" message="Signal lost. These are its last known values." />
       )}
+      {isOwnershipFirst && <OwnershipControl target={target} />}
       <TargetMetrics target={target} />
       <OwnDroneHighlight target={target} />
       <OperatorHighlight target={target} />
@@ -128,7 +136,7 @@ function LiveContent({
         fields={[...listLastKnownFields(target), ...listLiveFields(target, units)]}
         lastSeenAtMs={target.lastSeenAtMs}
       />
-      <OwnershipControl target={target} />
+      {!isOwnershipFirst && <OwnershipControl target={target} />}
     </>
   );
 }

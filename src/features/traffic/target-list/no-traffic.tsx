@@ -10,18 +10,16 @@ import {
   useLayoutClass,
 } from '../../../ui';
 import {
+  isSourceWorking,
   useAdsbStatus,
   useBluetoothStatus,
+  useHasTrafficSource,
   useLocationStatus,
   type SourceStatus,
 } from '../use-source-status';
 
-function isWorking(status: SourceStatus): boolean {
-  return status.color === 'success';
-}
-
 function SourceRow({ status }: { status: SourceStatus }) {
-  return <NoticeRow {...status} action={isWorking(status) ? undefined : status.action} />;
+  return <NoticeRow {...status} action={isSourceWorking(status) ? undefined : status.action} />;
 }
 
 export function NoTraffic() {
@@ -29,19 +27,19 @@ export function NoTraffic() {
   const adsbStatus = useAdsbStatus();
   const locationStatus = useLocationStatus();
   const illustrationSize = useLayoutClass() === 'landscape' ? 72 : 188;
-  const isReceiving = isWorking(bluetoothStatus) || isWorking(adsbStatus);
+  const hasTrafficSource = useHasTrafficSource();
 
   return (
     <ScreenScrollView>
       <EmptyState
-        illustration={<RadarSweep size={illustrationSize} isSweeping={isReceiving} />}
+        illustration={<RadarSweep size={illustrationSize} isSweeping={hasTrafficSource} />}
         title="No drones or aircraft detected"
         message={'Not everything that flies broadcasts.\nKeep watching the sky.'}
       />
       <ListCard>
         <SourceRow status={bluetoothStatus} />
         <SourceRow status={adsbStatus} />
-        {!isWorking(locationStatus) && <SourceRow status={locationStatus} />}
+        {!isSourceWorking(locationStatus) && <SourceRow status={locationStatus} />}
       </ListCard>
       <View style={styles.coverage}>
         <InlineMessage message="Drones that send Remote ID over Wi-Fi, including DJI and Parrot models, and aircraft without ADS-B won't appear." />

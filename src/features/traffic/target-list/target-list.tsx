@@ -33,7 +33,7 @@ export function TargetList({ filter, onRemoveFilter }: TargetListProps) {
       renderSectionHeader={renderSectionHeader}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
-      // Every mounted row renders when its target moves, so few are kept off screen.
+      // Every mounted row renders when its target moves, so few are mounted off screen.
       windowSize={3}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListEmptyComponent={

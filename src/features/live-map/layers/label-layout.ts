@@ -1,4 +1,5 @@
 import {
+  computeOverlapArea,
   containsRect,
   createCenteredRect,
   intersectsRect,
@@ -22,6 +23,13 @@ interface LabelConstraints {
   bounds: Rect;
   hardObstacles: readonly Rect[];
   softObstacles: readonly Rect[];
+  /** Any label covers one of these when it has no other position. */
+  backgroundObstacles: readonly Rect[];
+}
+
+interface Candidate {
+  offset: Point;
+  rect: Rect;
 }
 
 /** Returns the offsets of the label's center from its anchor, best first. */
@@ -41,10 +49,20 @@ function listCandidateOffsets({ size, clearance, prefersAbove }: LabelRequest): 
   ];
 }
 
-/** Returns the offset of each label that fits, by key. Earlier `requests` are placed first. */
-export function placeLabels(
+function findLeastOverlapping(
+  candidates: readonly Candidate[],
+  obstacles: readonly Rect[],
+): Candidate | undefined {
+  const areas = candidates.map(({ rect }) =>
+    obstacles.reduce((area, obstacle) => area + computeOverlapArea(rect, obstacle), 0),
+  );
+  return candidates[areas.indexOf(Math.min(...areas))];
+}
+
+/** Returns the offset of each label that fits, by key. Earlier `requests` have priority. */
+export function layOutLabels(
   requests: readonly LabelRequest[],
-  { bounds, hardObstacles, softObstacles }: LabelConstraints,
+  { bounds, hardObstacles, softObstacles, backgroundObstacles }: LabelConstraints,
 ): Map<string, Point> {
   const offsets = new Map<string, Point>();
   const occupiedRects = [...hardObstacles];
@@ -59,12 +77,14 @@ export function placeLabels(
         rect: createCenteredRect({ x: anchor.x + offset.x, y: anchor.y + offset.y }, size),
       }))
       .filter(({ rect }) => containsRect(bounds, rect) && isClearOf(occupiedRects, rect));
-    const placement =
-      candidates.find(({ rect }) => isClearOf(softObstacles, rect)) ??
-      (request.isRequired ? candidates[0] : undefined);
-    if (!placement) continue;
-    offsets.set(request.key, placement.offset);
-    occupiedRects.push(placement.rect);
+    const freeCandidates = candidates.filter(({ rect }) => isClearOf(softObstacles, rect));
+    const bestCandidate =
+      freeCandidates.find(({ rect }) => isClearOf(backgroundObstacles, rect)) ??
+      freeCandidates[0] ??
+      (request.isRequired ? findLeastOverlapping(candidates, softObstacles) : undefined);
+    if (!bestCandidate) continue;
+    offsets.set(request.key, bestCandidate.offset);
+    occupiedRects.push(bestCandidate.rect);
   }
   return offsets;
 }

@@ -14,7 +14,7 @@ const MAX_POINTER_COUNT = 6;
 const EDGE_MARGIN = 26;
 const MIN_POINTER_SPACING = 30;
 
-export interface EdgePointerPlacement {
+export interface EdgePointerLayout {
   target: Target;
   point: Point;
   /** The direction to the target, clockwise from the top of the screen. */
@@ -22,20 +22,20 @@ export interface EdgePointerPlacement {
 }
 
 /**
- * Places a pointer for each threat outside `freeArea`, unless a higher threat's pointer is there.
+ * Returns a pointer for each threat outside `freeArea`, unless a higher threat's pointer is there.
  * `controlsArea` is the corner at the bottom right, which counts as outside.
  */
-export function placeEdgePointers(
+export function layOutEdgePointers(
   targets: readonly Target[],
   viewport: Viewport,
   freeArea: Rect,
   controlsArea: Rect | null,
-): EdgePointerPlacement[] {
+): EdgePointerLayout[] {
   const edgeRect = expandRect(freeArea, -EDGE_MARGIN);
-  const placements: EdgePointerPlacement[] = [];
+  const pointers: EdgePointerLayout[] = [];
 
   for (const target of targets) {
-    if (placements.length === MAX_POINTER_COUNT) break;
+    if (pointers.length === MAX_POINTER_COUNT) break;
     if (target.position === null || getThreat(target) === null) continue;
     const targetPoint = projectCoordinate(viewport, target.position);
     const isCovered = controlsArea !== null && containsPoint(controlsArea, targetPoint);
@@ -47,11 +47,11 @@ export function placeEdgePointers(
       ? Math.min(edgePoint.x, controlsArea.left - EDGE_MARGIN)
       : edgePoint.x;
     const { y } = edgePoint;
-    if (placements.some(({ point }) => Math.hypot(point.x - x, point.y - y) < MIN_POINTER_SPACING))
+    if (pointers.some(({ point }) => Math.hypot(point.x - x, point.y - y) < MIN_POINTER_SPACING))
       continue;
 
     const angleDeg = Math.atan2(targetPoint.x - x, y - targetPoint.y) / RADIANS_PER_DEGREE;
-    placements.push({ target, point: { x, y }, angleDeg });
+    pointers.push({ target, point: { x, y }, angleDeg });
   }
-  return placements;
+  return pointers;
 }

@@ -1,0 +1,31 @@
+import type { ComponentProps } from 'react';
+
+import { Text } from '../../../ui';
+
+export const MAX_TEXT_SCALE = 1.3;
+/** A number with its unit. The capture group makes `split` keep each match, at an odd index. */
+const QUANTITY_PATTERN = /(\d[\d,.]* [a-z]+)/i;
+
+type TextProps = ComponentProps<typeof Text>;
+
+/** Text that scales less than other text, so that the banner leaves room for the screen. */
+export function BannerText(props: TextProps) {
+  return <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
+}
+
+/** Banner text whose quantities are bold. */
+export function QuantityText({ text, ...props }: TextProps & { text: string }) {
+  return (
+    <BannerText {...props}>
+      {text.split(QUANTITY_PATTERN).map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <BannerText key={index} {...props} weight="bold" isNumeric>
+            {part}
+          </BannerText>
+        ),
+      )}
+    </BannerText>
+  );
+}

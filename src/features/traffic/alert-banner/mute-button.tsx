@@ -1,0 +1,60 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { StyleSheet } from 'react-native';
+
+import { joinText } from '../../../core/descriptions/join-text';
+import { formatCountdown } from '../../../core/descriptions/target-status';
+import type { Target } from '../../../core/traffic/target';
+import { useRuntime } from '../../../providers/app-context';
+import { useTraffic } from '../../../providers/use-runtime-state';
+import { Icon, RADIUS, Touchable } from '../../../ui';
+import { useTargetMute } from '../use-target-mute';
+import type { BannerKind } from './banner-kinds';
+import { BannerText } from './banner-text';
+
+interface MuteButtonProps {
+  target: Target;
+  kind: BannerKind;
+  isCompact: boolean;
+}
+
+/** Mutes or unmutes `target`. While all targets are muted, it ends that instead. */
+export function MuteButton({ target, kind, isCompact }: MuteButtonProps) {
+  const { setAllMuted } = useRuntime().traffic;
+  const { allMutedUntilMs, nowMs } = useTraffic((snapshot) => snapshot);
+  const targetMute = useTargetMute(target);
+  const countdown =
+    target.mutedUntilMs === null ? null : formatCountdown(target.mutedUntilMs - nowMs);
+  const { icon, label, onPress } =
+    allMutedUntilMs === null
+      ? { ...targetMute, label: joinText([targetMute.label, countdown], ' ') }
+      : { icon: Bell, label: 'Unmute all', onPress: () => setAllMuted(false) };
+  const compactLabel = allMutedUntilMs === null && countdown === null ? 'Mute' : 'Unmute';
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isCompact ? styles.compact : styles.full,
+        { backgroundColor: kind.shade },
+      ]}
+    >
+      <Icon icon={icon} color={kind.text} size={18} />
+      <BannerText
+        variant={isCompact ? 'caption' : 'body'}
+        weight="semibold"
+        color={kind.text}
+        isNumeric
+      >
+        {isCompact ? compactLabel : label}
+      </BannerText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', minHeight: 48, borderRadius: RADIUS.button },
+  full: { flexDirection: 'row', gap: 6, paddingHorizontal: 12 },
+  compact: { minWidth: 56, padding: 6 },
+});
