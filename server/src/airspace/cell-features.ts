@@ -67,13 +67,16 @@ export async function getCellFeatureTexts(
   database: Database,
   cellId: string,
 ): Promise<Record<PackageLayer, string[]>> {
-  const rows = await database
+  const resultRows = await database
     .selectFrom('feature')
     .select(['dataset', FEATURE_LINES.as('lines')])
     .where('cell_id', '=', cellId)
     .groupBy('dataset')
     .orderBy('dataset')
     .execute();
+  // node-postgres retains each result until a full garbage collection. Unless they are emptied, the
+  // results of a national import take 200 MB.
+  const rows = resultRows.splice(0);
 
   function listTexts(layer: PackageLayer): string[] {
     return rows

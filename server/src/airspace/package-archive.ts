@@ -12,10 +12,7 @@ import { strFromU8, unzipSync, Zip, type ZipInputFile } from 'fflate';
 import { ZIP_ENTRY_TIME } from '../zip-entry-time';
 
 const DEFLATE_METHOD = 8;
-/**
- * Each zlib call retains its first output chunk until a full garbage collection. At the default
- * `chunkSize`, those of a national import take over 100 MB.
- */
+/** Small chunks, because each zlib call retains one until a full garbage collection. */
 const DEFLATE_OPTIONS = { level: 3, chunkSize: 4_096 };
 
 /** fflate writes the container. The entries are compressed by zlib, which is several times faster. */

@@ -8,7 +8,8 @@ import {
   publishCatalog,
 } from '../airspace/catalog-store';
 import { rebuildPackages } from '../airspace/package-store';
-import { acquireAdvisoryLock, runBulkTransaction, type Database } from '../database/database';
+import { acquireAdvisoryLock, runBulkTransaction } from '../database/database';
+import { computeCellHashes, listChangedCellIds } from './changed-cells';
 import { getPartitionName } from './copy-records';
 import { DATASET_LOADERS } from './dataset-loaders';
 import { assertLoadComplete, getRecordCount, type LoadSummary } from './load-summary';
@@ -29,18 +30,6 @@ interface ImportResult extends LoadSummary {
   recordCount: number;
   changedCellCount: number;
   catalogVersion: number;
-}
-
-/** Returns, by cell id, a hash of the dataset's rows that does not depend on their order. */
-async function computeCellHashes(transaction: Database, dataset: DatasetName) {
-  const hash = sql<string>`sum(hashtextextended(id || properties::text || geometry::text, 0))`;
-  const rows = await transaction
-    .selectFrom('feature')
-    .select(['cell_id', hash.as('hash')])
-    .where('dataset', '=', dataset)
-    .groupBy('cell_id')
-    .execute();
-  return new Map(rows.map((row) => [row.cell_id, row.hash]));
 }
 
 /**
@@ -78,10 +67,7 @@ export function importDataset(
     });
     assertLoadComplete(summary, isShrinkAllowed ? 0 : (previous?.recordCount ?? 0));
 
-    const hashes = await computeCellHashes(transaction, dataset);
-    const changedCellIds = [...new Set([...previousHashes.keys(), ...hashes.keys()])].filter(
-      (cellId) => hashes.get(cellId) !== previousHashes.get(cellId),
-    );
+    const changedCellIds = await listChangedCellIds(transaction, dataset, previousHashes);
     const changedCellCount = changedCellIds.length;
     await rebuildPackages(transaction, changedCellIds, (packagedCellCount) =>
       reportProgress({ phase: 'packaging', packagedCellCount, changedCellCount }),
