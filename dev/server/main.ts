@@ -3,12 +3,11 @@ import cors from '@fastify/cors';
 import { getCatalogVersion } from '../../server/src/airspace/catalog-store';
 import { runCommand } from '../../server/src/commands/run-command';
 import { createApp } from '../../server/src/create-app';
-import { AIRSPACE_JOB } from '../../server/src/imports/airspace-job';
-import { SCHEDULED_JOBS } from '../../server/src/jobs/scheduled-jobs';
 import { openServerContext } from '../../server/src/server-context';
 import { registerShutdownHandler, startServer } from '../../server/src/start-server';
 import { importSampleAirspace } from './faa/import-sample-airspace';
 import { parseLoopbackConfig, startFakeUpstreams } from './fake-upstreams';
+import { selectDevJobs } from './select-dev-jobs';
 import { createTemporaryDatabase } from './temporary-database';
 
 /** In the reverse order of acquisition. */
@@ -35,7 +34,7 @@ async function startDevelopmentServer(): Promise<void> {
 
   // The sample must never replace FAA data that was imported into DATABASE_URL.
   if ((await getCatalogVersion(context.database)) === null) await importSampleAirspace(context);
-  const jobs = SCHEDULED_JOBS.filter((job) => job !== AIRSPACE_JOB);
+  const jobs = await selectDevJobs(context.database);
 
   const app = createApp(context);
   app.register(cors);

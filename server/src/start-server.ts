@@ -21,7 +21,7 @@ export async function startServer(
   const { config, pool } = context;
   let scheduler: Scheduler | undefined;
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await Promise.all([app.close(), scheduler?.stop()]);
     await pool.end();
   }
@@ -29,9 +29,9 @@ export async function startServer(
   try {
     const url = await app.listen({ host: config.HOST, port: config.PORT });
     if (config.RUN_JOBS) scheduler = await startScheduler(context, jobs);
-    return { url, close };
+    return { url, close: closeServer };
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
 }

@@ -25,3 +25,9 @@ it.each([
 ])('refuses "%s"', (commandLine, expectedMessage) => {
   expect(() => parseImportArguments(commandLine.split(' '))).toThrow(expectedMessage);
 });
+
+it('refuses --date for TFRs, whose time comes from the list file', () => {
+  expect(() =>
+    parseImportArguments(['tfrs', '--file', 'list.json', '--date', '2026-01-01']),
+  ).toThrow('do not apply to tfrs');
+});

@@ -58,14 +58,16 @@ export function parseImportArguments(args: string[]): ImportArguments {
   const names = IMPORT_NAMES.filter((name) => selection === 'all' || selection === name);
   if (values.help || positionals.length !== 1 || names.length === 0) throw new Error(USAGE);
   const isShrinkAllowed = values['allow-shrink'];
+  const hasFileOptions = values.coverage !== undefined || values.date !== undefined;
 
   if (values.file === undefined) {
-    if (values.coverage !== undefined || values.date !== undefined) {
-      throw new Error('--coverage and --date require --file');
-    }
+    if (hasFileOptions) throw new Error('--coverage and --date require --file');
     return { names, file: null, isShrinkAllowed };
   }
   if (names.length > 1) throw new Error('--file requires a single DATASET, received "all"');
+  if (selection === 'tfrs' && hasFileOptions) {
+    throw new Error('--coverage and --date do not apply to tfrs');
+  }
   const file = {
     path: resolveUserPath(values.file),
     coverage: selection === 'tfrs' ? null : parseCoverage(values.coverage),
