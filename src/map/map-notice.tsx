@@ -8,6 +8,7 @@ import {
   Icon,
   ListRow,
   Text,
+  useIsLargeText,
   useIsNarrowWindow,
   type ColorName,
 } from '../ui';
@@ -23,9 +24,10 @@ export interface Notice {
 /** A state that the user should know about, with the action that resolves it. */
 export function NoticeRow({ icon, color, title, message, action }: Notice) {
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
-      icon={isNarrow && action ? undefined : icon}
+      icon={(isNarrow || isLargeText) && action ? undefined : icon}
       iconColor={color}
       title={title}
       subtitle={message}

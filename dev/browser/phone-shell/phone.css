@@ -58,12 +58,12 @@ div:has(> input[role='switch']:checked) > :nth-child(2) {
 }
 
 /* expo-status-bar has no effect in a browser. These rules imitate its styles over the docked banner. */
-body:has([data-testid='docked-alert-banner'][aria-label='Warning']) #system-status-bar * {
+body:has([data-testid='alert-banner-dock'] [aria-label='Warning']) #system-status-bar * {
   color: #fff !important;
   stroke: #fff;
 }
 
-body:has([data-testid='docked-alert-banner'][aria-label='Converging']) #system-status-bar * {
+body:has([data-testid='alert-banner-dock'] [aria-label='Converging']) #system-status-bar * {
   color: #000 !important;
   stroke: #000;
 }

@@ -23,6 +23,17 @@ export function getBoundsCenter([west, south, east, north]: BoundingBox): Coordi
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
+/** Returns the corners as a closed ring. */
+export function getBoundsRing([west, south, east, north]: Readonly<BoundingBox>): Coordinate[] {
+  return [
+    { lat: south, lon: west },
+    { lat: south, lon: east },
+    { lat: north, lon: east },
+    { lat: north, lon: west },
+    { lat: south, lon: west },
+  ];
+}
+
 export function computeGeometryBounds(geometry: Geometry): BoundingBox {
   return bbox(geometry) as BoundingBox;
 }

@@ -89,3 +89,10 @@ export function formatChartLimit(limit: AltitudeLimit): string {
       return '?';
   }
 }
+
+/** Formats a height for the map, where a number without a unit is read as feet. */
+export function formatChartHeight(heightFt: number, units: Units): string {
+  return units.length === 'ft'
+    ? toLengthQuantity(heightFt, units).value
+    : formatLength(heightFt, units);
+}

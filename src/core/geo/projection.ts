@@ -14,7 +14,7 @@ import {
 const WORLD_SIZE = 256;
 const MAX_LATITUDE_DEG = 85.051129;
 /** Content is never fitted to less than this many points, however small the free area is. */
-const MIN_FIT_SIZE = 120;
+const MIN_FIT_SIZE = 64;
 
 export interface Viewport extends Size {
   camera: MapCamera;

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTraffic } from '../../providers/use-runtime-state';
@@ -42,20 +42,19 @@ export function AlertBannerFrame({ isAlwaysDocked = false, children }: AlertBann
     <>
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
       {isDocked && (
-        <>
+        <View
+          testID="alert-banner-dock"
+          style={styles.dock}
+          onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
+        >
           <StatusBar style={hasWarning ? 'light' : 'dark'} />
-          <AlertBanner
-            testID="docked-alert-banner"
-            isCompact
-            style={[styles.banner, padding]}
-            onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
-          />
-        </>
+          <AlertBanner isCompact style={padding} />
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', top: 0, left: 0, right: 0 },
+  dock: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

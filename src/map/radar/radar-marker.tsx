@@ -50,6 +50,7 @@ export function RadarMarker(props: MarkerProps) {
       <Animated.View key={orientation} style={[planeStyles.layer, inverseStyle]}>
         <View
           accessible={isAccessible}
+          role={isAccessible ? 'img' : undefined}
           aria-hidden={!isAccessible}
           aria-label={accessibilityLabel}
           {...(isAccessible && onPress && createButtonProps(onPress))}

@@ -9,6 +9,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { formatTfrWindow } from '../../../core/airspace/format-tfr-window';
+import { capitalizeText } from '../../../core/descriptions/join-text';
 import { useServices } from '../../../providers/app-context';
 import { useOpenUrl } from '../../../providers/use-open-url';
 import { Button, InlineMessage, ListRow, RaisedCard, Text } from '../../../ui';
@@ -52,7 +53,7 @@ export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
           Regulation: properties.regulation,
           'Notice starts': formatDateTime(properties.effectiveFrom),
           'Notice ends': formatDateTime(properties.effectiveTo),
-          Checked: tfrAge,
+          Checked: tfrAge && capitalizeText(tfrAge),
         }}
       />
       <Button

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { getBoundsRing } from '../../../core/airspace/feature-geometry';
+import { formatChartHeight } from '../../../core/airspace/format-limits';
 import type { FacilityPatch } from '../../../core/airspace/scene/facility-grid';
-import { toLengthQuantity } from '../../../core/units/format-quantity';
 import { useMapComponents } from '../../../map/map-context';
 import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useUnits } from '../../../providers/use-runtime-state';
@@ -14,7 +14,7 @@ export const FacilityPatchShape = memo(
   function FacilityPatchShape({ patch }: { patch: FacilityPatch }) {
     const { Marker, Polygon, Polyline } = useMapComponents();
     const { name: themeName, colors } = useTheme();
-    const ceiling = toLengthQuantity(patch.ceilingAglFt, useUnits()).value;
+    const ceiling = formatChartHeight(patch.ceilingAglFt, useUnits());
     const color = patch.ceilingAglFt === 0 ? 'restriction' : 'airspaceBlue';
     const ring = getBoundsRing(patch.bounds);
     return (
@@ -30,7 +30,7 @@ export const FacilityPatchShape = memo(
         />
         <Marker
           coordinate={patch.labelPosition}
-          width={30}
+          width={40}
           height={16}
           contentKey={[themeName, ceiling].join()}
           zIndex={AIRSPACE_Z_INDEX.grid}

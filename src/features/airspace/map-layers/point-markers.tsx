@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { getFeaturePosition } from '../../../core/airspace/cell-index';
+import { formatChartHeight } from '../../../core/airspace/format-limits';
 import {
   AIRPORT_TYPE_NAMES,
   formatFaaName,
   formatObstructionType,
 } from '../../../core/airspace/format-names';
 import type { Coordinate } from '../../../core/geo/coordinate';
-import { formatQuantity, toLengthQuantity } from '../../../core/units/format-quantity';
+import { formatLength } from '../../../core/units/format-quantity';
 import { useMapComponents } from '../../../map/map-context';
 import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useUnits } from '../../../providers/use-runtime-state';
@@ -58,12 +59,12 @@ export const ObstructionMarker = memo(function ObstructionMarker({
   hasCaption: boolean;
 }) {
   const { type, heightAglFt } = obstruction.properties;
-  const height = toLengthQuantity(heightAglFt, useUnits());
+  const units = useUnits();
   return (
     <SymbolMarker
       coordinate={getFeaturePosition(obstruction)}
-      caption={hasCaption ? height.value : null}
-      accessibilityLabel={`${formatObstructionType(type)}, ${formatQuantity(height)} AGL`}
+      caption={hasCaption ? formatChartHeight(heightAglFt, units) : null}
+      accessibilityLabel={`${formatObstructionType(type)}, ${formatLength(heightAglFt, units)} AGL`}
       onPress={() => openFeatureSheet('obstruction', obstruction)}
     >
       <ObstructionGlyph color={useTheme().colors.stale} heightAglFt={heightAglFt} />

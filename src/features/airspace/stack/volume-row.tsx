@@ -35,7 +35,7 @@ export function VolumeRow({ volume, isSelected, onPress }: VolumeRowProps) {
       style={[styles.row, isSelected && { backgroundColor: colors.surfaceRaised }]}
     >
       <View style={styles.texts}>
-        <Text weight="semibold">{formatVolumeName(volume)}</Text>
+        <Text weight="semibold">{formatVolumeName(volume).replace('Class ', 'Class\u00a0')}</Text>
         <Text variant="caption" color="textSecondary">
           {formatLimits(volume.properties, useUnits())}
         </Text>

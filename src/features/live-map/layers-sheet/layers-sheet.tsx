@@ -1,24 +1,16 @@
 import { LayerSwitchRow } from '../../../map/layer-visibility';
-import { getMapStyleOption, MAP_STYLE_OPTIONS } from '../../../map/map-style-options';
-import { useRuntime } from '../../../providers/app-context';
-import { useSettings, useUnits } from '../../../providers/use-runtime-state';
-import { InlineMessage, RaisedCard, SectionHeader, SegmentedControl, Sheet } from '../../../ui';
+import { useUnits } from '../../../providers/use-runtime-state';
+import { InlineMessage, RaisedCard, SectionHeader, Sheet } from '../../../ui';
 import { AirspaceLayerSwitches } from '../../airspace/airspace-layer-switches';
 import { TRAFFIC_LAYERS } from '../layers/layer-definitions';
+import { MapStylePicker } from './map-style-picker';
 import { TrafficLegend } from './traffic-legend';
 
 export function LayersSheet() {
-  const { updateSettings } = useRuntime().settings;
-  const selectedStyle = useSettings((settings) => getMapStyleOption(settings.mapStyle).value);
   const lengthUnitName = useUnits().length === 'ft' ? 'feet' : 'meters';
   return (
     <Sheet title="Map layers">
-      <SegmentedControl
-        accessibilityLabel="Map style"
-        options={MAP_STYLE_OPTIONS}
-        selectedValue={selectedStyle}
-        onChange={(mapStyle) => void updateSettings({ mapStyle })}
-      />
+      <MapStylePicker />
       <SectionHeader title="Traffic" />
       <RaisedCard>
         {Object.values(TRAFFIC_LAYERS).map((layer) => (

@@ -17,6 +17,7 @@ import { formatDuration } from '../../../core/units/format-time';
 import type { Units } from '../../../core/units/units';
 import { estimateLabelSize, type LabelContent } from '../../../map/label-content';
 import { getTargetColor, REDUCED_SYMBOL_SCALE } from '../../../map/target-appearance';
+import { layOutEdgePointers } from '../overlay/edge-pointer-layout';
 import { layOutLabels, type LabelRequest } from './label-layout';
 import type { TargetMarker } from './select-markers';
 
@@ -26,6 +27,7 @@ const FRAME_RADIUS = 20;
 const OWNSHIP_RADIUS = 11;
 const OPERATOR_RADIUS = 10;
 const CHART_LABEL_RADIUS = 15;
+const EDGE_POINTER_RADIUS = 16;
 const LABEL_GAP = 3;
 
 function getLabelValue(target: Target, nowMs: number, units: Units): string | null {
@@ -90,17 +92,21 @@ export function layOutTargetLabels(
 ): Map<string, Point> {
   const { viewport, freeArea, controlsArea, ownshipPosition, ringLabels } = scene;
   const project = (coordinate: Coordinate) => projectCoordinate(viewport, coordinate);
+  const bounds = freeArea ?? createViewRect(viewport);
+  const targets = markers.map(({ target }) => target);
+  const pointers = layOutEdgePointers(targets, viewport, bounds, controlsArea);
   const requests = markers.slice(0, MAX_LABEL_COUNT).map((marker) => createRequest(marker, scene));
   const ownshipRect = ownshipPosition && createSquare(project(ownshipPosition), OWNSHIP_RADIUS);
   const warningRects = markers
     .filter(({ target }) => target.alertLevel === 'warning')
     .map(createSymbolRect);
   return layOutLabels(requests, {
-    bounds: freeArea ?? createViewRect(viewport),
+    bounds,
     hardObstacles: [ownshipRect, controlsArea, ...warningRects].filter((rect) => rect !== null),
     softObstacles: [
       ...markers.map(createSymbolRect),
-      ...markers.flatMap(({ target: { operator } }) =>
+      ...pointers.map(({ point }) => createSquare(point, EDGE_POINTER_RADIUS)),
+      ...targets.flatMap(({ operator }) =>
         operator ? [createSquare(project(operator.position), OPERATOR_RADIUS)] : [],
       ),
       ...ringLabels.map((label) =>

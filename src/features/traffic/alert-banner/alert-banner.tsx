@@ -8,13 +8,13 @@ import { BANNER_KINDS } from './banner-kinds';
 import { BannerText } from './banner-text';
 import { describeAlert, describeOtherAlerts, selectBannerTargets } from './describe-alert';
 
-interface AlertBannerProps extends Pick<ViewProps, 'style' | 'onLayout' | 'testID'> {
+interface AlertBannerProps extends Pick<ViewProps, 'style'> {
   isCompact: boolean;
   onPressTarget?: (targetKey: string) => void;
 }
 
 /** The most urgent warning or converging target. Renders nothing when there is none. */
-export function AlertBanner({ isCompact, onPressTarget, style, ...viewProps }: AlertBannerProps) {
+export function AlertBanner({ isCompact, onPressTarget, style }: AlertBannerProps) {
   const { colors } = useTheme();
   const { targets, nowMs, ownship } = useTraffic((snapshot) => snapshot);
   const fixedSiteName = useSettings((settings) => settings.alerts.fixedSite?.name ?? null);
@@ -30,7 +30,6 @@ export function AlertBanner({ isCompact, onPressTarget, style, ...viewProps }: A
     <View
       role="alert"
       aria-label={kind.title}
-      {...viewProps}
       style={[
         isCompact ? styles.compactBanner : styles.fullBanner,
         { backgroundColor: colors[kind.fill] },

@@ -29,7 +29,7 @@ function OwnDroneSwitch({ uasId, target }: { uasId: string; target: Target }) {
     <RaisedCard>
       <SwitchRow
         title="This is my drone"
-        subtitle="Alerts for traffic near it, never for the drone itself"
+        subtitle="No alerts for it, only for traffic near it"
         isOn={isOwnDrone}
         onChange={setIsOwnDrone}
       />

@@ -31,7 +31,7 @@ describe('a drone', () => {
         'Roof survey',
         '37.48999, -122.22198',
         '2.0 NM',
-        '270° true · W',
+        '270° true W',
         // 93.5 ft above the ellipsoid, where the geoid is 105 ft below it.
         '198 ft MSL',
         '200 ft above takeoff',
@@ -39,7 +39,7 @@ describe('a drone', () => {
         '360° true',
         '0 fpm',
         '−70 dBm',
-        'Operator 1.8 NM W',
+        'Operator 1.8 NM W of you',
         '0.3 NM from the drone · live position',
         'Caution',
         'Last seen',
@@ -51,7 +51,7 @@ describe('a drone', () => {
     await openDrone({}, { settings: { units: { length: 'm', speed: 'kmh' } } });
 
     expect(
-      listMissingTexts(['3.7 km', '60 m MSL', '37 km/h', '0 m/min', 'Operator 3.3 km W']),
+      listMissingTexts(['3.7 km', '60 m MSL', '37 km/h', '0 m/min', 'Operator 3.3 km W of you']),
     ).toEqual([]);
   });
 
@@ -59,6 +59,20 @@ describe('a drone', () => {
     await openDrone({ speedKt: null, trackDeg: null, verticalRateFpm: null });
 
     expect(screen.getAllByText('Unknown')).toHaveLength(3);
+  });
+
+  it('measures its operator from the user while alerts center on a fixed site', async () => {
+    const fixedSite = { name: 'Palo Alto', position: offsetFromCenter(1, 270), elevationMslFt: 7 };
+
+    await openDrone({}, { settings: { alerts: { fixedSite } } });
+
+    expect(listMissingTexts(['From site', '1.0 NM', 'Operator 1.8 NM W of you'])).toEqual([]);
+  });
+
+  it('gives no direction to an operator at the position of the user', async () => {
+    await openDrone({ operatorPosition: offsetFromCenter(0.001) });
+
+    expect(screen.getByText('Operator at your position')).toBeVisible();
   });
 
   it('copies its ID', async () => {

@@ -114,12 +114,14 @@ function LiveContent({
           onPress={onToggleFollow}
           style={styles.action}
         />
-        <Button
-          variant="secondary"
-          {...muteButtonProps}
-          icon={isNarrow ? undefined : muteButtonProps.icon}
-          style={styles.action}
-        />
+        {target.exemption !== 'ownDrone' && (
+          <Button
+            variant="secondary"
+            {...muteButtonProps}
+            icon={isNarrow ? undefined : muteButtonProps.icon}
+            style={styles.action}
+          />
+        )}
         <LogButton target={target} entryId={entryId} />
       </View>
       {muteCountdown !== null && <InlineMessage message={`Muted for another ${muteCountdown}`} />}

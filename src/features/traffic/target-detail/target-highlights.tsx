@@ -6,13 +6,13 @@ import User from 'lucide-react-native/icons/user';
 import { StyleSheet } from 'react-native';
 
 import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
+import { describeRelativePosition } from '../../../core/descriptions/relative-position';
 import { formatRelativeAltitude } from '../../../core/descriptions/target-altitude';
 import { OPERATOR_POSITION_TYPES } from '../../../core/descriptions/target-fields';
 import { EMERGENCY_LABELS } from '../../../core/descriptions/target-identity';
 import { describeClosestApproach, formatSeconds } from '../../../core/descriptions/target-status';
-import { computeBearingDeg, computeDistanceNm } from '../../../core/geo/geodesy';
+import { computeDistanceNm } from '../../../core/geo/geodesy';
 import type { Target } from '../../../core/traffic/target';
-import { getCompassPoint } from '../../../core/units/format-direction';
 import { formatDistance } from '../../../core/units/format-quantity';
 import { getTargetColor } from '../../../map/target-appearance';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
@@ -69,14 +69,13 @@ export function PredictionHighlight({ target }: { target: Target }) {
 
 export function OperatorHighlight({ target: { operator, position } }: { target: Target }) {
   const units = useUnits();
-  const alertCenter = useTraffic((snapshot) => snapshot.alertCenter);
+  const userPosition = useTraffic((snapshot) => snapshot.ownship?.position ?? null);
   const openDirections = useOpenDirections();
   if (operator === null) return null;
 
-  const distance =
-    alertCenter && formatDistance(computeDistanceNm(alertCenter, operator.position), units);
-  const direction =
-    alertCenter && getCompassPoint(computeBearingDeg(alertCenter, operator.position)).abbreviation;
+  const relativePosition =
+    userPosition &&
+    describeRelativePosition(userPosition, operator.position, units, 'abbreviation');
   const droneDistance =
     position &&
     `${formatDistance(computeDistanceNm(position, operator.position), units)} from the drone`;
@@ -84,7 +83,7 @@ export function OperatorHighlight({ target: { operator, position } }: { target: 
     <Highlight
       icon={User}
       iconColor="drone"
-      title={joinText(['Operator', distance, direction], ' ')}
+      title={joinText(['Operator', relativePosition], ' ')}
       subtitle={capitalizeText(
         joinText([droneDistance, OPERATOR_POSITION_TYPES[operator.positionType]]),
       )}

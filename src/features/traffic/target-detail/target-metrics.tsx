@@ -11,7 +11,7 @@ import type { Target } from '../../../core/traffic/target';
 import { formatBearing, getCompassPoint } from '../../../core/units/format-direction';
 import { toDistanceQuantity, toSpeedQuantity } from '../../../core/units/format-quantity';
 import { getLengthUnit, type Units } from '../../../core/units/units';
-import { useUnits } from '../../../providers/use-runtime-state';
+import { useSettings, useUnits } from '../../../providers/use-runtime-state';
 import { Metric, MetricRow } from '../../../ui';
 
 interface MetricText {
@@ -30,7 +30,7 @@ function describeDistance({ separation }: Target, units: Units): MetricText {
   const caption =
     bearingDeg === null
       ? 'Bearing unknown'
-      : `${formatBearing(bearingDeg)} true · ${getCompassPoint(bearingDeg).abbreviation}`;
+      : `${formatBearing(bearingDeg)} true ${getCompassPoint(bearingDeg).abbreviation}`;
   return { ...toDistanceQuantity(distanceNm, units), caption };
 }
 
@@ -74,10 +74,14 @@ function describeVerticalRate({ verticalRateFpm }: Target, units: Units): Metric
 
 export function TargetMetrics({ target }: { target: Target }) {
   const units = useUnits();
+  const hasFixedSite = useSettings((settings) => settings.alerts.fixedSite !== null);
   return (
     <View style={styles.metrics}>
       <MetricRow>
-        <Metric label="Distance" {...describeDistance(target, units)} />
+        <Metric
+          label={hasFixedSite ? 'From site' : 'Distance'}
+          {...describeDistance(target, units)}
+        />
         <Metric label="Altitude" isWide {...describeAltitude(target, units)} />
         <Metric label="Relative" {...describeRelativeAltitude(target, units)} />
       </MetricRow>

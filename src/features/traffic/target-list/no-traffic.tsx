@@ -1,14 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NoticeRow } from '../../../map/map-notice';
-import {
-  EmptyState,
-  InlineMessage,
-  ListCard,
-  RadarSweep,
-  ScreenScrollView,
-  useLayoutClass,
-} from '../../../ui';
+import { EmptyState, InlineMessage, ListCard, RadarSweep, ScreenScrollView } from '../../../ui';
 import {
   isSourceWorking,
   useAdsbStatus,
@@ -18,6 +11,9 @@ import {
   type SourceStatus,
 } from '../use-source-status';
 
+/** In a shorter window, a large illustration would push the sources out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 function SourceRow({ status }: { status: SourceStatus }) {
   return <NoticeRow {...status} action={isSourceWorking(status) ? undefined : status.action} />;
 }
@@ -26,7 +22,7 @@ export function NoTraffic() {
   const bluetoothStatus = useBluetoothStatus();
   const adsbStatus = useAdsbStatus();
   const locationStatus = useLocationStatus();
-  const illustrationSize = useLayoutClass() === 'landscape' ? 72 : 188;
+  const illustrationSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 64 : 188;
   const hasTrafficSource = useHasTrafficSource();
 
   return (
