@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { TEXT_VARIANTS } from './tokens';
+import { useTextScale } from './use-layout';
 
 const MESSAGE_KINDS = {
   info: { icon: Info, color: 'textSecondary' },
@@ -19,6 +21,7 @@ interface InlineMessageProps {
 
 export function InlineMessage({ message, kind = 'info' }: InlineMessageProps) {
   const { icon, color } = MESSAGE_KINDS[kind];
+  const lineHeight = TEXT_VARIANTS.caption.lineHeight * useTextScale();
   const isError = kind === 'error';
   return (
     <View
@@ -27,7 +30,9 @@ export function InlineMessage({ message, kind = 'info' }: InlineMessageProps) {
       aria-live={isError ? 'polite' : undefined}
       style={styles.row}
     >
-      <Icon icon={icon} color={color} size={18} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon icon={icon} color={color} size={18} />
+      </View>
       <Text variant="caption" color={color} style={styles.message}>
         {message}
       </Text>
@@ -46,6 +51,7 @@ export function RowMessage(props: InlineMessageProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
   rowMessage: { paddingBottom: 12 },
 });

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-nat
 
 import { Text } from './text';
 import { useTheme } from './theme';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, TEXT_VARIANTS } from './tokens';
+import { FONT_FAMILIES, MAX_TEXT_SCALE, MIN_TOUCH_SIZE, RADIUS, TEXT_VARIANTS } from './tokens';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<Pick<TextInput, 'focus'>>;
@@ -47,7 +47,7 @@ export function TextField({
         ref={inputRef}
         aria-label={accessibilityLabel}
         keyboardAppearance={themeName}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={colors.stale}
         // A multiline field grows instead, so that iOS scrolls the screen to keep the caret visible.
         scrollEnabled={!props.multiline}

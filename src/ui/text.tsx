@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme';
-import { FONT_FAMILIES, TEXT_VARIANTS, type ColorName } from './tokens';
+import { FONT_FAMILIES, MAX_TEXT_SCALE, TEXT_VARIANTS, type ColorName } from './tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -24,7 +24,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align },

@@ -81,6 +81,7 @@ export const TEXT_VARIANTS = {
   },
 } satisfies Record<string, TextStyle>;
 
+export const MAX_TEXT_SCALE = 2;
 export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 /** Lists and forms stop growing at this width on a tablet. */

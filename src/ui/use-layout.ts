@@ -1,6 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_TEXT_SCALE } from './tokens';
+
 const MIN_REGULAR_WIDTH = 360;
 const MAX_REGULAR_FONT_SCALE = 1.3;
 const MIN_TABLET_WIDTH = 720;
@@ -20,6 +22,11 @@ export function useLayoutClass(): LayoutClass {
 /** Returns true on the narrowest phones, where decoration gives way to text. */
 export function useIsNarrowWindow(): boolean {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+}
+
+/** Returns the factor by which the system text size enlarges `Text`. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 }
 
 export function useIsLargeText(): boolean {

@@ -14,7 +14,7 @@ function ToastView({ toast, bottom }: { toast: Toast; bottom: number }) {
         icon={isSuccess ? CircleCheck : CircleAlert}
         color={isSuccess ? 'success' : 'warning'}
       />
-      <Text weight="semibold" style={styles.toastText}>
+      <Text weight="semibold" allowFontScaling={false} style={styles.toastText}>
         {toast.message}
       </Text>
     </FloatingCard>

@@ -2,7 +2,7 @@ import { useController, useFormState, type FieldPathByValue } from 'react-hook-f
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { InputUnit } from '../../core/units/quantity-input';
-import { ListRow, QuantityField, RowMessage, SwitchRow } from '../../ui';
+import { ListRow, QuantityField, RowMessage, SwitchRow, useTextScale } from '../../ui';
 import { useAlertForm } from './alert-form';
 import type { AlertFormInput } from './alert-form-values';
 
@@ -15,7 +15,7 @@ interface RowProps {
 
 /** Returns the width at which a quantity field shows "1,500 ft" whole at the user's text size. */
 export function useQuantityFieldWidth(): number {
-  return 48 + 56 * Math.min(useWindowDimensions().fontScale, 2);
+  return 48 + 56 * useTextScale();
 }
 
 export function FieldErrorMessage({ name }: { name: keyof AlertFormInput }) {

@@ -14,8 +14,10 @@ import {
   Button,
   createCastingResolver,
   ListCard,
+  MAX_TWO_COLUMN_WIDTH,
   navigateBack,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
   SectionHeader,
 } from '../../ui';
@@ -85,15 +87,30 @@ export function SiteScreen() {
   const doneButton = <Button label="Done" variant="link" onPress={() => void submitForm()} />;
 
   return (
-    <Screen hasBottomInset header={<BackHeader title="Fixed site" trailing={doneButton} />}>
+    <Screen
+      hasBottomInset
+      maxContentWidth={MAX_TWO_COLUMN_WIDTH}
+      header={<BackHeader title="Fixed site" trailing={doneButton} />}
+    >
       <ScreenScrollView>
-        <ListCard>
-          <PositionField control={control} />
-          <NameField control={control} />
-          <ElevationField control={control} />
-        </ListCard>
-        <SectionHeader title="Nearby airports" />
-        <AirportChoice control={control} onSelect={selectAirport} />
+        <ScreenColumns
+          first={
+            <>
+              <SectionHeader title="Site" />
+              <ListCard>
+                <PositionField control={control} />
+                <NameField control={control} />
+                <ElevationField control={control} />
+              </ListCard>
+            </>
+          }
+          second={
+            <>
+              <SectionHeader title="Nearby airports" />
+              <AirportChoice control={control} onSelect={selectAirport} />
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -16,7 +16,6 @@ import { FieldErrorMessage, useQuantityFieldWidth } from './alert-form-rows';
 /** In a narrower card, each level's name moves above its fields. */
 const MIN_TABLE_CARD_WIDTH = 328;
 const LEVEL_LABELS = { caution: 'Caution', warning: 'Warning' };
-const FIELD_NAMES = ['cautionRangeNm', 'cautionAltFt', 'warningRangeNm', 'warningAltFt'] as const;
 
 function ColumnHeaders() {
   return (
@@ -90,23 +89,21 @@ export function ThresholdsCard() {
   const isTable = useColumnWidth() >= MIN_TABLE_CARD_WIDTH * fontScale;
   return (
     <Card style={styles.card}>
-      <View style={styles.block}>
-        {isTable && <ColumnHeaders />}
-        <ThresholdRow level="caution" isTable={isTable} />
-        <ThresholdRow level="warning" isTable={isTable} />
-      </View>
-      {FIELD_NAMES.map((name) => (
-        <FieldErrorMessage key={name} name={name} />
-      ))}
+      {isTable && <ColumnHeaders />}
+      <ThresholdRow level="caution" isTable={isTable} />
+      <FieldErrorMessage name="cautionRangeNm" />
+      <FieldErrorMessage name="cautionAltFt" />
+      <ThresholdRow level="warning" isTable={isTable} />
+      <FieldErrorMessage name="warningRangeNm" />
+      <FieldErrorMessage name="warningAltFt" />
       <WellClearNote />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 4 },
-  block: { gap: 8, paddingBottom: 12 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  card: { gap: 0, paddingBottom: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingBottom: 8 },
   levelColumn: { flex: 1 },
   fieldColumn: { flex: 1.6, gap: 4 },
   fullWidth: { width: '100%' },

@@ -4,8 +4,8 @@ import { offsetFromCenter } from '../../../dev/simulator/encoders';
 import { renderApp } from '../../../test/support/render-app';
 import { pressButton } from '../../../test/support/user-actions';
 
-const NOTIFICATIONS_REASON = 'Shows alerts on the lock screen';
-const MOTION_REASON = 'Reads the barometer to compare aircraft altitudes';
+const NOTIFICATIONS_REASON = 'Alerts on the lock screen';
+const MOTION_REASON = 'Reads barometric altitude';
 
 describe('the permission prompt on the Map', () => {
   it('requests notifications only when the user accepts the reason', async () => {

@@ -9,7 +9,14 @@ import {
   useSettings,
   useTraffic,
 } from '../../providers/use-runtime-state';
-import { Button, FloatingCard, IconButton, ListRow } from '../../ui';
+import {
+  Button,
+  FloatingCard,
+  IconButton,
+  ListRow,
+  useIsLargeText,
+  useIsNarrowWindow,
+} from '../../ui';
 import { PERMISSION_DESCRIPTIONS } from './permission-row';
 
 /** Returns the first optional permission that is useful now and that the user has not answered. */
@@ -33,6 +40,8 @@ function useNeededPermission(): OptionalPermission | undefined {
 export function PermissionPrompt() {
   const { device, settings } = useRuntime();
   const name = useNeededPermission();
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const isAlerting = useTraffic(({ targets }) =>
     targets.some(
       ({ alertLevel, timeToWarningS }) => alertLevel === 'warning' || timeToWarningS !== null,
@@ -64,7 +73,12 @@ export function PermissionPrompt() {
   );
   return (
     <FloatingCard style={styles.card}>
-      <ListRow icon={icon} title={title} subtitle={reason} trailing={actions} />
+      <ListRow
+        icon={isNarrow || isLargeText ? undefined : icon}
+        title={title}
+        subtitle={reason}
+        trailing={actions}
+      />
     </FloatingCard>
   );
 }

@@ -18,9 +18,9 @@ export const PERMISSION_DESCRIPTIONS: Record<
   motion: {
     icon: Gauge,
     title: 'Motion',
-    reason: 'Reads the barometer to compare aircraft altitudes',
+    reason: 'Reads barometric altitude',
   },
-  notifications: { icon: Bell, title: 'Notifications', reason: 'Shows alerts on the lock screen' },
+  notifications: { icon: Bell, title: 'Notifications', reason: 'Alerts on the lock screen' },
 };
 
 /** Returns the button that obtains a permission: its prompt, or the system settings after a denial. */

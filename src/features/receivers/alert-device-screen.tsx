@@ -102,9 +102,13 @@ function AlertDeviceEditor({ deviceSettings }: { deviceSettings: AlertDeviceSett
       footer={!hasTwoColumns && writeControls}
     >
       <ScreenScrollView>
-        <AlertDeviceStatusCard />
         <ScreenColumns
-          first={<AlarmCard form={form} isDisabled={isDisabled} />}
+          first={
+            <>
+              <AlertDeviceStatusCard />
+              <AlarmCard form={form} isDisabled={isDisabled} />
+            </>
+          }
           second={
             <>
               <OutputCard form={form} isDisabled={isDisabled} />
@@ -141,5 +145,5 @@ export function AlertDeviceScreen() {
 }
 
 const styles = StyleSheet.create({
-  sliderCard: { flexGrow: 1, gap: 4 },
+  sliderCard: { gap: 4 },
 });

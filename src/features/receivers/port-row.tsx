@@ -76,7 +76,7 @@ export function PortRow() {
     <Touchable
       aria-label={`Change port ${port}`}
       onPress={() => setIsEditing(true)}
-      style={styles.row}
+      style={[styles.row, styles.valueRow]}
     >
       <Text color="textSecondary" style={styles.fill}>
         Port
@@ -90,5 +90,6 @@ export function PortRow() {
 const styles = StyleSheet.create({
   form: { gap: 12, paddingVertical: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  valueRow: { paddingVertical: 10 },
   fill: { flex: 1 },
 });

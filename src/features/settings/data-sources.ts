@@ -30,7 +30,7 @@ export const DATA_SOURCES: readonly DataSource[] = [
   },
   {
     title: 'Next-hour precipitation',
-    attribution: 'Pirate Weather where the chart names it, otherwise Open-Meteo.',
+    attribution: 'Pirate Weather where the Weather tab credits it, otherwise Open-Meteo.',
     url: 'https://pirateweather.net/',
   },
   {

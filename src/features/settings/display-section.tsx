@@ -32,7 +32,7 @@ export function DisplaySection() {
       <ListCard>
         <SegmentedRow
           title="Altitude"
-          subtitle={`Weather in ${units.length === 'ft' ? '°F' : '°C'}`}
+          subtitle={`Temp in ${units.length === 'ft' ? '°F' : '°C'}`}
           options={LENGTH_OPTIONS}
           selectedValue={units.length}
           onChange={(length) => void updateSettings({ units: { ...units, length } })}

@@ -16,9 +16,12 @@ import {
   ListRow,
   Text,
   Touchable,
+  useTextScale,
   type ListRowProps,
 } from '../../ui';
 import { SEVERITY_BADGES } from './alert-severity';
+
+const MIN_TITLE_WIDTH = 140;
 
 const STATUS_ROWS = {
   ok: { icon: CircleCheck, iconColor: 'success', title: 'No weather alerts' },
@@ -63,6 +66,7 @@ export function AlertsCard({ alerts, alertsStatus, isCurrent, nowEpochMs }: Aler
 
 function AlertRow({ alert, nowEpochMs }: { alert: WeatherAlert; nowEpochMs: number }) {
   const badge = SEVERITY_BADGES[alert.severity];
+  const textScale = useTextScale();
   const period = formatAlertPeriod(alert, nowEpochMs);
   return (
     <Touchable
@@ -71,7 +75,7 @@ function AlertRow({ alert, nowEpochMs }: { alert: WeatherAlert; nowEpochMs: numb
     >
       <IconTile icon={TriangleAlert} color={badge.color} />
       <View style={styles.summary}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * textScale }]}>
           <Text weight="semibold">{alert.title}</Text>
           <Text variant="caption" color="textSecondary">
             {period}
@@ -95,5 +99,5 @@ const styles = StyleSheet.create({
     marginLeft: 12,
     marginRight: 4,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -43,8 +43,7 @@ const NOTICES = {
     icon: CloudOff,
     color: 'caution',
     title: 'Weather needs internet',
-    message:
-      "A receiver's Wi-Fi has none. Weather updates when you reconnect, and traffic alerts keep working.",
+    message: "A receiver's Wi-Fi has no internet. Traffic alerts keep working.",
   },
   unreachable: {
     icon: ServerOff,
