@@ -12,7 +12,7 @@ import {
 import type { Coordinate } from '../geo/coordinate';
 import type { Heights } from './target-state';
 
-/** From best to worst. `partial` data lacks a dataset that defines airspace. */
+/** From best to worst. `partial` data lacks a dataset that defines airspace, or part of a track. */
 export const COVERAGE_STATUSES = ['current', 'expired', 'partial', 'none', 'sample'] as const;
 export type CoverageStatus = (typeof COVERAGE_STATUSES)[number];
 
@@ -27,6 +27,13 @@ export interface AirspaceVisit extends NamedAirspace {
   durationMs: number;
 }
 
+export interface AirspaceRecord {
+  /** Most restrictive first. */
+  airspaceVisits: AirspaceVisit[];
+  /** Of the whole track; null until a position has been checked. */
+  airspaceCoverage: CoverageStatus | null;
+}
+
 export function getCoverageStatus(data: AirspaceData, position: Coordinate): CoverageStatus {
   const { status, missingDatasets } = getCoverage(data, position);
   const isPartial = missingDatasets.some((name) => !NON_AIRSPACE_DATASETS.includes(name));
@@ -37,7 +44,7 @@ export function hasRealData(coverage: CoverageStatus | null | undefined): boolea
   return coverage === 'current' || coverage === 'expired' || coverage === 'partial';
 }
 
-export function selectWorseCoverage(first: CoverageStatus, second: CoverageStatus): CoverageStatus {
+function selectWorseCoverage(first: CoverageStatus, second: CoverageStatus): CoverageStatus {
   return COVERAGE_STATUSES.indexOf(first) > COVERAGE_STATUSES.indexOf(second) ? first : second;
 }
 
@@ -56,6 +63,13 @@ function isWithinLimits({ properties: { floor, ceiling } }: Volume, heightsFt: H
   return reachesFloor && (computeHeightAboveLimitFt(ceiling, heightsFt) ?? 0) <= 0;
 }
 
+/** A stadium's name alone would say that the target was at the stadium. */
+function formatRecordedName(volume: Volume): string {
+  const name = formatVolumeName(volume);
+  if (isTfr(volume)) return `${name} ${volume.properties.notamId}`;
+  return volume.properties.type === 'stadium' ? `${name} 3 NM event ring` : name;
+}
+
 /** Lists the sectors that share a name once. */
 export function listEnclosingAirspace(
   data: AirspaceData,
@@ -65,7 +79,7 @@ export function listEnclosingAirspace(
   const enclosing: NamedAirspace[] = [];
   for (const volume of listVolumesAt(data, position)) {
     if (!isWithinLimits(volume, heightsFt)) continue;
-    const name = formatVolumeName(volume) + (isTfr(volume) ? ` ${volume.properties.notamId}` : '');
+    const name = formatRecordedName(volume);
     if (enclosing.every((other) => other.name !== name)) {
       enclosing.push({ name, type: getVolumeType(volume) });
     }
@@ -74,7 +88,7 @@ export function listEnclosingAirspace(
 }
 
 /** Returns `visits` with `durationMs` added to each of `enclosing`, most restrictive first. */
-export function extendVisits(
+function extendVisits(
   visits: readonly AirspaceVisit[],
   enclosing: readonly NamedAirspace[],
   durationMs: number,
@@ -87,4 +101,26 @@ export function extendVisits(
   return [...visitsByName.values()].sort(
     (first, second) => TYPE_PRECEDENCE[first.type] - TYPE_PRECEDENCE[second.type],
   );
+}
+
+/** Adds one position to `record`. Real data replaces sample data, and the two are never mixed. */
+export function extendAirspaceRecord(
+  record: AirspaceRecord,
+  { coverage, enclosing }: { coverage: CoverageStatus; enclosing: readonly NamedAirspace[] },
+  durationMs: number,
+): AirspaceRecord {
+  const { airspaceVisits } = record;
+  const previousCoverage = record.airspaceCoverage ?? coverage;
+  if (hasRealData(previousCoverage) === hasRealData(coverage)) {
+    return {
+      airspaceVisits: extendVisits(airspaceVisits, enclosing, durationMs),
+      airspaceCoverage: selectWorseCoverage(previousCoverage, coverage),
+    };
+  }
+  return {
+    airspaceVisits: hasRealData(coverage)
+      ? extendVisits([], enclosing, durationMs)
+      : airspaceVisits,
+    airspaceCoverage: 'partial',
+  };
 }

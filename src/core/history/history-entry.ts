@@ -1,11 +1,11 @@
 import { ALERT_LEVEL_RANK } from '../alerts/alert-level';
 import type { AlertLevel, Emergency, Operator, Separation, Target } from '../traffic/target';
-import type { AirspaceVisit, CoverageStatus } from './airspace-visits';
+import type { AirspaceRecord } from './airspace-visits';
 import { captureIdentity, type RecordedIdentity } from './recorded-identity';
 import { selectMaxHeights, UNKNOWN_HEIGHTS, type Heights } from './target-state';
 
 /** The summary of one flight, or of one encounter with an aircraft. */
-export interface HistoryEntry {
+export interface HistoryEntry extends AirspaceRecord {
   id: string;
   /** The only wall clock time. All others are monotonic, and count from this one. */
   startedAtEpochMs: number;
@@ -19,10 +19,6 @@ export interface HistoryEntry {
   maxAlertLevel: AlertLevel;
   /** The setting when the entry started. */
   warningRangeNm: number;
-  /** Most restrictive first. */
-  airspaceVisits: AirspaceVisit[];
-  /** The worst along the track; null until a position has been checked. */
-  airspaceCoverage: CoverageStatus | null;
 }
 
 /** A converging target counts as a caution, as its tone and its color do. */

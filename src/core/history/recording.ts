@@ -2,12 +2,7 @@ import type { AirspaceData } from '../airspace/airspace-queries';
 import type { Target } from '../traffic/target';
 import type { TrafficSnapshot } from '../traffic/traffic-snapshot';
 import { MAX_GAP_MS } from '../traffic/trail';
-import {
-  extendVisits,
-  getCoverageStatus,
-  listEnclosingAirspace,
-  selectWorseCoverage,
-} from './airspace-visits';
+import { extendAirspaceRecord, getCoverageStatus, listEnclosingAirspace } from './airspace-visits';
 import { getRecordedAlertLevel, updateEntry, type HistoryEntry } from './history-entry';
 import { captureTargetState } from './target-state';
 import type { TrackPoint } from './track';
@@ -84,8 +79,7 @@ export function addAirspace({ recording, point, intervalMs }: Sample, data: Airs
   const coverage = getCoverageStatus(data, point.position);
   recording.entry = {
     ...entry,
-    airspaceVisits: extendVisits(entry.airspaceVisits, enclosing, intervalMs),
-    airspaceCoverage: selectWorseCoverage(entry.airspaceCoverage ?? coverage, coverage),
+    ...extendAirspaceRecord(entry, { coverage, enclosing }, intervalMs),
   };
 }
 

@@ -42,13 +42,17 @@ export function computeVerdict(findings: readonly Finding[]): Verdict {
 
   switch (firstFinding?.status) {
     case 'restricted':
-    case 'authorization':
+    case 'authorization': {
+      const { status, explanation, emphasis } = firstFinding;
+      // Conditions matter only for a flight that can take place.
+      const note = status === 'authorization' ? cautionNote : undefined;
       return {
-        status: firstFinding.status,
-        message: firstFinding.explanation,
-        emphasis: firstFinding.emphasis,
-        note: unknownTopics === '' ? cautionNote : gapText,
+        status,
+        message: explanation,
+        emphasis,
+        note: unknownTopics === '' ? note : gapText,
       };
+    }
     case 'unknown':
       return {
         status: 'unknown',

@@ -79,9 +79,9 @@ export function listObservationFields(observation: Observation, units: Units): T
     },
     { label: 'Speed', value: speedKt === null ? null : formatSpeed(speedKt, units) },
     { label: 'Track', value: trackDeg === null ? null : `${formatBearing(trackDeg)} true` },
-    { label: 'Monitored from', value: alertCenter && formatCoordinate(alertCenter) },
+    { label: 'Monitoring point', value: alertCenter && formatCoordinate(alertCenter) },
     {
-      label: 'Distance',
+      label: 'From that point',
       value: alertCenter && position && formatRelativePosition(alertCenter, position, units),
     },
   ];
@@ -115,13 +115,16 @@ export function listSurroundingsFields(
   units: Units,
 ): TargetField[] {
   const airport = surroundings?.nearestAirport ?? null;
+  const trackCoverage = track?.entry.airspaceCoverage;
+  const isTrackCovered = trackCoverage === 'current' || trackCoverage === 'expired';
+  // A lookup after the flight can miss a TFR that the recording has.
+  const showsLookup = track === null || (!isTrackCovered && hasRealData(surroundings?.coverage));
   const airspace = formatAirspace(
     surroundings?.airspaceNames ?? [],
     surroundings?.coverage ?? null,
   );
   return [
-    // A lookup after the flight can miss a TFR that the recording has.
-    { label: 'Airspace', value: hasRealData(track?.entry.airspaceCoverage) ? null : airspace },
+    { label: 'Airspace', value: showsLookup ? airspace : null },
     ...(track ? [createVisitsField(track)] : []),
     {
       label: 'Nearest airport',

@@ -2,7 +2,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinPhrases } from '../../core/descriptions/join-text';
 import { formatFlightPeriod } from '../../core/preflight/flight-plan';
 import { formatShareText } from '../../core/preflight/share-text';
 import { formatCoordinate } from '../../core/units/format-direction';
@@ -76,11 +75,8 @@ function CurrentVerdict() {
   const { result, isPending } = usePreflight();
   if (result === null || isPending) return <PendingVerdictCard />;
   const { plan, site, nowEpochMs } = result.input;
-  const planText = joinPhrases(
-    formatFlightPeriod(plan, nowEpochMs),
-    formatCoordinate(site.position),
-  );
-  return <VerdictCard verdict={result.verdict} planText={planText} />;
+  const planTexts = [formatFlightPeriod(plan, nowEpochMs), formatCoordinate(site.position)];
+  return <VerdictCard verdict={result.verdict} planTexts={planTexts} />;
 }
 
 function PreflightReport() {

@@ -62,7 +62,7 @@ function VerdictMessage({ message, emphasis = '' }: Verdict) {
   );
 }
 
-export function VerdictCard({ verdict, planText }: { verdict: Verdict; planText: string }) {
+export function VerdictCard({ verdict, planTexts }: { verdict: Verdict; planTexts: string[] }) {
   const color = STATUS_COLORS[verdict.status];
   return (
     <VerdictFrame
@@ -77,9 +77,13 @@ export function VerdictCard({ verdict, planText }: { verdict: Verdict; planText:
             {verdict.note}
           </Text>
         )}
-        <Text variant="caption" color="textSecondary">
-          {planText}
-        </Text>
+        <View style={styles.plan}>
+          {planTexts.map((text) => (
+            <Text key={text} variant="caption" color="textSecondary">
+              {text}
+            </Text>
+          ))}
+        </View>
       </View>
     </VerdictFrame>
   );
@@ -102,6 +106,7 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, gap: 8 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
-  footer: { gap: 2 },
+  footer: { gap: 4 },
+  plan: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
   spinner: { width: 26 },
 });

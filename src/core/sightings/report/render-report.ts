@@ -45,9 +45,9 @@ function listMetrics({ observation, surroundings, track }: ReportContent, units:
   const heightLabel = observation.identity ? 'Height' : 'Estimated height';
   return [
     separation && {
-      label: 'Closest',
+      label: 'From monitoring point',
       value: formatDistance(separation.distanceNm, units),
-      unit: 'away',
+      unit: 'at closest',
     },
     height && {
       label: track ? 'Highest' : heightLabel,

@@ -53,7 +53,7 @@ function listSymbols(content: ReportContent, positionLabel: string) {
       label: surroundings?.nearestAirport?.identifier ?? 'Airport',
       position: computeAirportPosition(content),
     },
-    { symbolId: 'center', label: 'Monitored from', position: alertCenter },
+    { symbolId: 'center', label: 'Monitoring point', position: alertCenter },
     { symbolId: 'operator', label: operatorLabel, position: operator?.position },
     { symbolId: 'last', label: 'Last position', position: track?.points.at(-1)?.position },
     { symbolId: 'first', label: 'First position', position: track?.points[0]?.position },
