@@ -87,6 +87,17 @@ describe('saving', () => {
     expect(app.getSavedAlerts().cautionAltFt).toBe(1500);
   });
 
+  it('repeats the inline error in a toast', async () => {
+    const { services } = await renderAlerts();
+
+    await enterText('Ring spacing', '');
+    await pressButton('Save');
+
+    expect(services.dialogs.toasts).toEqual([
+      { message: 'Not saved. Ring spacing is required.', kind: 'error' },
+    ]);
+  });
+
   it('reports a failed write instead of success, and keeps the typed text', async () => {
     const { services } = await renderAlerts();
     services.keyValueStore.setWriteError(new Error('ENOSPC'));

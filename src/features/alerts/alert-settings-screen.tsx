@@ -1,3 +1,4 @@
+import type { FieldErrors } from 'react-hook-form';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { useRuntime, useServices } from '../../providers/app-context';
@@ -13,7 +14,12 @@ import {
 } from '../../ui';
 import { AlertCenterSection } from './alert-center-section';
 import { useAlertForm } from './alert-form';
-import { toAlertFormInput, toAlertSettings, type AlertFormOutput } from './alert-form-values';
+import {
+  toAlertFormInput,
+  toAlertSettings,
+  type AlertFormInput,
+  type AlertFormOutput,
+} from './alert-form-values';
 import { OwnTrafficSection } from './own-traffic-section';
 import { PresetCard } from './preset-card';
 import { SoundSection, TestAlertButton } from './sound-section';
@@ -36,13 +42,20 @@ function SaveButton() {
     dialogs.showToast('Alert settings saved', 'success');
   }
 
-  const submitForm = handleSubmit(saveAlertSettings, () => dialogs.showToast('Not saved', 'error'));
+  /** Repeats the first inline error, which the keyboard can cover. */
+  function reportErrors(errors: FieldErrors<AlertFormInput>): void {
+    const [firstError] = Object.values(errors);
+    dialogs.showToast(`Not saved. ${firstError?.message ?? 'Check the marked fields.'}`, 'error');
+  }
+
+  const submitForm = handleSubmit(saveAlertSettings, reportErrors);
   return <Button label="Save" variant="link" onPress={() => void submitForm()} />;
 }
 
 export function AlertSettingsScreen() {
   const hasTwoColumns = useHasTwoColumns();
-  const hasFooter = useWindowDimensions().height >= MIN_FOOTER_WINDOW_HEIGHT && !hasTwoColumns;
+  const { height, fontScale } = useWindowDimensions();
+  const hasFooter = height >= MIN_FOOTER_WINDOW_HEIGHT * fontScale && !hasTwoColumns;
   return (
     <Screen
       hasBottomInset

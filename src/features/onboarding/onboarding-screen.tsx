@@ -67,7 +67,8 @@ function ContinueButton() {
 
 export function OnboardingScreen() {
   const isLandscape = useLayoutClass() === 'landscape';
-  const radarSize = Math.min(MAX_RADAR_SIZE, useWindowDimensions().height - CONTENT_HEIGHT);
+  const { height, fontScale } = useWindowDimensions();
+  const radarSize = Math.min(MAX_RADAR_SIZE, height - CONTENT_HEIGHT * fontScale);
   const footer = (
     <>
       <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>

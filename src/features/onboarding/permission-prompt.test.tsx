@@ -5,7 +5,7 @@ import { renderApp } from '../../../test/support/render-app';
 import { pressButton } from '../../../test/support/user-actions';
 
 const NOTIFICATIONS_REASON = 'Alerts on the lock screen';
-const MOTION_REASON = 'Reads barometric altitude';
+const MOTION_REASON = 'Altitude from the barometer';
 
 describe('the permission prompt on the Map', () => {
   it('requests notifications only when the user accepts the reason', async () => {

@@ -13,12 +13,12 @@ export const PERMISSION_DESCRIPTIONS: Record<
   PermissionName,
   { icon: LucideIcon; title: string; reason: string }
 > = {
-  location: { icon: MapPin, title: 'Precise location', reason: 'Measures how far traffic is' },
+  location: { icon: MapPin, title: 'Precise location', reason: 'Your distance to traffic' },
   bluetooth: { icon: Bluetooth, title: 'Bluetooth', reason: 'Detects nearby drones' },
   motion: {
     icon: Gauge,
     title: 'Motion',
-    reason: 'Reads barometric altitude',
+    reason: 'Altitude from the barometer',
   },
   notifications: { icon: Bell, title: 'Notifications', reason: 'Alerts on the lock screen' },
 };
