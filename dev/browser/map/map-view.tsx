@@ -79,6 +79,8 @@ export function MapView({
     const map = createMap(containerRef.current, getLatestProps().initialCamera);
     mapRef.current = map;
     map.on('load', () => {
+      // MapLibre ignores its first resize event, which can carry the arrival of the safe area.
+      map.resize();
       addTextures(map);
       setLoadedMap({ map, shapes: createShapeBatcher(map) });
       getLatestProps().onLoad?.();
