@@ -10,7 +10,7 @@ export function WeatherAttribution({ attributions }: Pick<WeatherSnapshot, 'attr
   return (
     <View style={styles.container}>
       <Text variant="caption" color="textSecondary" align="center">
-        Advisory only, not an official briefing. Data from
+        Advisory only, not an official briefing. Data&nbsp;from
       </Text>
       <View style={styles.links}>
         {attributions.map(({ name, url }) => (
