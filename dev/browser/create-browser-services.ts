@@ -11,9 +11,9 @@ import { createMapComponents } from './map/create-map-components';
 import { createAudio } from './stand-ins/audio';
 import { dialogs, notifications } from './stand-ins/dialogs';
 import { createBrowserFiles } from './stand-ins/files';
-import { clipboard, haptics, keyValueStore, speech } from './stand-ins/web-apis';
 import { createPermissions } from './stand-ins/permissions';
 import { sharing } from './stand-ins/sharing';
+import { clipboard, haptics, keyValueStore, speech } from './stand-ins/web-apis';
 
 export function createBrowserServices(
   simulator: Simulator,

@@ -5,11 +5,13 @@ import { registerApp } from '../../src/register-app';
 import type { Runtime } from '../../src/runtime/create-runtime';
 import { storeSampleHistory } from '../fakes/history/sample-history';
 import { createSimulatedInputs } from '../simulator/inputs/simulated-inputs';
+import { SimulatorOverlay } from '../simulator/panel/simulator-overlay';
 import { startPlayback } from '../simulator/playback';
 import { applySettingsOverrides } from '../simulator/settings-overrides';
 import { createSimulatedClock, type SimulatedClock } from '../simulator/simulated-clock';
 import { createSimulator, DEFAULT_SIMULATOR_CONFIG } from '../simulator/simulator';
 import { createBrowserServices } from './create-browser-services';
+import { RecordingPicker } from './host/recording-picker';
 import { imitateFontScale } from './phone-shell/font-scale';
 import { PhoneShell } from './phone-shell/phone-shell';
 import type { PreviewHandle } from './preview-globals';
@@ -68,6 +70,13 @@ export function registerPreviewApp(): void {
     preview.storeSampleHistory = () => storeSampleHistory(runtime);
   }
 
+  // A window too narrow for the host page has no sidebar.
+  const simulatorOverlay = window === window.top && !automation && (
+    <SimulatorOverlay
+      simulator={simulator}
+      extraSources={<RecordingPicker simulator={simulator} />}
+    />
+  );
   let simulationPromise: Promise<void> | undefined;
 
   function PreviewWrapper({ children }: { children: ReactNode }) {
@@ -79,7 +88,12 @@ export function registerPreviewApp(): void {
       simulationPromise ??= startSimulation(runtime);
       void simulationPromise.then(() => setIsStarted(true));
     }, [runtime]);
-    return <PhoneShell>{isStarted && areFontsReady && children}</PhoneShell>;
+    return (
+      <PhoneShell>
+        {isStarted && areFontsReady && children}
+        {simulatorOverlay}
+      </PhoneShell>
+    );
   }
 
   window.preview = preview;

@@ -5,10 +5,11 @@ import { createNativeServices } from '../../src/platform/create-native-services'
 import { useRuntime } from '../../src/providers/app-context';
 import { registerApp } from '../../src/register-app';
 import { createSimulatedInputs } from '../simulator/inputs/simulated-inputs';
+import { Chip } from '../simulator/panel/chip';
+import { SimulatorOverlay } from '../simulator/panel/simulator-overlay';
 import { startPlayback } from '../simulator/playback';
 import { createSimulator } from '../simulator/simulator';
 import { createPhoneServices } from './create-phone-services';
-import { SimulatorOverlay } from './simulator-overlay';
 import { readSimulatorConfig, writeSimulatorConfig } from './stored-simulator-config';
 
 const inputs = createSimulatedInputs();
@@ -28,10 +29,18 @@ function SimulatorWrapper({ children }: { children: ReactNode }) {
     () => startPlayback({ simulator, clock: services.clock, inputs, settings }),
     [settings],
   );
+  const realRadiosChip = (
+    <Chip
+      role="radio"
+      label="Real radios"
+      isChecked={simulator.source.type === 'realRadios'}
+      onPress={() => simulator.restartWithSource({ type: 'realRadios' })}
+    />
+  );
   return (
     <>
       {children}
-      <SimulatorOverlay simulator={simulator} />
+      <SimulatorOverlay simulator={simulator} extraSources={realRadiosChip} />
     </>
   );
 }

@@ -21,7 +21,7 @@ export const DEFAULT_SIMULATOR_CONFIG: SimulatorConfig = {
   faults: [],
 };
 
-interface SimulatorState {
+export interface SimulatorState {
   faults: readonly FaultName[];
   /** Null until the phone's position is known. Playback waits for it. */
   origin: ScenarioOrigin | null;

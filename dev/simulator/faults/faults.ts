@@ -1,5 +1,5 @@
 /** The label of each fault, by the control panel's tab. */
-export const FAULT_GROUPS = {
+const FAULT_GROUPS = {
   Traffic: {
     heartbeatTimeout: 'Heartbeat timeout',
     noReceiver: 'No receiver',
@@ -47,3 +47,10 @@ export const FAULT_LABELS = {
 
 export type FaultName = keyof typeof FAULT_LABELS;
 export const FAULT_NAMES = Object.keys(FAULT_LABELS) as FaultName[];
+
+export type FaultGroup = keyof typeof FAULT_GROUPS;
+export const FAULT_GROUP_NAMES = Object.keys(FAULT_GROUPS) as FaultGroup[];
+
+export function listFaultNames(group: FaultGroup): FaultName[] {
+  return Object.keys(FAULT_GROUPS[group]) as FaultName[];
+}

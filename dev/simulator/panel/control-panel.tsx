@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Card, Text } from '../../../src/ui';
+import { Button, Card, Divider, Text } from '../../../src/ui';
 import { SCENARIO_NAMES, SCENARIOS } from '../scenarios';
-import type { Simulator, TrafficSource } from '../simulator';
+import type { Simulator, SimulatorState, TrafficSource } from '../simulator';
 import { Chip, ChipGroup } from './chip';
 import { FaultsCard } from './faults-card';
 
-interface ControlPanelProps {
+export interface ControlPanelProps {
   simulator: Simulator;
   /** The chips of the sources that only this entry point offers. */
   extraSources: ReactNode;
@@ -26,9 +26,16 @@ function describeSource(source: TrafficSource): string {
   }
 }
 
+function describePlayback(source: TrafficSource, { origin, elapsedMs }: SimulatorState): string {
+  if (origin === null) return 'Waiting for this phone’s position.';
+  return elapsedMs === 0 ? 'Traffic starts when onboarding is complete.' : describeSource(source);
+}
+
 function PlaybackStatus({ simulator }: { simulator: Simulator }) {
   const elapsedS = useStore(simulator.state, ({ elapsedMs }) => Math.floor(elapsedMs / 1000));
-  const hasOrigin = useStore(simulator.state, ({ origin }) => origin !== null);
+  const description = useStore(simulator.state, (state) =>
+    describePlayback(simulator.source, state),
+  );
   return (
     <View>
       <View style={styles.statusRow}>
@@ -43,7 +50,7 @@ function PlaybackStatus({ simulator }: { simulator: Simulator }) {
         />
       </View>
       <Text variant="caption" color="textSecondary">
-        {hasOrigin ? describeSource(simulator.source) : 'Waiting for this phone’s position.'}
+        {description}
       </Text>
     </View>
   );
@@ -69,6 +76,7 @@ export function ControlPanel({ simulator, extraSources }: ControlPanelProps) {
           ))}
           {extraSources}
         </ChipGroup>
+        <Divider />
         <PlaybackStatus simulator={simulator} />
       </Card>
       <FaultsCard simulator={simulator} />

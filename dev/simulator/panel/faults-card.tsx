@@ -2,16 +2,22 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Card, SegmentedControl, Text } from '../../../src/ui';
-import { FAULT_GROUPS, FAULT_LABELS, FAULT_NAMES, type FaultName } from '../faults/faults';
+import {
+  FAULT_GROUP_NAMES,
+  FAULT_LABELS,
+  listFaultNames,
+  type FaultGroup,
+  type FaultName,
+} from '../faults/faults';
 import type { Simulator } from '../simulator';
 import { Chip, ChipGroup } from './chip';
 
 export function FaultsCard({ simulator }: { simulator: Simulator }) {
   const activeFaults = useStore(simulator.state, (state) => state.faults);
-  const [selectedGroup, setSelectedGroup] = useState<object>(FAULT_GROUPS.Traffic);
-  const groupOptions = Object.entries(FAULT_GROUPS).map(([title, group]) => {
-    const activeCount = activeFaults.filter((name) => name in group).length;
-    return { value: group, label: activeCount === 0 ? title : `${title} ${activeCount}` };
+  const [selectedGroup, setSelectedGroup] = useState<FaultGroup>('Traffic');
+  const groupOptions = FAULT_GROUP_NAMES.map((group) => {
+    const activeCount = listFaultNames(group).filter((name) => activeFaults.includes(name)).length;
+    return { value: group, label: activeCount === 0 ? group : `${group} (${activeCount})` };
   });
 
   function toggleFault(name: FaultName): void {
@@ -33,7 +39,7 @@ export function FaultsCard({ simulator }: { simulator: Simulator }) {
         onChange={setSelectedGroup}
       />
       <ChipGroup>
-        {FAULT_NAMES.filter((name) => name in selectedGroup).map((name) => (
+        {listFaultNames(selectedGroup).map((name) => (
           <Chip
             key={name}
             role="checkbox"

@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Button, FloatingCard, IconButton, Screen, ScreenScrollView, Text } from '../../src/ui';
-import { Chip } from '../simulator/panel/chip';
-import { ControlPanel } from '../simulator/panel/control-panel';
-import type { Simulator } from '../simulator/simulator';
+import { Button, FloatingCard, IconButton, Screen, ScreenScrollView, Text } from '../../../src/ui';
+import { ControlPanel, type ControlPanelProps } from './control-panel';
 
 /** A tab at the left edge of every screen, which opens the control panel. */
-export function SimulatorOverlay({ simulator }: { simulator: Simulator }) {
+export function SimulatorOverlay(props: ControlPanelProps) {
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
   const header = (
@@ -19,14 +17,6 @@ export function SimulatorOverlay({ simulator }: { simulator: Simulator }) {
       </Text>
       <Button label="Done" variant="link" onPress={closePanel} />
     </View>
-  );
-  const realRadiosChip = (
-    <Chip
-      role="radio"
-      label="Real radios"
-      isChecked={simulator.source.type === 'realRadios'}
-      onPress={() => simulator.restartWithSource({ type: 'realRadios' })}
-    />
   );
   return (
     <>
@@ -46,7 +36,7 @@ export function SimulatorOverlay({ simulator }: { simulator: Simulator }) {
         <SafeAreaProvider>
           <Screen header={header} hasBottomInset>
             <ScreenScrollView>
-              <ControlPanel simulator={simulator} extraSources={realRadiosChip} />
+              <ControlPanel {...props} />
             </ScreenScrollView>
           </Screen>
         </SafeAreaProvider>
