@@ -74,8 +74,8 @@ function computeNoteSample(definition: ToneSetDefinition, note: Note, timeS: num
   const elapsedS = timeS - note.startS;
   if (elapsedS < 0 || elapsedS >= note.durationS) return 0;
 
-  const sweepHzPerS = (note.endHz - note.startHz) / note.durationS;
-  const phaseRad = 2 * Math.PI * (note.startHz * elapsedS + (sweepHzPerS * elapsedS ** 2) / 2);
+  const chirpRateHzPerS = (note.endHz - note.startHz) / note.durationS;
+  const phaseRad = 2 * Math.PI * (note.startHz * elapsedS + (chirpRateHzPerS * elapsedS ** 2) / 2);
   const fadeGain = Math.min(1, elapsedS / FADE_S, (note.durationS - elapsedS) / FADE_S);
   const waveform = definition.harmonicAmplitudes.reduce(
     (sum, amplitude, index) => sum + amplitude * Math.sin((index + 1) * phaseRad),

@@ -35,7 +35,11 @@ async function exportPreview(outputDirectory: string): Promise<void> {
 /** Builds the preview with fake sources, and serves it on a free loopback port. */
 export async function startPreviewServer(): Promise<PreviewServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'drone-airspace-preview-'));
-  await exportPreview(outputDirectory);
+  const deleteOutput = () => rm(outputDirectory, { recursive: true, force: true });
+  await exportPreview(outputDirectory).catch(async (error: unknown) => {
+    await deleteOutput();
+    throw error;
+  });
 
   const config = {
     public: outputDirectory,
@@ -48,7 +52,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     async close() {
       server.close().closeAllConnections();
-      await rm(outputDirectory, { recursive: true });
+      await deleteOutput();
     },
   };
 }

@@ -8,7 +8,7 @@ import { getErrorMessage, runCommand } from '../../scripts/command';
 import type { ThemeName } from '../../src/core/settings/settings';
 import { launchChromium } from '../automation/launch-chromium';
 import { findAccessibilityProblems } from '../automation/page-problems';
-import { openPreviewPage } from '../automation/preview-page';
+import { openPreviewPage, type PreviewPage } from '../automation/preview-page';
 import { startPreviewServer } from '../automation/preview-server';
 import { parseOptions, type VariantName } from './parse-options';
 import type { ScreenshotState } from './screenshot-state';
@@ -38,7 +38,14 @@ async function loadStates(namePattern: RegExp): Promise<ScreenshotState[]> {
   return matchingStates;
 }
 
-/** Returns the problems that the page had. A failed interaction still leaves an image. */
+async function enterState({ interact }: ScreenshotState, preview: PreviewPage): Promise<void> {
+  await preview.waitUntilSettled();
+  if (interact === undefined) return;
+  await interact(preview);
+  await preview.waitUntilSettled();
+}
+
+/** Returns the problems that the page had. A failed interaction or wait still leaves an image. */
 async function captureState(browser: Browser, previewUrl: string, capture: Capture) {
   const { state, themeName, variantName } = capture;
   const preview = await openPreviewPage(browser, previewUrl, {
@@ -49,13 +56,9 @@ async function captureState(browser: Browser, previewUrl: string, capture: Captu
   });
   const { page, problems } = preview;
   try {
-    await preview.waitUntilSettled();
-    if (state.interact) {
-      await state
-        .interact(preview)
-        .catch((error: unknown) => problems.push(getErrorMessage(error)));
-      await preview.waitUntilSettled();
-    }
+    await enterState(state, preview).catch((error: unknown) =>
+      problems.push(getErrorMessage(error)),
+    );
     await page.screenshot({ path: capture.outputPath, animations: 'disabled' });
     if (capture.isAxeEnabled) problems.push(...(await findAccessibilityProblems(page)));
     return problems;

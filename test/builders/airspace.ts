@@ -1,5 +1,6 @@
 import type { CellFeatures, TfrFeature } from '@drone-airspace/contract';
 
+import { buildCompleteCatalog } from '../../dev/fakes/airspace/fake-airspace-source';
 import { addFeaturesToCells } from '../../dev/fakes/airspace/feature-builders';
 import { DEFAULT_CENTER } from '../../dev/simulator/encoders';
 import { DEFAULT_EPOCH_MS } from '../../dev/simulator/simulated-clock';
@@ -9,7 +10,6 @@ import type { AirspaceCatalog } from '../../src/core/airspace/coverage';
 import type { SceneOptions } from '../../src/core/airspace/scene/map-scene';
 import { createTfrIndex } from '../../src/core/airspace/volume';
 import type { MapCamera } from '../../src/core/geo/coordinate';
-import { buildCompleteCatalog } from '../../dev/fakes/airspace/fake-airspace-source';
 
 /** Covers the Bay Area with every dataset, in cycle 2613. */
 export function buildCatalog(overrides: Partial<AirspaceCatalog> = {}): AirspaceCatalog {

@@ -1,5 +1,5 @@
 import type { CellFeatures, TfrFeature } from '@drone-airspace/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAirspace, buildCircle } from '../../dev/fakes/airspace/feature-builders';
 import { DEFAULT_CENTER } from '../../dev/simulator/encoders';
@@ -7,6 +7,7 @@ import type { Coordinate } from '../../src/core/geo/coordinate';
 import { createRuntime } from '../../src/runtime/create-runtime';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
 import { renderApp } from './render-app';
+import { fireAndSettle } from './user-actions';
 
 interface StoredData extends Partial<CellFeatures> {
   tfrs?: TfrFeature[];
@@ -40,8 +41,5 @@ export async function renderLocatedApp(services?: FakeServices, initialUrl?: str
 }
 
 export function pressMap(position: Coordinate): Promise<void> {
-  return act(() => {
-    fireEvent.press(screen.getByTestId('map-view'), position);
-    return Promise.resolve();
-  });
+  return fireAndSettle(screen.getByTestId('map-view'), 'press', position);
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 type Element = Parameters<typeof fireEvent>[0];
 
 /** Fires an event, then waits for the promises that its handler starts. */
-async function fireAndSettle(
+export async function fireAndSettle(
   element: Element,
   eventName: string,
   ...args: unknown[]

@@ -6,7 +6,7 @@ import type {
   UdpListener,
   UdpSocketHandlers,
 } from '../../../src/services/sensors';
-import { createEmitter, createStateEmitter } from './emitter';
+import { combineSubscriptions, createEmitter, createStateEmitter } from './emitter';
 
 const RECEIVER_ADDRESS = '192.168.10.1';
 
@@ -21,14 +21,11 @@ export function createSimulatedRemoteIdScanner(): SimulatedRemoteIdScanner {
   const advertisements = createEmitter<RemoteIdAdvertisement>();
   const scannerState = createStateEmitter<ScannerState>('scanning');
   return {
-    startScan({ onAdvertisement, onStateChange }) {
-      const unsubscribeAdvertisements = advertisements.subscribe(onAdvertisement);
-      const unsubscribeState = scannerState.subscribe(onStateChange);
-      return () => {
-        unsubscribeAdvertisements();
-        unsubscribeState();
-      };
-    },
+    startScan: ({ onAdvertisement, onStateChange }) =>
+      combineSubscriptions(
+        advertisements.subscribe(onAdvertisement),
+        scannerState.subscribe(onStateChange),
+      ),
     emitAdvertisement(advertisement) {
       if (scannerState.getValue() === 'scanning') advertisements.emit(advertisement);
     },
