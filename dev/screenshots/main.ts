@@ -16,11 +16,11 @@ import type { ScreenshotState } from './screenshot-state';
 const STATES_DIRECTORY = path.join(__dirname, 'states');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
+/** The images of one page load. Switching the theme is much quicker than loading again. */
 interface Capture {
   state: ScreenshotState;
-  themeName: ThemeName;
   variantName: VariantName;
-  outputPath: string;
+  themeNames: readonly ThemeName[];
   isAxeEnabled: boolean;
 }
 
@@ -45,13 +45,20 @@ async function enterState({ interact }: ScreenshotState, preview: PreviewPage): 
   await preview.waitUntilSettled();
 }
 
+async function setTheme({ page, waitUntilSettled }: PreviewPage, theme: ThemeName): Promise<void> {
+  await page.evaluate((change) => window.preview?.runtime?.settings.updateSettings(change), {
+    theme,
+  });
+  await waitUntilSettled();
+}
+
 /** Returns the problems that the page had. A failed interaction or wait still leaves an image. */
 async function captureState(browser: Browser, previewUrl: string, capture: Capture) {
-  const { state, themeName, variantName } = capture;
+  const { state, themeNames, variantName } = capture;
   const preview = await openPreviewPage(browser, previewUrl, {
     ...state,
     ...(variantName === 'large-text' ? { fontScale: 2 } : { device: variantName }),
-    settings: { ...state.settings, theme: themeName },
+    settings: { ...state.settings, theme: themeNames[0] },
     pixelRatio: variantName === 'tablet' ? 1.5 : 2,
   });
   const { page, problems } = preview;
@@ -59,8 +66,16 @@ async function captureState(browser: Browser, previewUrl: string, capture: Captu
     await enterState(state, preview).catch((error: unknown) =>
       problems.push(getErrorMessage(error)),
     );
-    await page.screenshot({ path: capture.outputPath, animations: 'disabled' });
-    if (capture.isAxeEnabled) problems.push(...(await findAccessibilityProblems(page)));
+    for (const themeName of themeNames) {
+      if (themeName !== themeNames[0]) await setTheme(preview, themeName);
+      const outputPath = path.join(
+        OUTPUT_DIRECTORY,
+        `${state.name}.${variantName}.${themeName}.png`,
+      );
+      await page.screenshot({ path: outputPath, animations: 'disabled' });
+      console.log(outputPath);
+      if (capture.isAxeEnabled) problems.push(...(await findAccessibilityProblems(page)));
+    }
     return problems;
   } finally {
     await page.close();
@@ -72,15 +87,14 @@ async function captureAll(captures: Capture[], previewUrl: string): Promise<void
   let failureCount = 0;
   for (const capture of captures) {
     const problems = await captureState(browser, previewUrl, capture).catch((error: unknown) => [
-      `Not captured: ${getErrorMessage(error)}`,
+      `${capture.state.name} was not captured: ${getErrorMessage(error)}`,
     ]);
-    console.log(capture.outputPath);
     for (const problem of new Set(problems)) console.log(`  ${problem}`);
     if (problems.length > 0) failureCount += 1;
   }
   await browser.close();
   if (failureCount > 0) {
-    throw new Error(`${failureCount} of ${captures.length} screenshots had problems`);
+    throw new Error(`${failureCount} of ${captures.length} pages had problems`);
   }
 }
 
@@ -88,15 +102,12 @@ runCommand(async () => {
   const options = parseOptions(process.argv.slice(2));
   const states = await loadStates(options.namePattern);
   const captures = states.flatMap((state) =>
-    options.variantNames.flatMap((variantName) =>
-      options.themeNames.map((themeName) => ({
-        state,
-        themeName,
-        variantName,
-        outputPath: path.join(OUTPUT_DIRECTORY, `${state.name}.${variantName}.${themeName}.png`),
-        isAxeEnabled: options.isAxeEnabled,
-      })),
-    ),
+    options.variantNames.map((variantName) => ({
+      state,
+      variantName,
+      themeNames: options.themeNames,
+      isAxeEnabled: options.isAxeEnabled,
+    })),
   );
 
   if (options.previewUrl !== undefined) return captureAll(captures, options.previewUrl);
