@@ -3,12 +3,16 @@ import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useSettings } from '../../../src/providers/use-runtime-state';
 import { Button, FloatingCard, IconButton, Screen, ScreenScrollView, Text } from '../../../src/ui';
 import { ControlPanel, type ControlPanelProps } from './control-panel';
 
-/** A tab at the left edge of every screen, which opens the control panel. */
+/** A tab at the left edge of every screen after onboarding, which opens the control panel. */
 export function SimulatorOverlay(props: ControlPanelProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const hasCompletedOnboarding = useSettings((settings) => settings.hasCompletedOnboarding);
+  if (!hasCompletedOnboarding) return null;
+
   const closePanel = () => setIsOpen(false);
   const header = (
     <View style={styles.header}>
