@@ -18,6 +18,7 @@ function emitWifiState({ isInternetReachable = false, ...details }) {
 let listener;
 
 beforeEach(() => {
+  jest.useFakeTimers();
   listener = jest.fn();
   createConnectivity().watchConnectivity(listener);
 });
@@ -25,11 +26,30 @@ beforeEach(() => {
 it.each([
   [true, true],
   [false, false],
-  [null, false],
-])('reports connected Wi-Fi with reachability %s as %s', (isInternetReachable, expected) => {
-  emitWifiState({ isInternetReachable });
+  [null, true],
+])(
+  'reports connected Wi-Fi with a first reachability of %s as %s',
+  (isInternetReachable, expected) => {
+    emitWifiState({ isInternetReachable });
 
-  expect(listener).toHaveBeenCalledWith({ isInternetReachable: expected });
+    expect(listener).toHaveBeenCalledWith({ isInternetReachable: expected });
+  },
+);
+
+it('reports no internet when the first probe is still pending after 2 s', () => {
+  emitWifiState({ isInternetReachable: null });
+
+  jest.advanceTimersByTime(2000);
+
+  expect(listener).toHaveBeenLastCalledWith({ isInternetReachable: false });
+});
+
+it('stays offline during a probe that follows a failed one', () => {
+  emitWifiState({ isInternetReachable: false });
+
+  emitWifiState({ isInternetReachable: null });
+
+  expect(listener.mock.calls).toEqual([[{ isInternetReachable: false }]]);
 });
 
 it('reports a change from one network without internet to another', () => {
