@@ -83,6 +83,12 @@ const dragHighestZoom = dragPointer(
   { x: 60, y: 0 },
 );
 
+const panMap = dragPointer(
+  (page) => page.getByLabel('Area size'),
+  { x: -60, y: 90 },
+  { x: 70, y: 110 },
+);
+
 const clearName: Step = ({ page }) => page.getByRole('textbox', { name: 'Area name' }).fill('');
 
 function createState(name: string, steps: Step[], options?: Partial<ScreenshotState>) {
@@ -139,6 +145,12 @@ export const states: ScreenshotState[] = [
   ]),
   createState('add', [], ADD_AREA),
   createState('add-resized', [dragCorner, dragHighestZoom], ADD_AREA),
+  createState('add-second-area', [
+    addArea(SOUTH_BAY),
+    pressButton('Add area'),
+    panMap,
+    advanceSeconds(1),
+  ]),
   createState('add-partial-coverage', [], {
     ...ADD_AREA,
     settings: { alerts: { fixedSite: SITE_AT_COVERAGE_EDGE } },
@@ -146,8 +158,13 @@ export const states: ScreenshotState[] = [
   createState('add-no-space', [], { ...ADD_AREA, faults: ['storageFull'] }),
   createState('add-no-name', [clearName, pressButton('Download')], ADD_AREA),
   createState('add-no-internet', [], { ...ADD_AREA, faults: ['offline'] }),
+  createState('add-radar-fallback', [advanceSeconds(7), panMap, dragCorner], {
+    ...ADD_AREA,
+    faults: ['offline', 'mapNotLoading'],
+  }),
   createState('add-too-large', [], { ...ADD_AREA, permissions: { location: 'denied' } }),
   createState('map-tiles', [addArea(AIRFIELD), setFault('offline')], MAP),
+  createState('preflight', [addArea(AIRFIELD), setFault('offline')], { route: '/preflight' }),
   createState('map-grid', [], { ...MAP, faults: ['offline'] }),
   createState('map-topo-empty', [], { ...MAP, settings: { mapStyle: 'topo' } }),
 ];

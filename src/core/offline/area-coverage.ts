@@ -27,6 +27,10 @@ export function interpolatePosition(
   };
 }
 
+export function getAreaCenter(bbox: BoundingBox): Coordinate {
+  return interpolatePosition(bbox, 0.5, 0.5);
+}
+
 /** Samples a grid of positions, including the corners. */
 export function computeAirspaceCoverage(catalog: Catalog, bbox: BoundingBox): CoverageLevel {
   const missingCounts = SAMPLE_FRACTIONS.flatMap((eastFraction) =>
@@ -41,6 +45,6 @@ export function computeAirspaceCoverage(catalog: Catalog, bbox: BoundingBox): Co
 
 /** Returns the package whose existence shows that the map source covers the area's center. */
 export function getProbePackage({ bbox, maxZoom }: AreaExtent): TilePackage {
-  const { lat, lon } = interpolatePosition(bbox, 0.5, 0.5);
+  const { lat, lon } = getAreaCenter(bbox);
   return getTilePackage(lat, lon, Math.min(PROBE_ZOOM, maxZoom));
 }

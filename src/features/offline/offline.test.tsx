@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildAreaRequest } from '../../../test/builders/offline';
+import { addDownloadLatency, buildAreaRequest } from '../../../test/builders/offline';
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
 import { renderLocatedApp } from '../../../test/support/render-airspace';
 import { renderApp } from '../../../test/support/render-app';
@@ -72,6 +72,15 @@ describe('the list', () => {
     await pressButton('Delete South Bay');
 
     expect(screen.getByText('South Bay')).toBeOnTheScreen();
+  });
+
+  it('cancels a running download', async () => {
+    const services = addDownloadLatency(createFakeServices());
+    await addArea(await renderApp({ initialUrl: LIST_URL, services }));
+
+    await pressButton('Cancel the download of South Bay');
+
+    expect(screen.getByText('No offline areas yet')).toBeOnTheScreen();
   });
 
   it('names full storage as the reason of a failure, and resumes once there is space', async () => {
@@ -153,6 +162,52 @@ describe('Add area', () => {
     ]);
   });
 
+  it('names the area after the airport nearest to its center', async () => {
+    await moveMap(await renderAddArea(), { lat: 37.45, lon: -122.5 }, 11);
+
+    expect(screen.getByLabelText('Area name')).toHaveDisplayValue('Half Moon Bay');
+  });
+
+  it('keeps a typed name when the map moves', async () => {
+    const app = await renderAddArea();
+    await enterText('Area name', 'Bair Island');
+
+    await moveMap(app, { lat: 37.45, lon: -122.5 }, 11);
+
+    expect(screen.getByLabelText('Area name')).toHaveDisplayValue('Bair Island');
+  });
+
+  it('leaves without a question when the name is still the suggested one', async () => {
+    const app = await renderAddArea();
+    await moveMap(app, { lat: 37.45, lon: -122.5 }, 11);
+
+    await pressButton('Back');
+
+    expect(app.services.dialogs.confirmations).toEqual([]);
+  });
+
+  it('outlines an area that is downloaded already', async () => {
+    await addArea(await renderAddArea());
+
+    expect(screen.getByTestId('map-polygon').props.coordinates).toContainEqual({
+      lat: 37.48,
+      lon: -122.2,
+    });
+  });
+
+  it('queues an area that is selected on the Radar fallback', async () => {
+    const services = createFakeServices();
+    services.connectivity.setInternetReachable(false);
+    services.map.preventLoading();
+    const app = await renderAddArea(services);
+    await app.advanceTime(6000);
+    expect(screen.getByText('Radar until the map loads')).toBeOnTheScreen();
+
+    await pressButton('Download');
+
+    expect(screen.getByText('Waiting for internet')).toBeOnTheScreen();
+  });
+
   it('requires a name', async () => {
     await renderAddArea();
 
@@ -173,7 +228,7 @@ describe('Add area', () => {
     expect(app.getPathname()).toBe('/add-area');
   });
 
-  it('refuses a place without tiles and airspace', async () => {
+  it('refuses a region without tiles and airspace', async () => {
     await moveMap(await renderAddArea(), { lat: 48.85, lon: 2.35 });
 
     expect(screen.getByText(/^No topo map or airspace data here/)).toBeOnTheScreen();

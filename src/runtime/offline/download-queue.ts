@@ -57,6 +57,7 @@ export function startDownloadQueue(options: DownloadQueueOptions) {
 
   return {
     getActor: (id: string) => actorsById.get(id),
+    retryDownloads,
 
     addArea(area: OfflineArea): void {
       if (isStopped) return;

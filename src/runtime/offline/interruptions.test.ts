@@ -143,6 +143,43 @@ describe('a download', () => {
   });
 });
 
+describe('an update of two airspace cells', () => {
+  const CELL_POSITIONS = [DEFAULT_CENTER, { lat: 37.6, lon: -121.7 }];
+
+  function publishAirspace({ airspaceSource }, name) {
+    const airspace = CELL_POSITIONS.map((center) =>
+      buildAirspace(buildCircle(center, 3), { name }),
+    );
+    airspaceSource.publishFeatures({ airspace });
+  }
+
+  async function runUpdate(interruption, stepIndex) {
+    const device = await createDevice();
+    publishAirspace(device.services, 'Old');
+    await device.runAction(() => device.app.addArea(OVERLAPPING_REQUEST));
+    publishAirspace(device.services, 'New');
+    const updateArea = async () => device.app.updateArea(device.app.listAreas()[0].id);
+    return { ...device, stepCount: await device.runAction(updateArea, interruption, stepIndex) };
+  }
+
+  it.each(['kill', 'error'])(
+    'leaves one readable version of each cell after an interruption (%s) at any step',
+    async (interruption) => {
+      for (const stepIndex of await listStepIndices(runUpdate)) {
+        const device = await runUpdate(interruption, stepIndex);
+        device.services.airspaceSource.setFailure('unreachable');
+
+        const { airspace } = await device.relaunchApp();
+
+        const reports = await Promise.all(CELL_POSITIONS.map(airspace.queryPoint));
+        const names = reports.flatMap(({ volumes }) => volumes.map((item) => item.properties.name));
+        const expectedName = expect.stringMatching(/^(Old|New)$/);
+        expect({ stepIndex, names }).toEqual({ stepIndex, names: [expectedName, expectedName] });
+      }
+    },
+  );
+});
+
 describe('a deletion', () => {
   it('leaves exactly the overlapping area after a kill at any step', async () => {
     for (const stepIndex of await listStepIndices(runDeletion)) {

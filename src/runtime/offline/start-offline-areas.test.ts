@@ -131,6 +131,16 @@ describe('a new area', () => {
     expect(getArea().status).toBe('ready');
   });
 
+  it('resumes at once at the next launch after a lost connection', async () => {
+    services.tileSource.setFailure('unreachable');
+    await addArea();
+    services.tileSource.setFailure(null);
+
+    await relaunchApp();
+
+    expect(getArea().status).toBe('ready');
+  });
+
   it('fails before it takes the last 50 MB of storage', async () => {
     services.files.setCapacityBytes(50_000_000);
 

@@ -63,6 +63,7 @@ export function startOfflineAreas(options: OfflineAreasOptions): OfflineAreas {
     // What cannot be recovered now is recovered by the next download, deletion or launch.
     areaData.recoverData().then(repairAreas, () => undefined);
     for (const area of areas) queue.addArea(area);
+    queue.retryDownloads();
   }
 
   function repairAreas(): void {

@@ -85,16 +85,16 @@ export function createTileFiles({ tileSource, files }: Pick<Services, 'tileSourc
 
     deleteStagedFiles: () => files.deletePath(STAGING_DIRECTORY),
 
-    /** Deletes whole directories, and single tiles only where `keptPackages` share a directory. */
+    /** Deletes whole directories, and single tiles only in those that `retainedPackages` share. */
     async deletePackages(
       tilePackages: readonly TilePackage[],
-      keptPackages: readonly TilePackage[],
+      retainedPackages: readonly TilePackage[],
     ): Promise<void> {
-      const keptColumnKeys = new Set(keptPackages.map(getColumnKey));
+      const retainedColumnKeys = new Set(retainedPackages.map(getColumnKey));
       const deletedColumnKeys = new Set<string>();
       for (const tilePackage of tilePackages) {
         const columnKey = getColumnKey(tilePackage);
-        if (keptColumnKeys.has(columnKey)) {
+        if (retainedColumnKeys.has(columnKey)) {
           const tilePaths = listPackageTiles(tilePackage).map(getTilePath);
           await Promise.all(tilePaths.map((path) => files.deletePath(path)));
         } else if (!deletedColumnKeys.has(columnKey)) {

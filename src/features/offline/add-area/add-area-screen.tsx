@@ -10,6 +10,7 @@ import { useRuntime } from '../../../providers/app-context';
 import { useTraffic } from '../../../providers/use-runtime-state';
 import { BackHeader, FloatingCard, IconButton, RADIUS, SCREEN_MARGIN } from '../../../ui';
 import { AreaForm } from './area-form';
+import { DownloadedAreasLayer } from './downloaded-areas-layer';
 import { SelectionFrame } from './selection-frame';
 import { useAddAreaLayout, type AddAreaLayout } from './use-add-area-layout';
 import {
@@ -84,13 +85,14 @@ export function AddAreaScreen() {
   );
   return (
     <BaseMap
-      // Topo and Radar show nothing of a place that is not downloaded yet.
+      // Topo and Radar show nothing of a region that is not downloaded yet.
       mapStyle="standard"
       initialCamera={initialSelection.camera}
       attributionInset={layout.sidePanelWidth === null ? layout.maxPanelHeight : 0}
       onPress={() => Keyboard.dismiss()}
       overlay={<AreaEditor initialFrame={initialSelection.frame} layout={layout} />}
     >
+      <DownloadedAreasLayer />
       <OwnshipLayer />
     </BaseMap>
   );

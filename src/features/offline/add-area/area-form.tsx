@@ -1,10 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import Download from 'lucide-react-native/icons/download';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { areaNameSchema, suggestAreaName } from '../../../core/offline/area-name';
+import { areaNameSchema } from '../../../core/offline/area-name';
 import type { AreaSelection } from '../../../core/offline/area-selection';
 import { useRuntime } from '../../../providers/app-context';
 import { useDiscardPrompt } from '../../../providers/use-discard-prompt';
@@ -12,6 +12,7 @@ import { Button, InlineMessage, navigateBack, SCREEN_MARGIN } from '../../../ui'
 import { SizeSummary } from '../size-summary';
 import { NameField, ZoomField, type ZoomRange } from './area-fields';
 import { useDownloadPreview } from './use-download-preview';
+import { useSuggestedName } from './use-suggested-name';
 
 const DEFAULT_ZOOM_RANGE: ZoomRange = [8, 13];
 
@@ -22,17 +23,29 @@ interface AreaFormProps {
 }
 
 export function AreaForm({ selection, isCompact }: AreaFormProps) {
-  const { list, addArea } = useRuntime().offlineAreas;
+  const { addArea } = useRuntime().offlineAreas;
   const [zoomRange, setZoomRange] = useState(DEFAULT_ZOOM_RANGE);
   const extent = { bbox: selection.bbox, minZoom: zoomRange[0], maxZoom: zoomRange[1] };
   const { notice, ...sizes } = useDownloadPreview(extent, selection.isTooLarge);
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { name: suggestAreaName(list.getState().areas.map(({ name }) => name)) },
+  const suggestedName = useSuggestedName(selection.bbox);
+  const { control, formState, handleSubmit, resetField, setError } = useForm({
+    defaultValues: { name: suggestedName },
     resolver: yupResolver(areaNameSchema),
   });
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
   const saveError = errors.root?.message;
   useDiscardPrompt(isDirty && !isSubmitSuccessful, 'This area will not be downloaded.');
+
+  useEffect(() => {
+    if (!isDirty) resetField('name', { defaultValue: suggestedName });
+  }, [isDirty, resetField, suggestedName]);
+
+  // With large text the notice is out of view, and it explains a disabled or failed Download.
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (notice.kind !== 'info' || saveError)
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+  }, [notice.kind, saveError]);
 
   // Leaves only after the render that lifts the discard prompt.
   useEffect(() => {
@@ -48,6 +61,7 @@ export function AreaForm({ selection, isCompact }: AreaFormProps) {
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
         alwaysBounceVertical={false}
         persistentScrollbar
         keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ import {
   type Point,
   type Rect,
 } from '../../../core/geo/screen-geometry';
-import { interpolatePosition } from '../../../core/offline/area-coverage';
+import { getAreaCenter } from '../../../core/offline/area-coverage';
 import {
   CENTERED_VIEW,
   computeSelection,
@@ -76,10 +76,10 @@ export function useAreaSelection(initialFrame: Rect, freeArea: Rect) {
     moveCamera(fit.camera, 0);
   }
 
-  const keepFrameVisible = useEffectEvent(() => {
+  const refitHiddenFrame = useEffectEvent(() => {
     if (!containsRect(freeArea, frame)) selectBounds(selection.bbox);
   });
-  useEffect(() => clock.startTimeout(() => keepFrameVisible(), REFIT_DELAY_MS), [clock, freeArea]);
+  useEffect(() => clock.startTimeout(() => refitHiddenFrame(), REFIT_DELAY_MS), [clock, freeArea]);
 
   return {
     frame,
@@ -93,7 +93,7 @@ export function useAreaSelection(initialFrame: Rect, freeArea: Rect) {
     },
     /** Zooms the map around the frame's center. Zooming out selects more ground. */
     changeZoom: (zoomChange: number) => {
-      const center = interpolatePosition(selection.bbox, 0.5, 0.5);
+      const center = getAreaCenter(selection.bbox);
       const zoomedCamera = { ...camera, center, zoom: camera.zoom + zoomChange };
       moveCamera(centerCameraInArea(zoomedCamera, CENTERED_VIEW, frame), 0);
     },

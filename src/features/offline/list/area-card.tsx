@@ -97,7 +97,6 @@ export const AreaCard = memo(function AreaCard({ area, isEditing }: AreaCardProp
   const isNarrow = useIsNarrowWindow();
   const warningTint = useTint('warning');
   const gaps = area.contents && describeGaps(area.contents);
-  const hasStopped = area.status === 'paused' || area.status === 'failed';
   return (
     <SwipeToDelete onDelete={requestDeletion}>
       <Card style={styles.card}>
@@ -117,7 +116,7 @@ export const AreaCard = memo(function AreaCard({ area, isEditing }: AreaCardProp
           )}
         </View>
         {gaps !== null && <RowMessage kind="caution" message={gaps} />}
-        {hasStopped && <NextStep area={area} onCancel={requestCancellation} />}
+        {area.status !== 'ready' && <NextStep area={area} onCancel={requestCancellation} />}
       </Card>
     </SwipeToDelete>
   );

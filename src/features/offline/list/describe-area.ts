@@ -34,7 +34,9 @@ function formatDate(date: number | string, nowEpochMs: number): string {
 }
 
 function formatStoredShare({ storedBytes, totalBytes }: DownloadProgress): string {
-  return `${formatSize(storedBytes).replace(' MB', '')} of ${formatSize(totalBytes)}`;
+  const storedText = formatSize(storedBytes);
+  const totalText = formatSize(totalBytes);
+  return `${totalText.endsWith(' MB') ? storedText.replace(' MB', '') : storedText} of ${totalText}`;
 }
 
 function formatRemainingTime({ remainingMs }: DownloadProgress): string | null {
@@ -65,14 +67,17 @@ export function describeArea(area: OfflineArea, nowEpochMs: number, isOnline: bo
   if (status === 'downloading') return [{ text: joinText([text, formatRemainingTime(progress)]) }];
   if (status === 'paused') return [{ text }, { text: 'Paused' }];
   if (failure) return [{ text }, { text: FAILURE_TEXTS[failure].reason, color: 'warning' }];
-  return [{ text }, { text: isOnline ? 'Next in line' : 'Waiting for internet' }];
+  return [{ text }, { text: isOnline ? 'Waiting for another area' : 'Waiting for internet' }];
 }
 
-/** Says what happens next with a download that has stopped. */
-export function describeNextStep({ failure, contents }: OfflineArea): string {
-  const keptData = contents && `Cycle ${contents.airspaceCycle.id} stays in use for now.`;
-  if (failure !== null) return joinText([FAILURE_TEXTS[failure].hint, keptData], ' ');
-  return keptData ?? 'It will continue where it stopped.';
+/** Says what happens next with an incomplete download. */
+export function describeNextStep({ status, failure, contents }: OfflineArea): string {
+  // iOS suspends the download together with the app.
+  if (status === 'downloading') return 'Keep the app open until it finishes.';
+  if (status === 'queued') return 'Starts by itself.';
+  const retainedCycleText = contents && `Cycle ${contents.airspaceCycle.id} stays in use for now.`;
+  if (failure !== null) return joinText([FAILURE_TEXTS[failure].hint, retainedCycleText], ' ');
+  return retainedCycleText ?? 'It will continue where it stopped.';
 }
 
 /** Says what a downloaded area lacks, if anything. */
