@@ -38,7 +38,13 @@ export function Metric({ label, value, unit, caption, color, isWide = false }: M
           Unknown
         </Text>
       ) : (
-        <Text variant="metric" color={color} isNumeric style={isNarrow && styles.narrowValue}>
+        <Text
+          variant="metric"
+          color={color}
+          isNumeric
+          maxFontSizeMultiplier={1.7}
+          style={isNarrow && styles.narrowValue}
+        >
           {value}
           {unit !== undefined && <Text variant="caption" color="textSecondary">{` ${unit}`}</Text>}
         </Text>

@@ -125,7 +125,7 @@ export const states: ScreenshotState[] = [
   createState('sightings-empty', [selectOption('Sightings')]),
   createState('sightings-detail', SIGHTING),
   createState('sightings-detail-end', [...SIGHTING, scrollTo('Operator')]),
-  createState('sightings-detail-visual', [...SIGHTINGS, pressButton(/without Remote ID/)]),
+  createState('sightings-detail-visual', [...SIGHTINGS, pressButton(/No Remote ID/)]),
   createState('sightings-detail-long-text', [...SIGHTINGS, pressButton(/MMMM/)]),
   createState('sightings-delete', [...SIGHTING, pressButton('Delete sighting')]),
   createState('sightings-form', LIVE_FORM, WITH_TRAFFIC),

@@ -1,56 +1,31 @@
 import type { AltitudeLimit } from '@drone-airspace/contract';
 
 import { computeDistanceNm } from '../geo/geodesy';
-import { METERS_PER_FOOT, METERS_PER_NM } from '../units/conversions';
+import { METERS_PER_FOOT } from '../units/conversions';
 import { formatLength } from '../units/format-quantity';
 import type { Finding, PreflightInput } from './finding';
+import { narrowGroundRange, UNBOUNDED_GROUND_RANGE, type GroundRange } from './ground-range';
 
-/** The error of a GPS altitude or of a charted elevation. */
-const ELEVATION_ERROR_FT = 200;
-/** The assumed limit of the terrain's slope: 1 ft in 2 ft. */
-const MAX_RISE_FT_PER_NM = METERS_PER_NM / METERS_PER_FOOT / 2;
 /** A floor at or above this is out of reach even when no elevation is known. */
 const UNREACHABLE_FLOOR_FT = 18_000;
 
 type FloorComparison = 'inside' | 'below' | 'indeterminate';
 
-/** The app has no terrain model, only the elevations of some points near the site. */
-function listKnownElevations({ site, weather }: PreflightInput) {
-  return [
-    { elevationMslFt: site.measuredGroundMslFt, distanceNm: 0 },
-    ...site.airports.map(({ feature, distanceNm }) => ({
-      elevationMslFt: feature.properties.elevationMslFt,
-      distanceNm,
-    })),
-    ...site.obstructions.map(({ feature, distanceNm }) => ({
-      elevationMslFt: feature.properties.heightMslFt - feature.properties.heightAglFt,
-      distanceNm,
-    })),
-    ...(weather === null ? [] : [weather]).map((snapshot) => ({
-      elevationMslFt: snapshot.elevationM === null ? null : snapshot.elevationM / METERS_PER_FOOT,
-      distanceNm: computeDistanceNm(site.position, snapshot),
-    })),
-  ];
-}
-
-/** The range is unbounded when no elevation is known, or when two contradict each other. */
-function computeGroundRange(input: PreflightInput): { minMslFt: number; maxMslFt: number } {
-  let minMslFt = -Infinity;
-  let maxMslFt = Infinity;
-  for (const { elevationMslFt, distanceNm } of listKnownElevations(input)) {
-    if (elevationMslFt === null) continue;
-    const errorFt = ELEVATION_ERROR_FT + distanceNm * MAX_RISE_FT_PER_NM;
-    minMslFt = Math.max(minMslFt, elevationMslFt - errorFt);
-    maxMslFt = Math.min(maxMslFt, elevationMslFt + errorFt);
-  }
-  return minMslFt <= maxMslFt
-    ? { minMslFt, maxMslFt }
-    : { minMslFt: -Infinity, maxMslFt: Infinity };
+/** Adds the weather model's elevation. The range is unbounded when two elevations contradict. */
+function resolveGroundRange({ site, weather }: PreflightInput): GroundRange {
+  const range =
+    weather === null
+      ? site.groundRange
+      : narrowGroundRange(site.groundRange, {
+          elevationMslFt: weather.elevationM === null ? null : weather.elevationM / METERS_PER_FOOT,
+          distanceNm: computeDistanceNm(site.position, weather),
+        });
+  return range.minMslFt <= range.maxMslFt ? range : UNBOUNDED_GROUND_RANGE;
 }
 
 function compareWithMslFloor(floorMslFt: number, input: PreflightInput): FloorComparison {
   const { heightAglFt } = input.plan;
-  const { minMslFt, maxMslFt } = computeGroundRange(input);
+  const { minMslFt, maxMslFt } = resolveGroundRange(input);
   if (floorMslFt >= UNREACHABLE_FLOOR_FT || maxMslFt + heightAglFt < floorMslFt) return 'below';
   return minMslFt + heightAglFt >= floorMslFt ? 'inside' : 'indeterminate';
 }

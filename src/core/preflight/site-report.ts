@@ -25,6 +25,7 @@ import { comparePrecedence, createTfrIndex, type TfrVolume, type Volume } from '
 import { formatOffset } from '../units/format-offset';
 import type { Units } from '../units/units';
 import type { Site } from './flight-plan';
+import { narrowGroundRange, UNBOUNDED_GROUND_RANGE, type GroundRange } from './ground-range';
 
 /** About as far as a small drone stays in sight. */
 export const FLIGHT_RADIUS_NM = 0.5;
@@ -45,6 +46,24 @@ export interface SiteReport extends Site {
   tfrs: Nearby<TfrVolume>[];
   airports: Nearby<AirportFeature>[];
   obstructions: Nearby<ObstructionFeature>[];
+  groundRange: GroundRange;
+}
+
+function computeGroundRange(
+  { measuredGroundMslFt }: Site,
+  { airports, obstructions }: Pick<SiteReport, 'airports' | 'obstructions'>,
+): GroundRange {
+  return [
+    { elevationMslFt: measuredGroundMslFt, distanceNm: 0 },
+    ...airports.map(({ feature, distanceNm }) => ({
+      elevationMslFt: feature.properties.elevationMslFt,
+      distanceNm,
+    })),
+    ...obstructions.map(({ feature, distanceNm }) => ({
+      elevationMslFt: feature.properties.heightMslFt - feature.properties.heightAglFt,
+      distanceNm,
+    })),
+  ].reduce(narrowGroundRange, UNBOUNDED_GROUND_RANGE);
 }
 
 /**
@@ -69,6 +88,8 @@ export function createSiteReport(
       feature.properties.floor.reference === 'surface' && !overheadAirspace.includes(feature),
   );
   const tfrs = createTfrIndex(tfrDocument).searchItems(getBounds(SEARCH_RADIUS_NM));
+  const airports = listNearbyAirports(data, position, SEARCH_RADIUS_NM);
+  const obstructions = listNearbyObstructions(data, position, OBSTRUCTION_RADIUS_NM);
   const datasets = data.cells.get(getCellId(position.lat, position.lon))?.catalog.datasets ?? [];
   const checkTimes = datasets.map(({ checkedAt }) => Date.parse(checkedAt));
 
@@ -80,8 +101,9 @@ export function createSiteReport(
     adjacentAirspace: selectNearby(surfaceAirspace, getNearestPoint, position, FLIGHT_RADIUS_NM),
     facilityCell: findFacilityCell(data, position),
     tfrs: selectNearby(tfrs, getNearestPoint, position, SEARCH_RADIUS_NM),
-    airports: listNearbyAirports(data, position, SEARCH_RADIUS_NM),
-    obstructions: listNearbyObstructions(data, position, OBSTRUCTION_RADIUS_NM),
+    airports,
+    obstructions,
+    groundRange: computeGroundRange(site, { airports, obstructions }),
   };
 }
 

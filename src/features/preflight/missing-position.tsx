@@ -3,7 +3,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTraffic } from '../../providers/use-runtime-state';
-import { Button, EmptyState, IconTile } from '../../ui';
+import { Button, EmptyState, IconTile, useLayoutClass } from '../../ui';
 import { usePermissionAction } from '../onboarding/permission-row';
 import { openSitePicker } from './plan/site-picker-screen';
 
@@ -11,6 +11,8 @@ const PICKER_ACTION = { label: 'Choose on the map', onPress: () => openSitePicke
 
 export function MissingPosition() {
   const { height } = useWindowDimensions();
+  // In landscape, an illustration would push the second action out of view.
+  const hasIllustration = useLayoutClass() !== 'landscape';
   const isDenied = useTraffic(({ gpsState }) => gpsState === 'denied');
   const { onPress: requestLocation } = usePermissionAction('location');
   return (
@@ -18,7 +20,9 @@ export function MissingPosition() {
       {isDenied ? (
         <>
           <EmptyState
-            illustration={<IconTile icon={LocateOff} color="caution" size={72} />}
+            illustration={
+              hasIllustration && <IconTile icon={LocateOff} color="caution" size={72} />
+            }
             title="Where will you fly?"
             message="Allow precise location to check where you stand, or choose a spot on the map."
             action={{ label: 'Allow location', onPress: requestLocation }}

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { joinText } from '../../core/descriptions/join-text';
 import { getTargetName } from '../../core/descriptions/target-identity';
 import type { RecordedIdentity } from '../../core/history/recorded-identity';
-import { getObservationTitle } from '../../core/sightings/sighting';
 import type { AlertLevel } from '../../core/traffic/target';
 import {
   Badge,
@@ -61,10 +60,11 @@ export function RecordRow(props: RecordRowProps) {
   const { identity, alertLevel = 'none', epochMs, summary, hasSighting = false, onPress } = props;
   const isLargeText = useIsLargeText();
   const hasTile = !useIsNarrowWindow() && !isLargeText;
+  const name = identity ? getTargetName(identity) : 'No Remote ID';
   const time = format(epochMs, 'h:mm a');
   const accessibilityLabel = joinText(
     [
-      getObservationTitle({ identity }),
+      name,
       alertLevel === 'none' ? null : alertLevel,
       time,
       summary,
@@ -78,7 +78,7 @@ export function RecordRow(props: RecordRowProps) {
       <View style={styles.content}>
         <View style={styles.titleLine}>
           <Text variant="rowTitle" style={styles.shrink}>
-            {identity ? getTargetName(identity) : 'No Remote ID'}
+            {name}
           </Text>
           <AlertLevelBadge alertLevel={alertLevel} />
           <Text
