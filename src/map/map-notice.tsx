@@ -8,10 +8,13 @@ import {
   Icon,
   ListRow,
   Text,
+  Touchable,
   useIsLargeText,
   useIsNarrowWindow,
   type ColorName,
 } from '../ui';
+
+const MAX_COMPACT_TEXT_SCALE = 1.3;
 
 export interface Notice {
   icon: LucideIcon;
@@ -36,33 +39,51 @@ export function NoticeRow({ icon, color, title, message, action }: Notice) {
   );
 }
 
+/** A `NoticeRow` that leaves more of the map visible. */
+function CompactNoticeRow({ icon, color, title, message, action }: Notice) {
+  return (
+    <View style={styles.compactRow}>
+      <Icon icon={icon} color={color} />
+      <View style={styles.texts}>
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        >
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable aria-label={action.accessibilityLabel} onPress={action.onPress}>
+          <Text weight="semibold" color="accent" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
 /** A notice as a banner over the map. */
 export function MapNotice(notice: Notice) {
+  const isNarrow = useIsNarrowWindow();
+  const Row = useIsLargeText() || isNarrow ? CompactNoticeRow : NoticeRow;
   return (
     <FloatingCard style={styles.card}>
-      <NoticeRow {...notice} />
+      <Row {...notice} />
     </FloatingCard>
   );
 }
 
-/** Several notices in one banner of short rows, which leaves more of the map visible. */
 export function MapNoticeGroup({ notices }: { notices: readonly Notice[] }) {
   return (
     <FloatingCard style={styles.card}>
       <DividedRows>
-        {notices.map(({ icon, color, title, message, action }) => (
-          <View key={title} style={styles.shortRow}>
-            <Icon icon={icon} color={color} />
-            <View style={styles.texts}>
-              <Text weight="semibold" maxFontSizeMultiplier={1.3}>
-                {title}
-              </Text>
-              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-                {message}
-              </Text>
-            </View>
-            {action && <Button variant="link" {...action} />}
-          </View>
+        {notices.map((notice) => (
+          <CompactNoticeRow key={notice.title} {...notice} />
         ))}
       </DividedRows>
     </FloatingCard>
@@ -72,6 +93,6 @@ export function MapNoticeGroup({ notices }: { notices: readonly Notice[] }) {
 const styles = StyleSheet.create({
   // Notices are stacked in a scroll view, which would clip a shadow.
   card: { paddingHorizontal: 12, boxShadow: [] },
-  shortRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  compactRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1, paddingVertical: 5 },
 });

@@ -13,7 +13,7 @@ export function BannerText(props: TextProps) {
   return <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
 }
 
-/** Banner text whose quantities are bold. */
+/** Banner text whose quantities are bold, and stay on one line. */
 export function QuantityText({ text, ...props }: TextProps & { text: string }) {
   return (
     <BannerText {...props}>
@@ -22,7 +22,7 @@ export function QuantityText({ text, ...props }: TextProps & { text: string }) {
           part
         ) : (
           <BannerText key={index} {...props} weight="bold" isNumeric>
-            {part}
+            {part.replace(' ', '\u00a0')}
           </BannerText>
         ),
       )}
