@@ -5,10 +5,15 @@ import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { SKY_ALERT_HOST } from '../../src/platform/sky-alert-host';
+import { FONT_FAMILIES } from '../../src/ui/tokens';
 import { getPackagePath } from './autolinking';
+import { PROJECT_DIRECTORY } from './run-cli';
 
 const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
+
+const LOCAL_MODULE_NAME = 'background-execution';
+const LIBRARY_MANIFEST_PATH = 'android/src/main/AndroidManifest.xml';
 
 const EXPECTED_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -30,6 +35,7 @@ const EXPECTED_PERMISSIONS = [
   // expo-task-manager schedules persisted jobs, which throws without it.
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
+  'WAKE_LOCK',
 ].map((name) => `android.permission.${name}`);
 
 /** Merges as Gradle does, except for Maven dependencies, whose manifests are not installed. */
@@ -56,6 +62,16 @@ function checkCleartextRules(sourceDirectory: string): void {
   assert.deepEqual(readRules('main').match(/[^>]+(?=<\/domain>)/g), [SKY_ALERT_HOST]);
 }
 
+async function checkFonts(projectDirectory: string): Promise<void> {
+  const { contents } = await AndroidConfig.Paths.getMainApplicationAsync(
+    path.dirname(projectDirectory),
+  );
+  assert.deepEqual(
+    contents.match(/(?<=addCustomFont\(this, ")[^"]+/g),
+    Object.values(FONT_FAMILIES),
+  );
+}
+
 export async function checkAndroidProject(
   projectDirectory: string,
   linkedPackages: string[],
@@ -63,13 +79,15 @@ export async function checkAndroidProject(
   const sourceDirectory = path.join(projectDirectory, 'app/src');
   const manifestPath = path.join(sourceDirectory, 'main/AndroidManifest.xml');
   const libraryManifestPaths = linkedPackages
-    .map((name) => getPackagePath(name, 'android/src/main/AndroidManifest.xml'))
+    .map((name) => getPackagePath(name, LIBRARY_MANIFEST_PATH))
+    .concat(path.join(PROJECT_DIRECTORY, 'modules', LOCAL_MODULE_NAME, LIBRARY_MANIFEST_PATH))
     .filter(existsSync);
   const manifest = await readAndroidManifestAsync(manifestPath);
   const scanPermission = manifest.manifest['uses-permission']?.find(({ $ }) =>
     $['android:name'].endsWith('.BLUETOOTH_SCAN'),
   );
 
+  assert.ok(linkedPackages.includes(LOCAL_MODULE_NAME), `${LOCAL_MODULE_NAME} is not autolinked`);
   assert.deepEqual(
     await listMergedPermissions([manifestPath, ...libraryManifestPaths]),
     EXPECTED_PERMISSIONS,
@@ -90,4 +108,5 @@ export async function checkAndroidProject(
     '@xml/network_security_config',
   );
   checkCleartextRules(sourceDirectory);
+  await checkFonts(projectDirectory);
 }

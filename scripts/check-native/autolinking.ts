@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { dependencies } from '../../package.json';
@@ -37,16 +37,5 @@ export function checkAutolinking(platform: PlatformName, linkedPackages: string[
   assert.ok(
     unlinkedPackages.length === 0,
     `Packages with ${platform} code are not autolinked: ${unlinkedPackages.join(', ')}`,
-  );
-}
-
-export function checkBluetoothPatch(): void {
-  const sourcePath = getPackagePath(
-    'react-native-ble-plx',
-    'android/src/main/java/com/bleplx/adapter/BleModule.java',
-  );
-  assert.ok(
-    readFileSync(sourcePath, 'utf8').includes('.setServiceData('),
-    `${sourcePath} lacks the service data filter: run npx patch-package`,
   );
 }

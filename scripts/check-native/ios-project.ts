@@ -5,6 +5,8 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import type { InfoPlist } from 'expo/config-plugins';
 
+import { FONT_OPTIONS } from '../../plugins/font-options';
+
 const EXPECTED_USAGE_DESCRIPTIONS = [
   'NSBluetoothAlwaysUsageDescription',
   'NSLocalNetworkUsageDescription',
@@ -30,6 +32,10 @@ export function checkIosProject(projectDirectory: string): void {
     );
   }
   assert.deepEqual(infoPlist.UIBackgroundModes?.sort(), ['audio', 'bluetooth-central', 'location']);
+  assert.deepEqual(
+    infoPlist.UIAppFonts,
+    FONT_OPTIONS.ios.fonts.map((fontPath) => path.basename(fontPath)),
+  );
   assert.match(JSON.stringify(infoPlist.UIApplicationSceneManifest), /EXExpoAppSceneDelegate/);
   assert.equal(
     JSON.stringify(infoPlist.NSAppTransportSecurity),

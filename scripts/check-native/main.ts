@@ -4,9 +4,10 @@ import path from 'node:path';
 
 import { runCommand } from '../command';
 import { checkAndroidProject } from './android-project';
-import { checkAutolinking, checkBluetoothPatch, listLinkedPackages } from './autolinking';
-import { checkBundle } from './bundles';
+import { checkAutolinking, listLinkedPackages } from './autolinking';
+import { checkBundleSources, compileBundle, exportBundles } from './bundles';
 import { checkIosProject } from './ios-project';
+import { launchBundle, loadBundle } from './launch/launch-bundle';
 import { PROJECT_DIRECTORY, runCli } from './run-cli';
 
 /** Prebuild writes into its project root and edits package.json, so it gets a root of its own. */
@@ -23,17 +24,19 @@ function generateNativeProjects(outputDirectory: string): void {
 async function checkNativeProjects(outputDirectory: string): Promise<void> {
   generateNativeProjects(outputDirectory);
   const androidPackages = listLinkedPackages('android');
-  checkBluetoothPatch();
+  runCli('patch-package', ['--error-on-fail', '--error-on-warn']);
   checkAutolinking('ios', listLinkedPackages('ios'));
   checkAutolinking('android', androidPackages);
   checkIosProject(path.join(outputDirectory, 'ios'));
   await checkAndroidProject(path.join(outputDirectory, 'android'), androidPackages);
 }
 
-function checkBundles(outputDirectory: string): void {
-  runCli('expo', ['export', '--source-maps', '--output-dir', outputDirectory]);
-  checkBundle(outputDirectory, 'ios');
-  checkBundle(outputDirectory, 'android');
+async function checkBundles(outputDirectory: string): Promise<void> {
+  for (const bundlePath of Object.values(exportBundles(outputDirectory))) {
+    checkBundleSources(bundlePath);
+    compileBundle(bundlePath);
+    await launchBundle(loadBundle(bundlePath));
+  }
 }
 
 runCommand(async () => {
@@ -42,7 +45,7 @@ runCommand(async () => {
     console.log('Checking the generated iOS and Android projects');
     await checkNativeProjects(temporaryDirectory);
     console.log('Checking the iOS and Android bundles');
-    checkBundles(path.join(temporaryDirectory, 'export'));
+    await checkBundles(path.join(temporaryDirectory, 'export'));
     console.log('Native checks passed');
   } finally {
     rmSync(temporaryDirectory, { recursive: true });
