@@ -1,6 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { listIdentityFields } from '../../../core/descriptions/target-fields';
 import { createTrackContent, getExportName } from '../../../core/sightings/export-content';
@@ -17,15 +16,16 @@ import { RelatedSightings } from '../../sightings/related-sightings';
 import { openSightingForm } from '../../sightings/sighting-routes';
 import type { ReplayProps } from './use-playback';
 
+interface EntryDetailsProps extends ReplayProps {
+  sightings: Sighting[];
+  /** Keeps the section after the actions from under the home bar of a collapsed sheet. */
+  actionsMargin?: number;
+}
+
 /** The actions of an entry, then all of its facts. */
-export function EntryDetails({
-  track,
-  playback,
-  sightings,
-}: ReplayProps & { sightings: Sighting[] }) {
+export function EntryDetails({ track, playback, sightings, actionsMargin = 0 }: EntryDetailsProps) {
   const { history } = useRuntime();
   const units = useUnits();
-  const insets = useSafeAreaInsets();
   const { entry } = track;
   const content = createTrackContent(track, sightings);
 
@@ -39,8 +39,7 @@ export function EntryDetails({
 
   return (
     <>
-      {/* The margin keeps the next section from under the home bar of a collapsed sheet. */}
-      <View style={[BUTTON_ROW_STYLES.row, { marginBottom: insets.bottom }]}>
+      <View style={[BUTTON_ROW_STYLES.row, { marginBottom: actionsMargin }]}>
         <Button
           variant="secondary"
           icon={NotebookPen}

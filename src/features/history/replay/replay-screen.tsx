@@ -51,13 +51,13 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
   const isLargeText = useIsLargeText();
   const { left, bottom: maxSheetHeight } = useSheetCoverage();
   const [playerHeight, setPlayerHeight] = useState(ESTIMATED_PLAYER_HEIGHT);
-  const minSheetHeight = playerHeight + PLAYER_MARGIN + useSafeAreaInsets().bottom;
+  const insets = useSafeAreaInsets();
+  const minSheetHeight = playerHeight + PLAYER_MARGIN + insets.bottom;
   // The collapsed sheet includes the row of actions only where all of it fits.
   const bottom =
     [minSheetHeight + ACTION_ROW_HEIGHT, minSheetHeight].find(
       (height) => height <= maxSheetHeight,
     ) ?? maxSheetHeight;
-  const details = <EntryDetails track={track} playback={playback} sightings={sightings} />;
 
   if (track.points.length === 0) {
     return (
@@ -67,8 +67,8 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
             <EntryHeading track={track} />
             <EntryMetrics entry={track.entry} />
             <InlineMessage message="It broadcast no position, so there is no track to replay." />
+            <EntryDetails track={track} playback={playback} sightings={sightings} />
           </Card>
-          {details}
         </ScreenScrollView>
       </Screen>
     );
@@ -88,7 +88,12 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
           <PlaybackControls playback={playback} />
         </View>
         {isLargeText && <EntryMetrics entry={track.entry} />}
-        {details}
+        <EntryDetails
+          track={track}
+          playback={playback}
+          sightings={sightings}
+          actionsMargin={insets.bottom}
+        />
       </SheetFrame>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { createVisualObservation, type Sighting } from '../../../core/sightings/sighting';
 import {
@@ -94,13 +95,19 @@ export function SightingFormScreen() {
     />
   );
   // The position has no input to focus, so its error may be scrolled out of view.
-  const footerMessage = errors.root?.message ?? (errors.position && 'The position is missing.');
+  const errorMessage = errors.root?.message ?? (errors.position && 'The position is missing.');
+  const header = (
+    <>
+      <BackHeader title={isNew ? 'Log sighting' : 'Edit sighting'} trailing={saveButton} />
+      {errorMessage !== undefined && (
+        <View style={styles.error}>
+          <InlineMessage kind="error" message={errorMessage} />
+        </View>
+      )}
+    </>
+  );
   return (
-    <Screen
-      hasBottomInset
-      header={<BackHeader title={isNew ? 'Log sighting' : 'Edit sighting'} trailing={saveButton} />}
-      footer={footerMessage && <InlineMessage kind="error" message={footerMessage} />}
-    >
+    <Screen hasBottomInset header={header}>
       <ScreenScrollView>
         {sighting.observation.identity ? (
           <ObservationHeading observation={sighting.observation} />
@@ -117,3 +124,7 @@ export function SightingFormScreen() {
 export function SightingPositionScreen() {
   return <PositionPickerScreen title="Where was the drone?" formPath="/sightings/edit" />;
 }
+
+const styles = StyleSheet.create({
+  error: { paddingBottom: 8 },
+});
