@@ -70,9 +70,12 @@ export function AreaForm({ selection, isCompact }: AreaFormProps) {
       >
         <NameField control={control} />
         <ZoomField range={zoomRange} onChange={setZoomRange} />
-        <View style={styles.notice}>
-          <InlineMessage {...(saveError ? { kind: 'error', message: saveError } : notice)} />
-        </View>
+        {/* The panel has room for one message, and the name's error takes precedence. */}
+        {errors.name === undefined && (
+          <View style={styles.notice}>
+            <InlineMessage {...(saveError ? { kind: 'error', message: saveError } : notice)} />
+          </View>
+        )}
       </ScrollView>
       <View style={[styles.footer, isCompact && styles.compactFooter]}>
         <SizeSummary prefix="About " {...sizes} style={isCompact && styles.compactSummary} />

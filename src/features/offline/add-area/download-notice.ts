@@ -33,7 +33,7 @@ function findError(conditions: DownloadConditions): string | null {
     return 'No topo map or airspace data here. Move the map to another place.';
   }
   if (hasFreeSpace) return null;
-  return `Not enough space: ${formatSize(RESERVED_BYTES)} must stay free. Reduce the area or the detail.`;
+  return `Not enough space: ${formatSize(RESERVED_BYTES)} must stay free. Free up storage, or reduce the area.`;
 }
 
 function findCaution(conditions: DownloadConditions): string | null {

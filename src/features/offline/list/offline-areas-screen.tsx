@@ -76,7 +76,7 @@ export function OfflineAreasScreen() {
           <EmptyState
             illustration={<AreaIllustration />}
             title="No offline areas yet"
-            message="Keep the topo map, airspace and obstructions for where you fly, for when you have no signal or are on a receiver’s Wi-Fi."
+            message="Download the topo map and airspace for where you fly. They work with no signal, and on a receiver’s Wi-Fi."
           />
         )}
         {hasAreas && <StorageCard />}
