@@ -21,6 +21,7 @@ export interface LiveMapState {
   /** The airspace and airport labels, which traffic labels avoid. */
   chartLabelPositions: readonly Coordinate[];
   hiddenTargetCount: number;
+  hasNotices: boolean;
 }
 
 export function isCameraCentered(state: LiveMapState): boolean {
@@ -42,6 +43,7 @@ export function createLiveMapStore() {
     controlsArea: null,
     chartLabelPositions: [],
     hiddenTargetCount: 0,
+    hasNotices: false,
   }));
 
   return {

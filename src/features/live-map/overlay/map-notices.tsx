@@ -12,6 +12,7 @@ import { RADIUS } from '../../../ui';
 import { TopoNotice } from '../../offline/topo-notice';
 import { PermissionPrompt } from '../../onboarding/permission-prompt';
 import { useSourceProblems } from '../../traffic/use-source-status';
+import { useLiveMap } from '../live-map-context';
 
 /** Alerts are hard to hear outdoors below this media volume. */
 const MIN_AUDIBLE_VOLUME = 0.2;
@@ -24,12 +25,14 @@ export function openAlertSettings(): void {
 
 /** The banners, most serious first. They scroll when the screen cannot hold them all. */
 export function MapNotices() {
+  const { state } = useLiveMap();
   return (
     <ScrollView
       style={styles.scrollView}
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
       persistentScrollbar
+      onContentSizeChange={(_width, height) => state.setState({ hasNotices: height > 0 })}
     >
       <SourceNotices />
       <MuteAllNotice />

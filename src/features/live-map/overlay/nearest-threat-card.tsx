@@ -9,7 +9,8 @@ import { useTraffic } from '../../../providers/use-runtime-state';
 import { DividedRows, FloatingCard, Icon, Text, Touchable } from '../../../ui';
 import { hasBannerTarget } from '../../traffic/alert-banner/describe-alert';
 import { TargetRow } from '../../traffic/target-row';
-import { useHasTrafficSource, useSourceProblems } from '../../traffic/use-source-status';
+import { useHasTrafficSource } from '../../traffic/use-source-status';
+import { useLiveMapState } from '../live-map-context';
 
 /** Returns undefined while the alert banner already shows the highest threat. */
 function findNearestThreat(targets: readonly Target[]): Target | undefined {
@@ -17,9 +18,9 @@ function findNearestThreat(targets: readonly Target[]): Target | undefined {
   return targets.find(({ exemption, separation }) => exemption === null && separation !== null);
 }
 
-/** With `isSpaceLimited`, the target's row gives way to the banners of failed sources. */
+/** With `isSpaceLimited`, the target's row gives way to any notice. */
 export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean }) {
-  const hasRow = useSourceProblems().length < 2 || !isSpaceLimited;
+  const hasRow = !useLiveMapState((state) => state.hasNotices) || !isSpaceLimited;
   const target = useTraffic(({ targets }) => findNearestThreat(targets));
   const emptySummary = useHasTrafficSource() ? 'No traffic detected' : "Traffic can't be detected";
   const summary = useTraffic(({ targets }) =>
