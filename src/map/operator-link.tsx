@@ -6,7 +6,7 @@ import { useMapComponents } from './map-context';
 import { LINE_Z_INDEX, MARKER_Z_INDEX } from './z-index';
 
 const OPERATOR_SIZE = 24;
-export const OPERATOR_DASH_PATTERN = [4, 4] as const;
+const OPERATOR_DASH_PATTERN = [4, 4] as const;
 
 /** An SVG group that is centered on the origin. */
 export function OperatorGlyph({ color = 'drone' }: { color?: ColorName }) {

@@ -20,7 +20,7 @@ export interface AlertDeviceState {
   isWriting: boolean;
 }
 
-export type AlertDeviceWriteResult =
+type AlertDeviceWriteResult =
   { failure: null; storedSettings: AlertDeviceSettings } | { failure: AlertDeviceFailure };
 
 export interface AlertDeviceStore {

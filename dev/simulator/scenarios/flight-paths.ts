@@ -6,7 +6,7 @@ export interface Offset {
   northNm: number;
 }
 
-export interface Motion {
+interface Motion {
   offset: Offset;
   /** Above the ground at the scenario's origin. */
   heightFt: number;

@@ -23,7 +23,7 @@ interface NamedAirspace {
   type: VolumeType;
 }
 
-export interface AirspaceVisit extends NamedAirspace {
+interface AirspaceVisit extends NamedAirspace {
   durationMs: number;
 }
 

@@ -2,7 +2,7 @@ import type { Coordinate } from '../geo/coordinate';
 import type { Target } from '../traffic/target';
 
 /** In order of preference for display. */
-export const HEIGHT_DATUMS = ['ground', 'takeoff', 'msl', 'pressure'] as const;
+const HEIGHT_DATUMS = ['ground', 'takeoff', 'msl', 'pressure'] as const;
 export type HeightDatum = (typeof HEIGHT_DATUMS)[number];
 export type Heights = Record<HeightDatum, number | null>;
 

@@ -67,7 +67,7 @@ export const TOPIC_NAMES = {
 export type FindingTopic = keyof typeof TOPIC_NAMES;
 
 /** The record that a finding is about. */
-export type FindingSource =
+type FindingSource =
   | { type: 'volume'; volume: Volume }
   | { type: 'notices'; notices: TfrFeature[] }
   | { type: 'airport'; airport: AirportFeature }

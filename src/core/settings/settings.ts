@@ -8,7 +8,7 @@ export const MAP_STYLES = ['standard', 'satellite', 'hybrid', 'topo', 'radar'] a
 export type MapStyle = (typeof MAP_STYLES)[number];
 
 export const MAP_ORIENTATIONS = ['northUp', 'trackUp'] as const;
-export type MapOrientation = (typeof MAP_ORIENTATIONS)[number];
+type MapOrientation = (typeof MAP_ORIENTATIONS)[number];
 
 /** Permissions that are requested when first needed, instead of during onboarding. */
 export const OPTIONAL_PERMISSIONS = ['motion', 'notifications'] as const;

@@ -16,7 +16,7 @@ interface CameraState extends Viewport, RenderCameras {
   motion: 'moving' | 'idle';
 }
 
-export type CameraStore = ReturnType<typeof createCameraStore>;
+type CameraStore = ReturnType<typeof createCameraStore>;
 
 /** Holds the Radar's camera, and moves it for gestures and animations. Points are in the view. */
 export function createCameraStore(initialViewport: Viewport) {
