@@ -16,8 +16,6 @@ interface CameraState extends Viewport, RenderCameras {
   motion: 'moving' | 'idle';
 }
 
-type CameraStore = ReturnType<typeof createCameraStore>;
-
 /** Holds the Radar's camera, and moves it for gestures and animations. Points are in the view. */
 export function createCameraStore(initialViewport: Viewport) {
   const state = createStore<CameraState>(() => ({
