@@ -122,7 +122,8 @@ export function useWeatherNotice(options: WeatherNoticeOptions): WeatherNotice |
     ...NOTICES[name],
     isPending: name === 'loading' || name === 'locating',
   };
-  if (name === 'locationDenied') notice.action = { ...permissionAction, label: 'Allow location' };
+  if (name === 'locationDenied')
+    notice.action = { label: 'Allow location', onPress: permissionAction.onPress };
   if (position !== null && RETRYABLE_NOTICE_NAMES.includes(name)) {
     notice.action = { label: isRefreshing ? 'Trying…' : 'Retry', onPress: onRetry };
   }
