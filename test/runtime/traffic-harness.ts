@@ -104,7 +104,7 @@ export function startHarness({
   }
 
   function getSnapshot() {
-    monitor.refresh();
+    monitor.reassessTraffic();
     return monitor.snapshot.getState();
   }
 

@@ -101,7 +101,7 @@ export function simulateCorruptFrames(frameCount = 1_000_000): SimulationResult 
   inputs.location.emitFix(buildLocationFix());
   inputs.udpListener.emitDatagram(NEARBY_AIRCRAFT);
   inputs.remoteIdScanner.emitAdvertisement(NEARBY_DRONE);
-  monitor.refresh();
+  monitor.reassessTraffic();
   const finalLevels = monitor.snapshot.getState().targets.map(({ alertLevel }) => alertLevel);
 
   return createResult(

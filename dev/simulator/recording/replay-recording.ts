@@ -45,7 +45,7 @@ export function* replayRecording(events: readonly RecordingEvent[]) {
 
   function summarizeSecond(timeMs: number) {
     advanceTo(timeMs);
-    monitor.refresh();
+    monitor.reassessTraffic();
     const receiverStatus = monitor.receiverStatus.getState();
     return {
       timeMs,

@@ -1,5 +1,6 @@
 function createStub(members: object, getResult: () => unknown): object {
   function callStub(): unknown {
+    // eslint-disable-next-line @typescript-eslint/no-unnecessary-condition -- its type omits the undefined of a plain call
     return new.target ? undefined : getResult();
   }
 

@@ -10,5 +10,5 @@ export interface InputContext {
   /** Ends each input: runs whatever has fallen due, and sounds the alerts. */
   advanceTime: (nowMs: number) => void;
   /** Assesses all targets and publishes at once. */
-  refresh: () => void;
+  reassessTraffic: () => void;
 }

@@ -23,7 +23,7 @@ interface ReceiverInput {
 /** Owns the UDP socket and the receiver link, and feeds GDL-90 messages to the engine. */
 export function createReceiverInput(
   udpListener: UdpListener,
-  { clock, engine, emitEvent, advanceTime, refresh }: InputContext,
+  { clock, engine, emitEvent, advanceTime, reassessTraffic }: InputContext,
 ): ReceiverInput {
   const decoder = createGdl90Decoder();
   const link = createReceiverLink();
@@ -61,13 +61,13 @@ export function createReceiverInput(
       messageCounter.addMessages(messages.length, nowMs);
     }
     if (link.getState() === linkState) advanceTime(nowMs);
-    else refresh();
+    else reassessTraffic();
   }
 
   function handleSocketState(state: ReceiverStatus['socketState']): void {
     if (state === socketState) return;
     socketState = state;
-    refresh();
+    reassessTraffic();
   }
 
   const socket = createSwitchedSubscription(

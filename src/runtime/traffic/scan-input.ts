@@ -17,7 +17,7 @@ interface ScanInput {
 /** Owns the Bluetooth scan, and feeds Remote ID messages to the engine. */
 export function createScanInput(
   scanner: RemoteIdScanner,
-  { clock, engine, emitEvent, advanceTime, refresh }: InputContext,
+  { clock, engine, emitEvent, advanceTime, reassessTraffic }: InputContext,
 ): ScanInput {
   const messageCounter = createMessageCounter(1, clock.getMonotonicMs());
   const reportHealth = createSourceWatch('bluetooth', emitEvent);
@@ -48,7 +48,7 @@ export function createScanInput(
     state = newState;
     if (state === 'disabled') reportHealth('idle');
     else if (state !== 'starting') reportHealth(state === 'scanning' ? 'working' : 'failed');
-    refresh();
+    reassessTraffic();
   }
 
   const scan = createSwitchedSubscription(

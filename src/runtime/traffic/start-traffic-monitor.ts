@@ -50,7 +50,7 @@ export function startTrafficMonitor({
     device.state.getState,
   );
 
-  const inputContext: InputContext = { clock, engine, emitEvent, advanceTime, refresh };
+  const inputContext: InputContext = { clock, engine, emitEvent, advanceTime, reassessTraffic };
   const receiver = createReceiverInput(services.udpListener, inputContext);
   const scan = createScanInput(services.remoteIdScanner, inputContext);
   const sensors = createSensorInput(services, inputContext);
@@ -102,7 +102,7 @@ export function startTrafficMonitor({
     }
   }
 
-  function refresh(): void {
+  function reassessTraffic(): void {
     nextAssessmentAtMs = clock.getMonotonicMs();
     runTick(nextAssessmentAtMs);
   }
@@ -117,7 +117,7 @@ export function startTrafficMonitor({
     receiver.setPort(gdl90Port);
     if (remoteIdScanEnabled) scan.setMode(bluetooth === 'granted' ? 'enabled' : 'denied');
     else scan.setMode('disabled');
-    refresh();
+    reassessTraffic();
   }
 
   const subscriptions = [
@@ -141,22 +141,22 @@ export function startTrafficMonitor({
     receiverStatus,
     scanStatus,
     compassHeadingDeg: sensors.compassHeadingDeg,
-    refresh,
+    reassessTraffic,
     setTargetMuted(targetKey, isMuted) {
       engine.setTargetMuted(targetKey, isMuted, clock.getMonotonicMs());
       annunciator.stopMutedCallout(clock.getMonotonicMs());
-      refresh();
+      reassessTraffic();
     },
     setAllMuted(isMuted) {
       engine.setAllMuted(isMuted, clock.getMonotonicMs());
       annunciator.stopMutedCallout(clock.getMonotonicMs());
-      refresh();
+      reassessTraffic();
     },
     setAltimeterSetting({ pressureHpa, stationPosition, observedAtEpochMs }) {
       // On the monotonic clock, the age survives later changes of the wall clock.
       const observedAtMs = clock.getMonotonicMs() - (clock.getEpochMs() - observedAtEpochMs);
       engine.setAltimeterObservation({ pressureHpa, stationPosition, observedAtMs });
-      refresh();
+      reassessTraffic();
     },
     playTestAlert: (testSettings) =>
       annunciator.playTestAlert(testSettings, clock.getMonotonicMs()),

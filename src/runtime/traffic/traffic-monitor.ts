@@ -37,7 +37,7 @@ export interface TrafficMonitor {
   /** True heading of the top of the screen. */
   compassHeadingDeg: ReadonlyStore<number | null>;
   /** Assesses all targets and publishes now, ahead of the schedule. */
-  refresh: () => void;
+  reassessTraffic: () => void;
   setTargetMuted: (targetKey: string, isMuted: boolean) => void;
   setAllMuted: (isMuted: boolean) => void;
   setAltimeterSetting: (altimeterSetting: AltimeterSetting) => void;
