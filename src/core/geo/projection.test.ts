@@ -94,11 +94,11 @@ describe('fitCamera', () => {
     expect(fitCamera([CENTER], fit).zoom).toBe(16);
   });
 
-  it('returns a finite zoom for an empty area', () => {
+  it('fits the coordinates to 64 points when the area is empty', () => {
     const area = { left: 0, top: 100, right: 400, bottom: 100 };
 
     const { zoom } = fitCamera([CENTER, computeDestination(CENTER, 1, 0)], { ...fit, area });
 
-    expect(zoom).toBeCloseTo(13, 0);
+    expect(zoom).toBeCloseTo(12.07, 2);
   });
 });
