@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import type { PreviewPage } from '../automation/preview-page';
+
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -7,4 +9,12 @@ export function clickButton(page: Page, name: string | RegExp): Promise<void> {
 /** Scrolls the heading `name` to the top of its scroll view, or as far as it goes. */
 export function scrollToHeading(page: Page, name: string): Promise<void> {
   return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
+/** Does nothing where the sheet is a side panel. */
+export async function expandSheet({ page, waitUntilSettled }: PreviewPage): Promise<void> {
+  const expandButton = page.getByRole('button', { name: 'Expand sheet' });
+  if (!(await expandButton.isVisible())) return;
+  await expandButton.click();
+  await waitUntilSettled();
 }

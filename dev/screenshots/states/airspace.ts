@@ -1,4 +1,4 @@
-import { clickButton, scrollToHeading } from '../page-actions';
+import { clickButton, expandSheet } from '../page-actions';
 import type { ScreenshotState } from '../screenshot-state';
 
 const CLASS_D_ROUTE = '/airspace?lat=37.487&lon=-122.125';
@@ -35,6 +35,9 @@ export const states: ScreenshotState[] = [
   {
     name: 'airspace-layers',
     route: '/layers',
-    interact: ({ page }) => scrollToHeading(page, 'Controlled airspace'),
+    async interact(preview) {
+      await expandSheet(preview);
+      await preview.page.getByText('Class D', { exact: true }).scrollIntoViewIfNeeded();
+    },
   },
 ];

@@ -1,4 +1,5 @@
 import type { PreviewPage } from '../../automation/preview-page';
+import { expandSheet } from '../page-actions';
 import type { ScreenshotState } from '../screenshot-state';
 
 const WARNING_TIME_S = 55;
@@ -26,8 +27,7 @@ async function panMap({ page }: PreviewPage): Promise<void> {
 function scrollToText(text: string, ...buttonNames: (string | RegExp)[]) {
   return async (preview: PreviewPage) => {
     await pressButtons(...buttonNames)(preview);
-    const expandButton = preview.page.getByRole('button', { name: 'Expand sheet' });
-    if (await expandButton.isVisible()) await pressButtons('Expand sheet')(preview);
+    await expandSheet(preview);
     await preview.page.getByText(text).scrollIntoViewIfNeeded();
   };
 }
