@@ -71,6 +71,16 @@ describe('the verdict', () => {
     expect(verdict).toMatchObject({ status: 'authorization', note: 'Could not fully check TFRs.' });
   });
 
+  it('says that it rests on sample airspace', () => {
+    const catalog = buildCatalog({ isSample: true });
+
+    const { verdict } = runTestPreflight({ airspace: [buildOverheadAirspace()], catalog });
+
+    expect(verdict.note).toBe(
+      'Sample airspace, not for flight planning. Could not fully check airspace.',
+    );
+  });
+
   it('names the cautions when authorization is needed', () => {
     const options = { airspace: [buildOverheadAirspace()], weather: { gustKt: 40 } };
 

@@ -54,5 +54,10 @@ const RULES = [
 
 export function runPreflight(input: PreflightInput): PreflightResult {
   const findings = rankFindings(RULES.flatMap((checkRule) => checkRule(input)));
-  return { input, findings, verdict: computeVerdict(findings), sourceAges: listSourceAges(input) };
+  return {
+    input,
+    findings,
+    verdict: computeVerdict(findings, input.site.coverage.status === 'sample'),
+    sourceAges: listSourceAges(input),
+  };
 }

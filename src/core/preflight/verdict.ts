@@ -33,11 +33,12 @@ function formatTopics(findings: readonly Finding[], status: FindingStatus): stri
 }
 
 /** `findings` must be ranked. The most severe one decides. */
-export function computeVerdict(findings: readonly Finding[]): Verdict {
+export function computeVerdict(findings: readonly Finding[], isSampleAirspace: boolean): Verdict {
   const [firstFinding] = findings;
   const unknownTopics = formatTopics(findings, 'unknown');
   const cautionTopics = formatTopics(findings, 'caution');
-  const gapText = `Could not fully check ${unknownTopics}.`;
+  const sampleText = isSampleAirspace ? 'Sample airspace, not for flight planning. ' : '';
+  const gapText = `${sampleText}Could not fully check ${unknownTopics}.`;
   const cautionNote = cautionTopics === '' ? undefined : `Also review ${cautionTopics}.`;
 
   switch (firstFinding?.status) {
