@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   value: { maxWidth: '50%' },
   detailRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, paddingVertical: 10 },
-  detailValue: { flexGrow: 1, flexShrink: 1 },
+  detailValue: { flexGrow: 1, maxWidth: '100%' },
 });

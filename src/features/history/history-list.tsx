@@ -58,7 +58,7 @@ export function HistoryList() {
   return (
     <RecordList
       subject="history"
-      searchPlaceholder="ID, maker or airspace"
+      searchPlaceholder="ID, maker, airspace"
       getPage={getEntryPage}
       getEpochMs={getStartedAtEpochMs}
       revision={batchCount}

@@ -39,7 +39,7 @@ function TimeBar({ track, playback }: ReplayProps) {
       <BackButton />
       <Badge label="REPLAY" color="accent" />
       <Text weight="semibold" isNumeric maxFontSizeMultiplier={1.2} style={styles.time}>
-        {`${formatDay(epochMs, nowEpochMs)}, ${format(epochMs, 'h:mm:ss a')}`}
+        {`${formatDay(epochMs, nowEpochMs)}, ${format(epochMs, 'h:mm:ss\u00A0a')}`}
       </Text>
     </FloatingCard>
   );
