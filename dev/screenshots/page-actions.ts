@@ -13,6 +13,7 @@ export function scrollToHeading(page: Page, name: string): Promise<void> {
 
 /** Does nothing where the sheet is a side panel. */
 export async function expandSheet({ page, waitUntilSettled }: PreviewPage): Promise<void> {
+  await waitUntilSettled();
   const expandButton = page.getByRole('button', { name: 'Expand sheet' });
   if (!(await expandButton.isVisible())) return;
   await expandButton.click();

@@ -1,5 +1,5 @@
 import type { PreviewPage } from '../../automation/preview-page';
-import { clickButton, scrollToHeading } from '../page-actions';
+import { clickButton, expandSheet, scrollToHeading } from '../page-actions';
 import type { ScreenshotState } from '../screenshot-state';
 
 type Step = (preview: PreviewPage) => Promise<unknown>;
@@ -12,13 +12,6 @@ const stallReads: Step = ({ page }) =>
     const history = window.preview?.runtime?.history;
     if (history) history.getEntryPage = () => new Promise(() => undefined);
   });
-
-/** A side panel has no handle. */
-const expandSheet: Step = async ({ page, waitUntilSettled }) => {
-  await waitUntilSettled();
-  const handle = page.getByRole('button', { name: 'Expand sheet' });
-  if (await handle.isVisible()) await handle.click();
-};
 
 /** A tablet has the list beside the Map. */
 const openTrafficList: Step = async ({ page }) => {
