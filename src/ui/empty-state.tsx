@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
 import { Text } from './text';
+import { useLayoutClass } from './use-layout';
 
 interface EmptyStateProps {
   illustration: ReactNode;
@@ -12,9 +13,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  // In landscape, the illustration would push the action off the screen.
+  const hasIllustration = useLayoutClass() !== 'landscape' || action === undefined;
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
+      {hasIllustration && <View style={styles.illustration}>{illustration}</View>}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
