@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream';
 import { crc32, createGunzip } from 'node:zlib';
 
 import yauzl, { type Entry } from 'yauzl';
@@ -40,10 +41,16 @@ export async function* readZipArchive(archive: Buffer): AsyncIterable<Buffer> {
   if (checksum !== entry.crc32) throw new Error(`${entry.fileName} does not match its CRC-32`);
 }
 
+/** `Readable.compose` can lose the error of a truncated file, and then never ends. */
+function readGzipFile(filePath: string): AsyncIterable<Buffer> {
+  // An error destroys the returned stream, which reports it to its reader.
+  return pipeline(createReadStream(filePath), createGunzip(), () => undefined);
+}
+
 /** Streams a file, decompressed if its name ends in .gz or .zip. */
 export async function* readLocalFile(filePath: string): AsyncIterable<Buffer> {
   const extension = path.extname(filePath).toLowerCase();
   if (extension === '.zip') yield* readZipArchive(await readFile(filePath));
-  else if (extension === '.gz') yield* createReadStream(filePath).compose(createGunzip());
+  else if (extension === '.gz') yield* readGzipFile(filePath);
   else yield* createReadStream(filePath);
 }
