@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
+import { hasBannerTarget } from '../../core/alerts/banner-target';
 import { OPTIONAL_PERMISSIONS, type OptionalPermission } from '../../core/settings/settings';
 import { useRuntime } from '../../providers/app-context';
 import {
@@ -42,11 +43,7 @@ export function PermissionPrompt() {
   const name = useNeededPermission();
   const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
-  const isAlerting = useTraffic(({ targets }) =>
-    targets.some(
-      ({ alertLevel, timeToWarningS }) => alertLevel === 'warning' || timeToWarningS !== null,
-    ),
-  );
+  const isAlerting = useTraffic(({ targets }) => hasBannerTarget(targets));
   if (name === undefined || isAlerting) return null;
   const { icon, title, reason } = PERMISSION_DESCRIPTIONS[name];
 

@@ -3,10 +3,10 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hasBannerTarget } from '../../core/alerts/banner-target';
 import { useTraffic } from '../../providers/use-runtime-state';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../ui';
 import { AlertBanner } from '../traffic/alert-banner/alert-banner';
-import { hasBannerTarget } from '../traffic/alert-banner/describe-alert';
 import { useAlertAnnouncements } from '../traffic/alert-banner/use-alert-announcements';
 import { useMapExposure } from './use-map-exposure';
 

@@ -3,11 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import List from 'lucide-react-native/icons/list';
 import { StyleSheet } from 'react-native';
 
+import { hasBannerTarget } from '../../../core/alerts/banner-target';
 import { formatTargetCounts } from '../../../core/descriptions/target-identity';
 import type { Target } from '../../../core/traffic/target';
 import { useTraffic } from '../../../providers/use-runtime-state';
 import { DividedRows, FloatingCard, Icon, Text, Touchable } from '../../../ui';
-import { hasBannerTarget } from '../../traffic/alert-banner/describe-alert';
 import { TargetRow } from '../../traffic/target-row';
 import { useHasTrafficSource } from '../../traffic/use-source-status';
 import { useLiveMapState } from '../live-map-context';

@@ -1,3 +1,4 @@
+import { isBannerTarget } from '../../../core/alerts/banner-target';
 import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
 import {
   formatRelativeAltitude,
@@ -34,14 +35,6 @@ export interface AlertDescription {
   detail: string;
   /** "Closest in 36 s at 0.2 NM" */
   prediction: string | null;
-}
-
-function isBannerTarget(target: Target): boolean {
-  return target.alertLevel === 'warning' || target.timeToWarningS !== null;
-}
-
-export function hasBannerTarget(targets: readonly Target[]): boolean {
-  return targets.some(isBannerTarget);
 }
 
 /**
