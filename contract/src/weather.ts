@@ -145,3 +145,7 @@ export function getWeatherPath(position: WeatherPosition): string {
   const { lat, lon } = roundWeatherPosition(position);
   return `/v1/weather?lat=${lat.toFixed(2)}&lon=${lon.toFixed(2)}`;
 }
+
+export function isWeatherAlertUnexpired({ expires }: WeatherAlert, epochMs: number): boolean {
+  return expires === null || Date.parse(expires) > epochMs;
+}

@@ -1,4 +1,5 @@
 import {
+  isWeatherAlertUnexpired,
   HOURLY_FORECAST_COUNT,
   WEATHER_ALERT_SEVERITIES,
   type Metar,
@@ -44,7 +45,7 @@ function selectConditions(
 function listUnexpiredAlerts(alerts: readonly WeatherAlert[], nowEpochMs: number): WeatherAlert[] {
   const getRank = ({ severity }: WeatherAlert) => WEATHER_ALERT_SEVERITIES.indexOf(severity);
   return alerts
-    .filter(({ expires }) => expires === null || Date.parse(expires) > nowEpochMs)
+    .filter((alert) => isWeatherAlertUnexpired(alert, nowEpochMs))
     .sort((first, second) => getRank(first) - getRank(second));
 }
 

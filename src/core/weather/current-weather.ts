@@ -1,4 +1,5 @@
 import {
+  isWeatherAlertUnexpired,
   MINUTE_PRECIP_POINT_COUNT,
   type HourlyForecast,
   type Metar,
@@ -32,7 +33,7 @@ export function isMetarStale(metar: Metar, nowEpochMs: number): boolean {
 
 /** Includes the alerts whose hazard has not started yet. */
 export function listUnexpiredAlerts({ alerts }: WeatherSnapshot, epochMs: number): WeatherAlert[] {
-  return alerts.filter(({ expires }) => expires === null || Date.parse(expires) > epochMs);
+  return alerts.filter((alert) => isWeatherAlertUnexpired(alert, epochMs));
 }
 
 /** Lists the forecast hours that overlap an interval. They can end before the interval does. */
