@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import pLimit from 'p-limit';
 import type { Browser } from 'playwright-core';
 
 import { getErrorMessage, runCommand } from '../../scripts/command';
@@ -21,6 +22,7 @@ interface Capture {
   state: ScreenshotState;
   variantName: VariantName;
   themeNames: readonly ThemeName[];
+  pixelRatio: number;
   isAxeEnabled: boolean;
 }
 
@@ -59,7 +61,7 @@ async function captureState(browser: Browser, previewUrl: string, capture: Captu
     ...state,
     ...(variantName === 'large-text' ? { fontScale: 2 } : { device: variantName }),
     settings: { ...state.settings, theme: themeNames[0] },
-    pixelRatio: variantName === 'tablet' ? 1.5 : 2,
+    pixelRatio: capture.pixelRatio,
   });
   const { page, problems } = preview;
   try {
@@ -73,7 +75,6 @@ async function captureState(browser: Browser, previewUrl: string, capture: Captu
         `${state.name}.${variantName}.${themeName}.png`,
       );
       await page.screenshot({ path: outputPath, animations: 'disabled' });
-      console.log(outputPath);
       if (capture.isAxeEnabled) problems.push(...(await findAccessibilityProblems(page)));
     }
     return problems;
@@ -82,17 +83,24 @@ async function captureState(browser: Browser, previewUrl: string, capture: Captu
   }
 }
 
-async function captureAll(captures: Capture[], previewUrl: string): Promise<void> {
+/** Prints the problems of the capture, and returns whether it had none. */
+async function runCapture(browser: Browser, previewUrl: string, capture: Capture) {
+  const problems = await captureState(browser, previewUrl, capture).catch((error: unknown) => [
+    `Capture failed: ${getErrorMessage(error)}`,
+  ]);
+  const pageName = `${capture.state.name}.${capture.variantName}`;
+  console.log([pageName, ...new Set(problems)].join('\n  '));
+  return problems.length === 0;
+}
+
+async function captureAll(captures: Capture[], previewUrl: string, jobCount: number) {
   const browser = await launchChromium();
-  let failureCount = 0;
-  for (const capture of captures) {
-    const problems = await captureState(browser, previewUrl, capture).catch((error: unknown) => [
-      `${capture.state.name} was not captured: ${getErrorMessage(error)}`,
-    ]);
-    for (const problem of new Set(problems)) console.log(`  ${problem}`);
-    if (problems.length > 0) failureCount += 1;
-  }
+  const results = await pLimit(jobCount).map(captures, (capture) =>
+    runCapture(browser, previewUrl, capture),
+  );
   await browser.close();
+  console.log(`The images are in ${OUTPUT_DIRECTORY}`);
+  const failureCount = results.filter((hasPassed) => !hasPassed).length;
   if (failureCount > 0) {
     throw new Error(`${failureCount} of ${captures.length} pages had problems`);
   }
@@ -106,11 +114,13 @@ runCommand(async () => {
       state,
       variantName,
       themeNames: options.themeNames,
+      pixelRatio: options.pixelRatio,
       isAxeEnabled: options.isAxeEnabled,
     })),
   );
 
-  if (options.previewUrl !== undefined) return captureAll(captures, options.previewUrl);
+  const { previewUrl, jobCount } = options;
+  if (previewUrl !== undefined) return captureAll(captures, previewUrl, jobCount);
   const server = await startPreviewServer();
-  await captureAll(captures, server.url).finally(server.close);
+  await captureAll(captures, server.url, jobCount).finally(server.close);
 });

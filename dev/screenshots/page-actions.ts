@@ -19,3 +19,20 @@ export async function expandSheet({ page, waitUntilSettled }: PreviewPage): Prom
   await expandButton.click();
   await waitUntilSettled();
 }
+
+export function pressButtons(...names: (string | RegExp)[]) {
+  return async ({ page, waitUntilSettled }: PreviewPage) => {
+    for (const name of names) {
+      await page.getByRole('button', { name }).first().click();
+      await waitUntilSettled();
+    }
+  };
+}
+
+export function scrollToText(text: string, ...buttonNames: (string | RegExp)[]) {
+  return async (preview: PreviewPage) => {
+    await pressButtons(...buttonNames)(preview);
+    await expandSheet(preview);
+    await preview.page.getByText(text).scrollIntoViewIfNeeded();
+  };
+}

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { THEME_NAMES } from '../../src/core/settings/settings';
@@ -20,6 +21,14 @@ function parseList<Name extends string>(option: string, text: string, names: rea
   });
 }
 
+function parsePositiveInteger(option: string, text: string): number {
+  const value = Number(text);
+  if (!Number.isInteger(value) || value < 1) {
+    throw new Error(`--${option} must be a positive integer; received "${text}"`);
+  }
+  return value;
+}
+
 export function parseOptions(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
@@ -27,6 +36,8 @@ export function parseOptions(args: string[]) {
     options: {
       theme: { type: 'string', default: 'all' },
       device: { type: 'string', default: 'all' },
+      jobs: { type: 'string', default: String(availableParallelism()) },
+      'pixel-ratio': { type: 'string', default: '2' },
       url: { type: 'string' },
       axe: { type: 'boolean', default: false },
     },
@@ -35,6 +46,8 @@ export function parseOptions(args: string[]) {
     namePattern: new RegExp(positionals.join('|')),
     themeNames: parseList('theme', values.theme, THEME_NAMES),
     variantNames: parseList('device', values.device, VARIANT_NAMES),
+    jobCount: parsePositiveInteger('jobs', values.jobs),
+    pixelRatio: parsePositiveInteger('pixel-ratio', values['pixel-ratio']),
     previewUrl: values.url,
     isAxeEnabled: values.axe,
   };

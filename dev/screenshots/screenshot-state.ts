@@ -7,3 +7,8 @@ export interface ScreenshotState extends LaunchOptions {
   /** Runs before the capture. The clock is stopped, and moves only through `advanceTime`. */
   interact?: (preview: PreviewPage) => Promise<unknown>;
 }
+
+/** A scenario time at which the default scenario has a warning. */
+export const WARNING_TIME_S = 55;
+
+export const METRIC_UNITS = { length: 'm', speed: 'kmh' } as const;

@@ -1,18 +1,6 @@
 import type { PreviewPage } from '../../automation/preview-page';
-import { expandSheet } from '../page-actions';
-import type { ScreenshotState } from '../screenshot-state';
-
-const WARNING_TIME_S = 55;
-const METRIC_UNITS = { length: 'm', speed: 'kmh' } as const;
-
-function pressButtons(...names: (string | RegExp)[]) {
-  return async ({ page, waitUntilSettled }: PreviewPage) => {
-    for (const name of names) {
-      await page.getByRole('button', { name }).first().click();
-      await waitUntilSettled();
-    }
-  };
-}
+import { pressButtons, scrollToText } from '../page-actions';
+import { METRIC_UNITS, WARNING_TIME_S, type ScreenshotState } from '../screenshot-state';
 
 async function panMap({ page }: PreviewPage): Promise<void> {
   const box = await page.getByLabel('Your position', { exact: true }).boundingBox();
@@ -22,14 +10,6 @@ async function panMap({ page }: PreviewPage): Promise<void> {
   await page.mouse.down();
   await page.mouse.move(box.x + 40, box.y - 150, { steps: 8 });
   await page.mouse.up();
-}
-
-function scrollToText(text: string, ...buttonNames: (string | RegExp)[]) {
-  return async (preview: PreviewPage) => {
-    await pressButtons(...buttonNames)(preview);
-    await expandSheet(preview);
-    await preview.page.getByText(text).scrollIntoViewIfNeeded();
-  };
 }
 
 const RENDER_ERROR_MESSAGE = 'MapView failed to render';
@@ -44,7 +24,7 @@ async function causeRenderError({ page, problems }: PreviewPage): Promise<void> 
   problems.splice(0, problems.length, ...otherProblems);
 }
 
-const MAP_STATES: ScreenshotState[] = [
+export const states: ScreenshotState[] = [
   { name: 'map-default' },
   { name: 'map-converging', timeS: 30 },
   { name: 'map-warning', timeS: WARNING_TIME_S },
@@ -88,62 +68,3 @@ const MAP_STATES: ScreenshotState[] = [
   { name: 'map-layers', route: '/layers' },
   { name: 'map-legend', route: '/layers', interact: scrollToText('A label gives the height') },
 ];
-
-const TARGET_STATES: ScreenshotState[] = [
-  { name: 'target-drone', route: '/traffic', interact: pressButtons(/7C21/) },
-  {
-    name: 'target-own-drone',
-    route: '/traffic',
-    settings: { units: METRIC_UNITS },
-    interact: pressButtons(/My drone/),
-  },
-  {
-    name: 'target-warning',
-    route: '/traffic',
-    timeS: WARNING_TIME_S,
-    interact: pressButtons(/N911MH/),
-  },
-  {
-    name: 'target-emergency',
-    route: '/traffic',
-    scenario: 'edgeCases',
-    interact: pressButtons(/N7700E/),
-  },
-  {
-    name: 'target-unknown-values',
-    route: '/traffic',
-    scenario: 'edgeCases',
-    interact: pressButtons(/Unidentified drone/),
-  },
-  {
-    name: 'target-long-text',
-    route: '/traffic',
-    scenario: 'edgeCases',
-    interact: scrollToText('This is my drone', /Drone …WWWW/),
-  },
-  {
-    name: 'target-removed',
-    route: '/traffic',
-    faults: ['noReceiver'],
-    async interact(preview) {
-      await pressButtons(/7C21/)(preview);
-      await preview.setFaultActive('bluetoothOff', true);
-      await preview.advanceTime(62_000);
-    },
-  },
-];
-
-const TRAFFIC_STATES: ScreenshotState[] = [
-  { name: 'traffic-list', route: '/traffic' },
-  { name: 'traffic-converging', route: '/traffic', timeS: 30 },
-  { name: 'traffic-warning', route: '/traffic', timeS: WARNING_TIME_S },
-  {
-    name: 'traffic-edge-cases',
-    route: '/traffic',
-    scenario: 'edgeCases',
-    interact: pressButtons('Filter traffic'),
-  },
-  { name: 'traffic-empty', route: '/traffic', scenario: 'noTraffic', faults: ['noReceiver'] },
-];
-
-export const states = [...MAP_STATES, ...TARGET_STATES, ...TRAFFIC_STATES];
