@@ -7,7 +7,13 @@ import type { ColorName } from './tokens';
 export function Badge({ label, color }: { label: string; color: ColorName }) {
   return (
     <View style={[styles.badge, { backgroundColor: useTint(color) }]}>
-      <Text variant="overline" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="overline"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { Icon, IconTile } from './icon';
 import { Text } from './text';
 import type { ColorName } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-layout';
 
 export interface ListRowProps {
   title: string;
@@ -17,7 +18,7 @@ export interface ListRowProps {
   iconColor?: ColorName;
   /** A symbol for a row without `icon`. */
   leading?: ReactNode;
-  /** The current value of the setting that the row opens. */
+  /** The current value of the setting that the row opens. Large text moves it below the title. */
   value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
@@ -35,6 +36,7 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
+  const isValueBelow = useIsLargeText();
   const content = (
     <View style={styles.row}>
       {leading}
@@ -46,8 +48,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isValueBelow && <Text color="textSecondary">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueBelow && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import type { ColorName } from './tokens';
-import { useIsNarrowWindow } from './use-layout';
+import { useIsNarrowWindow, useTextScale } from './use-layout';
 
 const MIN_METRIC_WIDTH = 76;
 
@@ -19,17 +19,10 @@ interface MetricProps {
 }
 
 export function Metric({ label, value, unit, caption, color, isWide = false }: MetricProps) {
-  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_METRIC_WIDTH * useTextScale();
   const isNarrow = useIsNarrowWindow();
   return (
-    <View
-      accessible
-      style={[
-        styles.metric,
-        isWide && styles.wideMetric,
-        { minWidth: MIN_METRIC_WIDTH * fontScale },
-      ]}
-    >
+    <View accessible style={[styles.metric, isWide && styles.wideMetric, { minWidth }]}>
       <Text variant="overline" color="textSecondary">
         {label}
       </Text>

@@ -54,14 +54,12 @@ export function QuantityField<Input extends FieldValues, Output>({
     formState,
   } = useController({ control, name, rules: { deps: dependentName } });
   const initialInput = get<unknown, QuantityInput>(formState.defaultValues, name, null);
-  const displayedText = formatInputText(value, unit);
-  const isPlaceholderVisible = displayedText === '' && textFieldProps.placeholder !== undefined;
 
   return (
     <TextField
       ref={ref}
-      value={displayedText}
-      unit={isPlaceholderVisible ? '' : unit.symbol}
+      value={formatInputText(value, unit)}
+      unit={unit.symbol}
       isInvalid={fieldState.invalid}
       keyboardType="decimal-pad"
       returnKeyType="done"

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from './tokens';
+import { useTextScale } from './use-layout';
 
 const MIN_TWO_COLUMN_WIDTH = 660;
 const CARD_GAP = 12;
@@ -11,8 +12,7 @@ const CARD_GAP = 12;
 export const MAX_TWO_COLUMN_WIDTH = 1000;
 
 export function useHasTwoColumns(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width >= MIN_TWO_COLUMN_WIDTH * fontScale;
+  return useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH * useTextScale();
 }
 
 /** Returns the width of a card in `ScreenColumns`. */

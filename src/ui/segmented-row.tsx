@@ -1,8 +1,9 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from './segmented-control';
 import { Text } from './text';
+import { useTextScale } from './use-layout';
 
 const TITLE_WIDTH = 80;
 const MIN_CONTROL_WIDTH = 168;
@@ -18,10 +19,10 @@ export function SegmentedRow<Value>({
   subtitle,
   ...controlProps
 }: SegmentedRowProps<Value>) {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <View style={styles.row}>
-      <View style={[styles.column, { flexBasis: TITLE_WIDTH * fontScale }]}>
+      <View style={[styles.column, { flexBasis: TITLE_WIDTH * textScale }]}>
         <Text weight="medium">{title}</Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="textSecondary">
@@ -29,7 +30,7 @@ export function SegmentedRow<Value>({
           </Text>
         )}
       </View>
-      <View style={[styles.column, { flexBasis: MIN_CONTROL_WIDTH * fontScale }]}>
+      <View style={[styles.column, { flexBasis: MIN_CONTROL_WIDTH * textScale }]}>
         <SegmentedControl accessibilityLabel={title} {...controlProps} />
       </View>
     </View>

@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE } from './tokens';
+import { useIsLargeText } from './use-layout';
 
 interface SliderRowProps {
   title: string;
@@ -37,12 +38,13 @@ export function SliderRow({
   onChangeEnd,
 }: SliderRowProps) {
   const { name: themeName, colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isChanged = previousValueText !== undefined;
   const trackColor = isDisabled ? colors.stale : colors.accent;
   return (
     <View>
       <View style={styles.labels}>
-        <Text weight="medium" style={styles.title}>
+        <Text weight="medium" style={[styles.title, isLargeText && styles.fullWidthTitle]}>
           {title}
         </Text>
         <View style={styles.values}>
@@ -94,6 +96,8 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   title: { flexGrow: 1 },
+  // A value that wrapped only at some lengths would move the slider during a drag.
+  fullWidthTitle: { width: '100%' },
   values: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
   previousValue: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   slider: { height: MIN_TOUCH_SIZE },

@@ -13,6 +13,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  /** Wraps a long value or placeholder. Unlike with `multiline`, the return key submits. */
+  isWrapping?: boolean;
   onBlur?: () => void;
 }
 
@@ -24,6 +26,8 @@ export function TextField({
   leading,
   trailing,
   isInvalid,
+  isWrapping = false,
+  multiline = false,
   onBlur,
   ...props
 }: TextFieldProps) {
@@ -31,6 +35,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.surfaceRaised;
   const borderColor = isInvalid ? colors.warning : validBorderColor;
+  const canGrow = multiline || isWrapping;
   const inputRef = useRef<TextInput>(null);
   const focusInput = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
@@ -48,10 +53,12 @@ export function TextField({
         aria-label={accessibilityLabel}
         keyboardAppearance={themeName}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        multiline={canGrow}
         placeholderTextColor={colors.stale}
-        // A multiline field grows instead, so that iOS scrolls the screen to keep the caret visible.
-        scrollEnabled={!props.multiline}
+        // iOS then scrolls the screen instead of the field, which keeps the caret above the keyboard.
+        scrollEnabled={!canGrow}
         selectionColor={colors.accent}
+        submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
@@ -61,7 +68,8 @@ export function TextField({
           styles.input,
           { color: colors.text },
           unit !== undefined && styles.numberInput,
-          props.multiline && styles.multilineInput,
+          canGrow && styles.growingInput,
+          multiline && styles.multilineInput,
         ]}
         {...props}
       />
@@ -94,5 +102,6 @@ const styles = StyleSheet.create({
     fontSize: TEXT_VARIANTS.rowTitle.fontSize,
   },
   numberInput: { fontFamily: FONT_FAMILIES.semibold, textAlign: 'right' },
-  multilineInput: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
+  growingInput: { paddingVertical: 12, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 96 },
 });
