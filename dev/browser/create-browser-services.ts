@@ -13,6 +13,7 @@ import { dialogs, notifications } from './stand-ins/dialogs';
 import { createBrowserFiles } from './stand-ins/files';
 import { createPermissions } from './stand-ins/permissions';
 import { sharing } from './stand-ins/sharing';
+import { StatusBar } from './stand-ins/status-bar';
 import { clipboard, haptics, keyValueStore, speech } from './stand-ins/web-apis';
 
 export function createBrowserServices(
@@ -41,5 +42,6 @@ export function createBrowserServices(
     clipboard,
     sharing,
     map: createMapComponents((uri) => files.contents.get(uri.slice(MEMORY_URI_PREFIX.length))),
+    StatusBar,
   });
 }

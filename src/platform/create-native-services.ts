@@ -1,3 +1,5 @@
+import { StatusBar } from 'expo-status-bar';
+
 import { createHttpSources } from '../services/http/create-http-sources';
 import { createSkyAlertClient } from '../services/http/sky-alert-client';
 import type { Services } from '../services/services';
@@ -62,5 +64,6 @@ export function createNativeServices(): Services {
     clipboard: createClipboard(),
     sharing: createSharing(),
     map: { MapView, Marker, Polyline, Polygon, TileOverlay, PatternOverlay },
+    StatusBar,
   };
 }

@@ -6,6 +6,7 @@ import type { MapComponents } from './map';
 import type { AlertAudio, Clipboard, Dialogs, Haptics, Notifications, Speech } from './outputs';
 import type { Barometer, Compass, LocationSource, RemoteIdScanner, UdpListener } from './sensors';
 import type { Sharing } from './sharing';
+import type { StatusBarComponent } from './status-bar';
 import type { AppLifecycle, Clock, Connectivity, KeyValueStore, Permissions } from './system';
 import type { TileSource } from './tile-source';
 import type { WeatherSource } from './weather-source';
@@ -38,4 +39,5 @@ export interface Services {
   clipboard: Clipboard;
   sharing: Sharing;
   map: MapComponents;
+  StatusBar: StatusBarComponent;
 }

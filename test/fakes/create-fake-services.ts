@@ -44,6 +44,7 @@ export function createFakeServices({ permissions }: { permissions?: PermissionSt
     clipboard: createFakeClipboard(),
     sharing: createFakeSharing(),
     map: createFakeMap(),
+    StatusBar: () => null,
     alertDevice: createFakeAlertDevice(clock),
   } satisfies Services;
 }

@@ -1,39 +1,20 @@
-import BatteryFull from 'lucide-react-native/icons/battery-full';
-import Wifi from 'lucide-react-native/icons/wifi';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { Icon, Text, useTheme } from '../../../src/ui';
+import { useTheme } from '../../../src/ui';
 import { DEVICES, type Device } from '../devices';
-import { SystemOverlays } from './system-overlays';
+import { overlayState } from '../stand-ins/dialogs';
+import { ConfirmationDialog } from './confirmation-dialog';
+import { SystemStatusBar } from './system-status-bar';
+import { SystemToast } from './system-toast';
 
 const NO_INSETS: Device['insets'] = { top: 0, right: 0, bottom: 0, left: 0 };
-const MIN_NOTCH_HEIGHT = 40;
-
-function StatusBar({ height }: { height: number }) {
-  const hasNotch = height >= MIN_NOTCH_HEIGHT;
-  return (
-    <View
-      id="system-status-bar"
-      style={[styles.statusBar, { height }, hasNotch && styles.notchedStatusBar]}
-    >
-      <Text
-        variant={hasNotch ? 'rowTitle' : 'caption'}
-        weight="semibold"
-        allowFontScaling={false}
-        style={styles.fill}
-      >
-        9:41
-      </Text>
-      <Icon icon={Wifi} size={hasNotch ? 18 : 14} />
-      <Icon icon={BatteryFull} size={hasNotch ? 24 : 18} />
-    </View>
-  );
-}
 
 /** Draws what the operating system would, for the device that has the size of the window. */
 export function PhoneShell({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
+  const { toast, confirmation } = useStore(overlayState);
   const { width, height } = useWindowDimensions();
   const device = Object.values(DEVICES).find(
     // Browser zoom can round the size of a frame by one point.
@@ -51,10 +32,11 @@ export function PhoneShell({ children }: { children: ReactNode }) {
     <View style={styles.fill}>
       {children}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.systemBars]}>
-        {top > 0 && <StatusBar height={top} />}
+        {top > 0 && <SystemStatusBar height={top} />}
         {bottom > 0 && <View style={[styles.homeIndicator, { backgroundColor: colors.text }]} />}
       </View>
-      <SystemOverlays bottomInset={bottom} />
+      {toast && <SystemToast toast={toast} topInset={top} />}
+      {confirmation && <ConfirmationDialog confirmation={confirmation} />}
     </View>
   );
 }
@@ -62,8 +44,6 @@ export function PhoneShell({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   systemBars: { pointerEvents: 'none' },
-  statusBar: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 18 },
-  notchedStatusBar: { paddingTop: 8, paddingLeft: 46, paddingRight: 32 },
   homeIndicator: {
     position: 'absolute',
     bottom: 8,

@@ -26,6 +26,12 @@ canvas:focus {
 /* A native text field has no intrinsic width. */
 input {
   min-width: 0;
+  text-overflow: ellipsis;
+}
+
+/* A native multiline field grows with its text or placeholder. */
+textarea {
+  field-sizing: content;
 }
 
 /* react-native-safe-area-context reads the insets from the padding of this hidden element. */
