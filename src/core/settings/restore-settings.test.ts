@@ -25,6 +25,17 @@ describe('restoreSettings', () => {
     expect(restoreSettings({})).toEqual({ settings: DEFAULT_SETTINGS, hasInvalidValues: false });
   });
 
+  it.each([{ alerts: { tone: 'siren' } }, { units: { length: 'm' } }])(
+    'does not report the fields that are absent from %j',
+    (stored) => {
+      expect(restoreSettings(stored).hasInvalidValues).toBe(false);
+    },
+  );
+
+  it.each([{ alerts: null }, { units: 'metric' }])('replaces the invalid group of %j', (stored) => {
+    expect(restoreSettings(stored)).toEqual({ settings: DEFAULT_SETTINGS, hasInvalidValues: true });
+  });
+
   it('ignores an unknown field', () => {
     expect(restoreSettings({ fontSize: 20 }).settings).toEqual(DEFAULT_SETTINGS);
   });

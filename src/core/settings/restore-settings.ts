@@ -52,8 +52,12 @@ export function restoreSettings(stored: Record<string, unknown>): RestoredSettin
   }
 
   function restoreFields<Group extends object>(defaults: Group, group: unknown, prefix: string) {
+    if (!isRecord(group)) {
+      hasInvalidValues ||= group !== undefined;
+      return defaults;
+    }
     const restored = { ...defaults };
-    for (const [name, value] of Object.entries(isRecord(group) ? group : {})) {
+    for (const [name, value] of Object.entries(group)) {
       const path = prefix + name;
       if (!Object.hasOwn(defaults, name) || !acceptValue(path)) continue;
       const validValue = Array.isArray(value)
@@ -64,11 +68,12 @@ export function restoreSettings(stored: Record<string, unknown>): RestoredSettin
     return restored;
   }
 
-  const alerts = restoreFields(DEFAULT_SETTINGS.alerts, stored.alerts, 'alerts.');
+  const { alerts, units, ...topLevelFields } = stored;
+  const restoredAlerts = restoreFields(DEFAULT_SETTINGS.alerts, alerts, 'alerts.');
   const settings = {
-    ...restoreFields(DEFAULT_SETTINGS, stored, ''),
-    units: restoreFields(DEFAULT_SETTINGS.units, stored.units, 'units.'),
-    alerts: reconcileThresholds(alerts, invalidPaths),
+    ...restoreFields(DEFAULT_SETTINGS, topLevelFields, ''),
+    units: restoreFields(DEFAULT_SETTINGS.units, units, 'units.'),
+    alerts: reconcileThresholds(restoredAlerts, invalidPaths),
   };
   return { settings, hasInvalidValues };
 }
