@@ -47,7 +47,7 @@ describe('updateSettings', () => {
 
     expect(await store.updateSettings({ theme: 'light' })).toBe(false);
     expect(services.dialogs.toasts).toEqual([
-      { message: 'Could not save. This change lasts until the app closes.', kind: 'error' },
+      { message: 'Could not save. Kept until the app closes.', kind: 'error' },
     ]);
   });
 });
@@ -84,7 +84,7 @@ describe('stored content', () => {
 
     expect(services.dialogs.toasts).toEqual([
       {
-        message: 'Some saved settings were damaged and reset. Check them before you fly.',
+        message: 'Damaged settings reset. Check them before flying.',
         kind: 'error',
       },
     ]);
@@ -121,7 +121,7 @@ describe('a failed read', () => {
 
     expect(store.state.getState()).toEqual(DEFAULT_SETTINGS);
     expect(services.dialogs.toasts).toEqual([
-      { message: 'Could not open your settings. Using the defaults for now.', kind: 'error' },
+      { message: 'Settings did not load. Using defaults for now.', kind: 'error' },
     ]);
   });
 

@@ -15,8 +15,8 @@ type SettingsChange = Partial<Settings> | ((current: Settings) => Partial<Settin
 type SettingsLoadFailure = 'readFailed' | 'invalidValues';
 
 export const LOAD_FAILURE_MESSAGES: Record<SettingsLoadFailure, string> = {
-  readFailed: 'Could not open your settings. Using the defaults for now.',
-  invalidValues: 'Some saved settings were damaged and reset. Check them before you fly.',
+  readFailed: 'Settings did not load. Using defaults for now.',
+  invalidValues: 'Damaged settings reset. Check them before flying.',
 };
 
 export interface SettingsStore {
@@ -68,7 +68,7 @@ export async function loadSettingsStore({
       await enqueueOperation(storeSettings);
       return true;
     } catch {
-      dialogs.showToast('Could not save. This change lasts until the app closes.', 'error');
+      dialogs.showToast('Could not save. Kept until the app closes.', 'error');
       return false;
     }
   }

@@ -100,7 +100,7 @@ describe('Settings', () => {
 
     await renderSettings({ services, settings: null });
 
-    expect(screen.getByText(/^Some saved settings were damaged/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Damaged settings reset/)).toBeOnTheScreen();
     expect(screen.getByText('Caution 4.0 NM · warning 1.0 NM')).toBeOnTheScreen();
   });
 });
