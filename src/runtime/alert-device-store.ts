@@ -12,8 +12,8 @@ import type { ReadonlyStore } from './store';
 const POLL_INTERVAL_MS = 5000;
 
 export interface AlertDeviceState {
-  /** `unchecked` lasts until the first read, and `searching` until that read settles. */
-  connection: 'unchecked' | 'searching' | 'connected' | 'disconnected' | 'unsupportedDevice';
+  /** `searching` lasts until the first read settles. */
+  connection: 'searching' | 'connected' | 'disconnected' | 'unsupportedDevice';
   /** The last values that were read from the device. A failure keeps them. */
   settings: AlertDeviceSettings | null;
   lastSyncAtEpochMs: number | null;
@@ -42,7 +42,7 @@ export function createAlertDeviceStore({
   clock,
 }: Pick<Services, 'alertDevice' | 'clock'>): AlertDeviceStore {
   const state = createStore<AlertDeviceState>(() => ({
-    connection: 'unchecked',
+    connection: 'searching',
     settings: null,
     lastSyncAtEpochMs: null,
     isWriting: false,
@@ -61,7 +61,6 @@ export function createAlertDeviceStore({
 
   async function readSettings(): Promise<void> {
     if (isReading || state.getState().isWriting) return;
-    if (state.getState().connection === 'unchecked') state.setState({ connection: 'searching' });
     const writeCountAtStart = writeCount;
     isReading = true;
     const change = await alertDevice.readSettings().then(createSyncedState, createFailedState);

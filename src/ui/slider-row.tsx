@@ -66,7 +66,7 @@ export function SliderRow({
       </View>
       <Slider
         accessibilityLabel={title}
-        accessibilityValue={{ text: formatQuantity(quantity).trim() }}
+        accessibilityValue={{ text: formatQuantity(quantity) }}
         aria-valuenow={value}
         value={value}
         minimumValue={min}

@@ -24,7 +24,7 @@ export function formatSignedInteger(value: number): string {
 }
 
 export function formatQuantity({ value, unit }: Quantity): string {
-  return `${value} ${unit}`;
+  return unit === '' ? value : `${value} ${unit}`;
 }
 
 export function toLengthQuantity(lengthFt: number, units: Units): Quantity {

@@ -15,8 +15,6 @@ const UNIT_NAMES: Record<string, readonly string[]> = {
   NM: ['nmi', 'nautical mile', 'nautical miles'],
   mi: ['sm', 'mile', 'miles'],
   km: ['kilometer', 'kilometers', 'kilometre', 'kilometres'],
-  kt: ['kts', 'kn', 'knot', 'knots'],
-  'km/h': ['kmh', 'kph'],
 };
 
 /** A sign, then digits with their separators, then a unit. */

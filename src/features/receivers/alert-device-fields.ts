@@ -51,7 +51,7 @@ export function formatDeviceValue(
   settings: AlertDeviceSettings,
   units: Units,
 ): string {
-  return formatQuantity(ALERT_DEVICE_FIELDS[name].toQuantity(settings[name], units)).trim();
+  return formatQuantity(ALERT_DEVICE_FIELDS[name].toQuantity(settings[name], units));
 }
 
 /** Compares the values as displayed, because the device rounds the range to whole meters. */

@@ -16,6 +16,7 @@ import {
   ScreenScrollView,
   SliderRow,
   useHasTwoColumns,
+  useIsNarrowWindow,
 } from '../../ui';
 import { ALERT_DEVICE_FIELDS } from './alert-device-fields';
 import { AlertDeviceStatusCard } from './alert-device-status-card';
@@ -37,7 +38,8 @@ function DeviceSlider({ name, form, isDisabled }: DeviceSliderProps) {
   const units = useUnits();
   const { toQuantity, ...sliderProps } = ALERT_DEVICE_FIELDS[name];
   const value = form.editedSettings[name];
-  const deviceValueText = `on device ${toQuantity(form.deviceSettings[name], units).value}`;
+  const deviceValue = toQuantity(form.deviceSettings[name], units).value;
+  const deviceValueText = useIsNarrowWindow() ? deviceValue : `on device ${deviceValue}`;
   return (
     <SliderRow
       {...sliderProps}

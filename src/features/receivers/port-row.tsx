@@ -34,7 +34,7 @@ function PortForm({ port, onClose }: { port: number; onClose: () => void }) {
 
   const submitForm = handleSubmit(async ({ gdl90Port }) => {
     if (!(await settings.updateSettings({ gdl90Port }))) return;
-    dialogs.showToast(`Port changed to ${gdl90Port}`, 'success');
+    dialogs.showToast(`Port set to ${gdl90Port}`, 'success');
     onClose();
   });
 

@@ -30,7 +30,7 @@ const SCAN_STATES: Record<ScanStatus['state'], { subtitle: string; color: ColorN
 };
 
 const WIFI_LIMITATION =
-  "The app hears Bluetooth broadcasts only. Drones that use Wi-Fi Remote ID, such as DJI and Parrot, won't appear.";
+  "The app receives Bluetooth broadcasts only. Drones that use Wi-Fi Remote ID, such as DJI and Parrot, won't appear.";
 
 const COVERAGE_MESSAGE =
   Platform.OS === 'ios'

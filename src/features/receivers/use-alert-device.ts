@@ -8,7 +8,6 @@ import type { AlertDeviceState } from '../../runtime/alert-device-store';
 import type { SourceStatus } from './source-header';
 
 const CONNECTION_STATUSES: Record<AlertDeviceState['connection'], SourceStatus> = {
-  unchecked: { label: 'Searching', color: 'accent' },
   searching: { label: 'Searching', color: 'accent' },
   connected: { label: 'Connected', color: 'success' },
   disconnected: { label: 'Not connected', color: 'caution' },
