@@ -1,11 +1,11 @@
 import { getGeoidHeightFt } from '../../src/core/geo/geoid';
 import type { LocationFix } from '../../src/core/traffic/location-fix';
 import type { Services } from '../../src/services/services';
-import { combineSubscriptions } from '../simulator/inputs/emitter';
-import type { SimulatedInputs } from '../simulator/inputs/simulated-inputs';
 import { createDevSources } from '../fakes/create-dev-sources';
 import { createSimulatedAlertDevice } from '../simulator/faults/create-simulated-alert-device';
 import { injectFaults } from '../simulator/faults/inject-faults';
+import { combineSubscriptions } from '../simulator/inputs/emitter';
+import type { SimulatedInputs } from '../simulator/inputs/simulated-inputs';
 import { SCENARIOS } from '../simulator/scenarios';
 import type { Scenario, ScenarioOrigin } from '../simulator/scenarios/scenario';
 import type { Simulator } from '../simulator/simulator';
@@ -55,9 +55,8 @@ export function createPhoneServices(
   const { clock, files } = nativeServices;
   return injectFaults(simulator, {
     ...nativeServices,
-    ...(source.type === 'scenario' &&
-      createScenarioSensors(SCENARIOS[source.name], simulator, inputs, nativeServices)),
     ...(source.type === 'scenario' && {
+      ...createScenarioSensors(SCENARIOS[source.name], simulator, inputs, nativeServices),
       alertDevice: createSimulatedAlertDevice(simulator, clock),
     }),
     ...createDevSources({ apiUrl: process.env.EXPO_PUBLIC_API_URL, clock, files, isFaultActive }),

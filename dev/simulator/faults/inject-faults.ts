@@ -19,7 +19,7 @@ import { injectMapFault } from './inject-map-fault';
 
 type Watch<Value> = (listener: (value: Value) => void) => Unsubscribe;
 
-/** A source must work before it can be lost, so loss faults spare its first second. */
+/** A source must deliver before it can be lost, so a loss fault starts after this delay. */
 const LOSS_DELAY_MS = 1000;
 const OWNSHIP_MESSAGE_ID = 0x0a;
 const LOW_VOLUME = 0.05;
@@ -53,8 +53,8 @@ function createLossCheck(simulator: Simulator, { clock }: Services, faultName: F
   let firstDeliveryAtMs: number | undefined;
   return () => {
     firstDeliveryAtMs ??= clock.getMonotonicMs();
-    const hasWorked = clock.getMonotonicMs() - firstDeliveryAtMs >= LOSS_DELAY_MS;
-    return hasWorked && simulator.isFaultActive(faultName);
+    const hasDelayElapsed = clock.getMonotonicMs() - firstDeliveryAtMs >= LOSS_DELAY_MS;
+    return hasDelayElapsed && simulator.isFaultActive(faultName);
   };
 }
 
