@@ -7,6 +7,7 @@ import type {
   WeatherSnapshot,
 } from '@drone-airspace/contract';
 
+import { formatVolumeName } from '../airspace/format-names';
 import type { Volume } from '../airspace/volume';
 import type { Units } from '../units/units';
 import type { FlightPlan } from './flight-plan';
@@ -91,6 +92,12 @@ export interface Finding {
   /** Values by label. A null value is not displayed. */
   facts?: Record<string, string | null>;
   source?: FindingSource;
+}
+
+/** The sectors of one airspace share a name, and so one finding. */
+export function describeVolume(volume: Volume): Pick<Finding, 'id' | 'title' | 'source'> {
+  const title = formatVolumeName(volume);
+  return { id: `airspace:${title}`, title, source: { type: 'volume', volume } };
 }
 
 /** Sorts by status, then by original order, and keeps the first finding of each `id`. */

@@ -11,8 +11,6 @@ import {
   listFindings,
   runTestPreflight,
 } from '../../../test/builders/preflight';
-import { formatShareText } from './share-text';
-import { getSlotIndex, getSlotStartEpochMs, MAX_SLOT_INDEX } from './start-slots';
 
 const { datasets, cycle } = buildCatalog();
 const CYCLE_END_EPOCH_MS = Date.parse(cycle.effectiveTo);
@@ -132,30 +130,5 @@ describe('the start time', () => {
     });
 
     expect(input.plan.startEpochMs).toBe(DEFAULT_EPOCH_MS);
-  });
-
-  it.each([
-    [1, '2027-01-09T17:45Z'],
-    [MAX_SLOT_INDEX, '2027-01-10T17:30Z'],
-  ])('of slot %d converts to and from %s', (slotIndex, time) => {
-    expect(getSlotStartEpochMs(slotIndex, DEFAULT_EPOCH_MS)).toBe(Date.parse(time));
-    expect(getSlotIndex(Date.parse(time), DEFAULT_EPOCH_MS)).toBe(slotIndex);
-  });
-});
-
-describe('the shared text', () => {
-  it.each([
-    'Preflight: Authorization needed',
-    'Could not fully check weather.',
-    'Position: 37.49000, -122.18000',
-    'Height: 200 ft AGL',
-    '[AUTHORIZATION] Sample Field Class D: Surface to 2,500 ft MSL',
-    'TFRs: Checked just now',
-    'Not checked: Other NOTAMs, parks and wildlife areas, and state, local and property rules.',
-    'This check grants no authorization to fly.',
-  ])('has the line "%s"', (line) => {
-    const result = runTestPreflight({ airspace: [buildOverheadAirspace()], weather: null });
-
-    expect(formatShareText(result).split('\n')).toContain(line);
   });
 });

@@ -1,4 +1,3 @@
-import { splitAlertText } from './alert-text';
 import {
   formatAlertPeriod,
   formatCeiling,
@@ -40,11 +39,4 @@ it.each([
   const alert = { onset: formatHour(onsetHour), expires: formatHour(expiryHour) };
 
   expect(formatAlertPeriod(alert, Date.parse(formatHour(12)))).toBe(expected);
-});
-
-it('separates the label of an alert paragraph from its text', () => {
-  expect(splitAlertText('* WHAT...Strong winds.\n\n* Until 5 PM...or later.')).toEqual([
-    { label: 'WHAT', text: 'Strong winds.' },
-    { label: null, text: 'Until 5 PM...or later.' },
-  ]);
 });

@@ -2,28 +2,17 @@ import type { AirspaceFeature } from '@drone-airspace/contract';
 
 import { MAX_DRONE_HEIGHT_AGL_FT } from '../../airspace/drone-limits';
 import { formatLimits } from '../../airspace/format-limits';
-import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../airspace/format-names';
+import { VOLUME_TYPE_NAMES } from '../../airspace/format-names';
 import { sortByAltitude } from '../../airspace/vertical-extent';
-import {
-  getVolumeType,
-  isClassAirspace,
-  requiresAuthorization,
-  type Volume,
-} from '../../airspace/volume';
+import { getVolumeType, isClassAirspace, requiresAuthorization } from '../../airspace/volume';
 import { joinText } from '../../descriptions/join-text';
 import { formatLength } from '../../units/format-quantity';
-import type { Finding, PreflightInput } from '../finding';
+import { describeVolume, type Finding, type PreflightInput } from '../finding';
 import { compareWithFloor, describeIndeterminateFloor } from '../floor-comparison';
 import { formatSiteOffset, hasCurrentDataset } from '../site-report';
 
 const PART_TIME_NOTE =
   'This airspace may be part-time. The app does not know its hours, and counts it as active.';
-
-/** The sectors of one airspace share a name, and so one finding. */
-export function describeVolume(volume: Volume) {
-  const title = formatVolumeName(volume);
-  return { id: `airspace:${title}`, title, source: { type: 'volume', volume } } as const;
-}
 
 function describeApproval({ site, plan, units }: PreflightInput) {
   if (site.facilityCell === null) {

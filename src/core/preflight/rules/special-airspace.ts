@@ -5,11 +5,10 @@ import { formatLimits } from '../../airspace/format-limits';
 import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../airspace/format-names';
 import { isClassAirspace } from '../../airspace/volume';
 import { joinText } from '../../descriptions/join-text';
-import type { Finding, PreflightInput } from '../finding';
+import { describeVolume, type Finding, type PreflightInput } from '../finding';
 import { overlapsFlight } from '../flight-plan';
 import { compareWithFloor, describeIndeterminateFloor } from '../floor-comparison';
 import { formatSiteOffset } from '../site-report';
-import { describeVolume } from './controlled-airspace';
 
 type Assessment = Pick<Finding, 'status' | 'explanation'>;
 

@@ -1,7 +1,6 @@
 import { joinText } from '../../descriptions/join-text';
-import type { Finding, PreflightInput } from '../finding';
+import { describeVolume, type Finding, type PreflightInput } from '../finding';
 import { formatSiteOffset } from '../site-report';
-import { describeVolume } from './controlled-airspace';
 
 /** Individual events are not in the FAA's TFR list, so a stadium is never `restricted`. */
 export function checkStadiums({ site, units }: PreflightInput): Finding[] {

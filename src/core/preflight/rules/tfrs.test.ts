@@ -163,4 +163,32 @@ describe('a notice without a shape', () => {
   it('replaces "No TFRs" when its details could not be read', () => {
     expect(listStatuses([buildTfr(null, { detailStatus: 'unavailable' })])).toEqual(['unknown']);
   });
+
+  it('is listed when it has changed and its earlier period has ended', () => {
+    const tfrs = [buildTfr(null, { ...buildPeriod(-60, -10), detailStatus: 'outdated' })];
+
+    expect(listFindings('notices', { tfrs })).toHaveLength(1);
+  });
+
+  it.each([
+    ['unavailable', 'Woodside, CA', 'unknown'],
+    ['unavailable', 'Perry, GA', 'clear'],
+    ['current', 'Woodside, CA', 'caution'],
+    ['current', 'Perry, GA', 'clear'],
+  ])(
+    'with %s details for %s gives the verdict %s in California',
+    (detailStatus, title, expected) => {
+      const tfrs = [buildTfr(null, { category: 'hazard', detailStatus, title })];
+
+      expect(runTestPreflight({ tfrs }).verdict.status).toBe(expected);
+    },
+  );
+
+  it('is listed with its location when its state is distant', () => {
+    const tfrs = [buildTfr(null, { detailStatus: 'unavailable', title: 'Perry, GA' })];
+
+    expect(listFindings('notices', { tfrs })).toMatchObject([
+      { status: 'info', title: '1 out-of-state notice', subtitle: 'Perry, GA' },
+    ]);
+  });
 });

@@ -17,6 +17,7 @@ import type { Finding, PreflightInput } from '../finding';
 import { compareWithFloor, describeIndeterminateFloor } from '../floor-comparison';
 import { FLIGHT_RADIUS_NM, formatSiteOffset, SEARCH_RADIUS_NM } from '../site-report';
 import { formatSourceAge } from '../source-ages';
+import { listTextNotices } from './text-notices';
 
 /** A flight can start early or run late. */
 const SCHEDULE_MARGIN_MS = millisecondsInHour;
@@ -151,7 +152,7 @@ export function checkTfrs(input: PreflightInput): Finding[] {
   const isListComplete =
     tfrDocument !== null &&
     !isTfrDocumentStale(tfrDocument, nowEpochMs) &&
-    tfrDocument.features.every(({ properties }) => properties.detailStatus !== 'unavailable');
+    listTextNotices('unreadable', input).length === 0;
   if (findings.length > 0 || !isListComplete || site.coverage.status === 'none') return findings;
   return [
     {
