@@ -99,6 +99,18 @@ describe('framing', () => {
     expect(messages).toMatchObject([{ callsign: 'N825V' }]);
   });
 
+  it('reassembles a frame after many other senders have left theirs unterminated', () => {
+    const decoder = createGdl90Decoder();
+    for (let hostIndex = 1; hostIndex <= 20; hostIndex += 1) {
+      decoder.decodeDatagram(Uint8Array.of(1, 2, 3), `127.0.1.${hostIndex}`);
+    }
+    decoder.decodeDatagram(decodeHex(TRAFFIC_FRAME.slice(0, 20)), SENDER);
+
+    const { messages } = decoder.decodeDatagram(decodeHex(TRAFFIC_FRAME.slice(20)), SENDER);
+
+    expect(messages).toMatchObject([{ callsign: 'N825V' }]);
+  });
+
   it('drops an unterminated frame beyond the length limit', () => {
     expect(decodeBytes(new Uint8Array(2049)).droppedFrameCount).toBe(1);
   });

@@ -101,12 +101,15 @@ export function createGdl90Decoder(): Gdl90Decoder {
 
       const remainderIndex = bytes.lastIndexOf(FLAG_BYTE) + 1;
       const decoded = decodeFrames(bytes, remainderIndex - 1);
-      if (
-        bytes.length - remainderIndex <= MAX_FRAME_LENGTH &&
-        partialFramesBySender.size < MAX_PARTIAL_FRAME_COUNT
-      ) {
+      if (bytes.length - remainderIndex <= MAX_FRAME_LENGTH) {
         partialFramesBySender.set(senderAddress, bytes.slice(remainderIndex));
       } else {
+        decoded.droppedFrameCount += 1;
+      }
+      // Senders that never complete their frames must not exclude the receiver.
+      if (partialFramesBySender.size > MAX_PARTIAL_FRAME_COUNT) {
+        const [oldestSenderAddress = senderAddress] = partialFramesBySender.keys();
+        partialFramesBySender.delete(oldestSenderAddress);
         decoded.droppedFrameCount += 1;
       }
       return decoded;
