@@ -6,6 +6,7 @@ import { useServices } from '../providers/app-context';
 import { useSettings } from '../providers/use-runtime-state';
 import type { MapViewHandle, MapViewProps } from '../services/map';
 import { ThemeContext, THEMES, useTheme } from '../ui';
+import { createFixedLabelStore } from './fixed-label-store';
 import { MapContext, type MapControl } from './map-context';
 import { createMapStore } from './map-store';
 import { OfflineBaseLayers } from './offline/offline-base-layers';
@@ -50,6 +51,7 @@ export function BaseMap({
   const [store] = useState(() =>
     createMapStore({ camera: mapViewProps.initialCamera, width, height }),
   );
+  const [fixedLabels] = useState(createFixedLabelStore);
 
   const contextValue = useMemo(() => {
     const control: MapControl = {
@@ -58,8 +60,8 @@ export function BaseMap({
       moveCamera: (camera, durationMs) =>
         mapViewRef.current?.moveCamera(camera, isTimeoutRunning ? 0 : durationMs),
     };
-    return { components, control, hasImagery };
-  }, [components, hasImagery, store, isTimeoutRunning]);
+    return { components, control, fixedLabels, hasImagery };
+  }, [components, fixedLabels, hasImagery, store, isTimeoutRunning]);
 
   // A view reads `initialCamera` only at mount, so one that replaces another continues its camera.
   const viewProps = {

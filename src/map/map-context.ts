@@ -6,6 +6,7 @@ import type { MapCamera } from '../core/geo/coordinate';
 import type { Viewport } from '../core/geo/projection';
 import type { ReadonlyStore } from '../runtime/store';
 import type { MapComponents } from '../services/map';
+import type { FixedLabelStore } from './fixed-label-store';
 
 export interface MapViewport extends Viewport {
   bounds: BoundingBox;
@@ -26,6 +27,7 @@ export interface MapControl {
 export const MapContext = createContext<{
   components: MapComponents;
   control: MapControl;
+  fixedLabels: FixedLabelStore;
   hasImagery: boolean;
 } | null>(null);
 
@@ -42,6 +44,10 @@ export function useMapComponents(): MapComponents {
 /** Returns true over satellite imagery, which is dark in either theme. */
 export function useHasImagery(): boolean {
   return useMapContext().hasImagery;
+}
+
+export function useFixedLabelStore(): FixedLabelStore {
+  return useMapContext().fixedLabels;
 }
 
 export function useMapControl(): MapControl {

@@ -1,4 +1,3 @@
-/** Returns the route's `lat` and `lon` parameters, or null when either is missing or invalid. */
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { formatCoordinate } from '../core/units/format-direction';
 import { ListRow, RowMessage } from '../ui';
 import { PointPicker } from './point-picker';
 
+/** Returns the route's `lat` and `lon` parameters, or null when either is missing or invalid. */
 export function usePositionParams(): Coordinate | null {
   const { lat = '', lon = '' } = useLocalSearchParams<{ lat?: string; lon?: string }>();
   return useMemo(() => {
