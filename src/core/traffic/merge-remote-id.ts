@@ -111,7 +111,7 @@ function applyMessage(tracked: TrackedTarget, message: RemoteIdMessage, nowMs: n
 }
 
 /** `original` keeps its key and trail, and takes the newer data and the alerts of `duplicate`. */
-function absorbDuplicate(
+function mergeDuplicate(
   table: TargetTable,
   original: TrackedTarget,
   duplicate: TrackedTarget,
@@ -148,7 +148,7 @@ function joinByUasId(table: TargetTable, tracked: TrackedTarget, uasId: string):
   const original = table.findTarget(getUasIdAlias(uasId));
   // An operator's drones can share a registration, so only the preferred ID joins two addresses.
   if (original && original !== tracked && original.draft.uasId === uasId) {
-    absorbDuplicate(table, original, tracked);
+    mergeDuplicate(table, original, tracked);
     return original;
   }
   table.addAlias(tracked, getUasIdAlias(uasId));

@@ -139,7 +139,7 @@ export class TrafficEngine {
 
   assessAllTargets(nowMs: number): void {
     this.alerts.removeExpiredMutes(nowMs);
-    this.ageTargets(nowMs);
+    this.expireTargets(nowMs);
     this.ownDrones = this.findOwnDrones();
     this.ownDrones.forEach(this.reportOwnDrone);
     this.hadFix = this.ownshipTracker.getGpsState(nowMs) === 'available';
@@ -226,7 +226,7 @@ export class TrafficEngine {
     }
   }
 
-  private ageTargets(nowMs: number): void {
+  private expireTargets(nowMs: number): void {
     const expiredTargets = new Set<TrackedTarget>();
     this.table.getTargets().forEach((tracked) => {
       const ageMs = nowMs - tracked.draft.lastSeenAtMs;
