@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import { useTint } from './theme';
-import type { ColorName } from './tokens';
+import { MAX_COMPACT_TEXT_SCALE, type ColorName } from './tokens';
 
 export function Badge({ label, color }: { label: string; color: ColorName }) {
   return (
@@ -11,7 +11,7 @@ export function Badge({ label, color }: { label: string; color: ColorName }) {
         variant="overline"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
         style={styles.label}
       >
         {label}

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADIUS, type ColorName } from './tokens';
+import { MAX_COMPACT_TEXT_SCALE, MAX_TEXT_SCALE, RADIUS, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
 const BUTTON_VARIANTS = {
@@ -53,7 +53,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon icon={icon} color={foreground} size={18} />}
-      <Text weight="semibold" color={foreground} align="center" style={styles.label}>
+      <Text
+        weight="semibold"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={variant === 'link' ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

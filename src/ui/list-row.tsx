@@ -18,13 +18,14 @@ export interface ListRowProps {
   iconColor?: ColorName;
   /** A symbol for a row without `icon`. */
   leading?: ReactNode;
-  /** The current value of the setting that the row opens. Large text moves it below the title. */
+  /** The current value of the setting that the row opens. */
   value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
+/** At large text sizes, `subtitle` and `value` move below the title and take the full width. */
 export function ListRow({
   title,
   subtitle,
@@ -36,26 +37,31 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
-  const isValueBelow = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
+      {subtitle}
+    </Text>
+  );
+  const valueText = value !== undefined && (
+    <Text color="textSecondary" style={!isLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   const content = (
-    <View style={styles.row}>
-      {leading}
-      {icon && <IconTile icon={icon} color={iconColor} />}
-      <View style={styles.titles}>
-        <Text weight={icon ? 'semibold' : 'medium'}>{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
-            {subtitle}
-          </Text>
-        )}
-        {value !== undefined && isValueBelow && <Text color="textSecondary">{value}</Text>}
+    <View style={styles.content}>
+      <View style={styles.row}>
+        {leading}
+        {icon && <IconTile icon={icon} color={iconColor} />}
+        <View style={styles.titles}>
+          <Text weight={icon ? 'semibold' : 'medium'}>{title}</Text>
+          {!isLargeText && subtitleText}
+        </View>
+        {!isLargeText && valueText}
+        {trailing ?? (onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />)}
       </View>
-      {value !== undefined && !isValueBelow && (
-        <Text color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />)}
+      {isLargeText && subtitleText}
+      {isLargeText && valueText}
     </View>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
@@ -66,7 +72,7 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
   return (
     <View style={styles.detailRow}>
       <Text color="textSecondary">{label}</Text>
-      <Text selectable weight="medium" align="right" style={styles.detailValue}>
+      <Text selectable weight="medium" style={styles.detailValue}>
         {value}
       </Text>
     </View>
@@ -74,9 +80,16 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
+  content: { justifyContent: 'center', gap: 2, minHeight: 52, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titles: { flex: 1 },
-  value: { maxWidth: '50%' },
-  detailRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, paddingVertical: 10 },
-  detailValue: { flexGrow: 1, maxWidth: '100%' },
+  trailingValue: { maxWidth: '50%', textAlign: 'right' },
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 16,
+    paddingVertical: 10,
+  },
+  detailValue: { maxWidth: '100%' },
 });

@@ -39,7 +39,13 @@ export function Metric({ label, value, unit, caption, color, isWide = false }: M
           style={isNarrow && styles.narrowValue}
         >
           {value}
-          {unit !== undefined && <Text variant="caption" color="textSecondary">{` ${unit}`}</Text>}
+          {unit !== undefined && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+            >{` ${unit}`}</Text>
+          )}
         </Text>
       )}
       {caption !== undefined && (

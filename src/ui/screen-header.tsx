@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
+import { MAX_COMPACT_TEXT_SCALE } from './tokens';
 import { Touchable } from './touchable';
 
 interface HeaderProps {
@@ -43,7 +44,7 @@ export function BackHeader({ title, trailing }: HeaderProps) {
         role="heading"
         variant="rowTitle"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
         style={styles.title}
       >
         {title}

@@ -53,6 +53,11 @@ export function Screen({
   );
 }
 
+/** Returns the `contentContainerStyle` of a scroll view or list inside a `Screen`. */
+export function useScreenContentStyle() {
+  return [styles.column, styles.content, { maxWidth: use(MaxContentWidthContext) }];
+}
+
 interface ScreenScrollViewProps {
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
   children: ReactNode;
@@ -60,10 +65,10 @@ interface ScreenScrollViewProps {
 
 export function ScreenScrollView({ refresh, children }: ScreenScrollViewProps) {
   const { colors } = useTheme();
-  const maxWidth = use(MaxContentWidthContext);
+  const contentStyle = useScreenContentStyle();
   return (
     <ScrollView
-      contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.scrollContent, { maxWidth }]}
+      contentContainerStyle={[contentStyle, styles.scrollContent]}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADIUS } from './tokens';
+import { MAX_COMPACT_TEXT_SCALE, RADIUS } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText, useIsNarrowWindow } from './use-layout';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -20,6 +21,9 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const { name: themeName, colors } = useTheme();
   const selectedColor = themeName === 'dark' ? colors.border : colors.surface;
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const widthStyle = isNarrow || isLargeText ? styles.proportionalWidth : styles.equalWidth;
   return (
     <View
       role="radiogroup"
@@ -34,7 +38,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(value)}
-            style={styles.option}
+            style={[styles.option, widthStyle]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}>
               <Text
@@ -42,7 +46,7 @@ export function SegmentedControl<Value>({
                 weight="semibold"
                 align="center"
                 color={isSelected ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
               >
                 {label}
               </Text>
@@ -56,6 +60,8 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: RADIUS.field },
-  option: { flex: 1, padding: 3 },
+  option: { padding: 3 },
+  equalWidth: { flex: 1 },
+  proportionalWidth: { flexGrow: 1, flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADIUS.field - 3 },
 });

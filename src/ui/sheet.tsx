@@ -17,7 +17,7 @@ import { Icon } from './icon';
 import { closeSheet } from './sheet-navigation';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADIUS, SCREEN_MARGIN } from './tokens';
+import { MAX_COMPACT_TEXT_SCALE, RADIUS, SCREEN_MARGIN } from './tokens';
 import { Touchable } from './touchable';
 import { useIsNarrowWindow, useLayoutClass, useSidePanelWidth } from './use-layout';
 
@@ -50,6 +50,7 @@ export function Sheet({ children, ...headerProps }: SheetProps) {
     <SheetFrame
       header={<SheetHeader {...headerProps} />}
       initialHeight={useSheetCoverage().bottom}
+      pageKey={headerProps.onBack ? 'second' : 'first'}
       onClose={closeSheet}
     >
       {children}
@@ -73,13 +74,22 @@ function SheetHeader({ title, subtitle, onBack, leading, badge }: Omit<SheetProp
       {!isNarrow && leading}
       <View style={styles.titles}>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           {badge}
         </View>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -97,6 +107,8 @@ interface FrameProps {
   header?: ReactNode;
   /** Applies to the bottom sheet only. */
   initialHeight: number;
+  /** A new value resets the scroll offset. */
+  pageKey?: string;
   /** Without it, the user cannot close the sheet. */
   onClose?: () => void;
   children: ReactNode;
@@ -107,7 +119,7 @@ export function SheetFrame(props: FrameProps) {
   return <Frame {...props} />;
 }
 
-function BottomFrame({ header, initialHeight, onClose, children }: FrameProps) {
+function BottomFrame({ header, initialHeight, pageKey, onClose, children }: FrameProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -133,7 +145,7 @@ function BottomFrame({ header, initialHeight, onClose, children }: FrameProps) {
         onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
       />
       {header}
-      <BottomSheetScrollView>
+      <BottomSheetScrollView key={pageKey}>
         <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
       </BottomSheetScrollView>
     </BottomSheet>
@@ -162,7 +174,7 @@ function SheetHandle({ isExpanded, onPress }: { isExpanded: boolean; onPress: ()
   );
 }
 
-function SideFrame({ header, children }: FrameProps) {
+function SideFrame({ header, pageKey, children }: FrameProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const panelStyle = {
@@ -175,7 +187,7 @@ function SideFrame({ header, children }: FrameProps) {
   return (
     <View style={[styles.sidePanel, panelStyle]}>
       {header}
-      <ScrollView>
+      <ScrollView key={pageKey}>
         <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
       </ScrollView>
     </View>

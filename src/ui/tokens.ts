@@ -82,6 +82,8 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export const MAX_TEXT_SCALE = 2;
+/** Applies to text that shares a line with other controls: headers, badges, links and segments. */
+export const MAX_COMPACT_TEXT_SCALE = 1.4;
 export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 /** Lists and forms stop growing at this width on a tablet. */
