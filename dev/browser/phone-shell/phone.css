@@ -62,14 +62,3 @@ div:has(> input[role='switch']) > :nth-child(2) {
 div:has(> input[role='switch']:checked) > :nth-child(2) {
   left: 20px;
 }
-
-/* expo-status-bar has no effect in a browser. These rules imitate its styles over the docked banner. */
-body:has([data-testid='alert-banner-dock'] [aria-label='Warning']) #system-status-bar * {
-  color: #fff !important;
-  stroke: #fff;
-}
-
-body:has([data-testid='alert-banner-dock'] [aria-label='Converging']) #system-status-bar * {
-  color: #000 !important;
-  stroke: #000;
-}

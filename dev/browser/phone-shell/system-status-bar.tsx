@@ -14,10 +14,7 @@ export function SystemStatusBar({ height }: { height: number }) {
   const color = style === null ? colors.text : STYLE_COLORS[style];
   const hasNotch = height >= MIN_NOTCH_HEIGHT;
   return (
-    <View
-      id="system-status-bar"
-      style={[styles.statusBar, { height }, hasNotch && styles.notchedStatusBar]}
-    >
+    <View style={[styles.statusBar, { height }, hasNotch && styles.notchedStatusBar]}>
       <Text
         variant={hasNotch ? 'rowTitle' : 'caption'}
         weight="semibold"
