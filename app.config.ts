@@ -8,10 +8,11 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { FONT_OPTIONS } from './plugins/font-options';
 import { UNUSED_ANDROID_PERMISSIONS } from './plugins/unused-android-permissions';
+import { withBackupRules } from './plugins/with-backup-rules';
 import { withBluetoothPermissions } from './plugins/with-bluetooth-permissions';
 import { withCleartextHost } from './plugins/with-cleartext-host';
 import { withoutUnusedIosCapabilities } from './plugins/without-unused-ios-capabilities';
-import { SKY_ALERT_HOST } from './src/platform/sky-alert-host';
+import { DATABASE_NAME, SKY_ALERT_HOST } from './src/platform/build-constants';
 
 const APPLICATION_ID = 'app.droneairspace.awareness';
 const BACKGROUND_COLOR = '#0A0E14';
@@ -19,7 +20,7 @@ const MOTION_USAGE_DESCRIPTION =
   'Reads the barometer, to tell how far above or below you an aircraft is.';
 
 /** Google Maps crashes without a key. With an invalid one, it only fails to load. */
-const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY ?? 'NOT_CONFIGURED';
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY || 'NOT_CONFIGURED';
 
 /** Absolute, because dev/phone loads this config from another project root. */
 function getIconPath(fileName: string): string {
@@ -45,12 +46,12 @@ const config: ExpoConfig = {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription:
         'Connects to your ADS-B receiver and your alert device over their Wi-Fi.',
+      // By default, a restored phone would lose its settings.
+      RCTAsyncStorageExcludeFromBackup: false,
     },
   },
   android: {
     package: APPLICATION_ID,
-    // A cloud backup would take the positions in the history off the phone.
-    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: getIconPath('adaptive-foreground.png'),
       backgroundImage: getIconPath('adaptive-background.png'),
@@ -99,5 +100,7 @@ const config: ExpoConfig = {
 };
 
 export default withoutUnusedIosCapabilities(
-  withBluetoothPermissions(withCleartextHost(config, SKY_ALERT_HOST)),
+  withBluetoothPermissions(
+    withBackupRules(withCleartextHost(config, SKY_ALERT_HOST), DATABASE_NAME),
+  ),
 );

@@ -14,7 +14,10 @@ async function reopenAdapter(adapter: LokiJSAdapter): Promise<LokiJSAdapter> {
 }
 
 /** Keeps the database in memory across opens, and in IndexedDB too when `isPersistent`. */
-export function createLokiDriver({ isPersistent }: { isPersistent: boolean }): DatabaseDriver {
+export function createLokiDriver(
+  dbName: string,
+  { isPersistent }: { isPersistent: boolean },
+): DatabaseDriver {
   // The adapter logs each step of its setup.
   logger.silence();
   // A throttled save completes on a timer, which screen tests replace by a fake one.
@@ -26,7 +29,7 @@ export function createLokiDriver({ isPersistent }: { isPersistent: boolean }): D
         ? await reopenAdapter(adapter)
         : new LokiJSAdapter({
             ...definition,
-            dbName: 'drone-airspace',
+            dbName,
             useWebWorker: false,
             useIncrementalIndexedDB: true,
             extraLokiOptions: lokiOptions,

@@ -4,15 +4,14 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { SKY_ALERT_HOST } from '../../src/platform/sky-alert-host';
+import { SKY_ALERT_HOST } from '../../src/platform/build-constants';
 import { FONT_FAMILIES } from '../../src/ui/tokens';
-import { getPackagePath } from './autolinking';
+import { getPackagePath, LOCAL_MODULE_NAME } from './autolinking';
 import { PROJECT_DIRECTORY } from './run-cli';
 
 const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
 
-const LOCAL_MODULE_NAME = 'background-execution';
 const LIBRARY_MANIFEST_PATH = 'android/src/main/AndroidManifest.xml';
 
 const EXPECTED_PERMISSIONS = [
@@ -38,6 +37,8 @@ const EXPECTED_PERMISSIONS = [
   'WAKE_LOCK',
 ].map((name) => `android.permission.${name}`);
 
+const EXPECTED_BACKUP_PATHS = new Set(['RKStorage', 'drone-airspace.db', 'drone-airspace.db-wal']);
+
 /** Merges as Gradle does, except for Maven dependencies, whose manifests are not installed. */
 async function listMergedPermissions(manifestPaths: string[]): Promise<string[]> {
   const manifests = await Promise.all(manifestPaths.map(readAndroidManifestAsync));
@@ -49,17 +50,27 @@ async function listMergedPermissions(manifestPaths: string[]): Promise<string[]>
   return [...names].sort();
 }
 
-function checkCleartextRules(sourceDirectory: string): void {
-  function readRules(sourceSet: string): string {
-    return readFileSync(
-      path.join(sourceDirectory, sourceSet, 'res/xml/network_security_config.xml'),
-      'utf8',
-    );
+function checkXmlResources(
+  sourceDirectory: string,
+  application: AndroidConfig.Manifest.ManifestApplication,
+): void {
+  function readResource(attributeName: string, sourceSet = 'main'): string {
+    const reference = application.$[`android:${attributeName}`];
+    assert.ok(reference, `AndroidManifest.xml has no android:${attributeName}`);
+    const fileName = `${reference.replace('@', '')}.xml`;
+    return readFileSync(path.join(sourceDirectory, sourceSet, 'res', fileName), 'utf8');
   }
 
-  assert.match(readRules('debug'), /<base-config cleartextTrafficPermitted="true"/);
-  assert.match(readRules('main'), /<base-config cleartextTrafficPermitted="false"/);
-  assert.deepEqual(readRules('main').match(/[^>]+(?=<\/domain>)/g), [SKY_ALERT_HOST]);
+  const releaseRules = readResource('networkSecurityConfig');
+  const debugRules = readResource('networkSecurityConfig', 'debug');
+  assert.match(debugRules, /<base-config cleartextTrafficPermitted="true"/);
+  assert.match(releaseRules, /<base-config cleartextTrafficPermitted="false"/);
+  assert.deepEqual(releaseRules.match(/[^>]+(?=<\/domain>)/g), [SKY_ALERT_HOST]);
+
+  for (const attributeName of ['dataExtractionRules', 'fullBackupContent']) {
+    const backupPaths = readResource(attributeName).match(/(?<=path=")[^"]+/g);
+    assert.deepEqual(new Set(backupPaths), EXPECTED_BACKUP_PATHS);
+  }
 }
 
 async function checkFonts(projectDirectory: string): Promise<void> {
@@ -87,7 +98,6 @@ export async function checkAndroidProject(
     $['android:name'].endsWith('.BLUETOOTH_SCAN'),
   );
 
-  assert.ok(linkedPackages.includes(LOCAL_MODULE_NAME), `${LOCAL_MODULE_NAME} is not autolinked`);
   assert.deepEqual(
     await listMergedPermissions([manifestPath, ...libraryManifestPaths]),
     EXPECTED_PERMISSIONS,
@@ -103,10 +113,6 @@ export async function checkAndroidProject(
     getMainApplicationMetaDataValue(manifest, 'com.google.android.geo.API_KEY'),
     'AndroidManifest.xml has no Google Maps API key',
   );
-  assert.equal(
-    getMainApplicationOrThrow(manifest).$['android:networkSecurityConfig'],
-    '@xml/network_security_config',
-  );
-  checkCleartextRules(sourceDirectory);
+  checkXmlResources(sourceDirectory, getMainApplicationOrThrow(manifest));
   await checkFonts(projectDirectory);
 }

@@ -7,6 +7,14 @@ import { PROJECT_DIRECTORY, runCli } from './run-cli';
 
 export type PlatformName = 'ios' | 'android';
 
+export const LOCAL_MODULE_NAME = 'system-support';
+
+/** Packages with a native directory that the app does not use on that platform. */
+const UNUSED_PACKAGES: Record<PlatformName, string[]> = {
+  ios: ['react-native-wifi-reborn'],
+  android: ['burnt'],
+};
+
 export function getPackagePath(packageName: string, relativePath: string): string {
   return path.join(PROJECT_DIRECTORY, 'node_modules', packageName, relativePath);
 }
@@ -27,12 +35,12 @@ export function listLinkedPackages(platform: PlatformName): string[] {
 }
 
 export function checkAutolinking(platform: PlatformName, linkedPackages: string[]): void {
-  // On Android, burnt calls `ToastAndroid` and does not use its native directory.
-  const packageNames = Object.keys(dependencies).filter(
-    (name) => platform === 'ios' || name !== 'burnt',
+  const nativePackages = Object.keys(dependencies).filter(
+    (name) =>
+      existsSync(getPackagePath(name, platform)) && !UNUSED_PACKAGES[platform].includes(name),
   );
-  const unlinkedPackages = packageNames.filter(
-    (name) => existsSync(getPackagePath(name, platform)) && !linkedPackages.includes(name),
+  const unlinkedPackages = [LOCAL_MODULE_NAME, ...nativePackages].filter(
+    (name) => !linkedPackages.includes(name),
   );
   assert.ok(
     unlinkedPackages.length === 0,

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../services/system';
 
 const HEADLESS_TASK_KEY = 'background-execution';
 
-/** Implemented in modules/background-execution. */
+/** Implemented in modules/system-support. */
 interface BackgroundExecutionModule {
   setTimersEnabled: (isEnabled: boolean) => Promise<void>;
   addListener: (eventName: 'onAppClose', listener: () => void) => { remove: () => void };

@@ -1,6 +1,6 @@
+import { requireNativeModule } from 'expo';
 import { watchHeadingAsync } from 'expo-location';
 import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
-import { DeviceMotion } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { normalizeBearingDeg } from '../core/geo/geodesy';
@@ -11,9 +11,9 @@ import { maintainSubscription } from './location-subscription';
 /** Other negative values are valid: Android adds a westerly declination without normalizing. */
 const HEADING_UNAVAILABLE = -1;
 /** Polled, because Android has no event for a turn from one landscape orientation to the other. */
-const ORIENTATION_POLL_INTERVAL_MS = 1000;
+const ROTATION_POLL_INTERVAL_MS = 1000;
 
-const ROTATION_DEG_BY_ORIENTATION: Record<Orientation, number> = {
+const IOS_ROTATION_DEG_BY_ORIENTATION: Record<Orientation, number> = {
   [Orientation.UNKNOWN]: 0,
   [Orientation.PORTRAIT_UP]: 0,
   [Orientation.LANDSCAPE_RIGHT]: 90,
@@ -21,35 +21,35 @@ const ROTATION_DEG_BY_ORIENTATION: Record<Orientation, number> = {
   [Orientation.LANDSCAPE_LEFT]: 270,
 };
 
-/** Reports the clockwise angle from the top of the device to the top of the screen. */
+/** Implemented in modules/system-support. */
+interface DisplayRotationModule {
+  getRotationDeg: () => Promise<number>;
+}
+
+/** Resolves to the clockwise angle from the top of the device to the top of the screen. */
+async function getScreenRotationDeg(): Promise<number> {
+  // The orientation does not give the angle on Android, where the top of many tablets is a long edge.
+  return Platform.OS === 'android'
+    ? requireNativeModule<DisplayRotationModule>('DisplayRotation').getRotationDeg()
+    : IOS_ROTATION_DEG_BY_ORIENTATION[await getOrientationAsync()];
+}
+
 function watchScreenRotation(clock: Clock, listener: (rotationDeg: number) => void): Unsubscribe {
-  let lastOrientation: Orientation | null = null;
-  let motionSubscription: { remove: () => void } | null = null;
+  let lastRotationDeg: number | null = null;
   let isSubscribed = true;
 
-  async function pollOrientation(): Promise<void> {
-    const orientation = await getOrientationAsync().catch(() => Orientation.UNKNOWN);
-    if (!isSubscribed || orientation === lastOrientation) return;
-    lastOrientation = orientation;
-    listener(ROTATION_DEG_BY_ORIENTATION[orientation]);
-    if (Platform.OS !== 'android') return;
-    // The top of many Android tablets is a long edge. One motion event has the actual rotation.
-    motionSubscription?.remove();
-    motionSubscription = DeviceMotion.addListener((motion) => {
-      motionSubscription?.remove();
-      listener(motion.orientation);
-    });
+  async function pollRotation(): Promise<void> {
+    const rotationDeg = await getScreenRotationDeg();
+    if (!isSubscribed || rotationDeg === lastRotationDeg) return;
+    lastRotationDeg = rotationDeg;
+    listener(rotationDeg);
   }
 
-  void pollOrientation();
-  const stopPolling = clock.startInterval(
-    () => void pollOrientation(),
-    ORIENTATION_POLL_INTERVAL_MS,
-  );
+  void pollRotation();
+  const stopPolling = clock.startInterval(() => void pollRotation(), ROTATION_POLL_INTERVAL_MS);
   return () => {
     isSubscribed = false;
     stopPolling();
-    motionSubscription?.remove();
   };
 }
 

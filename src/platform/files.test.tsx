@@ -55,7 +55,7 @@ describe('createFiles', () => {
   it('deletes a path off the JavaScript thread, whether or not it exists', async () => {
     await files.deletePath('tiles');
 
-    expect(deleteAsync).toHaveBeenLastCalledWith('file:///mock/document/tiles', {
+    expect(deleteAsync).toHaveBeenLastCalledWith('file:///mock/document/downloads/tiles', {
       idempotent: true,
     });
   });
@@ -85,8 +85,8 @@ describe('createFiles', () => {
     await files.unzipArchive('south bay.zip', 'south bay');
 
     expect(unzip).toHaveBeenLastCalledWith(
-      'file:///mock/document/south bay.zip',
-      'file:///mock/document/south bay',
+      '/mock/document/downloads/south bay.zip',
+      '/mock/document/downloads/south bay',
     );
   });
 

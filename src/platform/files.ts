@@ -8,6 +8,8 @@ import {
   StorageFullError,
   type Files,
 } from '../services/files';
+import { getDownloadUri } from './download-directory';
+import { convertUriToPath } from './file-uri';
 
 /**
  * Neither library has an error code for a full disk, and iOS localizes its messages. A write that
@@ -15,24 +17,23 @@ import {
  */
 const LOW_FREE_SPACE_BYTES = 20_000_000;
 
-function getUri(path: string): string {
-  return Paths.join(Paths.document, path);
+function getAbsolutePath(path: string): string {
+  return convertUriToPath(getDownloadUri(path));
 }
 
-/** react-native-zip-archive strips the scheme from a URI, but does not decode it. */
-function getDecodedUri(path: string): string {
-  return decodeURIComponent(getUri(path));
+function getFile(path: string): File {
+  return new File(getDownloadUri(path));
 }
 
 function findEntry(path: string): File | Directory | null {
-  const uri = getUri(path);
+  const uri = getDownloadUri(path);
   const { exists, isDirectory } = Paths.info(uri);
   if (!exists) return null;
   return isDirectory ? new Directory(uri) : new File(uri);
 }
 
 function createParentDirectory(path: string): void {
-  new File(getUri(path)).parentDirectory.create({ intermediates: true, idempotent: true });
+  getFile(path).parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
 /** Turns an exception of expo-file-system's synchronous API into a rejection. */
@@ -58,12 +59,12 @@ function parseHttpStatus(error: unknown): number | null {
 
 export function createFiles(): Files {
   return {
-    getUri,
+    getUri: getDownloadUri,
 
     downloadFile: (url, path, { signal, onProgress } = {}) =>
       runWrite(async () => {
         createParentDirectory(path);
-        const task = File.createDownloadTask(url, new File(getUri(path)), {
+        const task = File.createDownloadTask(url, getFile(path), {
           signal,
           // An iOS background session waits for connectivity instead of failing.
           sessionType: 'foreground',
@@ -81,21 +82,21 @@ export function createFiles(): Files {
       runWrite(async () => {
         createParentDirectory(directoryPath);
         try {
-          await unzip(getDecodedUri(archivePath), getDecodedUri(directoryPath));
+          await unzip(getAbsolutePath(archivePath), getAbsolutePath(directoryPath));
         } catch (cause) {
           throw new CorruptPackageError(`${archivePath} is not a valid ZIP archive`, { cause });
         }
       }),
 
     async readText(path) {
-      const file = new File(getUri(path));
+      const file = getFile(path);
       return file.exists ? await file.text() : null;
     },
 
     writeFile: (path, content) =>
       runWrite(() => {
         createParentDirectory(path);
-        new File(getUri(path)).write(content);
+        getFile(path).write(content);
       }),
 
     movePath: (sourcePath, destinationPath) =>
@@ -105,12 +106,12 @@ export function createFiles(): Files {
         // A move onto an existing directory would nest the source inside it.
         findEntry(destinationPath)?.delete();
         createParentDirectory(destinationPath);
-        const uri = getUri(destinationPath);
+        const uri = getDownloadUri(destinationPath);
         await source.move(source instanceof Directory ? new Directory(uri) : new File(uri));
       }),
 
     // `Directory.delete` is synchronous, and would delay alerts while it deletes an area's tiles.
-    deletePath: (path) => deleteAsync(getUri(path), { idempotent: true }),
+    deletePath: (path) => deleteAsync(getDownloadUri(path), { idempotent: true }),
 
     listDirectory: (path) =>
       runAsync(() => {
@@ -120,7 +121,7 @@ export function createFiles(): Files {
 
     getSizeBytes: (path) => runAsync(() => findEntry(path)?.size ?? null),
 
-    computeMd5: (path) => runAsync(() => new File(getUri(path)).md5),
+    computeMd5: (path) => runAsync(() => getFile(path).md5),
 
     getFreeBytes: () => runAsync(() => Paths.availableDiskSpace),
   };

@@ -21,6 +21,7 @@ export interface Runtime {
   traffic: TrafficMonitor;
   alertDevice: AlertDeviceStore;
   database: AppDatabase;
+  downloadDatabase: AppDatabase;
   airspace: AirspaceMonitor;
   offlineAreas: OfflineAreas;
   weather: WeatherMonitor;
@@ -37,15 +38,16 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const traffic = startTrafficMonitor({ services, settings, device });
   const stopBackgroundOperation = startBackgroundOperation({ services, settings, device });
   const database = createAppDatabase(services);
+  const downloadDatabase = createAppDatabase({ ...services, database: services.downloadDatabase });
   const airspace = startAirspaceMonitor({
     services,
-    database,
+    database: downloadDatabase,
     deviceState: device.state,
     trafficSnapshot: traffic.snapshot,
   });
   const offlineAreas = startOfflineAreas({
     services,
-    database,
+    database: downloadDatabase,
     airspace,
     deviceState: device.state,
   });
@@ -65,6 +67,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     traffic,
     alertDevice: createAlertDeviceStore(services),
     database,
+    downloadDatabase,
     airspace,
     offlineAreas,
     weather,

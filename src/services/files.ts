@@ -25,8 +25,9 @@ export interface DownloadOptions {
 }
 
 /**
- * The app's private files. Paths are relative, use `/` and have no trailing separator. Operations
- * that write create missing parent directories, and reject with `StorageFullError` on a full disk.
+ * The app's downloaded files, which backups exclude. Paths are relative, use `/` and have no
+ * trailing separator. Operations that write create missing parent directories, and reject with
+ * `StorageFullError` on a full disk.
  */
 export interface Files {
   /** Rejects with `DownloadError`, also after an abort. A partial file can remain at `path`. */

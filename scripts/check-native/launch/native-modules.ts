@@ -37,7 +37,6 @@ export function createNativeModules(onSocketBind: () => void): object {
       executionEnvironment: 'bare',
       manifest: JSON.stringify({ scheme: 'droneairspace' }),
     },
-    ExponentDeviceMotion: createAsyncStub({ addListener: () => createSyncStub() }),
     ExpoGo: null,
     ExpoUpdates: null,
     EXDevLauncher: null,

@@ -9,6 +9,7 @@ import type {
   PolylineProps,
   TileOverlayProps,
 } from '../../services/map';
+import { convertUriToPath } from '../file-uri';
 import { useDrawOrderKey } from './draw-order';
 import { convertToLatLng } from './lat-lng';
 
@@ -63,7 +64,7 @@ function buildOfflineTileProps(directoryUri: string) {
   const baseUri = directoryUri.replace(/\/$/, '');
   return {
     offlineMode: true,
-    tileCachePath: decodeURIComponent(baseUri.replace(/^file:\/\//, '')),
+    tileCachePath: convertUriToPath(baseUri),
     // Never requested in offline mode, but Android requires a valid URL.
     urlTemplate: `${baseUri}/{z}/{x}/{y}`,
     tileSize: 256,

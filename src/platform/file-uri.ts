@@ -1,0 +1,3 @@
+export function convertUriToPath(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
+}
