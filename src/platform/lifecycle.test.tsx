@@ -39,10 +39,20 @@ it.each([
 
 it('releases the keep-awake tag that it acquired', () => {
   createLifecycle().setKeepScreenAwake(true);
+  deactivateKeepAwake.mockClear();
+
   createLifecycle().setKeepScreenAwake(false);
 
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('traffic-monitoring');
+  expect(activateKeepAwakeAsync.mock.calls).toEqual([['traffic-monitoring']]);
   expect(deactivateKeepAwake).toHaveBeenCalledWith('traffic-monitoring');
+});
+
+it('releases the keep-awake tag before it acquires it, as a new Android activity requires', () => {
+  createLifecycle().setKeepScreenAwake(true);
+
+  expect(deactivateKeepAwake.mock.invocationCallOrder[0]).toBeLessThan(
+    activateKeepAwakeAsync.mock.invocationCallOrder[0],
+  );
 });
 
 it('starts a foreground service whose updates continue for a stationary user', async () => {

@@ -26,9 +26,10 @@ export function createLifecycle(): AppLifecycle {
     },
     watchAppClose,
     setKeepScreenAwake(isEnabled) {
-      const applySetting = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
-      // Android rejects while it has no activity, and so no screen to keep awake.
-      applySetting(KEEP_AWAKE_TAG).catch(() => undefined);
+      // Android ignores a tag that is still held, even by an activity that it has since replaced.
+      // Both calls reject while it has no activity, and so no screen to keep awake.
+      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+      if (isEnabled) activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
     },
     async setBackgroundOperation(isEnabled) {
       // In this order, no failure leaves the wake lock held without the foreground service.
