@@ -32,6 +32,7 @@ function createFakePlayer() {
       player.playing = true;
     },
     pause: () => (player.playing = false),
+    replace: jest.fn(),
     remove: jest.fn(),
     release: () => (player.isReleased = true),
   };
@@ -126,6 +127,14 @@ describe('warning tone', () => {
     clock.advanceTime(1000);
 
     expect(players).toMatchObject([{ playing: true, volume: 1 }]);
+  });
+
+  it('loads its source again after a playback error', () => {
+    players[0].addListener.mock.lastCall[1]({ error: 'AudioTrack init failed' });
+
+    clock.advanceTime(3000);
+
+    expect(players[0].replace).toHaveBeenCalledTimes(1);
   });
 
   it('stays stopped', () => {

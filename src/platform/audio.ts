@@ -29,10 +29,14 @@ function startPlayback(
   const player = createAudioPlayer(assetId, { keepAudioSessionActive: true });
   player.loop = isLooping;
   const deadlineMs = isLooping ? Infinity : clock.getMonotonicMs() + SINGLE_TONE_TIMEOUT_MS;
+  let hasFailed = false;
 
   // expo-audio leaves a player paused after a phone call, and when headphones are disconnected.
   function ensurePlaying(): void {
     try {
+      // After an error, both native players ignore `play` until they load a source.
+      if (hasFailed) player.replace(assetId);
+      hasFailed = false;
       if (player.playing) return;
       player.volume = 1;
       player.play();
@@ -51,8 +55,9 @@ function startPlayback(
   }
 
   const stopDucking = session.duckOtherAudio();
-  const statusSubscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-    if (didJustFinish && !isLooping) stopPlayback();
+  const statusSubscription = player.addListener('playbackStatusUpdate', (status) => {
+    if (status.error) hasFailed = true;
+    if (status.didJustFinish && !isLooping) stopPlayback();
   });
   const unsubscribeTicks = watchTicks(clock, () => {
     if (clock.getMonotonicMs() >= deadlineMs) stopPlayback();
