@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { AccessibilityInfo, PixelRatio, Platform, View } from 'react-native';
 
 import { describeOnPlatform } from '../../../test/support/platform';
 import { MapView } from './map-view';
@@ -240,6 +240,14 @@ describeOnPlatform('ios', () => {
     });
   });
 
+  it('describes a pressable marker to VoiceOver as a button', async () => {
+    await renderMap({
+      children: <Marker {...MARKER_PROPS} accessibilityLabel="Helicopter" onPress={jest.fn()} />,
+    });
+
+    expect(screen.getByRole('button', { name: 'Helicopter' })).toHaveProp('testID', 'marker');
+  });
+
   it('mounts the shapes again above tiles that mount later', async () => {
     const shapes = [
       <Polygon key="fill" coordinates={[]} />,
@@ -285,6 +293,17 @@ describeOnPlatform('android', () => {
 
     const { anchor, children } = getNativeProps('marker');
     expect([anchor.x, children.props.style.width]).toEqual([anchorX, width]);
+  });
+
+  it.each([
+    [true, 'Helicopter'],
+    [false, undefined],
+  ])('with TalkBack %s, gives the marker the title %s', async (isEnabled, expectedTitle) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(isEnabled);
+
+    await renderMap({ children: <Marker {...MARKER_PROPS} accessibilityLabel="Helicopter" /> });
+
+    expect(getNativeProps('marker').title).toBe(expectedTitle);
   });
 
   it('restyles the map when the theme changes', async () => {

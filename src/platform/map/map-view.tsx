@@ -6,8 +6,9 @@ import type { Size } from '../../core/geo/screen-geometry';
 import type { MapViewProps } from '../../services/map';
 import { DrawOrderProvider } from './draw-order';
 import { GOOGLE_MAP_STYLES } from './google-map-styles';
-import { CameraHeadingContext, MarkerPressContext } from './marker';
+import { CameraHeadingContext, IsScreenReaderEnabledContext, MarkerPressContext } from './marker';
 import { BlankBaseMap } from './overlays';
+import { useIsScreenReaderEnabled } from './use-is-screen-reader-enabled';
 import { useNativeCamera } from './use-native-camera';
 import { usePressHandlers } from './use-press-handlers';
 
@@ -46,6 +47,7 @@ export function MapView(props: MapViewProps) {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const camera = useNativeCamera(mapRef, size, props);
   const { handleMarkerPress, handleMapPress } = usePressHandlers(onPress);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   // Padding moves the camera's center too, unless it is equal at the top and bottom.
   const padding = Math.min(attributionInset, size.height * MAX_PADDING_RATIO);
 
@@ -80,10 +82,12 @@ export function MapView(props: MapViewProps) {
         >
           <MarkerPressContext value={handleMarkerPress}>
             <CameraHeadingContext value={camera.headingDeg}>
-              <DrawOrderProvider>
-                {Platform.OS === 'ios' && mapType === 'none' && <BlankBaseMap />}
-                {children}
-              </DrawOrderProvider>
+              <IsScreenReaderEnabledContext value={isScreenReaderEnabled}>
+                <DrawOrderProvider>
+                  {Platform.OS === 'ios' && mapType === 'none' && <BlankBaseMap />}
+                  {children}
+                </DrawOrderProvider>
+              </IsScreenReaderEnabledContext>
             </CameraHeadingContext>
           </MarkerPressContext>
         </NativeMapView>

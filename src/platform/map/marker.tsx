@@ -8,14 +8,14 @@ import { convertToLatLng } from './lat-lng';
 export type PressedMarker = Pick<MarkerProps, 'coordinate' | 'onPress'>;
 
 export const CameraHeadingContext = createContext(0);
+export const IsScreenReaderEnabledContext = createContext(false);
 export const MarkerPressContext = createContext<(marker: PressedMarker) => void>(() => undefined);
 
-function useCommonMarkerProps({ coordinate, zIndex, accessibilityLabel, onPress }: MarkerProps) {
+function useCommonMarkerProps({ coordinate, zIndex, onPress }: MarkerProps) {
   const handleMarkerPress = use(MarkerPressContext);
   return {
     coordinate: convertToLatLng(coordinate),
     zIndex,
-    accessibilityLabel,
     stopPropagation: true,
     onPress: () => handleMarkerPress({ coordinate, onPress }),
   };
@@ -40,14 +40,15 @@ function AppleMarker(props: MarkerProps) {
   const commonProps = useCommonMarkerProps(props);
 
   return (
-    <NativeMarker {...commonProps} centerOffset={{ x: offsetX, y: offsetY }}>
-      <View
-        collapsable={false}
-        accessible={accessibilityLabel !== undefined}
-        aria-label={accessibilityLabel}
-        role={props.onPress ? 'button' : undefined}
-        style={{ width, height }}
-      >
+    <NativeMarker
+      {...commonProps}
+      centerOffset={{ x: offsetX, y: offsetY }}
+      // The patch of react-native-maps passes these three to the view that VoiceOver reads.
+      accessible={accessibilityLabel !== undefined}
+      accessibilityLabel={accessibilityLabel}
+      accessibilityRole={props.onPress ? 'button' : 'none'}
+    >
+      <View collapsable={false} style={{ width, height }}>
         {headingDeg === undefined ? (
           children
         ) : (
@@ -69,6 +70,7 @@ function computeBitmapAxis(contentLength: number, offset = 0) {
 function GoogleMarker(props: MarkerProps) {
   const { width, height, offsetX, offsetY, headingDeg, contentKey, zIndex, children } = props;
   const commonProps = useCommonMarkerProps(props);
+  const isScreenReaderEnabled = use(IsScreenReaderEnabledContext);
   const markerRef = useRef<MapMarker>(null);
   const xAxis = computeBitmapAxis(width, offsetX);
   const yAxis = computeBitmapAxis(height, offsetY);
@@ -87,6 +89,8 @@ function GoogleMarker(props: MarkerProps) {
       anchor={{ x: xAxis.anchor, y: yAxis.anchor }}
       flat={headingDeg !== undefined}
       rotation={headingDeg ?? 0}
+      // TalkBack reads only the title, which a press also shows in an info window.
+      title={isScreenReaderEnabled ? props.accessibilityLabel : undefined}
       tracksViewChanges={false}
     >
       <View collapsable={false} style={{ width: xAxis.length, height: yAxis.length }}>
