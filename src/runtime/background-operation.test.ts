@@ -72,7 +72,7 @@ describe('after a failed start', () => {
     const { dialogs } = await startRuntime({ shouldFirstStartFail: true });
 
     expect(dialogs.toasts).toEqual([
-      { message: 'Background alerts did not start. Keep the app open.', kind: 'error' },
+      { message: 'Background alerts failed. Keep the app open.', kind: 'error' },
     ]);
   });
 

@@ -32,8 +32,8 @@ export function startBackgroundOperation({
       hasStartFailed = isEnabled;
       dialogs.showToast(
         isEnabled
-          ? 'Background alerts did not start. Keep the app open.'
-          : 'Background alerts did not stop. Close the app to end them.',
+          ? 'Background alerts failed. Keep the app open.'
+          : 'Background alerts still on. Close the app to end them.',
         'error',
       );
     }
