@@ -1,7 +1,6 @@
 import type { CatalogPackage, TfrDocument } from '@drone-airspace/contract';
 
 import type { AirspaceCatalog } from '../core/airspace/coverage';
-import type { DownloadOptions } from './files';
 
 /** Each method rejects with `ApiError`. */
 export interface AirspaceSource {
@@ -10,7 +9,7 @@ export interface AirspaceSource {
   downloadPackage: (
     catalogPackage: CatalogPackage,
     destinationPath: string,
-    options?: DownloadOptions,
+    signal?: AbortSignal,
   ) => Promise<void>;
   getTfrs: () => Promise<TfrDocument>;
 }

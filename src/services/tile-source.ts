@@ -1,7 +1,5 @@
 import type { TilePackage } from '@drone-airspace/contract';
 
-import type { DownloadOptions } from './files';
-
 /** Each method resolves to false when the package has no tile, and rejects with `ApiError`. */
 export interface TileSource {
   hasPackage: (tilePackage: TilePackage) => Promise<boolean>;
@@ -9,6 +7,6 @@ export interface TileSource {
   downloadPackage: (
     tilePackage: TilePackage,
     destinationPath: string,
-    options?: DownloadOptions,
+    signal?: AbortSignal,
   ) => Promise<boolean>;
 }

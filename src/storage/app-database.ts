@@ -48,7 +48,7 @@ export function createAppDatabase(services: Pick<Services, 'database' | 'dialogs
         return result;
       } catch (cause) {
         const isFull = SQLITE_FULL_PATTERN.test(String(cause));
-        const message = isFull ? 'Storage is full. Free up space to keep saving.' : failureMessage;
+        const message = isFull ? 'Storage is full. Free up space to save.' : failureMessage;
         if (!hasFailed) services.dialogs.showToast(message, 'error');
         hasFailed = true;
         throw isFull ? new StorageFullError('SQLite returned SQLITE_FULL', { cause }) : cause;
@@ -58,7 +58,7 @@ export function createAppDatabase(services: Pick<Services, 'database' | 'dialogs
 
   const runWrite = createRunner('Could not save to this device.');
   return {
-    read: createRunner('Could not read the data saved on this device.'),
+    read: createRunner('Could not read your saved data.'),
     write: (work) =>
       enqueueWrite(() => runWrite((database) => database.write(() => work(database)))),
   };

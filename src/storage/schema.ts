@@ -1,11 +1,7 @@
-import { appSchema, tableSchema } from '@nozbe/watermelondb';
+import { appSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-import {
-  AirspaceCellModel,
-  AirspaceDocumentModel,
-  AirspaceHoldModel,
-} from './airspace/airspace-models';
+import { airspaceModelClasses, airspaceTables } from './airspace/airspace-tables';
 import { historyModelClasses, historyTables } from './history/history-tables';
 import { offlineModelClasses, offlineTables } from './offline/offline-tables';
 
@@ -15,44 +11,13 @@ import { offlineModelClasses, offlineTables } from './offline/offline-tables';
  */
 export const schema = appSchema({
   version: 1,
-  tables: [
-    tableSchema({
-      name: 'airspace_cells',
-      columns: [
-        { name: 'cell_id', type: 'string', isIndexed: true },
-        { name: 'catalog_key', type: 'string' },
-        { name: 'package_md5', type: 'string', isOptional: true },
-        { name: 'cycle_id', type: 'string' },
-        { name: 'size_bytes', type: 'number' },
-        { name: 'last_used_at', type: 'number' },
-      ],
-    }),
-    tableSchema({
-      name: 'airspace_documents',
-      columns: [
-        { name: 'owner_key', type: 'string', isIndexed: true },
-        { name: 'name', type: 'string' },
-        { name: 'json', type: 'string' },
-      ],
-    }),
-    tableSchema({
-      name: 'airspace_holds',
-      columns: [
-        { name: 'holder_id', type: 'string', isIndexed: true },
-        { name: 'cell_id', type: 'string' },
-      ],
-    }),
-    ...historyTables,
-    ...offlineTables,
-  ],
+  tables: [...airspaceTables, ...historyTables, ...offlineTables],
 });
 
 export const migrations = schemaMigrations({ migrations: [] });
 
 export const modelClasses = [
-  AirspaceCellModel,
-  AirspaceDocumentModel,
-  AirspaceHoldModel,
+  ...airspaceModelClasses,
   ...historyModelClasses,
   ...offlineModelClasses,
 ];

@@ -1,6 +1,6 @@
 import { importSampleAirspace } from '../../dev/server/faa/import-sample-airspace';
 import { createHttpSources } from '../../src/services/http/create-http-sources';
-import { createSqliteServices, startTestMonitor } from '../support/airspace-monitor';
+import { createSqliteServices, queryPoint, startTestMonitor } from '../support/airspace-monitor';
 import { createTestServer } from './test-server';
 
 let server;
@@ -27,7 +27,7 @@ describe('the HTTP airspace source', () => {
 
     await monitor.downloadCell('N37W123');
 
-    const { volumes } = await monitor.queryPoint({ lat: 37.619, lon: -122.375 });
+    const { volumes } = await queryPoint(monitor, { lat: 37.619, lon: -122.375 });
     expect(volumes[0].properties).toMatchObject({
       type: 'classB',
       floor: { reference: 'surface' },

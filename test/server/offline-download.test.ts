@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { importSampleAirspace } from '../../dev/server/faa/import-sample-airspace';
 import { createHttpSources } from '../../src/services/http/create-http-sources';
 import { buildAreaRequest, getDownloadedFiles } from '../builders/offline';
-import { createSqliteServices } from '../support/airspace-monitor';
+import { createSqliteServices, queryPoint } from '../support/airspace-monitor';
 import { launchOfflineAreas } from '../support/offline-areas';
 import { createTestServer } from './test-server';
 
@@ -81,7 +81,7 @@ describe('an offline area from the real server', () => {
   });
 
   it('answers an airspace query with the data from PostGIS', async () => {
-    const { volumes, coverage } = await app.airspace.queryPoint(SFO);
+    const { volumes, coverage } = await queryPoint(app.airspace, SFO);
 
     expect(coverage.status).not.toBe('sample');
     expect(volumes[0].properties.type).toBe('classB');

@@ -5,8 +5,11 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createStore } from 'zustand/vanilla';
 
+import { createPointReport } from '../../src/core/airspace/airspace-queries';
+import { getPointBounds } from '../../src/core/airspace/feature-geometry';
 import type { Coordinate } from '../../src/core/geo/coordinate';
 import { createSqliteDriver } from '../../src/platform/database-driver';
+import type { AirspaceMonitor } from '../../src/runtime/airspace/airspace-monitor';
 import { startAirspaceMonitor } from '../../src/runtime/airspace/start-airspace-monitor';
 import { createAppDatabase } from '../../src/storage/app-database';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
@@ -20,6 +23,11 @@ afterAll(() => rmSync(directory, { recursive: true }));
 export function createSqliteServices(): FakeServices {
   const database = createSqliteDriver(path.join(directory, `${databaseCount++}.db`));
   return { ...createFakeServices(), database };
+}
+
+/** Reads what the airspace sheet shows for `position`. */
+export async function queryPoint({ queryRegion }: AirspaceMonitor, position: Coordinate) {
+  return createPointReport(await queryRegion(getPointBounds(position)), position);
 }
 
 interface MonitorOptions {

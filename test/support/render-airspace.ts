@@ -25,7 +25,7 @@ export async function createServicesWithStoredData({ tfrs = [], ...features }: S
   services.airspaceSource.setTfrs(tfrs);
 
   const runtime = await createRuntime(services);
-  await runtime.airspace.holdCells('area', ['N37W123']);
+  await runtime.airspace.holdCells(['N37W123']);
   await runtime.airspace.downloadCell('N37W123');
   await runtime.airspace.refreshData();
   runtime.stop();

@@ -113,7 +113,7 @@ export function createFakeAirspaceSource(
         fetchedAt: new Date(clock.getEpochMs()).toISOString(),
         features: tfrs,
       })),
-    downloadPackage: ({ cellId, md5 }, destinationPath, { signal, onProgress } = {}) =>
+    downloadPackage: ({ cellId, md5 }, destinationPath, signal) =>
       handleRequest(async () => {
         if (signal?.aborted) throw new ApiError('unreachable', `Download of ${cellId} was aborted`);
         downloadedCellIds.push(cellId);
@@ -122,7 +122,6 @@ export function createFakeAirspaceSource(
         const isTruncated = truncatedDownloadCount > 0;
         if (isTruncated) truncatedDownloadCount -= 1;
         await files.writeFile(destinationPath, isTruncated ? archive.subarray(0, 100) : archive);
-        onProgress?.(archive.length, archive.length);
       }),
     publishFeatures(features, overrides = {}) {
       version += 1;

@@ -71,7 +71,7 @@ export function createFakeTileSource(
       await checkConnection();
       return listPackageTiles(tilePackage).some((tile) => findSampleTile(tile) !== null);
     },
-    async downloadPackage(tilePackage, destinationPath, { signal } = {}) {
+    async downloadPackage(tilePackage, destinationPath, signal) {
       await checkConnection(signal);
       const archive = buildArchive(tilePackage, minTileSizeBytes);
       if (archive === null) return false;

@@ -1,9 +1,7 @@
 import type { BoundingBox } from '@drone-airspace/contract';
 
-import type { AirspaceData, PointReport } from '../../core/airspace/airspace-queries';
+import type { AirspaceData } from '../../core/airspace/airspace-queries';
 import type { AirspaceCatalog } from '../../core/airspace/coverage';
-import type { Coordinate } from '../../core/geo/coordinate';
-import type { DownloadOptions } from '../../services/files';
 import type { Unsubscribe } from '../../services/system';
 import type { ReadonlyStore } from '../store';
 import type { StoredCells } from './cell-store';
@@ -23,7 +21,6 @@ export interface AirspaceMonitor {
    * what cannot be read has no coverage.
    */
   queryRegion: (bounds: BoundingBox) => Promise<AirspaceData>;
-  queryPoint: (position: Coordinate) => Promise<PointReport>;
   /** Downloads and updates the cells of `bounds` while online, until unsubscribed. */
   watchRegion: (bounds: BoundingBox) => Unsubscribe;
   /** Fetches the TFRs and the watched cells now. A failure shows in `tfrs` and `sync`. */
@@ -35,11 +32,8 @@ export interface AirspaceMonitor {
    * Stores the current version of a cell, unless it is stored already. The previous version stays
    * in use until then. `classifyFailure` names the reason of a rejection.
    */
-  downloadCell: (cellId: string, options?: DownloadOptions) => Promise<void>;
-  /**
-   * Durably replaces the cells that `holderId` exempts from eviction; an empty list releases all.
-   * A released cell is deleted, unless it has another holder or is being watched.
-   */
-  holdCells: (holderId: string, cellIds: readonly string[]) => Promise<void>;
+  downloadCell: (cellId: string, signal?: AbortSignal) => Promise<void>;
+  /** Durably replaces the cells that are exempt from eviction, and deletes unused released ones. */
+  holdCells: (cellIds: readonly string[]) => Promise<void>;
   stop: () => void;
 }

@@ -5,10 +5,12 @@ import { boolean } from 'yup';
 import { createCellIndex, type CellIndex } from '../../core/airspace/cell-index';
 import type { AirspaceCatalog, AirspaceCell } from '../../core/airspace/coverage';
 import { MAX_REGION_CELL_COUNT } from '../../core/airspace/region-cells';
-import { CorruptPackageError, type DownloadOptions } from '../../services/files';
+import { CorruptPackageError } from '../../services/files';
 import type { Services } from '../../services/services';
+import { AirspaceDocumentModel } from '../../storage/airspace/airspace-tables';
 import type { StoredCell } from '../../storage/airspace/cell-repository';
-import type { DocumentRepository } from '../../storage/airspace/document-repository';
+import { createDocumentRepository } from '../../storage/airspace/document-repository';
+import type { AppDatabase } from '../../storage/app-database';
 import { parseDocument, readPackage } from './package-reader';
 
 const CATALOG_NAME = 'catalog.json';
@@ -34,8 +36,9 @@ function createLoader<Value>(loadValue: (key: string) => Promise<Value>) {
 /** Stores and reads the catalogs and packages that cells refer to. Writes must not overlap. */
 export function createCellDocuments(
   { airspaceSource, files }: Pick<Services, 'airspaceSource' | 'files'>,
-  repository: DocumentRepository,
+  database: AppDatabase,
 ) {
+  const repository = createDocumentRepository(database, AirspaceDocumentModel.table);
   const indexLoader = createLoader((ownerKey) =>
     readPackage((name) => repository.getDocument({ ownerKey, name })),
   );
@@ -54,7 +57,7 @@ export function createCellDocuments(
     await files.unzipArchive(ARCHIVE_PATH, STAGING_DIRECTORY);
     return readPackage(async (name) => {
       const text = await files.readText(`${STAGING_DIRECTORY}/${name}`);
-      if (text !== null) await repository.addDocument({ ownerKey: md5, name }, text);
+      if (text !== null) await repository.saveDocument({ ownerKey: md5, name }, text);
       return text;
     });
   }
@@ -70,11 +73,13 @@ export function createCellDocuments(
 
     storeCatalog(catalogKey: string, catalog: AirspaceCatalog): Promise<void> {
       const json = JSON.stringify({ ...catalog, packages: [] });
-      return repository.addDocument({ ownerKey: catalogKey, name: CATALOG_NAME }, json);
+      return repository.saveDocument({ ownerKey: catalogKey, name: CATALOG_NAME }, json);
     },
 
-    async storePackage(catalogPackage: CatalogPackage, options: DownloadOptions): Promise<void> {
-      await airspaceSource.downloadPackage(catalogPackage, ARCHIVE_PATH, options);
+    async storePackage(catalogPackage: CatalogPackage, signal?: AbortSignal): Promise<void> {
+      // A kill can have left the files of another package behind.
+      await files.deletePath(STAGING_DIRECTORY);
+      await airspaceSource.downloadPackage(catalogPackage, ARCHIVE_PATH, signal);
       indexLoader.setValue(catalogPackage.md5, await importArchive(catalogPackage.md5));
     },
 

@@ -6,7 +6,11 @@ import {
   buildObstruction,
 } from '../../../dev/fakes/airspace/feature-builders';
 import { DEFAULT_CENTER } from '../../../dev/simulator/encoders';
-import { createSqliteServices, startTestMonitor } from '../../../test/support/airspace-monitor';
+import {
+  createSqliteServices,
+  queryPoint,
+  startTestMonitor,
+} from '../../../test/support/airspace-monitor';
 import { CorruptPackageError, StorageFullError } from '../../services/files';
 
 const CELL_ID = 'N37W123';
@@ -19,7 +23,7 @@ function publishVolume(services, name) {
 }
 
 async function listVolumeNames(monitor) {
-  const { volumes } = await monitor.queryPoint(DEFAULT_CENTER);
+  const { volumes } = await queryPoint(monitor, DEFAULT_CENTER);
   return volumes.map(({ properties }) => properties.name);
 }
 
@@ -73,18 +77,18 @@ describe('a stored cell', () => {
     await monitor.fetchCatalog();
     await monitor.downloadCell(CELL_ID);
 
-    expect((await monitor.queryPoint(DEFAULT_CENTER)).coverage.cycle.id).toBe('2701');
+    expect((await queryPoint(monitor, DEFAULT_CENTER)).coverage.cycle.id).toBe('2701');
     expect(services.airspaceSource.downloadedCellIds).toEqual([CELL_ID]);
   });
 
   it('is downloaded again when a stored document is damaged', async () => {
     const { services, database } = await startWithStoredCell();
-    const sql = "update airspace_documents set json = '{' where name = 'airspace-0.geojson'";
+    const sql = "update airspace_documents set chunk = '{' where name = 'airspace-0.geojson'";
     await database.write(({ adapter }) => adapter.unsafeExecute({ sqls: [[sql, []]] }));
     const { monitor, advanceTime } = await startTestMonitor(services, {
       alertCenter: DEFAULT_CENTER,
     });
-    expect((await monitor.queryPoint(DEFAULT_CENTER)).coverage.status).toBe('none');
+    expect((await queryPoint(monitor, DEFAULT_CENTER)).coverage.status).toBe('none');
 
     await advanceTime(5000);
 
@@ -160,21 +164,21 @@ describe('an update', () => {
 });
 
 describe('holds', () => {
-  it('deletes a cell with its documents when its only holder releases it', async () => {
+  it('deletes a released cell with its documents', async () => {
     const { monitor, countDocuments } = await startWithStoredCell();
-    await monitor.holdCells('area-1', [CELL_ID]);
+    await monitor.holdCells([CELL_ID]);
 
-    await monitor.holdCells('area-1', []);
+    await monitor.holdCells([]);
 
     expect(await countDocuments()).toBe(0);
   });
 
-  it('keeps a released cell that has another holder', async () => {
+  it('keeps a released cell that is being watched', async () => {
     const { monitor } = await startWithStoredCell();
-    await monitor.holdCells('area-1', [CELL_ID]);
-    await monitor.holdCells('area-2', [CELL_ID]);
+    await monitor.holdCells([CELL_ID]);
+    monitor.watchRegion([-122.3, 37.4, -122.1, 37.6]);
 
-    await monitor.holdCells('area-1', []);
+    await monitor.holdCells([]);
 
     expect(await listVolumeNames(monitor)).toEqual(['Old']);
   });
@@ -195,9 +199,9 @@ describe('eviction', () => {
     expect([storedCells.size, storedCells.has(CELL_ID)]).toEqual([256, false]);
   });
 
-  it('spares a cell that was held before a restart', async () => {
+  it('retains a cell that was held before a restart', async () => {
     const { services, monitor } = await startWithStoredCell();
-    await monitor.holdCells('area-1', [CELL_ID]);
+    await monitor.holdCells([CELL_ID]);
     const restarted = await startTestMonitor(services);
 
     await downloadOtherCells(restarted);

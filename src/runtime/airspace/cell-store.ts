@@ -2,10 +2,9 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { AirspaceCatalog, AirspaceCell } from '../../core/airspace/coverage';
-import { CorruptPackageError, type DownloadOptions } from '../../services/files';
+import { CorruptPackageError } from '../../services/files';
 import type { Services } from '../../services/services';
 import { createCellRepository, type StoredCell } from '../../storage/airspace/cell-repository';
-import { createDocumentRepository } from '../../storage/airspace/document-repository';
 import type { AppDatabase } from '../../storage/app-database';
 import { createCellDocuments } from './cell-documents';
 
@@ -42,7 +41,7 @@ function selectExcessCells(cells: readonly StoredCell[]): StoredCell[] {
 /** The cells on the device. A cell changes from one complete version to the next in one write. */
 export function createCellStore({ services, database, isCellInUse }: CellStoreOptions) {
   const repository = createCellRepository(database);
-  const documents = createCellDocuments(services, createDocumentRepository(database));
+  const documents = createCellDocuments(services, database);
   const state = createStore<StoredCells>(() => new Map());
   const listCells = () => [...state.getState().values()];
   const enqueue = pLimit(1);
@@ -85,13 +84,11 @@ export function createCellStore({ services, database, isCellInUse }: CellStoreOp
     );
   }
 
-  async function writeCell(catalog: AirspaceCatalog, cellId: string, options: DownloadOptions) {
+  async function writeCell(catalog: AirspaceCatalog, cellId: string, signal?: AbortSignal) {
     const catalogKey = getCatalogKey(catalog);
     const catalogPackage = catalog.packages.find((entry) => entry.cellId === cellId);
     if (catalogPackage && catalogPackage.md5 !== state.getState().get(cellId)?.packageMd5) {
-      // A kill can have left a part of this package behind.
-      await documents.deleteUnreferenced(listCells());
-      await documents.storePackage(catalogPackage, options);
+      await documents.storePackage(catalogPackage, signal);
     }
     if (!listCells().some((cell) => cell.catalogKey === catalogKey)) {
       await documents.storeCatalog(catalogKey, catalog);
@@ -129,25 +126,24 @@ export function createCellStore({ services, database, isCellInUse }: CellStoreOp
     isCellUpToDate,
 
     /** Brings a cell to the version of `catalog`. An unchanged package is not downloaded again. */
-    storeCell: (catalog: AirspaceCatalog, cellId: string, options: DownloadOptions) =>
+    storeCell: (catalog: AirspaceCatalog, cellId: string, signal?: AbortSignal) =>
       enqueueChange(async () => {
         if (isCellUpToDate(catalog, cellId)) return;
         try {
-          await writeCell(catalog, cellId, options);
+          await writeCell(catalog, cellId, signal);
         } finally {
           await deleteCells(selectExcessCells(await listEvictableCells()));
         }
       }),
 
-    holdCells: (holderId: string, cellIds: readonly string[]) =>
+    holdCells: (cellIds: readonly string[]) =>
       enqueueChange(async () => {
-        const exclusiveCellIds = await repository.getExclusiveCellIds(holderId);
-        const releasedIds = exclusiveCellIds.filter(
-          (id) => !cellIds.includes(id) && !isCellInUse(id),
+        const releasedIds = [...(await repository.getHeldCellIds())].filter(
+          (cellId) => !cellIds.includes(cellId) && !isCellInUse(cellId),
         );
         // The holds change last, so that a call repeated after a kill still deletes these cells.
         await deleteCells(listCells().filter(({ cellId }) => releasedIds.includes(cellId)));
-        await repository.replaceHolds(holderId, cellIds);
+        await repository.replaceHolds(cellIds);
       }),
   };
 }

@@ -2,7 +2,11 @@ import { FEATURE_SCHEMAS, PACKAGE_LAYERS } from '@drone-airspace/contract';
 
 import { buildAirspace, buildCircle } from '../../../dev/fakes/airspace/feature-builders';
 import { DEFAULT_CENTER } from '../../../dev/simulator/encoders';
-import { createSqliteServices, startTestMonitor } from '../../../test/support/airspace-monitor';
+import {
+  createSqliteServices,
+  queryPoint,
+  startTestMonitor,
+} from '../../../test/support/airspace-monitor';
 import { loadStarterSet } from './starter-cells';
 
 const SAN_JOSE = { lat: 37.363, lon: -121.929 };
@@ -61,6 +65,19 @@ describe('fetching', () => {
     expect(monitor.sync.getState().failure).toBeNull();
   });
 
+  it('clears a failure once its cell is no longer required', async () => {
+    const services = createSqliteServices();
+    services.airspaceSource.setFailure('unreachable');
+    const { monitor, advanceTime } = await startTestMonitor(services);
+    const stopWatching = monitor.watchRegion([-121.9, 37.2, -121.7, 37.4]);
+    await advanceTime(0);
+
+    stopWatching();
+    await advanceTime(60_000);
+
+    expect(monitor.sync.getState().failure).toBeNull();
+  });
+
   it('continues with the next cell after a package that stays corrupt', async () => {
     const services = createSqliteServices();
     services.airspaceSource.truncateNextDownloads(2);
@@ -85,7 +102,7 @@ describe('the starter set', () => {
     services.airspaceSource.setFailure('notConfigured');
     const { monitor } = await startTestMonitor(services, { alertCenter: SAN_JOSE });
 
-    const { coverage, volumes } = await monitor.queryPoint(SAN_JOSE);
+    const { coverage, volumes } = await queryPoint(monitor, SAN_JOSE);
 
     expect([coverage.status, volumes[0].properties.name]).toEqual(['sample', 'San Jose Class C']);
   });
@@ -94,7 +111,7 @@ describe('the starter set', () => {
     const database = { openAdapter: () => Promise.reject(new Error('file is not a database')) };
     const { monitor } = await startTestMonitor({ ...createSqliteServices(), database });
 
-    expect((await monitor.queryPoint(SAN_JOSE)).coverage.status).toBe('sample');
+    expect((await queryPoint(monitor, SAN_JOSE)).coverage.status).toBe('sample');
   });
 
   it('is withdrawn from all its cells once one of them has server data', async () => {
@@ -106,7 +123,7 @@ describe('the starter set', () => {
 
     await monitor.downloadCell('N37W123');
 
-    expect(await monitor.queryPoint(SAN_JOSE)).toMatchObject({
+    expect(await queryPoint(monitor, SAN_JOSE)).toMatchObject({
       coverage: { status: 'none' },
       volumes: [],
     });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AirspaceCatalog } from '../../core/airspace/coverage';
-import { CorruptPackageError, type DownloadOptions } from '../../services/files';
+import { CorruptPackageError } from '../../services/files';
 import { ApiError } from '../../services/http/api-client';
 import type { Services } from '../../services/services';
 import { classifyFailure, type AirspaceFailure } from './airspace-failure';
@@ -41,15 +41,15 @@ export function createCellSync({ services, cellStore, listRequiredCellIds }: Cel
     return catalog;
   }
 
-  async function downloadCell(cellId: string, options: DownloadOptions = {}): Promise<void> {
+  async function downloadCell(cellId: string, signal?: AbortSignal): Promise<void> {
     const catalog = getCachedCatalog() ?? (await fetchCatalog());
     try {
-      await cellStore.storeCell(catalog, cellId, options);
+      await cellStore.storeCell(catalog, cellId, signal);
     } catch (error) {
       // The server withdraws a package some time after a new catalog has replaced it.
       const isWithdrawn = error instanceof ApiError && error.httpStatus === 404;
       if (!isWithdrawn && !(error instanceof CorruptPackageError)) throw error;
-      await cellStore.storeCell(await fetchCatalog(), cellId, options);
+      await cellStore.storeCell(await fetchCatalog(), cellId, signal);
     }
   }
 
@@ -87,7 +87,11 @@ export function createCellSync({ services, cellStore, listRequiredCellIds }: Cel
 
     async syncIfDue(): Promise<void> {
       if (state.getState().isSyncing || clock.getMonotonicMs() < retryAtMs) return;
-      if (findOutdatedCellId([]) === undefined) return;
+      if (findOutdatedCellId([]) === undefined) {
+        // The cell that failed is no longer required, or an offline area has stored it.
+        if (state.getState().failure !== null) state.setState({ failure: null });
+        return;
+      }
       state.setState({ isSyncing: true });
       const failure = await downloadOutdatedCells();
       if (failure !== null) retryAtMs = clock.getMonotonicMs() + RETRY_DELAY_MS;

@@ -1,9 +1,9 @@
 import { getAiracCycle, type BoundingBox } from '@drone-airspace/contract';
 import { createStore } from 'zustand/vanilla';
 
-import { createPointReport, type AirspaceData } from '../../core/airspace/airspace-queries';
+import type { AirspaceData } from '../../core/airspace/airspace-queries';
 import type { AirspaceCell } from '../../core/airspace/coverage';
-import { computeRadiusBounds, getPointBounds } from '../../core/airspace/feature-geometry';
+import { computeRadiusBounds } from '../../core/airspace/feature-geometry';
 import { listRegionCellIds } from '../../core/airspace/region-cells';
 import type { TrafficSnapshot } from '../../core/traffic/traffic-snapshot';
 import type { Services } from '../../services/services';
@@ -115,8 +115,6 @@ export function startAirspaceMonitor(options: AirspaceMonitorOptions): AirspaceM
     sync: cellSync.state,
     storedCells: cellStore.state,
     queryRegion,
-    queryPoint: async (position) =>
-      createPointReport(await queryRegion(getPointBounds(position)), position),
     watchRegion(bounds) {
       const cellIds = listRegionCellIds(bounds);
       watchedRegions.add(cellIds);

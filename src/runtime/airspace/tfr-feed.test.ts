@@ -52,6 +52,16 @@ describe('TFRs', () => {
     });
   });
 
+  it('are unavailable after a restart when the stored document is damaged', async () => {
+    const { services, database } = await startWithTfrs([buildTfr(CIRCLE)]);
+    const sql = "update tfr_documents set chunk = replace(chunk, 'schedules', 'other')";
+    await database.write(({ adapter }) => adapter.unsafeExecute({ sqls: [[sql, []]] }));
+
+    const { monitor } = await startTestMonitor(services, { isOnline: false });
+
+    expect(monitor.tfrs.getState().status).toBe('unavailable');
+  });
+
   it('become active at their start time while offline', async () => {
     const tfr = buildTfr(CIRCLE, { effectiveFrom: '2027-01-09T17:42:00Z' });
     const { getState, advanceTime, setOnline } = await startWithTfrs([tfr]);

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createTfrIndex, filterActiveTfrs } from '../../core/airspace/volume';
 import type { Services } from '../../services/services';
-import { readTfrDocument, writeTfrDocument } from '../../storage/airspace/tfr-storage';
+import { createTfrRepository } from '../../storage/airspace/tfr-repository';
 import type { AppDatabase } from '../../storage/app-database';
 import { classifyFailure, type AirspaceFailure } from './airspace-failure';
 
@@ -26,6 +26,7 @@ export function createTfrFeed(
   { airspaceSource, clock }: Pick<Services, 'airspaceSource' | 'clock'>,
   database: AppDatabase,
 ) {
+  const repository = createTfrRepository(database);
   const state = createStore<TfrState>(() => ({
     status: 'unavailable',
     document: null,
@@ -51,7 +52,7 @@ export function createTfrFeed(
   }
 
   // The database tells the user about a failed read or write, and the feed works without it.
-  const loadPromise = readTfrDocument(database).then(
+  const loadPromise = repository.getTfrs().then(
     (storedDocument) => publishDocument(state.getState().document ?? storedDocument),
     () => undefined,
   );
@@ -69,7 +70,7 @@ export function createTfrFeed(
         const document = await airspaceSource.getTfrs();
         refreshAtMs = startedAtMs + REFRESH_INTERVAL_MS;
         publishDocument(document);
-        await writeTfrDocument(database, document).catch(() => undefined);
+        await repository.saveTfrs(document).catch(() => undefined);
         state.setState({ isRefreshing: false, failure: null });
       } catch (error) {
         refreshAtMs = startedAtMs + RETRY_DELAY_MS;

@@ -19,9 +19,6 @@ import type { AirspaceMonitor } from '../airspace/airspace-monitor';
 import { downloadArea } from './download-area';
 import { createTileStore } from './tile-store';
 
-/** One hold for all areas, which can be derived from the areas again after a kill. */
-const CELL_HOLDER_ID = 'offline-areas';
-
 export interface TileOverlays {
   /** The `maxZoom` of each overlay, from bottom to top. */
   zooms: readonly number[];
@@ -74,7 +71,7 @@ export function createAreaData({ services, database, airspace, listAreas }: Area
     onProgress: (progress: DownloadProgress) => void,
   ) {
     await tileStore.recoverStagedFiles();
-    await airspace.holdCells(CELL_HOLDER_ID, listRequiredCellIds());
+    await airspace.holdCells(listRequiredCellIds());
     try {
       return await downloadArea(area, dependencies, { signal, onProgress });
     } finally {
@@ -99,7 +96,7 @@ export function createAreaData({ services, database, airspace, listAreas }: Area
   async function deleteUnusedData(): Promise<void> {
     try {
       await tileStore.deleteUnusedPackages();
-      await airspace.holdCells(CELL_HOLDER_ID, listRequiredCellIds());
+      await airspace.holdCells(listRequiredCellIds());
     } finally {
       publishUsedBytes();
       publishTileOverlays();

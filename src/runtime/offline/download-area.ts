@@ -98,7 +98,7 @@ export async function downloadArea(
 
   for (const cellId of listCellIds(area.bbox)) {
     throwIfAborted(signal);
-    await airspace.downloadCell(cellId, { signal });
+    await airspace.downloadCell(cellId, signal);
     onProgress(getProgress());
   }
 

@@ -4,6 +4,7 @@ import { buildAirspace, buildCircle } from '../../../dev/fakes/airspace/feature-
 import { DEFAULT_CENTER } from '../../../dev/simulator/encoders';
 import { buildAreaRequest } from '../../../test/builders/offline';
 import { createFakeServices } from '../../../test/fakes/create-fake-services';
+import { queryPoint } from '../../../test/support/airspace-monitor';
 import { launchOfflineAreas } from '../../../test/support/offline-areas';
 import { createSqliteDriver } from '../../platform/database-driver';
 import { createAppDatabase } from '../../storage/app-database';
@@ -171,7 +172,9 @@ describe('an update of two airspace cells', () => {
 
         const { airspace } = await device.relaunchApp();
 
-        const reports = await Promise.all(CELL_POSITIONS.map(airspace.queryPoint));
+        const reports = await Promise.all(
+          CELL_POSITIONS.map((position) => queryPoint(airspace, position)),
+        );
         const names = reports.flatMap(({ volumes }) => volumes.map((item) => item.properties.name));
         const expectedName = expect.stringMatching(/^(Old|New)$/);
         expect({ stepIndex, names }).toEqual({ stepIndex, names: [expectedName, expectedName] });

@@ -8,7 +8,7 @@ import {
   getDownloadedFiles,
   PACKAGE_DURATION_MS,
 } from '../../../test/builders/offline';
-import { createSqliteServices } from '../../../test/support/airspace-monitor';
+import { createSqliteServices, queryPoint } from '../../../test/support/airspace-monitor';
 import { launchOfflineAreas } from '../../../test/support/offline-areas';
 import { StorageFullError } from '../../services/files';
 import { ApiError } from '../../services/http/api-client';
@@ -262,7 +262,7 @@ describe('updating an area in the next cycle', () => {
   }
 
   async function getStoredAirspace() {
-    const { volumes } = await app.airspace.queryPoint(DEFAULT_CENTER);
+    const { volumes } = await queryPoint(app.airspace, DEFAULT_CENTER);
     return { name: volumes[0].properties.name, cycleId: getArea().contents.airspaceCycle.id };
   }
 
@@ -314,7 +314,7 @@ describe('updating an area in the next cycle', () => {
     await updateArea();
 
     expect(services.dialogs.toasts).toEqual([
-      { kind: 'error', message: 'The server has no current airspace yet. Try again later.' },
+      { kind: 'error', message: 'No newer airspace yet. Try again later.' },
     ]);
   });
 

@@ -48,7 +48,7 @@ export function startOfflineAreas(options: OfflineAreasOptions): OfflineAreas {
     const previousContents = findArea(area.id)?.contents;
     const isUpdated = previousContents && area.contents !== previousContents;
     if (isUpdated && isAreaStale(area, clock.getEpochMs())) {
-      dialogs.showToast('The server has no current airspace yet. Try again later.', 'error');
+      dialogs.showToast('No newer airspace yet. Try again later.', 'error');
     }
     list.setState({ areas: listAreas().map((other) => (other.id === area.id ? area : other)) });
     // The database tells the user about a failed write. From any earlier status, the next launch

@@ -48,7 +48,7 @@ export function createTileFiles({ tileSource, files }: Pick<Services, 'tileSourc
     const stagingPath = getStagingPath(tilePackage);
     const archivePath = `${stagingPath}.zip`;
     await files.deletePath(stagingPath);
-    const hasTiles = await tileSource.downloadPackage(tilePackage, archivePath, { signal });
+    const hasTiles = await tileSource.downloadPackage(tilePackage, archivePath, signal);
     if (!hasTiles) return 0;
     await files.unzipArchive(archivePath, stagingPath).finally(() => files.deletePath(archivePath));
     if ((await listStagedEntryNames(tilePackage)).length === 0) {

@@ -70,10 +70,10 @@ describe('getJson', () => {
 });
 
 describe('downloadFile', () => {
-  function startStalledDownload(options) {
+  function startStalledDownload(callerSignal) {
     const downloadFile = jest.fn((url, path, { signal }) => rejectOnAbort(signal));
     const { client, clock } = createClient({ downloadFile });
-    const download = client.downloadFile('/package.zip', 'package.zip', options);
+    const download = client.downloadFile('/package.zip', 'package.zip', callerSignal);
     return { clock, download, transfer: downloadFile.mock.calls[0][2] };
   }
 
@@ -97,7 +97,7 @@ describe('downloadFile', () => {
 
   it("aborts the transfer with the caller's signal", async () => {
     const controller = new AbortController();
-    const { download } = startStalledDownload({ signal: controller.signal });
+    const { download } = startStalledDownload(controller.signal);
 
     controller.abort();
 

@@ -1,4 +1,4 @@
-import { DownloadError, type DownloadOptions, type Files } from '../files';
+import { DownloadError, type Files } from '../files';
 import type { Clock } from '../system';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -30,11 +30,14 @@ export class ApiError extends Error {
 /** Each `path` starts with `/`. Requests reject with `ApiError`. */
 export interface ApiClient {
   /** `parseBody` validates the decoded JSON, and throws when it is invalid. */
-  getJson: <Body>(path: string, parseBody: (json: unknown) => Body) => Promise<Body>;
+  getJson: <Body>(
+    path: string,
+    parseBody: (json: unknown) => Body | Promise<Body>,
+  ) => Promise<Body>;
   /** Resolves when a HEAD request succeeds. */
   requestHead: (path: string) => Promise<void>;
   /** Times out only while no data arrives. Also rejects with `StorageFullError`. */
-  downloadFile: (path: string, destinationPath: string, options?: DownloadOptions) => Promise<void>;
+  downloadFile: (path: string, destinationPath: string, signal?: AbortSignal) => Promise<void>;
 }
 
 interface ApiClientOptions {
@@ -82,7 +85,7 @@ export function createApiClient({ baseUrl, clock, files }: ApiClientOptions): Ap
       const { status, text } = await getResponse(path, 'GET');
       if (status !== 200) throw createRequestError(path, status);
       try {
-        return parseBody(JSON.parse(text));
+        return await parseBody(JSON.parse(text));
       } catch (cause) {
         throw new ApiError('badResponse', `GET ${path} returned an invalid body`, { cause });
       }
@@ -93,7 +96,7 @@ export function createApiClient({ baseUrl, clock, files }: ApiClientOptions): Ap
       if (status !== 200) throw createRequestError(path, status);
     },
 
-    async downloadFile(path, destinationPath, { signal, onProgress } = {}) {
+    async downloadFile(path, destinationPath, signal) {
       const url = resolveUrl(path);
       const controller = new AbortController();
       const startTimeout = () => clock.startTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -101,10 +104,9 @@ export function createApiClient({ baseUrl, clock, files }: ApiClientOptions): Ap
       try {
         await files.downloadFile(url, destinationPath, {
           signal: signal ? AbortSignal.any([signal, controller.signal]) : controller.signal,
-          onProgress(receivedBytes, totalBytes) {
+          onProgress() {
             cancelTimeout();
             cancelTimeout = startTimeout();
-            onProgress?.(receivedBytes, totalBytes);
           },
         });
       } catch (error) {

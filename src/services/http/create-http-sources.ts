@@ -13,7 +13,7 @@ export function createHttpSources(
 ): ServerSources {
   const client = createApiClient({ baseUrl, clock, files });
   return {
-    airspaceSource: createHttpAirspaceSource(client),
+    airspaceSource: createHttpAirspaceSource(client, clock),
     tileSource: createHttpTileSource(client),
     weatherSource: createHttpWeatherSource(client),
   };

@@ -16,7 +16,7 @@ async function isFound(request: Promise<void>): Promise<boolean> {
 export function createHttpTileSource(client: ApiClient): TileSource {
   return {
     hasPackage: (tilePackage) => isFound(client.requestHead(getTilePackagePath(tilePackage))),
-    downloadPackage: (tilePackage, destinationPath, options) =>
-      isFound(client.downloadFile(getTilePackagePath(tilePackage), destinationPath, options)),
+    downloadPackage: (tilePackage, destinationPath, signal) =>
+      isFound(client.downloadFile(getTilePackagePath(tilePackage), destinationPath, signal)),
   };
 }

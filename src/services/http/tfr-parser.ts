@@ -1,26 +1,15 @@
 import { tfrDocumentSchema, type TfrDocument } from '@drone-airspace/contract';
-import { array, object } from 'yup';
+import { array } from 'yup';
 
-const featureListSchema = object({ features: array().required() }).required();
+import { iterateInTimeSlices, type SliceClock } from '../time-slices';
 
-/**
- * Returns a function that validates a TFR document, and throws when it is invalid. It skips the
- * features of the previous document, because few change and validation blocks the thread.
- */
-export function createTfrParser(): (json: unknown) => TfrDocument {
-  let validFeatureTexts = new Set<string>();
+const envelopeSchema = tfrDocumentSchema.shape({ features: array().required() });
 
-  return (json) => {
-    const document = featureListSchema.validateSync(json, { strict: true });
-    const entries = document.features.map((feature: unknown) => ({
-      feature,
-      text: JSON.stringify(feature),
-    }));
-    const features = entries
-      .filter(({ text }) => !validFeatureTexts.has(text))
-      .map(({ feature }) => feature);
-    tfrDocumentSchema.validateSync({ ...document, features }, { strict: true });
-    validFeatureTexts = new Set(entries.map(({ text }) => text));
-    return json as TfrDocument;
-  };
+/** Rejects when `json` is invalid. Validating all features at once would delay alerts. */
+export async function parseTfrDocument(json: unknown, clock: SliceClock): Promise<TfrDocument> {
+  const envelope = envelopeSchema.validateSync(json, { strict: true });
+  await iterateInTimeSlices(envelope.features, clock, (feature: unknown) => {
+    tfrDocumentSchema.validateSync({ ...envelope, features: [feature] }, { strict: true });
+  });
+  return json as TfrDocument;
 }

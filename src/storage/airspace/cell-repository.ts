@@ -1,7 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 
 import type { AppDatabase } from '../app-database';
-import { AirspaceCellModel, AirspaceHoldModel } from './airspace-models';
+import { AirspaceCellModel, AirspaceHoldModel } from './airspace-tables';
 
 export interface StoredCell {
   cellId: string;
@@ -52,23 +52,14 @@ export function createCellRepository({ read, write }: AppDatabase) {
         return new Set(holds.map((hold) => hold.cellId));
       }),
 
-    /** Resolves to the IDs of the cells that only `holderId` holds. */
-    getExclusiveCellIds: (holderId: string): Promise<string[]> =>
-      read(async (database) => {
-        const holds = await getHolds(database).query().fetch();
-        const otherHolds = holds.filter((hold) => hold.holderId !== holderId);
-        const otherCellIds = new Set(otherHolds.map((hold) => hold.cellId));
-        return holds.map((hold) => hold.cellId).filter((cellId) => !otherCellIds.has(cellId));
-      }),
-
-    replaceHolds: (holderId: string, cellIds: readonly string[]): Promise<void> =>
+    replaceHolds: (cellIds: readonly string[]): Promise<void> =>
       write(async (database) => {
         const holds = getHolds(database);
-        const previousHolds = await holds.query(Q.where('holder_id', holderId)).fetch();
+        const previousHolds = await holds.query().fetch();
         await database.batch([
           ...previousHolds.map((hold) => hold.prepareDestroyPermanently()),
           ...cellIds.map((cellId) =>
-            holds.prepareCreate((hold) => Object.assign(hold, { holderId, cellId })),
+            holds.prepareCreate((hold) => Object.assign(hold, { cellId })),
           ),
         ]);
       }),
