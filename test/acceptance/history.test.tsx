@@ -73,6 +73,19 @@ describe('a recorded flight', () => {
   });
 });
 
+it('exports a flight in progress up to the time of the export', async () => {
+  const app = await renderApp({ initialUrl: '/traffic' });
+  await app.sendDrone();
+  await app.advanceTime(4000);
+  await selectOption('History');
+  await pressButton(/7C21/);
+  await app.sendDrone({ position: { lat: 37.502, lon: -122.25 } });
+
+  await pressButton('Export CSV');
+
+  expect(app.services.sharing.sharedFiles[0].content).toContain('37.502,-122.25');
+});
+
 describe('the History list', () => {
   it('shows a drone that is recorded while it is open', async () => {
     const app = await renderApp({ initialUrl: '/traffic' });

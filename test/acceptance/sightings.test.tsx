@@ -65,6 +65,20 @@ describe('from Target Detail', () => {
     expect(await app.getSightings()).toHaveLength(expectedCount);
   });
 
+  it('saves an ID that arrives while the form is open', async () => {
+    const app = await renderApp({ initialUrl: '/traffic' });
+    await app.sendDrone({ uasId: null });
+    await pressButton(/Unidentified drone/);
+    await pressButton('Log sighting');
+    await app.sendDrone({ uasId: 'LATE' });
+
+    await pressButton('Save');
+
+    expect(await app.runtime.history.sightings.getAllSightings()).toMatchObject([
+      { observation: { identity: { uasId: 'LATE' } } },
+    ]);
+  });
+
   it('logs a target that is no longer detected', async () => {
     const app = await openTargetDetail();
     await app.advanceTime(61_000);
@@ -119,6 +133,16 @@ describe('a saved sighting', () => {
     await pressButton('Share report');
 
     expect(services.sharing.sharedPdfs).toMatchObject([{ html: expect.stringContaining(NOTE) }]);
+  });
+
+  it('is shared with what was recorded after its screen opened', async () => {
+    const app = await openSavedSighting();
+    await app.sendDrone({ heightFt: 820 });
+    await app.advanceTime(1000);
+
+    await pressButton('Share report');
+
+    expect(app.services.sharing.sharedPdfs[0].html).toContain('<dd>820 ft above takeoff');
   });
 
   it('reports a failure to share', async () => {

@@ -12,6 +12,8 @@ import { createSqliteDriver } from '../../src/platform/database-driver';
 import { createRuntime } from '../../src/runtime/create-runtime';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
 
+type GetDroneFields = (timeS: number) => Partial<DroneBroadcast>;
+
 /** Returns fakes with a SQLite database that keeps its content from one runtime to the next. */
 export function createSqliteServices(dbName = ':memory:'): FakeServices {
   logger.silence();
@@ -61,15 +63,25 @@ export async function startHistoryHarness(services = createSqliteServices()) {
     return track;
   }
 
+  const flyDrone = (durationS: number, getFields?: GetDroneFields) =>
+    runSeconds(durationS, (timeS) => sendDrone(getFields?.(timeS)));
+  const waitForBatch = () => runSeconds(5);
+
+  async function recordDrone(durationS: number, getFields?: GetDroneFields) {
+    await flyDrone(durationS, getFields);
+    await waitForBatch();
+    return getLatestTrack();
+  }
+
   return {
     services,
     runtime,
     history,
     runSeconds,
     sendDrone,
-    flyDrone: (durationS: number, getFields?: (timeS: number) => Partial<DroneBroadcast>) =>
-      runSeconds(durationS, (timeS) => sendDrone(getFields?.(timeS))),
-    waitForBatch: () => runSeconds(5),
+    flyDrone,
+    waitForBatch,
+    recordDrone,
     getEntries,
     getEntryIds: async (searchText?: string) => (await getEntries(searchText)).map(({ id }) => id),
     getLatestTrack,

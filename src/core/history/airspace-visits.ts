@@ -13,10 +13,22 @@ import type { Coordinate } from '../geo/coordinate';
 import type { Heights } from './target-state';
 
 /** From best to worst. `partial` data lacks a dataset that defines airspace, or part of a track. */
-export const COVERAGE_STATUSES = ['current', 'expired', 'partial', 'none', 'sample'] as const;
+export const COVERAGE_STATUSES = [
+  'current',
+  'withoutTfrs',
+  'expired',
+  'partial',
+  'none',
+  'sample',
+] as const;
 export type CoverageStatus = (typeof COVERAGE_STATUSES)[number];
 
 const NON_AIRSPACE_DATASETS = ['airports', 'facility-map', 'obstacles'];
+
+export interface RecordableAirspaceData extends AirspaceData {
+  /** False when the device may lack a TFR that was active at `epochMs`. */
+  hasAllTfrs: boolean;
+}
 
 interface NamedAirspace {
   name: string;
@@ -34,14 +46,23 @@ export interface AirspaceRecord {
   airspaceCoverage: CoverageStatus | null;
 }
 
-export function getCoverageStatus(data: AirspaceData, position: Coordinate): CoverageStatus {
+export function getCoverageStatus(
+  data: RecordableAirspaceData,
+  position: Coordinate,
+): CoverageStatus {
   const { status, missingDatasets } = getCoverage(data, position);
-  const isPartial = missingDatasets.some((name) => !NON_AIRSPACE_DATASETS.includes(name));
-  return status === 'current' && isPartial ? 'partial' : status;
+  if (status !== 'current') return status;
+  if (missingDatasets.some((name) => !NON_AIRSPACE_DATASETS.includes(name))) return 'partial';
+  return data.hasAllTfrs ? 'current' : 'withoutTfrs';
+}
+
+/** Returns true when real charts, even expired ones, covered every position. */
+export function hasFullCharts(coverage: CoverageStatus | null | undefined): boolean {
+  return coverage === 'current' || coverage === 'withoutTfrs' || coverage === 'expired';
 }
 
 export function hasRealData(coverage: CoverageStatus | null | undefined): boolean {
-  return coverage === 'current' || coverage === 'expired' || coverage === 'partial';
+  return hasFullCharts(coverage) || coverage === 'partial';
 }
 
 function selectWorseCoverage(first: CoverageStatus, second: CoverageStatus): CoverageStatus {

@@ -1,8 +1,12 @@
-import type { AirspaceData } from '../airspace/airspace-queries';
 import type { Target } from '../traffic/target';
 import type { TrafficSnapshot } from '../traffic/traffic-snapshot';
 import { MAX_GAP_MS } from '../traffic/trail';
-import { extendAirspaceRecord, getCoverageStatus, listEnclosingAirspace } from './airspace-visits';
+import {
+  extendAirspaceRecord,
+  getCoverageStatus,
+  listEnclosingAirspace,
+  type RecordableAirspaceData,
+} from './airspace-visits';
 import { getRecordedAlertLevel, updateEntry, type HistoryEntry } from './history-entry';
 import { captureTargetState } from './target-state';
 import type { TrackPoint } from './track';
@@ -73,7 +77,10 @@ export function sampleTarget(
   return { recording, point, intervalMs: intervalMs < MAX_GAP_MS ? intervalMs : 0 };
 }
 
-export function addAirspace({ recording, point, intervalMs }: Sample, data: AirspaceData): void {
+export function addAirspace(
+  { recording, point, intervalMs }: Sample,
+  data: RecordableAirspaceData,
+): void {
   const { entry } = recording;
   const enclosing = listEnclosingAirspace(data, point.position, point.heightsFt);
   const coverage = getCoverageStatus(data, point.position);

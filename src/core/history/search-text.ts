@@ -3,6 +3,8 @@ import { findManufacturer } from './manufacturer';
 import type { RecordedIdentity } from './recorded-identity';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** "Class D" is one term, because almost any text contains the letter alone. */
+const AIRSPACE_CLASS = /\bCLASS\s+([A-G])\b/g;
 const SEPARATORS = /[\s\p{Cc}]+/u;
 
 /** Splits `text` into words without case or accents. iOS keyboards type curly quotes. */
@@ -13,6 +15,7 @@ export function listSearchTerms(text: string): string[] {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .toUpperCase()
+    .replace(AIRSPACE_CLASS, 'CLASS$1')
     .split(SEPARATORS)
     .filter((term) => term !== '');
 }

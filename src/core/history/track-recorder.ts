@@ -52,15 +52,20 @@ export function createTrackRecorder(createEntry: (target: Target) => HistoryEntr
     return samples;
   }
 
+  const listRecordings = () => [...closedRecordings, ...openRecordings.values()];
+
   return {
     recordSnapshot,
+    /** Returns null once a recording has ended and is saved. */
+    findRecording: (entryId: string) =>
+      listRecordings().find(({ entry }) => entry.id === entryId) ?? null,
     findEntryId: (targetKey: string) => openRecordings.get(targetKey)?.entry.id ?? null,
     /** Returns, once, the entries that may have been saved and are to be deleted. */
     takeDuplicateEntryIds: () => duplicateEntryIds.splice(0),
 
     listUnsavedRecordings(): Recording[] {
       closedRecordings = closedRecordings.filter(isUnsaved);
-      return [...closedRecordings, ...[...openRecordings.values()].filter(isUnsaved)];
+      return listRecordings().filter(isUnsaved);
     },
 
     /** A target that is still tracked starts a new entry with the next snapshot. */

@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
 
+import type { RecordedIdentity } from '../history/recorded-identity';
 import type { RecordedTrack } from '../history/track';
 import {
+  completeObservation,
   createTrackObservation,
   getKeyElapsedMs,
   type Observation,
@@ -20,20 +22,13 @@ export interface ReportContent extends ExportContent {
   surroundings: Surroundings | null;
 }
 
-/** A drone's ID and operator can arrive after the observation, so the track completes them. */
-function completeObservation(observation: Observation, { entry }: RecordedTrack): Observation {
-  const operator = observation.operator ?? entry.operator;
-  return { ...observation, identity: entry.identity, operator };
-}
-
 export function createSightingContent(
   sighting: Sighting,
   track: RecordedTrack | null,
 ): ReportContent {
-  const observation = track
-    ? completeObservation(sighting.observation, track)
-    : sighting.observation;
-  return { sightings: [sighting], track, observation, surroundings: sighting.surroundings };
+  const observation = completeObservation(sighting.observation, track?.entry);
+  const sightings = [{ ...sighting, observation }];
+  return { sightings, track, observation, surroundings: sighting.surroundings };
 }
 
 export function createTrackContent(
@@ -44,15 +39,15 @@ export function createTrackContent(
   return {
     sightings,
     track,
-    observation: completeObservation(observation, track),
+    observation: completeObservation(observation, track.entry),
     surroundings: null,
   };
 }
 
 /** Returns a name such as "drone-1596F35A000042917C21-2027-01-09-0852", without an extension. */
-export function getExportName({ identity, observedAtEpochMs }: Observation): string {
+export function getExportName(identity: RecordedIdentity | null, epochMs: number): string {
   const id = identity?.uasId ?? identity?.callsign ?? identity?.icao ?? 'sighting';
-  const time = format(observedAtEpochMs, 'yyyy-MM-dd-HHmm');
+  const time = format(epochMs, 'yyyy-MM-dd-HHmm');
   // A broadcast ID can contain path separators.
   return `${identity?.kind ?? 'drone'}-${id}-${time}`.replace(/\W+/g, '-');
 }

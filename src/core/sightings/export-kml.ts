@@ -24,8 +24,6 @@ import { getObservationTitle, type Observation, type Sighting } from './sighting
 const DOCUMENT_START =
   '<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document>\n';
 const DOCUMENT_END = '</Document></kml>\n';
-/** Map viewers render names and descriptions as HTML, so text is escaped as HTML, then as XML. */
-const DESCRIPTION_TEMPLATE = '{{#fields}}{{#value}}<p>{{label}}: {{.}}</p>{{/value}}{{/fields}}';
 /** XML 1.0 cannot represent these, even as character references. */
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\ufffd]/g;
 /** Alpha, blue, green, red. */
@@ -37,27 +35,34 @@ const ALTITUDE_MODES = [
   { datum: 'ground', name: 'relativeToGround' },
 ] as const;
 
+/** Map viewers render names and descriptions as HTML, so text is escaped as HTML, then as XML. */
+function escapeHtml(text: string): string {
+  return Mustache.escape(text).replaceAll('\n', '<br>');
+}
+
 function createPlacemark(name: string, fields: TargetField[], elements: object): object {
-  const description = Mustache.render(DESCRIPTION_TEMPLATE, { fields });
-  return { name: Mustache.escape(name), description, ...elements };
+  const description = fields
+    .map(({ label, value }) => (value === null ? '' : `<p>${label}: ${escapeHtml(value)}</p>`))
+    .join('');
+  return { name: escapeHtml(name), description, ...elements };
 }
 
 function formatCoordinates({ lat, lon }: Coordinate, altitudeFt = 0): string {
   return `${lon.toFixed(7)},${lat.toFixed(7)},${(altitudeFt * METERS_PER_FOOT).toFixed(1)}`;
 }
 
-function createTrackGeometry(points: readonly TrackPoint[]): object {
+/** Uses the first datum that all of `points` have, or else lays them on the ground. */
+function createGeometry(points: readonly Pick<TrackPoint, 'position' | 'heightsFt'>[]): object {
   const mode = ALTITUDE_MODES.find(({ datum }) =>
     points.every(({ heightsFt }) => heightsFt[datum] !== null),
   );
-  const createGeometry = (segment: TrackPoint[]) => ({
-    altitudeMode: mode?.name ?? 'clampToGround',
-    coordinates: segment
-      .map(({ position, heightsFt }) =>
-        formatCoordinates(position, mode && (heightsFt[mode.datum] ?? 0)),
-      )
-      .join(' '),
-  });
+  const vertices = points.map(({ position, heightsFt }) =>
+    formatCoordinates(position, mode && (heightsFt[mode.datum] ?? 0)),
+  );
+  return { altitudeMode: mode?.name ?? 'clampToGround', coordinates: vertices.join(' ') };
+}
+
+function createTrackGeometry(points: readonly TrackPoint[]): object {
   const segments = splitAtGaps(points);
   return {
     LineString: segments.filter(({ length }) => length > 1).map(createGeometry),
@@ -92,7 +97,7 @@ function createTrackPlacemark(track: RecordedTrack, units: Units): object {
 
 function createSightingPlacemark(sighting: Sighting, units: Units): object {
   const { observation } = sighting;
-  const { identity, position } = observation;
+  const { identity, position, heightsFt } = observation;
   const fields = [
     ...(identity ? listIdentityFields(identity) : []),
     ...listTimeFields(observation),
@@ -101,7 +106,7 @@ function createSightingPlacemark(sighting: Sighting, units: Units): object {
   ];
   return createPlacemark(`Sighting: ${getObservationTitle(observation)}`, fields, {
     TimeStamp: { when: new Date(observation.observedAtEpochMs).toISOString() },
-    ...(position && { Point: { coordinates: formatCoordinates(position) } }),
+    ...(position && { Point: createGeometry([{ position, heightsFt }]) }),
   });
 }
 

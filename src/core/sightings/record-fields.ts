@@ -6,7 +6,7 @@ import { OPERATOR_POSITION_TYPES, type TargetField } from '../descriptions/targe
 import { EMERGENCY_LABELS } from '../descriptions/target-identity';
 import type { Coordinate } from '../geo/coordinate';
 import { computeBearingDeg, computeDistanceNm } from '../geo/geodesy';
-import { hasRealData, type CoverageStatus } from '../history/airspace-visits';
+import { hasFullCharts, hasRealData, type CoverageStatus } from '../history/airspace-visits';
 import { formatDatumHeight, formatElapsedTime, formatOtherDays } from '../history/describe-entry';
 import { listKnownHeights, type Heights } from '../history/target-state';
 import type { RecordedTrack } from '../history/track';
@@ -21,9 +21,11 @@ import {
   type Observation,
   type Sighting,
 } from './sighting';
+import type { Surroundings } from './surroundings';
 
 const COVERAGE_NOTES: Record<CoverageStatus, string | null> = {
   current: null,
+  withoutTfrs: 'TFRs may be missing',
   expired: 'Airspace data was out of date',
   partial: 'Airspace data was incomplete',
   none: 'Airspace data was missing',
@@ -51,11 +53,18 @@ function formatRelativePosition(from: Coordinate, to: Coordinate, units: Units):
   return formatOffset(offset, units);
 }
 
-/** Says "None found" only when the data was complete and current. */
+/** Says "None found" only when the charts were complete and current. */
 function formatAirspace(lines: string[], coverage: CoverageStatus | null): string {
   if (coverage === null) return 'Unknown';
-  const emptyText = coverage === 'current' ? 'None found' : 'Unknown';
+  const emptyText = coverage === 'current' || coverage === 'withoutTfrs' ? 'None found' : 'Unknown';
   return joinText([lines.join('\n') || emptyText, COVERAGE_NOTES[coverage]], '\n');
+}
+
+function formatNearestAirport(surroundings: Surroundings | null): string {
+  if (!surroundings?.nearestAirport) return 'Unknown';
+  const { name, identifier } = surroundings.nearestAirport;
+  const note = surroundings.coverage === 'sample' ? 'From sample data' : null;
+  return joinText([joinText([name, identifier]), note], '\n');
 }
 
 export function listTimeFields({ observedAtEpochMs }: Observation): TargetField[] {
@@ -115,8 +124,7 @@ export function listSurroundingsFields(
   units: Units,
 ): TargetField[] {
   const airport = surroundings?.nearestAirport ?? null;
-  const trackCoverage = track?.entry.airspaceCoverage;
-  const isTrackCovered = trackCoverage === 'current' || trackCoverage === 'expired';
+  const isTrackCovered = hasFullCharts(track?.entry.airspaceCoverage);
   // A lookup after the flight can miss a TFR that the recording has.
   const showsLookup = track === null || (!isTrackCovered && hasRealData(surroundings?.coverage));
   const airspace = formatAirspace(
@@ -126,10 +134,7 @@ export function listSurroundingsFields(
   return [
     { label: 'Airspace', value: showsLookup ? airspace : null },
     ...(track ? [createVisitsField(track)] : []),
-    {
-      label: 'Nearest airport',
-      value: airport ? joinText([airport.name, airport.identifier]) : 'Unknown',
-    },
+    { label: 'Nearest airport', value: formatNearestAirport(surroundings) },
     {
       label: 'From the airport',
       value:

@@ -1,5 +1,6 @@
 import { getTargetTitle } from '../descriptions/target-identity';
 import type { Coordinate } from '../geo/coordinate';
+import type { HistoryEntry } from '../history/history-entry';
 import { captureIdentity, type RecordedIdentity } from '../history/recorded-identity';
 import { captureTargetState, UNKNOWN_HEIGHTS, type TargetState } from '../history/target-state';
 import { findPointAt, type RecordedTrack } from '../history/track';
@@ -84,11 +85,21 @@ export function createTrackObservation(
   const { identity, startedAtEpochMs } = entry;
   const point = findPointAt(points, elapsedMs);
   if (point === null) {
-    return { ...createVisualObservation(startedAtEpochMs), identity, operator: entry.operator };
+    return completeObservation(createVisualObservation(startedAtEpochMs + elapsedMs), entry);
   }
   const { position, heightsFt, speedKt, trackDeg, operator, alertCenter } = point;
   const state = { position, heightsFt, speedKt, trackDeg, operator, alertCenter };
   return { ...state, identity, observedAtEpochMs: startedAtEpochMs + point.elapsedMs };
+}
+
+/** A drone's ID and operator can arrive after the observation, so its entry completes them. */
+export function completeObservation(
+  observation: Observation,
+  entry: HistoryEntry | undefined,
+): Observation {
+  if (!entry) return observation;
+  const operator = observation.operator ?? entry.operator;
+  return { ...observation, identity: entry.identity, operator };
 }
 
 export function getObservationTitle({ identity }: Pick<Observation, 'identity'>): string {

@@ -10,6 +10,7 @@ import {
   getCoverageStatus,
   listEnclosingAirspace,
   type CoverageStatus,
+  type RecordableAirspaceData,
 } from '../history/airspace-visits';
 import type { Heights } from '../history/target-state';
 
@@ -47,7 +48,7 @@ function findNearestAirport(data: AirspaceData, position: Coordinate): NearestAi
 }
 
 export function computeSurroundings(
-  data: AirspaceData,
+  data: RecordableAirspaceData,
   position: Coordinate,
   heightsFt: Heights,
 ): Surroundings {

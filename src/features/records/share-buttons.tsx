@@ -4,11 +4,7 @@ import Table from 'lucide-react-native/icons/table';
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  getExportName,
-  type ExportContent,
-  type ReportContent,
-} from '../../core/sightings/export-content';
+import type { ExportContent, ReportContent } from '../../core/sightings/export-content';
 import { useRuntime, useServices } from '../../providers/app-context';
 import { Button } from '../../ui';
 
@@ -43,24 +39,25 @@ function ShareButton({ onShare, ...buttonProps }: ShareButtonProps) {
   );
 }
 
-export function ReportButton({ content }: { content: ReportContent }) {
+interface ExportProps<Content> {
+  /** The file name, without an extension. */
+  name: string;
+  /** Called on each press, because a flight in progress continues after its screen has opened. */
+  getContent: () => Promise<Content>;
+}
+
+export function ReportButton({ name, getContent }: ExportProps<ReportContent>) {
   const { shareReport } = useRuntime().history.exporter;
   return (
     <ShareButton
       icon={FileText}
       label="Share report"
-      onShare={() => shareReport(content, getExportName(content.observation))}
+      onShare={async () => shareReport(await getContent(), name)}
     />
   );
 }
 
-interface ExportButtonsProps {
-  /** The file name, without an extension. */
-  name: string;
-  getContent: () => ExportContent | Promise<ExportContent>;
-}
-
-export function ExportButtons({ name, getContent }: ExportButtonsProps) {
+export function ExportButtons({ name, getContent }: ExportProps<ExportContent>) {
   const { shareCsv, shareKml } = useRuntime().history.exporter;
   return (
     <View style={BUTTON_ROW_STYLES.row}>

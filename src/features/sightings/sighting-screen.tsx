@@ -20,6 +20,7 @@ import {
 import type { Sighting } from '../../core/sightings/sighting';
 import { useRuntime } from '../../providers/app-context';
 import { useUnits } from '../../providers/use-runtime-state';
+import type { History } from '../../runtime/history/start-history';
 import {
   BackHeader,
   Button,
@@ -42,20 +43,29 @@ import { ObservationHeading } from './observation-heading';
 import { SightingMap } from './sighting-map';
 import { openSightingForm } from './sighting-routes';
 
+async function readContent({ getTrack }: History, sighting: Sighting): Promise<ReportContent> {
+  const track = sighting.entryId === null ? null : await getTrack(sighting.entryId);
+  return createSightingContent(sighting, track);
+}
+
 export function SightingScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { sightings, getTrack } = useRuntime().history;
+  const { history } = useRuntime();
   const query = useRecordQuery(
     useCallback(async () => {
-      const sighting = await sightings.getSighting(id);
-      const track = sighting?.entryId ? await getTrack(sighting.entryId) : null;
-      return sighting && { sighting, content: createSightingContent(sighting, track) };
-    }, [sightings, getTrack, id]),
+      const sighting = await history.sightings.getSighting(id);
+      return sighting && { sighting, content: await readContent(history, sighting) };
+    }, [history, id]),
   );
   if (query.value === null)
     return <UnloadedScreen title="Sighting" subject="this sighting" query={query} />;
 
   const { sighting, content } = query.value;
+  const { identity, observedAtEpochMs } = content.observation;
+  const exportProps = {
+    name: getExportName(identity, observedAtEpochMs),
+    getContent: () => readContent(history, sighting),
+  };
   const editButton = (
     <Button
       variant="link"
@@ -67,7 +77,7 @@ export function SightingScreen() {
     <Screen
       hasBottomInset
       header={<BackHeader title="Sighting" trailing={editButton} />}
-      footer={<ReportButton content={content} />}
+      footer={<ReportButton {...exportProps} />}
     >
       <ScreenScrollView>
         <ObservationHeading observation={content.observation} />
@@ -75,11 +85,11 @@ export function SightingScreen() {
         <TextsCard sighting={sighting} />
         {content.track && <ReplayCard track={content.track} />}
         <FactSections content={content} />
-        <ExportButtons name={getExportName(content.observation)} getContent={() => content} />
+        <ExportButtons {...exportProps} />
         <DeleteButton
           label="Delete sighting"
           message="The sighting and your notes will be deleted from this device."
-          onDelete={() => sightings.deleteSighting(id).then(navigateBack)}
+          onDelete={() => history.sightings.deleteSighting(id).then(navigateBack)}
         />
       </ScreenScrollView>
     </Screen>

@@ -2,9 +2,9 @@ import type { ExportContent, ReportContent } from '../../core/sightings/export-c
 import { generateCsvChunks } from '../../core/sightings/export-csv';
 import { generateKmlChunks } from '../../core/sightings/export-kml';
 import { renderReport } from '../../core/sightings/report/render-report';
+import { querySurroundings } from './airspace-lookups';
 import type { HistoryDependencies } from './history-dependencies';
 import { joinChunks } from './join-chunks';
-import { querySurroundings } from './query-surroundings';
 
 /** Each `name` is a file name without its extension. */
 export interface Exporter {

@@ -9,7 +9,7 @@ import type { ReadonlyStore } from '../store';
 export interface HistoryDependencies {
   services: Pick<Services, 'clock' | 'keyValueStore' | 'sharing'>;
   database: AppDatabase;
-  airspace: Pick<AirspaceMonitor, 'queryRegion'>;
+  airspace: Pick<AirspaceMonitor, 'queryRegion' | 'tfrs'>;
   settings: Pick<SettingsStore, 'state' | 'loadFailure'>;
   deviceState: ReadonlyStore<Pick<DeviceState, 'isForeground'>>;
   trafficSnapshot: ReadonlyStore<TrafficSnapshot>;

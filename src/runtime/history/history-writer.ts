@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { chunkItems } from '../../core/history/chunk-items';
 import type { Recording } from '../../core/history/recording';
+import type { RecordedTrack } from '../../core/history/track';
 import type { TrackRecorder } from '../../core/history/track-recorder';
 import type { EntryRepository } from '../../storage/history/entry-repository';
 import type { RetentionClock } from './retention-clock';
@@ -70,8 +71,19 @@ export function createHistoryWriter(options: HistoryWriterOptions) {
     return sizeBytes;
   }
 
+  async function readTrack(entryId: string): Promise<RecordedTrack | null> {
+    const track = await repository.getTrack(entryId);
+    const recording = recorder.findRecording(entryId);
+    if (track === null || recording === null) return track;
+    const points = [...track.points, ...recording.unsavedPoints];
+    return { ...track, entry: recording.entry, points };
+  }
+
   return {
     state,
+
+    /** Includes the unsaved points. The queue keeps a batch from saving them during the read. */
+    getTrack: (entryId: string) => enqueueOperation(readTrack, entryId),
 
     /** Never rejects: the database tells the user, and the data stays for the next batch. */
     saveBatch: (): Promise<void> => {

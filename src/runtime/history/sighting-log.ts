@@ -1,15 +1,28 @@
 import { v4 as createUuid } from '@lukeed/uuid';
 
-import { createSighting, type Observation, type Sighting } from '../../core/sightings/sighting';
+import type { TrackRecorder } from '../../core/history/track-recorder';
+import {
+  completeObservation,
+  createSighting,
+  type Observation,
+  type Sighting,
+} from '../../core/sightings/sighting';
 import { createSightingRepository } from '../../storage/history/sighting-repository';
+import { querySurroundings } from './airspace-lookups';
 import type { HistoryDependencies } from './history-dependencies';
-import { querySurroundings } from './query-surroundings';
+import type { HistoryWriter } from './history-writer';
 
 export type SightingLog = ReturnType<typeof createSightingLog>;
 
+interface SightingLogOptions {
+  recorder: TrackRecorder;
+  writer: HistoryWriter;
+  onEdit: () => void;
+}
+
 export function createSightingLog(
   { services, database, airspace }: HistoryDependencies,
-  { saveTracks, onEdit }: { saveTracks: () => Promise<void>; onEdit: () => void },
+  { recorder, writer, onEdit }: SightingLogOptions,
 ) {
   const repository = createSightingRepository(database);
 
@@ -27,8 +40,11 @@ export function createSightingLog(
   }
 
   async function saveSighting(sighting: Sighting): Promise<void> {
-    const [surroundings] = await Promise.all([querySurroundings(airspace, sighting), saveTracks()]);
-    await repository.saveSighting({ ...sighting, surroundings });
+    const recording = sighting.entryId === null ? null : recorder.findRecording(sighting.entryId);
+    const observation = completeObservation(sighting.observation, recording?.entry);
+    const surroundings = await querySurroundings(airspace, sighting);
+    await writer.saveBatch();
+    await repository.saveSighting({ ...sighting, observation, surroundings });
     onEdit();
   }
 

@@ -30,6 +30,7 @@ export interface History {
   /** Returns null unless the target is being recorded. */
   findEntryId: (targetKey: string) => string | null;
   getEntryPage: (query: PageQuery) => Promise<Page<ListedEntry>>;
+  /** Resolves to everything recorded so far, whether or not it is saved yet. */
   getTrack: (entryId: string) => Promise<RecordedTrack | null>;
   getUsage: () => Promise<HistoryUsage>;
   deleteEntry: (entryId: string) => Promise<void>;
@@ -60,11 +61,11 @@ export function startHistory(dependencies: HistoryDependencies): History {
   return {
     editCount,
     writerState: writer.state,
-    sightings: createSightingLog(dependencies, { saveTracks: writer.saveBatch, onEdit: countEdit }),
+    sightings: createSightingLog(dependencies, { recorder, writer, onEdit: countEdit }),
     exporter: createExporter(dependencies),
     findEntryId: recorder.findEntryId,
     getEntryPage: repository.getEntryPage,
-    getTrack: repository.getTrack,
+    getTrack: writer.getTrack,
     getUsage: repository.getUsage,
     deleteEntry: (entryId) => writer.deleteEntries([entryId]),
     async clearEntries() {

@@ -1,11 +1,7 @@
-import { getCellId } from '@drone-airspace/contract';
-
-import type { AirspaceData } from '../../core/airspace/airspace-queries';
-import { getPointBounds } from '../../core/airspace/feature-geometry';
-import { addAirspace, type Sample } from '../../core/history/recording';
 import type { TrackRecorder } from '../../core/history/track-recorder';
 import type { TrafficSnapshot } from '../../core/traffic/traffic-snapshot';
 import type { Unsubscribe } from '../../services/system';
+import { recordAirspace } from './airspace-lookups';
 import type { HistoryDependencies } from './history-dependencies';
 import type { HistoryWriter } from './history-writer';
 
@@ -30,19 +26,6 @@ export function startRecording(
     return itemCount >= MAX_UNSAVED_ITEM_COUNT;
   }
 
-  // A batch does not wait for this, because the first read of a cell is slow.
-  async function lookUpAirspace(samples: Sample[]): Promise<void> {
-    const dataByCellId = new Map<string, AirspaceData>();
-    for (const sample of samples) {
-      const { position } = sample.point;
-      const cellId = getCellId(position.lat, position.lon);
-      const data =
-        dataByCellId.get(cellId) ?? (await airspace.queryRegion(getPointBounds(position)));
-      dataByCellId.set(cellId, data);
-      addAirspace(sample, data);
-    }
-  }
-
   async function saveBatch(): Promise<void> {
     await writer.saveBatch();
     if (writer.state.getState().hasFailed) return;
@@ -53,7 +36,8 @@ export function startRecording(
   function handleSnapshot(snapshot: TrafficSnapshot): void {
     const isRecording = settings.state.getState().historyRetentionDays > 0 && !isBacklogFull();
     const samples = recorder.recordSnapshot(isRecording ? snapshot : { ...snapshot, targets: [] });
-    void lookUpAirspace(samples);
+    // A batch does not wait for this, because the first read of a cell is slow.
+    void recordAirspace(airspace, samples);
     if (snapshot.nowMs < nextBatchAtMs) return;
     nextBatchAtMs = snapshot.nowMs + BATCH_INTERVAL_MS - (snapshot.nowMs % BATCH_INTERVAL_MS);
     void saveBatch();

@@ -140,8 +140,6 @@ export function createEntryRepository({ read, write }: AppDatabase) {
         const segmentRows = await getRows(database, SEGMENT_TABLE, [Q.where('entry_id', entryId)]);
         const points = parseRows(segmentRows, decodeSegment)
           .flat()
-          // A batch can have been saved since the entry was read.
-          .filter(({ elapsedMs }) => elapsedMs <= entry.durationMs)
           .sort((first, second) => first.elapsedMs - second.elapsedMs);
         return { entry, points, otherDayCount: await countOtherDays(database, entry) };
       }),

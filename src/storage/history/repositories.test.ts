@@ -136,6 +136,13 @@ describe('entry pages', () => {
       expect(listIds(await getEntryPage({ ...FIRST_PAGE, searchText }))).toEqual(['flight']);
     },
   );
+
+  it('find only the airspace class that was typed', async () => {
+    const airspaceVisits = [{ name: 'Bay Class D', type: 'classD', durationMs: 0 }];
+    const { getEntryPage } = await createRepositories([buildTrack({ airspaceVisits })]);
+
+    expect(listIds(await getEntryPage({ ...FIRST_PAGE, searchText: 'class b' }))).toEqual([]);
+  });
 });
 
 describe('sightings', () => {

@@ -115,7 +115,7 @@ export function renderReport(content: ReportContent, units: Units, nowEpochMs: n
   return Mustache.render(REPORT_TEMPLATE, {
     reportName:
       identity?.kind === 'aircraft' ? 'Aircraft encounter report' : 'Drone sighting report',
-    heading: getObservationTitle(observation),
+    heading: identity?.uasId ? `Drone ${identity.uasId}` : getObservationTitle(observation),
     localTime: formatLocalTime(observedAtEpochMs),
     utcTime: formatUtcTime(observedAtEpochMs),
     metrics: listMetrics(content, units),

@@ -8,8 +8,8 @@ body {
   print-color-adjust: exact;
 }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 24px; }
-header p { text-align: right; font-size: 12px; line-height: 17px; }
-h1 { font-size: 26px; line-height: 32px; letter-spacing: -0.5px; }
+header p { flex: none; text-align: right; font-size: 12px; line-height: 17px; }
+h1 { font-size: 22px; line-height: 28px; letter-spacing: -0.5px; }
 h2, .overline { font-size: 9px; font-weight: 700; letter-spacing: 0.8px; text-transform: uppercase; }
 h2, header .overline { color: #6437d6; }
 h2 { padding-bottom: 3px; border-bottom: 1px solid #0d1520; break-after: avoid; }
@@ -67,7 +67,7 @@ const PLOT = `
     </g>
   </svg>
   <figcaption>
-    {{#symbols}}<span><svg viewBox="-10 -10 20 20"><use href="#{{symbolId}}"/></svg> {{label}}</span>{{/symbols}}
+    {{#legend}}<span><svg viewBox="-10 -10 20 20"><use href="#{{symbolId}}"/></svg> {{label}}</span>{{/legend}}
   </figcaption>
 </figure>`;
 
@@ -116,8 +116,7 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
   <footer>
     <p><strong>{{sourceNotice}}</strong></p>
     <p>
-      Airspace is listed only where its floor can be compared with a known height, and TFRs only as far as the
-      device had them. Times of use and any
+      Airspace is listed only where its floor can be compared with a known height. Times of use and any
       authorization were not checked, so this report does not show that a rule was broken.
       Created {{createdAt}} with Drone Airspace Awareness.
     </p>

@@ -43,10 +43,12 @@ function computeAirportPosition({ observation: { position }, surroundings }: Rep
   );
 }
 
+/** In drawing order, so the most important is last. */
 function listSymbols(content: ReportContent, positionLabel: string) {
   const { observation, surroundings, track } = content;
   const { position, operator, alertCenter } = observation;
   const operatorLabel = OPERATOR_POSITION_LABELS[operator?.positionType ?? 'unknown'];
+  const firstPosition = track?.points[0]?.position;
   return [
     {
       symbolId: 'airport',
@@ -56,7 +58,11 @@ function listSymbols(content: ReportContent, positionLabel: string) {
     { symbolId: 'center', label: 'Monitoring point', position: alertCenter },
     { symbolId: 'operator', label: operatorLabel, position: operator?.position },
     { symbolId: 'last', label: 'Last position', position: track?.points.at(-1)?.position },
-    { symbolId: 'first', label: 'First position', position: track?.points[0]?.position },
+    {
+      symbolId: 'first',
+      label: 'First position',
+      position: firstPosition === position ? null : firstPosition,
+    },
     { symbolId: 'target', label: positionLabel, position },
   ];
 }
@@ -89,5 +95,6 @@ export function createTrackPlot(content: ReportContent, positionLabel: string, u
     .map((segment) => `M${segment.map(({ position }) => formatVertex(position)).join('L')}h0`)
     .join('');
   const scale = computeScale(viewport, units);
-  return { ...PLOT_SIZE, ...scale, gridPath: createGridPath(scale.scaleWidth), path, symbols };
+  const gridPath = createGridPath(scale.scaleWidth);
+  return { ...PLOT_SIZE, ...scale, gridPath, path, symbols, legend: [...symbols].reverse() };
 }

@@ -27,7 +27,11 @@ export function EntryDetails({ track, playback, sightings, actionsMargin = 0 }: 
   const { history } = useRuntime();
   const units = useUnits();
   const { entry } = track;
-  const content = createTrackContent(track, sightings);
+  const exportProps = {
+    name: getExportName(entry.identity, entry.startedAtEpochMs),
+    getContent: async () =>
+      createTrackContent((await history.getTrack(entry.id)) ?? track, sightings),
+  };
 
   function logSighting(): void {
     const observation = createTrackObservation(track, playback.state.getState().elapsedMs);
@@ -47,7 +51,7 @@ export function EntryDetails({ track, playback, sightings, actionsMargin = 0 }: 
           onPress={logSighting}
           style={BUTTON_ROW_STYLES.button}
         />
-        <ReportButton content={content} />
+        <ReportButton {...exportProps} />
       </View>
       <RelatedSightings sightings={sightings} />
       <SectionHeader title="Identity, as broadcast" />
@@ -71,7 +75,7 @@ export function EntryDetails({ track, playback, sightings, actionsMargin = 0 }: 
       <RaisedCard>
         <FieldRows fields={[...listTrackFields(track, units), createVisitsField(track)]} />
       </RaisedCard>
-      <ExportButtons name={getExportName(content.observation)} getContent={() => content} />
+      <ExportButtons {...exportProps} />
       {sightings.length > 0 ? (
         <InlineMessage message="This flight is kept for as long as it has a sighting." />
       ) : (
