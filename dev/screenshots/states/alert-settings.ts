@@ -1,4 +1,4 @@
-import { clickButton, scrollToHeading } from '../page-actions';
+import { clickButton, scrollToHeading, scrollToText } from '../page-actions';
 import type { ScreenshotState } from '../screenshot-state';
 
 const route = '/settings/alerts';
@@ -12,6 +12,7 @@ export const states: ScreenshotState[] = [
       await page.getByLabel('Caution range').fill('2.0');
       await page.getByLabel('Warning range').fill('3.0');
       await clickButton(page, 'Save');
+      await page.getByRole('alert').evaluate((error) => error.scrollIntoView({ block: 'center' }));
     },
   },
   {
@@ -21,6 +22,7 @@ export const states: ScreenshotState[] = [
       units: { length: 'm', speed: 'kmh' },
       alerts: { warningRangeNm: 0.3, warningAltFt: 200, plannedHeightFt: 400 },
     },
+    interact: scrollToText('Well clear'),
   },
   {
     name: 'alerts-sound',

@@ -1,5 +1,5 @@
 import { useController, useFormState, type FieldPathByValue } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { InputUnit } from '../../core/units/quantity-input';
 import { ListRow, QuantityField, RowMessage, SwitchRow, useTextScale } from '../../ui';
@@ -15,7 +15,7 @@ interface RowProps {
 
 /** Returns the width at which a quantity field shows "1,500 ft" whole at the user's text size. */
 export function useQuantityFieldWidth(): number {
-  return 48 + 56 * useTextScale();
+  return 52 + 52 * useTextScale();
 }
 
 export function FieldErrorMessage({ name }: { name: keyof AlertFormInput }) {
@@ -41,12 +41,12 @@ interface AlertQuantityRowProps extends RowProps {
 
 export function AlertQuantityRow({ title, subtitle, ...fieldProps }: AlertQuantityRowProps) {
   const { control } = useAlertForm();
-  const { fontScale } = useWindowDimensions();
+  const titleWidth = MIN_TITLE_WIDTH * useTextScale();
   const width = useQuantityFieldWidth();
   return (
     <View>
       <View style={styles.row}>
-        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={[styles.titles, { flexBasis: titleWidth }]}>
           <ListRow title={title} subtitle={subtitle} />
         </View>
         <View style={[styles.field, { width }]}>

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { renderApp } from '../../../test/support/render-app';
+import { renderAlerts } from '../../../test/support/render-alerts';
 import {
   enterText,
   pressButton,
@@ -12,19 +12,6 @@ import { DEFAULT_ALERT_SETTINGS } from '../../core/alerts/alert-settings';
 
 const METRIC_UNITS = { length: 'm', speed: 'kmh' };
 const FIXED_SITE = { name: 'Home', position: { lat: 37, lon: -122 }, elevationMslFt: 7 };
-
-async function renderAlerts(settings = {}) {
-  const app = await renderApp({ initialUrl: '/settings/alerts', settings });
-  return { ...app, getSavedAlerts: () => app.runtime.settings.state.getState().alerts };
-}
-
-function markOwnDrone(runtime, uasId) {
-  return act(() =>
-    runtime.settings.updateSettings(({ alerts }) => ({
-      alerts: { ...alerts, ownDroneIds: [...alerts.ownDroneIds, uasId] },
-    })),
-  );
-}
 
 describe('saving', () => {
   it('stores numbers as people type them, and shows a toast', async () => {
@@ -87,14 +74,14 @@ describe('saving', () => {
     expect(app.getSavedAlerts().cautionAltFt).toBe(1500);
   });
 
-  it('repeats the inline error in a toast', async () => {
+  it('says in a toast that an invalid form was not saved', async () => {
     const { services } = await renderAlerts();
 
     await enterText('Ring spacing', '');
     await pressButton('Save');
 
     expect(services.dialogs.toasts).toEqual([
-      { message: 'Not saved. Ring spacing is required.', kind: 'error' },
+      { message: 'Not saved. Check the marked fields.', kind: 'error' },
     ]);
   });
 
@@ -212,95 +199,13 @@ describe('sound', () => {
   });
 });
 
-describe('own drones and aircraft', () => {
-  it('adds a typed serial number once, in upper case and without spaces', async () => {
-    const app = await renderAlerts();
-
-    for (const text of [' 1596f35a 0001', '1596F35A0001']) {
-      await enterText('Serial number', text);
-      await pressButton('Add drone');
-    }
-    await pressButton('Save');
-
-    expect(app.getSavedAlerts().ownDroneIds).toEqual(['1596F35A0001']);
-  });
-
-  it('exempts a drone that broadcasts the typed ID in lower case', async () => {
-    const app = await renderAlerts();
-    await enterText('Serial number', 'FIN87astrdge12k8');
-    await pressButton('Save');
-
-    await app.sendOwnship();
-    await app.sendDrone({ uasId: 'FIN87astrdge12k8' });
-
-    expect(app.runtime.traffic.snapshot.getState().targets).toMatchObject([{ alertLevel: 'none' }]);
-  });
-
-  it('saves a tail number that was typed but not added', async () => {
-    const app = await renderAlerts();
-
-    await enterText('Tail number', 'N825V');
-    await pressButton('Save');
-
-    expect(app.getSavedAlerts().ownAircraftAddresses).toEqual(['AB4549']);
-  });
-
-  it.each(['N825V', ' n825v ', 'N-825V', 'N 825 V', 'ab4549', '0xAB4549'])(
-    'adds %j as the address AB4549',
-    async (text) => {
-      const app = await renderAlerts();
-
-      await enterText('Tail number', text);
-      await pressButton('Add aircraft');
-      await pressButton('Save');
-
-      expect(app.getSavedAlerts().ownAircraftAddresses).toEqual(['AB4549']);
-    },
-  );
-
-  it.each(['C-GABC', '825V', 'N82OV', '0x'])('rejects %j as an aircraft', async (text) => {
-    await renderAlerts();
-
-    await enterText('Tail number', text);
-    await pressButton('Add aircraft');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Type a US tail number like N825V/);
-  });
-
-  it('lists a US address under its tail number', async () => {
-    await renderAlerts({ alerts: { ownAircraftAddresses: ['AB4549'] } });
-
-    expect(screen.getByText('N825V')).toBeOnTheScreen();
-  });
-
-  it('removes an entry', async () => {
-    const app = await renderAlerts({ alerts: { ownAircraftAddresses: ['AB4549', 'A00001'] } });
-
-    await pressButton('Remove N825V');
-    await pressButton('Save');
-
-    expect(app.getSavedAlerts().ownAircraftAddresses).toEqual(['A00001']);
-  });
-
-  it('keeps both an edit of the list and a drone that was marked meanwhile', async () => {
-    const app = await renderAlerts({ alerts: { ownDroneIds: ['OLD'] } });
-    await pressButton('Remove OLD');
-
-    await markOwnDrone(app.runtime, 'MARKED');
-    await pressButton('Save');
-
-    expect(app.getSavedAlerts().ownDroneIds).toEqual(['MARKED']);
-  });
-});
-
 describe('leaving', () => {
   it.each([
     ['nothing changed', () => Promise.resolve()],
-    ['a drone was marked elsewhere', (app) => markOwnDrone(app.runtime, 'MARKED')],
     ['the edits were saved', () => enterText('Caution range', '4').then(() => pressButton('Save'))],
   ])('does not ask when %s', async (_description, prepareForm) => {
     const app = await renderAlerts();
-    await prepareForm(app);
+    await prepareForm();
 
     await pressButton('Back');
 

@@ -1,5 +1,4 @@
-import type { FieldErrors } from 'react-hook-form';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useRuntime, useServices } from '../../providers/app-context';
 import {
@@ -9,25 +8,15 @@ import {
   Screen,
   ScreenColumns,
   ScreenScrollView,
-  SectionHeader,
-  useHasTwoColumns,
 } from '../../ui';
 import { AlertCenterSection } from './alert-center-section';
 import { useAlertForm } from './alert-form';
-import {
-  toAlertFormInput,
-  toAlertSettings,
-  type AlertFormInput,
-  type AlertFormOutput,
-} from './alert-form-values';
+import { toAlertFormInput, toAlertSettings, type AlertFormOutput } from './alert-form-values';
 import { OwnTrafficSection } from './own-traffic-section';
 import { PresetCard } from './preset-card';
-import { SoundSection, TestAlertButton } from './sound-section';
+import { SoundSection } from './sound-section';
 import { ThresholdsCard } from './thresholds-card';
-import { TrafficSwitchesCard } from './traffic-switches-card';
-
-/** In a shorter window, a footer and the keyboard would leave no room for the fields. */
-const MIN_FOOTER_WINDOW_HEIGHT = 700;
+import { TrafficSection } from './traffic-section';
 
 function SaveButton() {
   const { dialogs } = useServices();
@@ -42,37 +31,26 @@ function SaveButton() {
     dialogs.showToast('Alert settings saved', 'success');
   }
 
-  /** Repeats the first inline error, which the keyboard can cover. */
-  function reportErrors(errors: FieldErrors<AlertFormInput>): void {
-    const [firstError] = Object.values(errors);
-    dialogs.showToast(`Not saved. ${firstError?.message ?? 'Check the marked fields.'}`, 'error');
-  }
-
-  const submitForm = handleSubmit(saveAlertSettings, reportErrors);
+  const submitForm = handleSubmit(saveAlertSettings, () =>
+    dialogs.showToast('Not saved. Check the marked fields.', 'error'),
+  );
   return <Button label="Save" variant="link" onPress={() => void submitForm()} />;
 }
 
 export function AlertSettingsScreen() {
-  const hasTwoColumns = useHasTwoColumns();
-  const { height, fontScale } = useWindowDimensions();
-  const hasFooter = height >= MIN_FOOTER_WINDOW_HEIGHT * fontScale && !hasTwoColumns;
   return (
     <Screen
       hasBottomInset
       maxContentWidth={MAX_TWO_COLUMN_WIDTH}
       header={<BackHeader title="Alerts" trailing={<SaveButton />} />}
-      footer={hasFooter && <TestAlertButton />}
     >
       <ScreenScrollView>
+        <ScreenColumns first={<PresetCard />} second={<ThresholdsCard />} />
         <ScreenColumns
           first={
             <>
-              {hasTwoColumns && <SectionHeader title="When to alert" />}
-              <PresetCard />
-              <ThresholdsCard />
-              <TrafficSwitchesCard />
+              <TrafficSection />
               <SoundSection />
-              {!hasFooter && <TestAlertButton />}
             </>
           }
           second={

@@ -1,6 +1,6 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -9,13 +9,14 @@ import {
   ListRow,
   Text,
   TextField,
+  useTextScale,
   type ListRowProps,
 } from '../../ui';
 import { useAlertForm } from './alert-form';
 import { FieldErrorMessage } from './alert-form-rows';
 import { appendIdentifier } from './alert-form-values';
 
-const MIN_INPUT_WIDTH = 140;
+const MIN_INPUT_WIDTH = 112;
 
 type IdentifierLabels = Pick<ListRowProps, 'title' | 'subtitle'>;
 
@@ -53,7 +54,7 @@ export function IdentifierList({
   normalizeText,
   describeIdentifier,
 }: IdentifierListProps) {
-  const { fontScale } = useWindowDimensions();
+  const inputWidth = MIN_INPUT_WIDTH * useTextScale();
   const { control, resetField, trigger } = useAlertForm();
   const { value: identifiers, onChange: setIdentifiers } = useController({
     control,
@@ -89,7 +90,7 @@ export function IdentifierList({
           {description}
         </Text>
         <View style={styles.inputRow}>
-          <View style={[styles.input, { flexBasis: MIN_INPUT_WIDTH * fontScale }]}>
+          <View style={[styles.input, { flexBasis: inputWidth }]}>
             <TextField
               ref={ref}
               accessibilityLabel={inputLabel}

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { createNearbyReport, type NearbyReport } from '../../core/airspace/airspace-queries';
 import { computeRadiusBounds, toCoordinate } from '../../core/airspace/feature-geometry';
-import { joinText } from '../../core/descriptions/join-text';
+import { joinPhrases } from '../../core/descriptions/join-text';
 import type { Coordinate } from '../../core/geo/coordinate';
 import { getCompassPoint } from '../../core/units/format-direction';
 import { formatDistance, formatLength } from '../../core/units/format-quantity';
@@ -24,11 +24,11 @@ function useNearbyReport(center: Coordinate): NearbyReport | null {
 
 function describeAirport(airport: NearbyReport['airports'][number], units: Units): string {
   const { icaoId, faaId, elevationMslFt } = airport.feature.properties;
-  return joinText([
+  return joinPhrases(
     icaoId ?? faaId,
     `${formatDistance(airport.distanceNm, units)} ${getCompassPoint(airport.bearingDeg).abbreviation}`,
     elevationMslFt === null ? null : `${formatLength(elevationMslFt, units)} MSL`,
-  ]);
+  );
 }
 
 export function AirportListMessage({ message }: { message: string }) {

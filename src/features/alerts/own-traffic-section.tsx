@@ -24,7 +24,7 @@ export function OwnTrafficSection() {
           inputName="newDroneId"
           inputLabel="Serial number"
           addLabel="Add drone"
-          description="Your own drone doesn't alert you, and traffic near it does. Add its Remote ID serial number."
+          description="Your own drone won't alert you, but traffic near it will. Add its Remote ID serial number."
           normalizeText={normalizeIdentifier}
           describeIdentifier={(uasId) => ({ title: uasId })}
         />
@@ -32,7 +32,7 @@ export function OwnTrafficSection() {
           name="plannedHeightFt"
           title="Planned height"
           subtitle="Extends alerts upward, for a drone that isn't detected"
-          placeholder="None"
+          placeholder="0"
           unit={getLengthInputUnit(units)}
         />
       </ListCard>
@@ -43,7 +43,7 @@ export function OwnTrafficSection() {
           inputName="newAircraftAddress"
           inputLabel="Tail number"
           addLabel="Add aircraft"
-          description="Your own aircraft isn't shown as traffic. Add its N-number or, outside the US, its ICAO address."
+          description="Your own aircraft isn't shown as traffic. Add its tail number or, outside the US, its ICAO address."
           normalizeText={normalizeAircraftAddress}
           describeIdentifier={describeAircraft}
         />

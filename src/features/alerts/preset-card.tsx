@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import {
   ALERT_PRESET_NAMES,
   ALERT_PRESETS,
@@ -20,7 +22,7 @@ export function PresetCard() {
   const { getValues, reset } = useAlertForm();
   const alerts = useEditedAlertSettings();
   return (
-    <Card>
+    <Card style={styles.card}>
       <VolumeDiagram alerts={alerts} />
       <SegmentedControl
         accessibilityLabel="Preset"
@@ -33,3 +35,7 @@ export function PresetCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+});

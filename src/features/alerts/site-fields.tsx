@@ -56,7 +56,7 @@ export function ElevationField({ control }: SiteFieldProps) {
   const error = useFormState({ control }).errors.elevationMslFt;
   const ownshipAltMslFt = useTraffic(({ ownship }) => ownship?.altMslFt ?? null);
   return (
-    <LabeledField label="Elevation above sea level" errorMessage={error?.message}>
+    <LabeledField label="Elevation (MSL)" errorMessage={error?.message}>
       <QuantityField
         control={control}
         name="elevationMslFt"

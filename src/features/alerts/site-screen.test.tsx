@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/support/render-app';
+import { renderAlerts } from '../../../test/support/render-alerts';
 import { enterText, pressButton, selectOption } from '../../../test/support/user-actions';
 
 async function openSiteScreen() {
-  const app = await renderApp({ initialUrl: '/settings/alerts' });
+  const app = await renderAlerts();
   await app.sendOwnship();
   await selectOption(/Fixed site/);
   return app;
-}
-
-function getSavedSite({ runtime }) {
-  return runtime.settings.state.getState().alerts.fixedSite;
 }
 
 describe('Fixed site', () => {
@@ -25,7 +21,7 @@ describe('Fixed site', () => {
     await pressButton('Done');
     await pressButton('Save');
 
-    expect(getSavedSite(app)).toEqual({
+    expect(app.getSavedAlerts().fixedSite).toEqual({
       name: 'Quarry',
       position: { lat: 37.49, lon: -122.18 },
       elevationMslFt: -20,
@@ -41,7 +37,7 @@ describe('Fixed site', () => {
     await pressButton('Done');
     await pressButton('Save');
 
-    expect(getSavedSite(app)).toEqual({
+    expect(app.getSavedAlerts().fixedSite).toEqual({
       name: 'Palo Alto',
       position: { lat: 37.461, lon: -122.115 },
       elevationMslFt: 7,
@@ -70,14 +66,11 @@ describe('Fixed site', () => {
 
   it('is removed when the user chooses their own position', async () => {
     const fixedSite = { name: 'Quarry', position: { lat: 37, lon: -122 }, elevationMslFt: 7 };
-    const app = await renderApp({
-      initialUrl: '/settings/alerts',
-      settings: { alerts: { fixedSite } },
-    });
+    const app = await renderAlerts({ alerts: { fixedSite } });
 
     await selectOption('My position');
     await pressButton('Save');
 
-    expect(getSavedSite(app)).toBeNull();
+    expect(app.getSavedAlerts().fixedSite).toBeNull();
   });
 });

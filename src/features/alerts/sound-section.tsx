@@ -38,12 +38,13 @@ export function SoundSection() {
         />
         <AlertSwitchRow name="haptics" title="Haptics" />
       </ListCard>
+      <TestAlertButton />
     </>
   );
 }
 
 /** Plays a sample alert with the unsaved settings. It never competes with a real warning. */
-export function TestAlertButton() {
+function TestAlertButton() {
   const { traffic } = useRuntime();
   const { getValues } = useAlertForm();
   const hasWarning = useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');

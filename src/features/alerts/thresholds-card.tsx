@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   isWarningInsideWellClear,
@@ -9,7 +9,7 @@ import {
 import { formatLength } from '../../core/units/format-quantity';
 import { getDistanceInputUnit, getLengthInputUnit } from '../../core/units/quantity-input';
 import { useUnits } from '../../providers/use-runtime-state';
-import { Card, QuantityField, RowMessage, Text, useColumnWidth } from '../../ui';
+import { Card, QuantityField, RowMessage, Text, useColumnWidth, useTextScale } from '../../ui';
 import { useAlertForm, useEditedAlertSettings } from './alert-form';
 import { FieldErrorMessage, useQuantityFieldWidth } from './alert-form-rows';
 
@@ -31,7 +31,7 @@ function FieldColumn({ label, children }: { label: string | null; children?: Rea
   return (
     <View style={[styles.fieldColumn, { minWidth: useQuantityFieldWidth() }]}>
       {label !== null && (
-        <Text variant="overline" color="textSecondary">
+        <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
       )}
@@ -85,8 +85,7 @@ function WellClearNote() {
 }
 
 export function ThresholdsCard() {
-  const { fontScale } = useWindowDimensions();
-  const isTable = useColumnWidth() >= MIN_TABLE_CARD_WIDTH * fontScale;
+  const isTable = useColumnWidth() >= MIN_TABLE_CARD_WIDTH * useTextScale();
   return (
     <Card style={styles.card}>
       {isTable && <ColumnHeaders />}
@@ -102,7 +101,7 @@ export function ThresholdsCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 8 },
+  card: { flexGrow: 1, justifyContent: 'center', gap: 0, paddingBottom: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingBottom: 8 },
   levelColumn: { flex: 1 },
   fieldColumn: { flex: 1.6, gap: 4 },
