@@ -118,6 +118,19 @@ describe('computeRegionCoverage', () => {
     expect(coverage).toMatchObject({ status: 'current', hasGaps: true });
   });
 
+  it('is complete for a view across the antimeridian that has both cells', () => {
+    const positions = [179.5, -179.5].map((lon) => ({ lat: 51.5, lon }));
+    const coordinates = positions.map((position) => buildCircle(position, 18).coordinates);
+    const data = buildAirspaceData({
+      airports: positions.map((position) => buildAirport('XYZ', position)),
+      catalog: buildCatalog({ territory: { type: 'MultiPolygon', coordinates } }),
+    });
+
+    const coverage = computeRegionCoverage(data, [179.2, 51.4, -179.6, 51.6]);
+
+    expect(coverage).toMatchObject({ status: 'current', hasGaps: false });
+  });
+
   it('reports a view of several states as too large', () => {
     expect(computeRegionCoverage(buildAirspaceData(), [-125, 32, -114, 42]).isTooLarge).toBe(true);
   });

@@ -19,8 +19,26 @@ export function getPointBounds({ lat, lon }: Coordinate): BoundingBox {
   return [lon, lat, lon, lat];
 }
 
-export function getBoundsCenter([west, south, east, north]: BoundingBox): Coordinate {
-  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+/** A box whose west edge is east of its east edge crosses the antimeridian. */
+export function getBoundsWidthDeg([west, , east]: Readonly<BoundingBox>): number {
+  return east >= west ? east - west : east - west + 360;
+}
+
+/** The fractions count from the southwest corner. */
+export function interpolatePosition(
+  bounds: Readonly<BoundingBox>,
+  eastFraction: number,
+  northFraction: number,
+): Coordinate {
+  const [west, south, , north] = bounds;
+  return {
+    lat: south + (north - south) * northFraction,
+    lon: normalizeSignedAngleDeg(west + getBoundsWidthDeg(bounds) * eastFraction),
+  };
+}
+
+export function getBoundsCenter(bounds: Readonly<BoundingBox>): Coordinate {
+  return interpolatePosition(bounds, 0.5, 0.5);
 }
 
 /** Returns the corners as a closed ring. */

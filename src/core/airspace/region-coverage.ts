@@ -12,12 +12,15 @@ export interface RegionCoverage extends AirspaceCoverage {
   hasGaps: boolean;
 }
 
-function getIntersectionCenter(first: BoundingBox, second: BoundingBox): Coordinate {
+/** `bounds` overlaps the cell, and can cross the antimeridian. */
+function getIntersectionCenter(cellId: string, bounds: BoundingBox): Coordinate {
+  const [west, south, east, north] = getCellBounds(cellId);
+  const isInCell = (lon: number) => lon >= west && lon <= east;
   return getBoundsCenter([
-    Math.max(first[0], second[0]),
-    Math.max(first[1], second[1]),
-    Math.min(first[2], second[2]),
-    Math.min(first[3], second[3]),
+    isInCell(bounds[0]) ? bounds[0] : west,
+    Math.max(south, bounds[1]),
+    isInCell(bounds[2]) ? bounds[2] : east,
+    Math.min(north, bounds[3]),
   ]);
 }
 
@@ -25,7 +28,7 @@ function getIntersectionCenter(first: BoundingBox, second: BoundingBox): Coordin
 export function computeRegionCoverage(data: AirspaceData, bounds: BoundingBox): RegionCoverage {
   const centerCoverage = getCoverage(data, getBoundsCenter(bounds));
   const cellCoverages = listRegionCellIds(bounds).map((cellId) =>
-    getCoverage(data, getIntersectionCenter(getCellBounds(cellId), bounds)),
+    getCoverage(data, getIntersectionCenter(cellId, bounds)),
   );
   const degradedCoverage = cellCoverages.find(
     ({ status }) => status === 'sample' || status === 'expired',

@@ -7,29 +7,12 @@ import {
   type TilePackage,
 } from '@drone-airspace/contract';
 
-import type { Coordinate } from '../geo/coordinate';
-import { normalizeSignedAngleDeg } from '../geo/geodesy';
+import { getBoundsCenter, interpolatePosition } from '../airspace/feature-geometry';
 import type { AreaExtent, CoverageLevel } from './offline-area';
 
 const SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 /** Low zooms can exist worldwide, and a package of a higher zoom costs the server 64 requests. */
 const PROBE_ZOOM = 12;
-
-/** The fractions count from the southwest corner. `bbox` can cross the antimeridian. */
-export function interpolatePosition(
-  [west, south, east, north]: BoundingBox,
-  eastFraction: number,
-  northFraction: number,
-): Coordinate {
-  return {
-    lat: south + (north - south) * northFraction,
-    lon: normalizeSignedAngleDeg(west + normalizeSignedAngleDeg(east - west) * eastFraction),
-  };
-}
-
-export function getAreaCenter(bbox: BoundingBox): Coordinate {
-  return interpolatePosition(bbox, 0.5, 0.5);
-}
 
 /** Samples a grid of positions, including the corners. */
 export function computeAirspaceCoverage(catalog: Catalog, bbox: BoundingBox): CoverageLevel {
@@ -45,6 +28,6 @@ export function computeAirspaceCoverage(catalog: Catalog, bbox: BoundingBox): Co
 
 /** Returns the package whose existence shows that the map source covers the area's center. */
 export function getProbePackage({ bbox, maxZoom }: AreaExtent): TilePackage {
-  const { lat, lon } = getAreaCenter(bbox);
+  const { lat, lon } = getBoundsCenter(bbox);
   return getTilePackage(lat, lon, Math.min(PROBE_ZOOM, maxZoom));
 }

@@ -1,7 +1,7 @@
 import type { TileIndex } from '@drone-airspace/contract';
 
+import { interpolatePosition } from '../airspace/feature-geometry';
 import { projectCoordinate } from '../geo/projection';
-import { interpolatePosition } from './area-coverage';
 import type { AreaExtent } from './offline-area';
 
 const TILE_SIZE_PX = 256;

@@ -42,15 +42,11 @@ export function AirspaceLayerSwitches() {
         <LayerRow id="classD" title="Class D">
           <Swatch type="classD" />
         </LayerRow>
-        <LayerRow id="classE" title="Class E" subtitle="Dashed where it reaches the surface">
+        <LayerRow id="classE" title="Class E" subtitle="Dashed at the surface">
           <Swatch type="classE" />
           <Swatch type="surfaceClassE" side={13} />
         </LayerRow>
-        <LayerRow
-          id="facilityMap"
-          title="Facility map"
-          subtitle="Ceilings AGL for drone authorization"
-        >
+        <LayerRow id="facilityMap" title="Facility map" subtitle="Drone ceilings AGL">
           <Path
             d="M-11-11h22v22h-22zM0-11v22M-11 0h22"
             fill="none"

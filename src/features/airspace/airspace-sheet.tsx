@@ -1,29 +1,19 @@
 import { useMemo, useState } from 'react';
 
-import { createPointReport, type PointReport } from '../../core/airspace/airspace-queries';
+import { createPointReport } from '../../core/airspace/airspace-queries';
 import { formatVolumeName, VOLUME_TYPE_NAMES } from '../../core/airspace/format-names';
-import {
-  getVolumeId,
-  getVolumeType,
-  isClassAirspace,
-  type Volume,
-} from '../../core/airspace/volume';
+import { getVolumeId, getVolumeType, isClassAirspace } from '../../core/airspace/volume';
 import type { Coordinate } from '../../core/geo/coordinate';
 import { usePositionParams } from '../../map/position-route';
-import { InlineMessage, RaisedCard, Sheet, Text } from '../../ui';
-import { PreflightButton } from '../preflight/preflight-button';
+import { Sheet } from '../../ui';
 import { LoadingIndicator, NotFoundSheet } from './details/sheet-states';
 import { VolumeDetails } from './details/volume-details';
 import { usePublishSelection } from './selection-store';
-import { FacilityCellRow } from './stack/facility-cell-row';
-import { StackDiagram } from './stack/stack-diagram';
+import { PointSummary } from './stack/point-summary';
 import { CoverageBadge } from './status/coverage-badge';
 import { DataIssueList } from './status/data-issue-list';
 import { usePointData } from './use-airspace-data';
 import { useRelativePosition } from './use-relative-position';
-
-/** In a taller diagram, the surface can be below the edge of the screen. */
-const MAX_VISIBLE_VOLUME_COUNT = 4;
 
 /** Lists every airspace at the route's position, whichever layers are visible. */
 export function AirspaceSheet() {
@@ -83,37 +73,5 @@ function PointSheet({ position }: { position: Coordinate }) {
         <LoadingIndicator />
       )}
     </Sheet>
-  );
-}
-
-interface PointSummaryProps {
-  position: Coordinate;
-  report: PointReport;
-  selectedVolume: Volume | undefined;
-  onSelectVolume: (volume: Volume) => void;
-}
-
-function PointSummary({ position, ...props }: PointSummaryProps) {
-  const { volumes, coverage, facilityCell } = props.report;
-  const surfaceNames = volumes
-    .filter(({ properties }) => properties.floor.reference === 'surface')
-    .map(formatVolumeName);
-  return (
-    <>
-      {volumes.length > MAX_VISIBLE_VOLUME_COUNT && surfaceNames.length > 0 && (
-        <InlineMessage kind="caution" message={`At the surface: ${surfaceNames.join(', ')}`} />
-      )}
-      {volumes.length > 0 && <StackDiagram {...props} />}
-      {volumes.length === 0 && coverage.status !== 'none' && (
-        <Text color="textSecondary">The data on this device lists no airspace at this spot.</Text>
-      )}
-      {facilityCell && (
-        <RaisedCard>
-          <FacilityCellRow cell={facilityCell} />
-        </RaisedCard>
-      )}
-      <PreflightButton position={position} />
-      <DataIssueList coverage={coverage} />
-    </>
   );
 }

@@ -4,6 +4,7 @@ import {
   buildAirport,
   buildAirspace,
   buildCircle,
+  buildMslLimit,
   buildObstruction,
   buildTfr,
 } from '../../../dev/fakes/airspace/feature-builders';
@@ -67,6 +68,23 @@ describe('the airspace layers', () => {
   });
 });
 
+describe('the airspace sheet', () => {
+  it('names a TFR at the surface first when the diagram exceeds a small screen', async () => {
+    const circle = buildCircle(DEFAULT_CENTER, 1);
+    const services = await createServicesWithStoredData({
+      airspace: [1000, 1500, 2000].map((floorFt) =>
+        buildAirspace(circle, { name: `Shelf ${floorFt}`, floor: buildMslLimit(floorFt) }),
+      ),
+      tfrs: [buildTfr(circle, { category: 'hazard' })],
+    });
+    await renderApp({ services, windowSize: { width: 320, height: 568 } });
+
+    await pressMap(DEFAULT_CENTER);
+
+    expect(screen.getByText('At the surface: Hazard TFR')).toBeOnTheScreen();
+  });
+});
+
 describe('details', () => {
   it('give the hours of a restricted area', async () => {
     const area = { type: 'restricted', name: 'R-5206', timesOfUse: '0600 - 2400, MON - FRI' };
@@ -117,6 +135,16 @@ describe('details', () => {
     await pressButton('Tower, 310 ft AGL');
 
     expect(screen.getByText('Not lit')).toBeOnTheScreen();
+  });
+
+  it("lead from an obstruction to Preflight at the obstruction's position", async () => {
+    const obstruction = buildObstruction('06-001883', { lat: 37.5, lon: -122.2 });
+    await renderWithStoredData({ obstructions: [obstruction] });
+    await pressButton('Tower, 310 ft AGL');
+
+    await pressButton('Preflight for this spot');
+
+    expect(screen).toHavePathnameWithParams('/preflight?lat=37.5&lon=-122.2');
   });
 
   it('open from an airport marker', async () => {

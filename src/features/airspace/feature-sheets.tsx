@@ -86,9 +86,14 @@ function LocatedObstructionSheet({ position }: { position: Coordinate }) {
         </SymbolTile>
       }
     >
-      {feature ? <ObstructionDetails obstruction={feature} /> : fallback}
-      <PreflightButton position={position} />
-      <AirspaceButton position={position} />
+      {feature ? (
+        <ObstructionDetails obstruction={feature}>
+          <PreflightButton position={position} />
+          <AirspaceButton position={position} />
+        </ObstructionDetails>
+      ) : (
+        fallback
+      )}
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import {
 import { DEFAULT_CENTER, offsetFromCenter } from '../../../../dev/simulator/encoders';
 import { buildAirspaceData, buildSceneOptions } from '../../../../test/builders/airspace';
 import { computeDistanceNm } from '../../geo/geodesy';
+import { projectCoordinate } from '../../geo/projection';
 import { createPointReport } from '../airspace-queries';
 import { buildMapScene } from './map-scene';
 
@@ -53,6 +54,14 @@ describe('labels', () => {
     ).labels;
 
     expect(pannedLabel.position).toEqual(label.position);
+  });
+
+  it('keeps a label above the attribution at the bottom of the free area', () => {
+    const freeArea = { left: 0, top: 0, right: 390, bottom: 380 };
+
+    const [label] = buildScene({ airspace: [classD] }, {}, { freeArea }).labels;
+
+    expect(projectCoordinate(buildSceneOptions().viewport, label.position).y).toBeLessThan(338);
   });
 
   it('keeps a label away from the ownship', () => {

@@ -2,9 +2,9 @@ import type { AirportFeature, BoundingBox, ObstructionFeature } from '@drone-air
 
 import type { Coordinate } from '../../geo/coordinate';
 import { computeViewportBounds, type Viewport } from '../../geo/projection';
-import type { Size } from '../../geo/screen-geometry';
+import { createViewRect, type Rect, type Size } from '../../geo/screen-geometry';
 import { listIndexes, type AirspaceData } from '../airspace-queries';
-import { getFeaturePosition, searchFeatures } from '../cell-index';
+import { searchFeatures } from '../cell-index';
 import {
   comparePrecedence,
   filterActiveTfrs,
@@ -38,6 +38,8 @@ export interface MapScene {
 
 export interface SceneOptions {
   viewport: Viewport;
+  /** The part of the view that no card or sheet covers. Defaults to all of it. */
+  freeArea?: Rect | null;
   layerVisibility: LayerVisibility;
   /** Drawn even when its layer is hidden. */
   selectedVolumeId: string | null;
@@ -93,13 +95,9 @@ export function buildMapScene(data: AirspaceData, options: SceneOptions): MapSce
 
   return {
     volumes: sortById(volumes),
-    labels: layOutVolumeLabels(volumes, layout),
+    labels: layOutVolumeLabels(volumes, layout, options.freeArea ?? createViewRect(viewport)),
     facilityPatches,
     airports: sortById(airports),
     obstructions: sortById(obstructions),
   };
-}
-
-export function listLabelPositions({ labels, airports }: MapScene): Coordinate[] {
-  return [...labels.map(({ position }) => position), ...airports.map(getFeaturePosition)];
 }

@@ -15,8 +15,9 @@ const MAX_LABEL_COUNT = 24;
 /** A label with its clearance from the boundary. */
 const LABEL_SIZE = { width: 36, height: 38 };
 const LATTICE_CELLS_PER_TILE = 8;
-/** The Map's status bar, controls and traffic card cover these edges. */
-const COVERED_EDGES = { topRatio: 0.21, bottomRatio: 0.19, rightWidth: 56 };
+/** The map's attribution and controls cover these edges of the free area. */
+const ATTRIBUTION_HEIGHT = 24;
+const CONTROLS_WIDTH = 56;
 
 const LABEL_MIN_ZOOMS: Partial<Record<VolumeType, number>> = {
   tfr: 0,
@@ -38,15 +39,13 @@ interface Candidate {
 }
 
 /** Candidates lie on a lattice that is fixed to the ground, so that a pan does not move labels. */
-function listCandidates(viewport: Viewport): Candidate[] {
-  const { camera, width, height } = viewport;
+function listCandidates(viewport: Viewport, freeArea: Rect): Candidate[] {
   const usableRect = {
-    left: 0,
-    top: height * COVERED_EDGES.topRatio,
-    right: width - COVERED_EDGES.rightWidth,
-    bottom: height * (1 - COVERED_EDGES.bottomRatio),
+    ...freeArea,
+    right: freeArea.right - CONTROLS_WIDTH,
+    bottom: freeArea.bottom - ATTRIBUTION_HEIGHT,
   };
-  const stepDeg = 360 / 2 ** Math.round(camera.zoom) / LATTICE_CELLS_PER_TILE;
+  const stepDeg = 360 / 2 ** Math.round(viewport.camera.zoom) / LATTICE_CELLS_PER_TILE;
   const [west, south, east, north] = computeViewportBounds(viewport);
   const candidates: Candidate[] = [];
   for (let row = Math.ceil(south / stepDeg); row * stepDeg < north; row++) {
@@ -92,17 +91,18 @@ function findLabelPosition(volume: Volume, candidates: readonly Candidate[], lay
     )?.position;
 }
 
-/** Labels each volume whose visible part has room, in the order of `volumes`. */
+/** Labels each volume that has room in `freeArea`, in the order of `volumes`. */
 export function layOutVolumeLabels(
   volumes: readonly Volume[],
   layout: MarkerLayout,
+  freeArea: Rect,
 ): VolumeLabel[] {
-  const candidates = listCandidates(layout.viewport);
+  const candidates = listCandidates(layout.viewport, freeArea);
   const labels: VolumeLabel[] = [];
   for (const volume of volumes) {
     if (labels.length === MAX_LABEL_COUNT) break;
-    if (layout.viewport.camera.zoom < (LABEL_MIN_ZOOMS[getVolumeType(volume)] ?? Infinity))
-      continue;
+    const minZoom = LABEL_MIN_ZOOMS[getVolumeType(volume)] ?? Infinity;
+    if (layout.viewport.camera.zoom < minZoom) continue;
     const position = findLabelPosition(volume, candidates, layout);
     if (position && layout.reserveArea(position, LABEL_SIZE)) labels.push({ volume, position });
   }

@@ -13,7 +13,7 @@ const AUTHORIZATION: ListRowProps = {
   icon: ShieldAlert,
   iconColor: 'caution',
   title: 'Drones need authorization',
-  subtitle: 'It applies between the floor and the ceiling',
+  subtitle: 'Between the floor and the ceiling',
 };
 
 const DRONE_RULES: Record<AirspaceType, ListRowProps> = {
@@ -29,7 +29,7 @@ const DRONE_RULES: Record<AirspaceType, ListRowProps> = {
   restricted: {
     ...CLOSED,
     title: 'No flight while in use',
-    subtitle: 'Ask the controlling agency whether it is active',
+    subtitle: 'Ask the agency whether it is active',
   },
   flightRestrictedZone: {
     ...CLOSED,

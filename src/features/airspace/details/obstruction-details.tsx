@@ -5,12 +5,15 @@ import type {
 } from '@drone-airspace/contract';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
+import type { ReactNode } from 'react';
 
 import { getFeaturePosition } from '../../../core/airspace/cell-index';
 import { formatCoordinate } from '../../../core/units/format-direction';
 import { formatLength, toLengthQuantity } from '../../../core/units/format-quantity';
 import { useUnits } from '../../../providers/use-runtime-state';
-import { Metric, MetricRow } from '../../../ui';
+import { ListRow, Metric, MetricRow, RaisedCard } from '../../../ui';
 import { DetailList } from './detail-list';
 
 const LIGHTING_NAMES: Record<ObstructionLighting, string> = {
@@ -30,7 +33,13 @@ function formatLighting({ lit, lighting }: ObstructionProperties): string {
   return lit ? 'Lit' : 'Not lit';
 }
 
-export function ObstructionDetails({ obstruction }: { obstruction: ObstructionFeature }) {
+interface ObstructionDetailsProps {
+  obstruction: ObstructionFeature;
+  /** The actions, which precede the long list of details. */
+  children: ReactNode;
+}
+
+export function ObstructionDetails({ obstruction, children }: ObstructionDetailsProps) {
   const { properties } = obstruction;
   const units = useUnits();
   const height = toLengthQuantity(properties.heightAglFt, units);
@@ -43,9 +52,17 @@ export function ObstructionDetails({ obstruction }: { obstruction: ObstructionFe
         <Metric label="Height" value={height.value} unit={`${height.unit} AGL`} />
         <Metric label="Top" value={elevation.value} unit={`${elevation.unit} MSL`} />
       </MetricRow>
+      <RaisedCard>
+        <ListRow
+          icon={properties.lit === false ? LightbulbOff : Lightbulb}
+          iconColor={properties.lit ? 'accent' : 'caution'}
+          title="Lighting"
+          value={formatLighting(properties)}
+        />
+      </RaisedCard>
+      {children}
       <DetailList
         values={{
-          Lighting: formatLighting(properties),
           Structures: properties.quantity > 1 ? String(properties.quantity) : null,
           Position: formatCoordinate(getFeaturePosition(obstruction)),
           'Position accuracy': formatAccuracy(properties.horizontalAccuracyFt),

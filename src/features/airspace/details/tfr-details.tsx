@@ -46,6 +46,12 @@ export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
         />
       </RaisedCard>
       {properties.purpose !== null && <Text selectable>{properties.purpose}</Text>}
+      <Button
+        variant="tonal"
+        icon={ExternalLink}
+        label="Open the full notice"
+        onPress={() => openUrl(getTfrPageUrl(properties.notamId))}
+      />
       <DetailList
         values={{
           NOTAM: `FDC ${properties.notamId}`,
@@ -55,12 +61,6 @@ export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
           'Notice ends': formatDateTime(properties.effectiveTo),
           Checked: tfrAge && capitalizeText(tfrAge),
         }}
-      />
-      <Button
-        variant="tonal"
-        icon={ExternalLink}
-        label="Open the full notice"
-        onPress={() => openUrl(getTfrPageUrl(properties.notamId))}
       />
       {properties.text !== null && (
         <Text selectable variant="caption" color="textSecondary">

@@ -45,7 +45,7 @@ function AirspaceDetails({ properties }: { properties: AirspaceProperties }) {
         values={{
           Kind: classESubtype && CLASS_E_KINDS[classESubtype],
           Sector: sector && formatFaaName(sector),
-          Hours: formatHours(properties),
+          [properties.timesOfUse === null ? 'Hours' : 'Local hours']: formatHours(properties),
           'Active from': activeFrom && formatClockTime(Date.parse(activeFrom), nowEpochMs),
           'Active until': activeTo && formatClockTime(Date.parse(activeTo), nowEpochMs),
           Agency: agency,

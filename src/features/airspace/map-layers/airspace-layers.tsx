@@ -1,8 +1,8 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 
-import { listLabelPositions, type MapScene } from '../../../core/airspace/scene/map-scene';
+import type { MapScene } from '../../../core/airspace/scene/map-scene';
 import { getVolumeId } from '../../../core/airspace/volume';
-import type { Coordinate } from '../../../core/geo/coordinate';
+import type { Rect } from '../../../core/geo/screen-geometry';
 import { useAirspaceSelection } from '../selection-store';
 import { FacilityPatchShape } from './facility-patch-shape';
 import { AirportMarker, ObstructionMarker, SelectionMarker } from './point-markers';
@@ -39,20 +39,15 @@ export function AirspaceShapes({ scene, selectedVolumeId }: AirspaceShapesProps)
 }
 
 interface AirspaceLayersProps {
-  /** Receives the position of each airspace and airport label. */
-  onLabelsChange?: (positions: readonly Coordinate[]) => void;
+  /** The part of the map that no card or sheet covers. Altitude labels stay inside it. */
+  freeArea?: Rect | null;
 }
 
 /** Airspace, TFRs, the facility map, airports and obstructions, as children of a `BaseMap`. */
-export const AirspaceLayers = memo(function AirspaceLayers({
-  onLabelsChange,
-}: AirspaceLayersProps) {
+export const AirspaceLayers = memo(function AirspaceLayers({ freeArea }: AirspaceLayersProps) {
   const viewport = useSceneViewport();
-  const scene = useMapScene(viewport);
+  const scene = useMapScene(viewport, freeArea);
   const { position, featureId } = useAirspaceSelection();
-  useEffect(() => {
-    if (scene) onLabelsChange?.(listLabelPositions(scene));
-  }, [scene, onLabelsChange]);
   if (scene === null) return null;
 
   const hasCaptions = viewport.camera.zoom >= OBSTRUCTION_CAPTION_MIN_ZOOM;

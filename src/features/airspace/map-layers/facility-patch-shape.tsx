@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { getBoundsRing } from '../../../core/airspace/feature-geometry';
 import { formatChartHeight } from '../../../core/airspace/format-limits';
 import type { FacilityPatch } from '../../../core/airspace/scene/facility-grid';
+import { FixedLabel } from '../../../map/fixed-label';
 import { useMapComponents } from '../../../map/map-context';
 import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useUnits } from '../../../providers/use-runtime-state';
@@ -12,7 +13,7 @@ import { ChartText } from './chart-text';
 
 export const FacilityPatchShape = memo(
   function FacilityPatchShape({ patch }: { patch: FacilityPatch }) {
-    const { Marker, Polygon, Polyline } = useMapComponents();
+    const { Polygon, Polyline } = useMapComponents();
     const { name: themeName, colors } = useTheme();
     const ceiling = formatChartHeight(patch.ceilingAglFt, useUnits());
     const color = patch.ceilingAglFt === 0 ? 'restriction' : 'airspaceBlue';
@@ -28,7 +29,8 @@ export const FacilityPatchShape = memo(
           width={1}
           zIndex={AIRSPACE_Z_INDEX.grid}
         />
-        <Marker
+        <FixedLabel
+          isMinor
           coordinate={patch.labelPosition}
           width={40}
           height={16}
@@ -36,7 +38,7 @@ export const FacilityPatchShape = memo(
           zIndex={AIRSPACE_Z_INDEX.grid}
         >
           <ChartText text={ceiling} color={color} />
-        </Marker>
+        </FixedLabel>
       </>
     );
   },

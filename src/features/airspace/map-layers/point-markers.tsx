@@ -12,6 +12,7 @@ import {
 } from '../../../core/airspace/format-names';
 import type { Coordinate } from '../../../core/geo/coordinate';
 import { formatLength } from '../../../core/units/format-quantity';
+import { FixedLabel } from '../../../map/fixed-label';
 import { useMapComponents } from '../../../map/map-context';
 import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useUnits } from '../../../providers/use-runtime-state';
@@ -21,33 +22,46 @@ import { openFeatureSheet } from '../sheet-routes';
 import { AirportGlyph, ObstructionGlyph } from '../symbols';
 import { ChartText } from './chart-text';
 
+const CAPTION_FRAME = { width: 44, height: 16, offsetY: 17 };
+
 interface SymbolMarkerProps extends Pick<
   MarkerProps,
   'coordinate' | 'accessibilityLabel' | 'onPress'
 > {
   caption: string | null;
+  isCaptionMinor?: boolean;
   children: ReactNode;
 }
 
-function SymbolMarker({ caption, children, ...markerProps }: SymbolMarkerProps) {
+/** The caption is drawn under the symbol's touch target, which therefore takes its presses. */
+function SymbolMarker({ caption, isCaptionMinor, children, ...markerProps }: SymbolMarkerProps) {
   const { Marker } = useMapComponents();
+  const themeName = useTheme().name;
   return (
-    <Marker
-      width={MIN_TOUCH_SIZE}
-      height={MIN_TOUCH_SIZE + 4}
-      contentKey={[useTheme().name, caption].join()}
-      zIndex={AIRSPACE_Z_INDEX.symbol}
-      {...markerProps}
-    >
-      <View style={styles.symbol}>
-        <CenteredSvg size={24}>{children}</CenteredSvg>
-        {caption !== null && (
-          <View style={styles.caption}>
-            <ChartText text={caption} color="stale" />
-          </View>
-        )}
-      </View>
-    </Marker>
+    <>
+      <Marker
+        width={MIN_TOUCH_SIZE}
+        height={2 * CAPTION_FRAME.offsetY + CAPTION_FRAME.height}
+        contentKey={themeName}
+        zIndex={AIRSPACE_Z_INDEX.symbol}
+        {...markerProps}
+      >
+        <View style={styles.symbol}>
+          <CenteredSvg size={24}>{children}</CenteredSvg>
+        </View>
+      </Marker>
+      {caption !== null && (
+        <FixedLabel
+          {...CAPTION_FRAME}
+          coordinate={markerProps.coordinate}
+          contentKey={[themeName, caption].join()}
+          zIndex={AIRSPACE_Z_INDEX.label}
+          isMinor={isCaptionMinor}
+        >
+          <ChartText text={caption} color="stale" />
+        </FixedLabel>
+      )}
+    </>
   );
 }
 
@@ -64,6 +78,7 @@ export const ObstructionMarker = memo(function ObstructionMarker({
     <SymbolMarker
       coordinate={getFeaturePosition(obstruction)}
       caption={hasCaption ? formatChartHeight(heightAglFt, units) : null}
+      isCaptionMinor
       accessibilityLabel={`${formatObstructionType(type)}, ${formatLength(heightAglFt, units)} AGL`}
       onPress={() => openFeatureSheet('obstruction', obstruction)}
     >
@@ -120,5 +135,4 @@ export function SelectionMarker({ position, hasDot }: SelectionMarkerProps) {
 
 const styles = StyleSheet.create({
   symbol: { width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
-  caption: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

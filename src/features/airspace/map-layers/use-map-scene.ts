@@ -4,6 +4,7 @@ import { buildMapScene, type MapScene } from '../../../core/airspace/scene/map-s
 import type { Coordinate } from '../../../core/geo/coordinate';
 import { computeDistanceNm } from '../../../core/geo/geodesy';
 import { computePointsPerNm } from '../../../core/geo/projection';
+import type { Rect } from '../../../core/geo/screen-geometry';
 import { useMapControl, type MapViewport } from '../../../map/map-context';
 import { isCameraNear, type CameraTolerance } from '../../../map/map-store';
 import { useSettings, useTraffic } from '../../../providers/use-runtime-state';
@@ -50,7 +51,7 @@ function useSceneOwnshipPosition({ camera }: MapViewport): Coordinate | null {
   return position;
 }
 
-export function useMapScene(viewport: MapViewport): MapScene | null {
+export function useMapScene(viewport: MapViewport, freeArea?: Rect | null): MapScene | null {
   const data = useRegionData(viewport.bounds)?.data;
   const layerVisibility = useSettings((settings) => settings.mapLayerVisibility);
   const { position, featureId: selectedVolumeId } = useAirspaceSelection();
@@ -59,6 +60,12 @@ export function useMapScene(viewport: MapViewport): MapScene | null {
   return useMemo(() => {
     if (data === undefined) return null;
     const clearPositions = [ownshipPosition, position].filter((item) => item !== null);
-    return buildMapScene(data, { viewport, layerVisibility, selectedVolumeId, clearPositions });
-  }, [data, viewport, layerVisibility, selectedVolumeId, position, ownshipPosition]);
+    return buildMapScene(data, {
+      viewport,
+      freeArea,
+      layerVisibility,
+      selectedVolumeId,
+      clearPositions,
+    });
+  }, [data, viewport, freeArea, layerVisibility, selectedVolumeId, position, ownshipPosition]);
 }

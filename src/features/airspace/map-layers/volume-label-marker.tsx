@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatChartLimit } from '../../../core/airspace/format-limits';
 import { getVolumeType, isClassAirspace, isTfr, type Volume } from '../../../core/airspace/volume';
 import type { Coordinate } from '../../../core/geo/coordinate';
-import { useMapComponents } from '../../../map/map-context';
+import type { Size } from '../../../core/geo/screen-geometry';
+import { FixedLabel } from '../../../map/fixed-label';
 import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
 import { useTheme } from '../../../ui';
 import { getVolumeStyle } from '../volume-style';
@@ -13,6 +14,13 @@ import { ChartText } from './chart-text';
 /** The name of a restricted or prohibited area starts with its designator, such as R-2531A. */
 function getDesignator(volume: Volume): string {
   return isTfr(volume) ? 'TFR' : volume.properties.name.replace(/ .*/, '');
+}
+
+function getLabelSize(volume: Volume): Size {
+  if (!isClassAirspace(volume)) return { width: isTfr(volume) ? 34 : 64, height: 16 };
+  const { floor, ceiling } = volume.properties;
+  const isShort = [floor, ceiling].every((limit) => formatChartLimit(limit).length <= 3);
+  return { width: isShort ? 34 : 52, height: 32 };
 }
 
 /** As on the sectional chart, Class D has its ceiling in a box, and B and C ceiling over floor. */
@@ -40,20 +48,18 @@ export const VolumeLabelMarker = memo(function VolumeLabelMarker({
   lat,
   lon,
 }: Coordinate & { volume: Volume }) {
-  const { Marker } = useMapComponents();
   const { floor, ceiling } = volume.properties;
   return (
-    <Marker
+    <FixedLabel
       coordinate={{ lat, lon }}
-      width={64}
-      height={32}
+      {...getLabelSize(volume)}
       contentKey={[useTheme().name, formatChartLimit(ceiling), formatChartLimit(floor)].join()}
       zIndex={AIRSPACE_Z_INDEX.label}
     >
       <View aria-hidden style={styles.label}>
         <LabelContent volume={volume} />
       </View>
-    </Marker>
+    </FixedLabel>
   );
 });
 

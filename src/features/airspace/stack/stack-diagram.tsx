@@ -11,7 +11,7 @@ import {
   type Volume,
 } from '../../../core/airspace/volume';
 import { useUnits } from '../../../providers/use-runtime-state';
-import { Text } from '../../../ui';
+import { Text, useIsLargeText, useIsNarrowWindow } from '../../../ui';
 import { getVolumeStyle } from '../volume-style';
 import { StackBlock } from './stack-block';
 import { UncontrolledRow, VolumeRow } from './volume-row';
@@ -21,7 +21,7 @@ const OVERLAY_COLUMN_WIDTH = 10;
 const MAX_OVERLAY_COLUMN_COUNT = 3;
 const AXIS_LABEL_HEIGHT = 32;
 
-interface StackDiagramProps {
+export interface StackDiagramProps {
   report: PointReport;
   selectedVolume: Volume | undefined;
   onSelectVolume: (volume: Volume) => void;
@@ -45,10 +45,7 @@ export function StackDiagram({ report, selectedVolume, onSelectVolume }: StackDi
     <View style={styles.diagram}>
       {bands.map((band, index) => (
         <View key={index} style={styles.band}>
-          <View aria-hidden style={styles.axis}>
-            {index === 0 && <AxisLabel limit={band.ceiling} edge="top" />}
-            <AxisLabel limit={band.floor} edge="bottom" />
-          </View>
+          <BandAxis band={band} isTopBand={index === 0} />
           <BandColumns
             bands={{ band, above: bands[index - 1], below: bands[index + 1] }}
             overlayVolumes={overlayVolumes}
@@ -68,6 +65,18 @@ export function StackDiagram({ report, selectedVolume, onSelectVolume }: StackDi
           </View>
         </View>
       ))}
+    </View>
+  );
+}
+
+/** The rows repeat the limits, so the axis is omitted where their text needs its width. */
+function BandAxis({ band, isTopBand }: { band: StackBand; isTopBand: boolean }) {
+  const isNarrow = useIsNarrowWindow();
+  if (useIsLargeText() || isNarrow) return null;
+  return (
+    <View aria-hidden style={styles.axis}>
+      {isTopBand && <AxisLabel limit={band.ceiling} edge="top" />}
+      <AxisLabel limit={band.floor} edge="bottom" />
     </View>
   );
 }
@@ -147,5 +156,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: 3 },
   emptyColumn: { width: OVERLAY_COLUMN_WIDTH },
   rows: { flex: 1, paddingVertical: 1.5 },
-  listedRows: { minHeight: 68 },
+  listedRows: { minHeight: 60 },
 });

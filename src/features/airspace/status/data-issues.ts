@@ -12,10 +12,10 @@ export interface DataIssue {
 }
 
 export const FAILURE_MESSAGES: Record<AirspaceFailure | 'offline', string> = {
-  offline: 'You are offline. Airspace and TFRs update when you reconnect.',
+  offline: 'You are offline. Reconnect to update.',
   notConfigured: 'This build has no server address, so it uses only the data on this device.',
-  unreachable: 'The server can’t be reached. The app retries every minute.',
-  badResponse: 'The server could not supply the data. The app retries every minute.',
+  unreachable: 'Can’t reach the server. Retrying every minute.',
+  badResponse: 'Server problem. Retrying every minute.',
   storageFull: 'Storage is full. Free up space to download airspace.',
   storageFailed: 'Airspace could not be saved on this device.',
 };
@@ -33,7 +33,7 @@ export function findCoverageIssue(
   if (status === 'none') {
     return {
       title: isDownloading ? 'Loading airspace' : 'No airspace data here',
-      message: 'An empty map does not mean clear airspace. The app covers the United States.',
+      message: 'An empty map does not mean clear airspace.',
     };
   }
   if (status === 'sample' || cycle === null) {
@@ -70,6 +70,6 @@ export function findTfrIssue(
   }
   return {
     title: isDownloading ? 'Loading TFRs' : 'TFRs unavailable',
-    message: 'Temporary flight restrictions may be in effect that are not shown.',
+    message: 'A TFR may be in effect that is not shown.',
   };
 }

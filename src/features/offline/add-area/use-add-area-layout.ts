@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Rect } from '../../../core/geo/screen-geometry';
-import { useLayoutClass, useSidePanelWidth } from '../../../ui';
+import { useLayoutClass, useSidePanelWidth, useTextScale } from '../../../ui';
 
 const HEADER_HEIGHT = 60;
 /** Above the frame, for its size. */
@@ -25,7 +25,8 @@ export interface AddAreaLayout {
 
 /** Does not depend on the panel's content, so that no message or keyboard moves the selection. */
 export function useAddAreaLayout(): AddAreaLayout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
   const { top, right, bottom } = useSafeAreaInsets();
   const panelWidth = useSidePanelWidth();
   const sidePanelWidth = useLayoutClass() === 'portrait' ? null : panelWidth;
@@ -33,7 +34,7 @@ export function useAddAreaLayout(): AddAreaLayout {
   return useMemo(() => {
     const isCompact = height < MIN_REGULAR_HEIGHT;
     const contentHeight = MAX_PANEL_HEIGHTS[isCompact ? 'compact' : 'regular'];
-    const scaledHeight = contentHeight * Math.max(1, fontScale);
+    const scaledHeight = contentHeight * Math.max(1, textScale);
     const maxPanelHeight = Math.min(height * MAX_PANEL_FRACTION, scaledHeight) + bottom;
     const isPortrait = sidePanelWidth === null;
     const freeArea = {
@@ -43,5 +44,5 @@ export function useAddAreaLayout(): AddAreaLayout {
       bottom: height / 2 - (isPortrait ? maxPanelHeight : bottom) - HANDLE_MARGIN,
     };
     return { sidePanelWidth, maxPanelHeight, isCompact, freeArea };
-  }, [width, height, fontScale, top, right, bottom, sidePanelWidth]);
+  }, [width, height, textScale, top, right, bottom, sidePanelWidth]);
 }

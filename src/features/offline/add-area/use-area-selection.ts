@@ -1,7 +1,7 @@
 import type { BoundingBox } from '@drone-airspace/contract';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
-import { computeRadiusBounds } from '../../../core/airspace/feature-geometry';
+import { computeRadiusBounds, getBoundsCenter } from '../../../core/airspace/feature-geometry';
 import type { Coordinate } from '../../../core/geo/coordinate';
 import { centerCameraInArea } from '../../../core/geo/projection';
 import {
@@ -11,7 +11,6 @@ import {
   type Point,
   type Rect,
 } from '../../../core/geo/screen-geometry';
-import { getAreaCenter } from '../../../core/offline/area-coverage';
 import {
   CENTERED_VIEW,
   computeSelection,
@@ -21,15 +20,12 @@ import {
   type Corner,
 } from '../../../core/offline/area-selection';
 import { createInitialCamera } from '../../../map/initial-camera';
-import { useMapControl, useMapState } from '../../../map/map-context';
-import { useServices } from '../../../providers/app-context';
+import { useRequestedCamera } from './use-requested-camera';
 
 /** Gives a square of 40 km. */
 const DEFAULT_RADIUS_NM = 10.8;
 /** The part of the free area that a fitted frame takes, which leaves room to enlarge it. */
 const FIT_FRACTION = 0.88;
-/** A rotation changes the window's size and its safe area in separate renders. */
-const REFIT_DELAY_MS = 300;
 
 interface CornerDrag {
   corner: Corner;
@@ -58,10 +54,9 @@ export function createInitialSelection(position: Coordinate | null, freeArea: Re
 
 /** The frame is fixed to the screen: the user drags its corners, and moves the map under it. */
 export function useAreaSelection(initialFrame: Rect, freeArea: Rect) {
-  const { clock } = useServices();
-  const { moveCamera } = useMapControl();
-  const camera = useMapState((state) => state.liveViewport.camera);
+  const { camera, requestCamera } = useRequestedCamera();
   const [requestedFrame, setRequestedFrame] = useState(initialFrame);
+  const [previousFreeArea, setPreviousFreeArea] = useState(freeArea);
   const [drag, setDrag] = useState<CornerDrag | null>(null);
 
   const restingFrame = limitFrame(requestedFrame, camera);
@@ -73,13 +68,13 @@ export function useAreaSelection(initialFrame: Rect, freeArea: Rect) {
   function selectBounds(bbox: BoundingBox): void {
     const fit = fitSelection(bbox, getFitArea(freeArea));
     setRequestedFrame(fit.frame);
-    moveCamera(fit.camera, 0);
+    requestCamera(fit.camera);
   }
 
-  const refitHiddenFrame = useEffectEvent(() => {
+  if (freeArea !== previousFreeArea) {
+    setPreviousFreeArea(freeArea);
     if (!containsRect(freeArea, frame)) selectBounds(selection.bbox);
-  });
-  useEffect(() => clock.startTimeout(() => refitHiddenFrame(), REFIT_DELAY_MS), [clock, freeArea]);
+  }
 
   return {
     frame,
@@ -93,9 +88,9 @@ export function useAreaSelection(initialFrame: Rect, freeArea: Rect) {
     },
     /** Zooms the map around the frame's center. Zooming out selects more ground. */
     changeZoom: (zoomChange: number) => {
-      const center = getAreaCenter(selection.bbox);
+      const center = getBoundsCenter(selection.bbox);
       const zoomedCamera = { ...camera, center, zoom: camera.zoom + zoomChange };
-      moveCamera(centerCameraInArea(zoomedCamera, CENTERED_VIEW, frame), 0);
+      requestCamera(centerCameraInArea(zoomedCamera, CENTERED_VIEW, frame));
     },
   };
 }

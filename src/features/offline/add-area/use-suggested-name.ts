@@ -1,8 +1,7 @@
 import type { BoundingBox } from '@drone-airspace/contract';
 import { useEffect, useMemo, useState } from 'react';
 
-import { computeRadiusBounds } from '../../../core/airspace/feature-geometry';
-import { getAreaCenter } from '../../../core/offline/area-coverage';
+import { computeRadiusBounds, getBoundsCenter } from '../../../core/airspace/feature-geometry';
 import {
   findLocalityName,
   LOCALITY_RADIUS_NM,
@@ -18,7 +17,7 @@ const LOOKUP_DELAY_MS = 400;
 export function useSuggestedName(bbox: BoundingBox): string {
   const { clock } = useServices();
   const { list } = useRuntime().offlineAreas;
-  const { lat, lon } = getAreaCenter(bbox);
+  const { lat, lon } = getBoundsCenter(bbox);
   // Read once, because saving the area adds its own name to the list.
   const [usedNames] = useState(() => list.getState().areas.map(({ name }) => name));
   const [bounds, setBounds] = useState(() => computeRadiusBounds({ lat, lon }, LOCALITY_RADIUS_NM));
@@ -30,7 +29,7 @@ export function useSuggestedName(bbox: BoundingBox): string {
 
   const region = useRegionData(bounds);
   return useMemo(() => {
-    const localityName = region && findLocalityName(region.data, getAreaCenter(region.bounds));
+    const localityName = region && findLocalityName(region.data, getBoundsCenter(region.bounds));
     return suggestAreaName(localityName, usedNames);
   }, [region, usedNames]);
 }

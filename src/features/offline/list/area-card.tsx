@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isAreaStale, type OfflineArea } from '../../../core/offline/offline-area';
 import { useEpochMs } from '../../../providers/use-epoch-ms';
@@ -14,6 +14,7 @@ import {
   RowMessage,
   Text,
   useIsNarrowWindow,
+  useTextScale,
   useTheme,
   useTint,
 } from '../../../ui';
@@ -32,6 +33,7 @@ function ProgressBar({ area }: { area: OfflineArea }) {
   const percentage = Math.round(area.progress.fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={`${percentage}% downloaded`}
       aria-valuenow={percentage}
@@ -45,13 +47,13 @@ function ProgressBar({ area }: { area: OfflineArea }) {
 function AreaSummary({ area, onDelete }: { area: OfflineArea; onDelete: () => void }) {
   const isOnline = useDeviceState((state) => state.isInternetReachable);
   const lines = describeArea(area, useEpochMs(), isOnline);
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <View
       accessible
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onDelete}
-      style={[styles.summary, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      style={[styles.summary, { flexBasis: MIN_TEXT_WIDTH * textScale }]}
     >
       <Text variant="rowTitle" numberOfLines={2}>
         {area.name}
