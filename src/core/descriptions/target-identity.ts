@@ -44,7 +44,7 @@ export function getSourceLabel({ source, isTisB }: Pick<Target, 'source' | 'isTi
 
 type TargetIdentity = Pick<Target, 'kind' | 'callsign' | 'uasId' | 'icao' | 'exemption'>;
 
-function getShortId({ callsign, uasId, icao }: TargetIdentity): string | null {
+export function getShortId({ callsign, uasId, icao }: TargetIdentity): string | null {
   if (uasId === null) return callsign ?? icao;
   // Serial numbers of one model differ at the end.
   return uasId.length > MAX_UNABBREVIATED_ID_LENGTH ? `…${uasId.slice(-4)}` : uasId;
@@ -60,12 +60,6 @@ export function getTargetName(target: TargetIdentity): string {
 export function getTargetTitle(target: TargetIdentity): string {
   const isNamedByUasId = target.uasId !== null && target.exemption !== 'ownDrone';
   return isNamedByUasId ? `Drone ${getTargetName(target)}` : getTargetName(target);
-}
-
-/** Returns what to look for, then its name: "Helicopter N911MH". */
-export function getTargetSubject(target: Target): string {
-  if (target.kind === 'drone') return getTargetTitle(target);
-  return `${getCategoryLabel(target)} ${getShortId(target) ?? ''}`.trim();
 }
 
 /** Omits a count of zero, because the source of that kind can be absent. */

@@ -47,17 +47,23 @@ export function formatCountdown(remainingMs: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export function formatSeconds(durationS: number): string {
+function formatSeconds(durationS: number): string {
   const seconds = Math.round(durationS);
   return seconds < 120 ? `${seconds} s` : formatDuration(seconds * 1000);
 }
 
-export function describeClosestApproach(
-  { timeS, distanceNm }: ClosestApproach,
-  units: Units,
-): string {
-  const distance = toDistanceQuantity(distanceNm, units);
-  const prefix = `Closest in ${formatSeconds(timeS)}`;
+/** Returns null unless the target is converging. */
+export function describeTimeToWarning({ timeToWarningS }: Target): string | null {
+  return timeToWarningS === null ? null : `Warning in ${formatSeconds(timeToWarningS)}`;
+}
+
+export function describeClosestTime({ timeS }: ClosestApproach): string {
+  return `Closest in ${formatSeconds(timeS)}`;
+}
+
+export function describeClosestApproach(approach: ClosestApproach, units: Units): string {
+  const distance = toDistanceQuantity(approach.distanceNm, units);
+  const prefix = describeClosestTime(approach);
   // "At 900 ft" would read as an altitude.
   return distance.unit === units.length
     ? `${prefix}, ${formatQuantity(distance)} away`
@@ -66,10 +72,11 @@ export function describeClosestApproach(
 
 /** Returns the most important fact about `target`, for the second line of its row. */
 export function describeTargetStatus(target: Target, nowMs: number, units: Units): string {
-  const { closestApproach, mutedUntilMs, speedKt, timeToWarningS } = target;
+  const { closestApproach, mutedUntilMs, speedKt } = target;
   const category = getCategoryLabel(target);
+  const timeToWarning = describeTimeToWarning(target);
   if (target.isStale) return `Last seen ${formatAge(nowMs - target.lastSeenAtMs)}`;
-  if (timeToWarningS !== null) return `Warning in ${formatSeconds(timeToWarningS)}`;
+  if (timeToWarning !== null) return timeToWarning;
   if (mutedUntilMs !== null) return `Muted for ${Math.ceil((mutedUntilMs - nowMs) / 60_000)} min`;
   if (target.isOnGround) return `${category} · on ground`;
   if (target.alertLevel === 'warning' && closestApproach !== null) {
@@ -88,7 +95,7 @@ export function describeTargetAltitude(target: Target, units: Units): string {
   return altitude ? `${formatQuantity(altitude)} ${altitude.datum}` : 'altitude unknown';
 }
 
-/** Returns the text that a screen reader speaks for a marker or a row. */
+/** Returns the text that a screen reader speaks for a marker or a new alert. */
 export function describeTarget(target: Target, units: Units): string {
   const { separation, emergency } = target;
   const bearingDeg = separation?.bearingDeg ?? null;

@@ -1,11 +1,11 @@
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hasBannerTarget } from '../../core/alerts/banner-target';
+import { useServices } from '../../providers/app-context';
 import { useTraffic } from '../../providers/use-runtime-state';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../ui';
+import { MAX_TWO_COLUMN_WIDTH, SCREEN_MARGIN } from '../../ui';
 import { AlertBanner } from '../traffic/alert-banner/alert-banner';
 import { useAlertAnnouncements } from '../traffic/alert-banner/use-alert-announcements';
 import { useMapExposure } from './use-map-exposure';
@@ -22,6 +22,7 @@ interface AlertBannerFrameProps {
  */
 export function AlertBannerFrame({ isAlwaysDocked = false, children }: AlertBannerFrameProps) {
   useAlertAnnouncements();
+  const { StatusBar } = useServices();
   const isMapBannerVisible = useMapExposure() === 'full' && !isAlwaysDocked;
   const isDocked = useTraffic(({ targets }) => hasBannerTarget(targets)) && !isMapBannerVisible;
   const hasWarning = useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');
@@ -32,7 +33,7 @@ export function AlertBannerFrame({ isAlwaysDocked = false, children }: AlertBann
     () => (isDocked ? { ...insets, top: Math.max(insets.top, bannerHeight) } : insets),
     [isDocked, insets, bannerHeight],
   );
-  const contentMargin = (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+  const contentMargin = (useWindowDimensions().width - MAX_TWO_COLUMN_WIDTH) / 2;
   const padding = {
     paddingTop: insets.top + 8,
     paddingHorizontal: Math.max(contentMargin, insets.left, insets.right) + SCREEN_MARGIN,
@@ -43,7 +44,6 @@ export function AlertBannerFrame({ isAlwaysDocked = false, children }: AlertBann
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
       {isDocked && (
         <View
-          testID="alert-banner-dock"
           style={styles.dock}
           onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
         >

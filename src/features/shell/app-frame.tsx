@@ -1,5 +1,4 @@
 import { DarkTheme, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +27,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
   const theme = useTheme();
   const backgroundColor = theme.colors.background;
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const { dialogs } = useServices();
+  const { dialogs, StatusBar } = useServices();
 
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(backgroundColor);

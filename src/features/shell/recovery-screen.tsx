@@ -2,17 +2,18 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, IconTile, Screen, SCREEN_CONTENT_STYLE, Text } from '../../ui';
+import { EmptyState, IconTile, Screen, Text, useScreenContentStyle } from '../../ui';
 import { AlertBannerFrame } from './alert-banner-frame';
 import { AppFrame } from './app-frame';
 
 /** Replaces the screens after a render error. The runtime is outside React, so alerts continue. */
 export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
+  const contentStyle = useScreenContentStyle();
   return (
     <AppFrame>
       <AlertBannerFrame isAlwaysDocked>
         <Screen header={null} hasBottomInset>
-          <ScrollView contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}>
+          <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
             <EmptyState
               illustration={<IconTile icon={TriangleAlert} color="caution" size={64} />}
               title="This screen stopped working"

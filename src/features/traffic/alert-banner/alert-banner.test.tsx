@@ -66,6 +66,14 @@ it('moves on to the next warning after Mute', async () => {
   );
 });
 
+it('counts the other warnings on a small screen', async () => {
+  const app = await renderWarning({ windowSize: { width: 320, height: 568 } });
+
+  await app.sendTraffic(SECOND_WARNING_REPORT);
+
+  expect(screen.getByLabelText('Warning')).toHaveTextContent(/0\.8 NM northeast.*\+1 more/);
+});
+
 it('counts down to the warning for a converging aircraft', async () => {
   const app = await renderApp();
   await app.sendOwnship();
@@ -93,11 +101,27 @@ it('turns the dial with the compass', async () => {
   expect(Number.parseFloat(dot.props.transform.replace('rotate(', ''))).toBeCloseTo(-91, 0);
 });
 
-it('announces a warning to screen readers once', async () => {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
-  const app = await renderWarning();
+describe('screen reader announcements', () => {
+  let announce;
+  beforeEach(() => {
+    announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  });
 
-  await app.sendTraffic({ ...WARNING_REPORT, position: offsetFromCenter(0.7, 45) });
+  it('announces a warning once', async () => {
+    const app = await renderWarning();
 
-  expect(announce.mock.calls).toEqual([['N738GE, warning, 0.8 NM, northeast, 300 ft above']]);
+    await app.sendTraffic({ ...WARNING_REPORT, position: offsetFromCenter(0.7, 45) });
+
+    expect(announce.mock.calls).toEqual([['N738GE, warning, 0.8 NM, northeast, 300 ft above']]);
+  });
+
+  it.each(['Mute 10 min', 'Mute all'])('omits a return to warning after %s', async (buttonName) => {
+    const app = await renderWarning();
+    await pressButton(buttonName);
+
+    await app.sendTraffic({ ...WARNING_REPORT, pressureAltFt: 1000 });
+    await app.sendTraffic(WARNING_REPORT);
+
+    expect(announce).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,14 +1,14 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { formatSeconds } from '../../../core/descriptions/target-status';
 import { useSettings, useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import { useTheme } from '../../../ui';
-import { CompactContent, FullContent } from './banner-content';
 import { BANNER_KINDS } from './banner-kinds';
-import { BannerText } from './banner-text';
+import { CompactContent } from './compact-content';
 import { describeAlert, describeOtherAlerts, selectBannerTargets } from './describe-alert';
+import { FullContent } from './full-content';
 
 interface AlertBannerProps extends Pick<ViewProps, 'style'> {
+  /** A compact banner has the same height for any number of targets. */
   isCompact: boolean;
   onPressTarget?: (targetKey: string) => void;
 }
@@ -22,10 +22,13 @@ export function AlertBanner({ isCompact, onPressTarget, style }: AlertBannerProp
   const [target, ...otherTargets] = selectBannerTargets(targets);
   if (!target) return null;
 
-  const timeToWarningS = target.alertLevel === 'warning' ? null : target.timeToWarningS;
-  const kind = BANNER_KINDS[timeToWarningS === null ? 'warning' : 'converging'];
-  const otherAlerts = describeOtherAlerts(otherTargets, context);
-  const Content = isCompact ? CompactContent : FullContent;
+  const kind = target.alertLevel === 'warning' ? BANNER_KINDS.warning : BANNER_KINDS.converging;
+  const contentProps = {
+    target,
+    kind,
+    description: describeAlert(target, context),
+    onPress: onPressTarget && (() => onPressTarget(target.key)),
+  };
   return (
     <View
       role="alert"
@@ -36,26 +39,16 @@ export function AlertBanner({ isCompact, onPressTarget, style }: AlertBannerProp
         style,
       ]}
     >
-      <Content
-        target={target}
-        kind={kind}
-        description={describeAlert(target, context)}
-        countdown={timeToWarningS === null ? null : formatSeconds(timeToWarningS)}
-        onPress={onPressTarget && (() => onPressTarget(target.key))}
-      />
-      {otherAlerts !== null && (
-        <View style={[styles.otherAlerts, { borderColor: kind.shade }]}>
-          <BannerText variant="caption" weight="semibold" color={kind.text}>
-            {otherAlerts}
-          </BannerText>
-        </View>
+      {isCompact ? (
+        <CompactContent {...contentProps} otherAlertCount={otherTargets.length} />
+      ) : (
+        <FullContent {...contentProps} otherAlerts={describeOtherAlerts(otherTargets, context)} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fullBanner: { gap: 8, paddingHorizontal: 16, paddingVertical: 14 },
-  compactBanner: { gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
-  otherAlerts: { borderTopWidth: 1, paddingTop: 6 },
+  fullBanner: { paddingHorizontal: 16, paddingVertical: 14 },
+  compactBanner: { paddingHorizontal: 12, paddingVertical: 8 },
 });

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 
 import { Text } from '../../../ui';
 
-export const MAX_TEXT_SCALE = 1.3;
+export const MAX_BANNER_TEXT_SCALE = 1.3;
 /** A number with its unit. The capture group makes `split` keep each match, at an odd index. */
 const QUANTITY_PATTERN = /(\d[\d,.]* [a-z]+)/i;
 
@@ -10,7 +10,7 @@ type TextProps = ComponentProps<typeof Text>;
 
 /** Text that scales less than other text, so that the banner leaves room for the screen. */
 export function BannerText(props: TextProps) {
-  return <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
+  return <Text maxFontSizeMultiplier={MAX_BANNER_TEXT_SCALE} {...props} />;
 }
 
 /** Banner text whose quantities are bold, and stay on one line. */

@@ -26,8 +26,16 @@ it('describes what to look for, where, and its closest approach', () => {
     subject: 'Helicopter N825V',
     position: '0.8 NM northeast',
     detail: '300 ft above, descending',
+    countdown: null,
     prediction: 'Closest in 36 s at 0.2 NM',
+    shortPrediction: 'Closest in 36 s',
   });
+});
+
+it('calls a drone that transmits ADS-B a drone', () => {
+  const target = buildWarning({ kind: 'drone', category: 'unknown', callsign: 'UAV12' });
+
+  expect(describeAlert(target, CONTEXT).subject).toBe('Drone UAV12');
 });
 
 it('gives a clock position in flight', () => {

@@ -6,10 +6,14 @@ import {
 } from '../../../core/descriptions/target-altitude';
 import {
   getCategoryLabel,
+  getShortId,
   getTargetName,
-  getTargetSubject,
 } from '../../../core/descriptions/target-identity';
-import { describeClosestApproach, formatSeconds } from '../../../core/descriptions/target-status';
+import {
+  describeClosestApproach,
+  describeClosestTime,
+  describeTimeToWarning,
+} from '../../../core/descriptions/target-status';
 import type { Separation, Target } from '../../../core/traffic/target';
 import type { Ownship } from '../../../core/traffic/traffic-snapshot';
 import { getClockHour, getCompassPoint } from '../../../core/units/format-direction';
@@ -17,7 +21,7 @@ import { formatDistance } from '../../../core/units/format-quantity';
 import { formatAge } from '../../../core/units/format-time';
 import type { Units } from '../../../core/units/units';
 
-export interface AlertContext {
+interface AlertContext {
   nowMs: number;
   ownship: Ownship | null;
   fixedSiteName: string | null;
@@ -33,8 +37,12 @@ export interface AlertDescription {
   position: string;
   /** "300 ft above, descending" */
   detail: string;
+  /** "Warning in 16 s", for a converging target. */
+  countdown: string | null;
   /** "Closest in 36 s at 0.2 NM" */
   prediction: string | null;
+  /** "Closest in 36 s" */
+  shortPrediction: string | null;
 }
 
 /**
@@ -76,27 +84,34 @@ function describeOrigin(
   { ownDroneSeparation }: Target,
   { fixedSiteName, units }: AlertContext,
 ): string | null {
-  if (ownDroneSeparation !== null)
+  if (ownDroneSeparation !== null) {
     return `${formatDistance(ownDroneSeparation.distanceNm, units)} from it`;
+  }
   return fixedSiteName === null ? null : `from ${fixedSiteName}`;
 }
 
-function describePrediction(target: Target, { nowMs, units }: AlertContext): string | null {
+/** Returns the reason that `target` cannot be predicted, or null when it can. */
+function describeMissingData(target: Target, nowMs: number): string | null {
   if (target.isStale) return `Signal lost ${formatAge(nowMs - target.lastSeenAtMs)}`;
-  if (target.position === null) return 'Direction unknown';
-  return target.closestApproach && describeClosestApproach(target.closestApproach, units);
+  return target.position === null ? 'Direction unknown' : null;
 }
 
 export function describeAlert(target: Target, context: AlertContext): AlertDescription {
+  const { closestApproach: approach, kind } = target;
+  const { nowMs, units } = context;
+  const type = kind === 'drone' ? 'Drone' : getCategoryLabel(target);
   const separation = target.ownDroneSeparation ?? target.separation;
-  const altitude = separation && formatRelativeAltitude(separation, target.kind, context.units);
+  const altitude = separation && formatRelativeAltitude(separation, kind, units);
   const detailParts = [describeOrigin(target, context), altitude, getVerticalTrend(target)];
+  const missingData = describeMissingData(target, nowMs);
   return {
-    type: target.kind === 'drone' ? 'Drone' : getCategoryLabel(target),
-    subject: getTargetSubject(target),
+    type,
+    subject: joinText([type, getShortId(target)], ' '),
     position: describePosition(target, context),
     detail: capitalizeText(joinText(detailParts, ', ')),
-    prediction: describePrediction(target, context),
+    countdown: describeTimeToWarning(target),
+    prediction: missingData ?? (approach && describeClosestApproach(approach, units)),
+    shortPrediction: missingData ?? (approach && describeClosestTime(approach)),
   };
 }
 
@@ -106,10 +121,7 @@ export function describeOtherAlerts(
   context: AlertContext,
 ): string | null {
   if (!next) return null;
-  const state =
-    next.alertLevel === 'warning' || next.timeToWarningS === null
-      ? describePosition(next, context)
-      : `warning in ${formatSeconds(next.timeToWarningS)}`;
+  const state = describeTimeToWarning(next)?.toLowerCase() ?? describePosition(next, context);
   const summary = `Also ${getTargetName(next)}, ${state}`;
   return remaining.length === 0 ? summary : `${summary}, and ${remaining.length} more`;
 }

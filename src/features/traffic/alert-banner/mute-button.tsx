@@ -2,12 +2,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet } from 'react-native';
 
 import { joinText } from '../../../core/descriptions/join-text';
-import { formatCountdown } from '../../../core/descriptions/target-status';
 import type { Target } from '../../../core/traffic/target';
 import { useRuntime } from '../../../providers/app-context';
 import { useTraffic } from '../../../providers/use-runtime-state';
 import { Icon, RADIUS, Touchable } from '../../../ui';
-import { useTargetMute } from '../use-target-mute';
+import { useMuteAction, useMuteCountdown } from '../use-target-mute';
 import type { BannerKind } from './banner-kinds';
 import { BannerText } from './banner-text';
 
@@ -20,15 +19,13 @@ interface MuteButtonProps {
 /** Mutes or unmutes `target`. While all targets are muted, it ends that instead. */
 export function MuteButton({ target, kind, isCompact }: MuteButtonProps) {
   const { setAllMuted } = useRuntime().traffic;
-  const { allMutedUntilMs, nowMs } = useTraffic((snapshot) => snapshot);
-  const targetMute = useTargetMute(target);
-  const countdown =
-    target.mutedUntilMs === null ? null : formatCountdown(target.mutedUntilMs - nowMs);
-  const { icon, label, onPress } =
-    allMutedUntilMs === null
-      ? { ...targetMute, label: joinText([targetMute.label, countdown], ' ') }
-      : { icon: Bell, label: 'Unmute all', onPress: () => setAllMuted(false) };
-  const compactLabel = allMutedUntilMs === null && countdown === null ? 'Mute' : 'Unmute';
+  const isAllMuted = useTraffic((snapshot) => snapshot.allMutedUntilMs !== null);
+  const muteAction = useMuteAction(target);
+  const countdown = useMuteCountdown(target);
+  const { icon, label, onPress } = isAllMuted
+    ? { icon: Bell, label: 'Unmute all', onPress: () => setAllMuted(false) }
+    : { ...muteAction, label: joinText([muteAction.label, countdown], ' ') };
+  const compactLabel = isAllMuted || countdown !== null ? 'Unmute' : 'Mute';
 
   return (
     <Touchable

@@ -5,7 +5,7 @@ import { describeTarget, getThreatRank } from '../../../core/descriptions/target
 import type { Target } from '../../../core/traffic/target';
 import { useRuntime } from '../../../providers/app-context';
 
-/** Returns the first of `targets` that is a higher threat than it was in `previousTargets`. */
+/** Returns the first unmuted target that is a higher threat than it was in `previousTargets`. */
 function findEscalatedTarget(
   targets: readonly Target[],
   previousTargets: readonly Target[],
@@ -15,7 +15,10 @@ function findEscalatedTarget(
       .filter((target) => getThreatRank(target) > 0)
       .map((target) => [target.key, getThreatRank(target)]),
   );
-  return targets.find((target) => getThreatRank(target) > (previousRanks.get(target.key) ?? 0));
+  return targets.find(
+    (target) =>
+      target.mutedUntilMs === null && getThreatRank(target) > (previousRanks.get(target.key) ?? 0),
+  );
 }
 
 /** Announces each new alert to screen readers, once. A live region would repeat every update. */
@@ -24,6 +27,7 @@ export function useAlertAnnouncements(): void {
   useEffect(
     () =>
       traffic.snapshot.subscribe((snapshot, previousSnapshot) => {
+        if (snapshot.allMutedUntilMs !== null) return;
         const target = findEscalatedTarget(snapshot.targets, previousSnapshot.targets);
         if (!target) return;
         AccessibilityInfo.announceForAccessibility(

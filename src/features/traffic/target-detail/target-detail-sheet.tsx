@@ -1,31 +1,20 @@
 import { router } from 'expo-router';
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import List from 'lucide-react-native/icons/list';
 import Radar from 'lucide-react-native/icons/radar';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { joinText } from '../../../core/descriptions/join-text';
+import { joinPhrases } from '../../../core/descriptions/join-text';
 import { listLastKnownFields, listLiveFields } from '../../../core/descriptions/target-fields';
 import {
   getCategoryLabel,
   getSourceLabel,
   getTargetTitle,
 } from '../../../core/descriptions/target-identity';
-import { formatCountdown } from '../../../core/descriptions/target-status';
 import type { Target } from '../../../core/traffic/target';
 import { formatAge } from '../../../core/units/format-time';
 import { useRuntime } from '../../../providers/app-context';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
-import {
-  Button,
-  closeSheet,
-  IconTile,
-  InlineMessage,
-  Sheet,
-  Text,
-  useIsNarrowWindow,
-} from '../../../ui';
+import { Button, closeSheet, IconTile, InlineMessage, Sheet, Text } from '../../../ui';
 import {
   LogButton,
   TargetSightings,
@@ -33,9 +22,10 @@ import {
   type LoggedTargetProps,
 } from '../../sightings/target-sightings';
 import { TargetTile, ThreatBadge } from '../target-tile';
-import { useTargetMute } from '../use-target-mute';
+import { useMuteCountdown } from '../use-target-mute';
 import { isOwnDroneCandidate } from './own-drone-candidate';
 import { OwnershipControl } from './ownership-control';
+import { TargetActions, type FollowProps } from './target-actions';
 import { TargetFields } from './target-fields';
 import {
   EmergencyHighlight,
@@ -44,11 +34,6 @@ import {
   PredictionHighlight,
 } from './target-highlights';
 import { TargetMetrics } from './target-metrics';
-
-interface FollowProps {
-  isFollowed: boolean;
-  onToggleFollow: () => void;
-}
 
 export function TargetDetailSheet({
   targetKey,
@@ -66,7 +51,7 @@ export function TargetDetailSheet({
     return (
       <Sheet
         title={getTargetTitle(target)}
-        subtitle={joinText([getCategoryLabel(target), getSourceLabel(target), `seen ${age}`])}
+        subtitle={joinPhrases(getCategoryLabel(target), getSourceLabel(target), `seen ${age}`)}
         leading={<TargetTile target={target} size={48} />}
         badge={<ThreatBadge target={target} />}
       >
@@ -77,7 +62,7 @@ export function TargetDetailSheet({
   return (
     <Sheet
       title="No longer detected"
-      subtitle={lastKnownTarget && `${getTargetTitle(lastKnownTarget)} · seen ${age}`}
+      subtitle={lastKnownTarget && joinPhrases(getTargetTitle(lastKnownTarget), `seen ${age}`)}
       leading={<IconTile icon={Radar} color="stale" size={48} />}
     >
       <RemovedContent lastKnownTarget={lastKnownTarget} entryId={entryId} />
@@ -85,45 +70,18 @@ export function TargetDetailSheet({
   );
 }
 
-function LiveContent({
-  target,
-  entryId,
-  isFollowed,
-  onToggleFollow,
-}: FollowProps & LoggedTargetProps) {
+function LiveContent({ target, entryId, ...followProps }: FollowProps & LoggedTargetProps) {
   const units = useUnits();
-  const isNarrow = useIsNarrowWindow();
   const { snapshot } = useRuntime().traffic;
   // Evaluated once, so that the control does not move while the sheet is open.
   const [isOwnershipFirst] = useState(() =>
     isOwnDroneCandidate(target, snapshot.getState().ownship),
   );
-  const muteButtonProps = useTargetMute(target);
-  const muteCountdown = useTraffic(({ nowMs }) =>
-    target.mutedUntilMs === null ? null : formatCountdown(target.mutedUntilMs - nowMs),
-  );
+  const muteCountdown = useMuteCountdown(target);
   return (
     <>
       <EmergencyHighlight target={target} />
-      <View style={styles.actions}>
-        <Button
-          variant={isFollowed ? 'tonal' : 'primary'}
-          icon={isNarrow ? undefined : Crosshair}
-          label={isFollowed ? 'Unfollow' : 'Follow'}
-          isDisabled={target.position === null}
-          onPress={onToggleFollow}
-          style={styles.action}
-        />
-        {target.exemption !== 'ownDrone' && (
-          <Button
-            variant="secondary"
-            {...muteButtonProps}
-            icon={isNarrow ? undefined : muteButtonProps.icon}
-            style={styles.action}
-          />
-        )}
-        <LogButton target={target} entryId={entryId} />
-      </View>
+      <TargetActions target={target} entryId={entryId} {...followProps} />
       {muteCountdown !== null && <InlineMessage message={`Muted for another ${muteCountdown}`} />}
       {target.isStale && (
         <InlineMessage kind="caution" message="Signal lost. These are its last known values." />
@@ -173,8 +131,3 @@ function RemovedContent({ lastKnownTarget, entryId }: RemovedContentProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1 },
-});

@@ -10,7 +10,10 @@ import { describeRelativePosition } from '../../../core/descriptions/relative-po
 import { formatRelativeAltitude } from '../../../core/descriptions/target-altitude';
 import { OPERATOR_POSITION_TYPES } from '../../../core/descriptions/target-fields';
 import { EMERGENCY_LABELS } from '../../../core/descriptions/target-identity';
-import { describeClosestApproach, formatSeconds } from '../../../core/descriptions/target-status';
+import {
+  describeClosestApproach,
+  describeTimeToWarning,
+} from '../../../core/descriptions/target-status';
 import { computeDistanceNm } from '../../../core/geo/geodesy';
 import type { Target } from '../../../core/traffic/target';
 import { formatDistance } from '../../../core/units/format-quantity';
@@ -56,12 +59,11 @@ export function OwnDroneHighlight({ target }: { target: Target }) {
 
 export function PredictionHighlight({ target }: { target: Target }) {
   const units = useUnits();
-  const { closestApproach, timeToWarningS } = target;
-  const [title, subtitle = 'If it holds its track and speed'] = [
-    timeToWarningS === null ? null : `Warning in ${formatSeconds(timeToWarningS)}`,
-    closestApproach && describeClosestApproach(closestApproach, units),
-  ].filter((line) => line !== null);
-  if (title === undefined) return null;
+  const countdown = describeTimeToWarning(target);
+  const approach = target.closestApproach && describeClosestApproach(target.closestApproach, units);
+  const title = countdown ?? approach;
+  if (title === null) return null;
+  const subtitle = countdown && approach ? approach : 'If it holds its track and speed';
   return (
     <Highlight icon={Timer} iconColor={getTargetColor(target)} title={title} subtitle={subtitle} />
   );

@@ -1,4 +1,4 @@
-import { View, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
 import {
@@ -12,7 +12,7 @@ import { formatBearing, getCompassPoint } from '../../../core/units/format-direc
 import { toDistanceQuantity, toSpeedQuantity } from '../../../core/units/format-quantity';
 import { getLengthUnit, type Units } from '../../../core/units/units';
 import { useSettings, useUnits } from '../../../providers/use-runtime-state';
-import { Metric, MetricRow } from '../../../ui';
+import { Metric, MetricRow, useIsLargeText } from '../../../ui';
 
 interface MetricText {
   value: string | null;
@@ -75,21 +75,22 @@ function describeVerticalRate({ verticalRateFpm }: Target, units: Units): Metric
 export function TargetMetrics({ target }: { target: Target }) {
   const units = useUnits();
   const hasFixedSite = useSettings((settings) => settings.alerts.fixedSite !== null);
+  const columnCount = useIsLargeText() ? 2 : 3;
+  const metrics = [
+    { label: hasFixedSite ? 'From site' : 'Distance', ...describeDistance(target, units) },
+    { label: 'Altitude', ...describeAltitude(target, units), isWide: columnCount === 3 },
+    { label: 'Relative', ...describeRelativeAltitude(target, units) },
+    { label: 'Speed', ...describeSpeed(target, units) },
+    { label: 'Track', ...describeTrack(target), isWide: columnCount === 3 },
+    { label: 'Vertical', ...describeVerticalRate(target, units) },
+  ].map((metric) => <Metric key={metric.label} {...metric} />);
   return (
     <View style={styles.metrics}>
-      <MetricRow>
-        <Metric
-          label={hasFixedSite ? 'From site' : 'Distance'}
-          {...describeDistance(target, units)}
-        />
-        <Metric label="Altitude" isWide {...describeAltitude(target, units)} />
-        <Metric label="Relative" {...describeRelativeAltitude(target, units)} />
-      </MetricRow>
-      <MetricRow>
-        <Metric label="Speed" {...describeSpeed(target, units)} />
-        <Metric label="Track" isWide {...describeTrack(target)} />
-        <Metric label="Vertical" {...describeVerticalRate(target, units)} />
-      </MetricRow>
+      {Array.from({ length: metrics.length / columnCount }, (_, rowIndex) => (
+        <MetricRow key={rowIndex}>
+          {metrics.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
+        </MetricRow>
+      ))}
     </View>
   );
 }
