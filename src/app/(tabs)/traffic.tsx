@@ -1,1 +1,1 @@
-export { TrafficScreen as default } from '../../features/traffic/traffic-screen';
+export { TrafficTabScreen as default } from '../../features/traffic/traffic-screen';

@@ -20,8 +20,9 @@ import { toDistanceQuantity } from '../../core/units/format-quantity';
 import type { Units } from '../../core/units/units';
 import { TrendIcon } from '../../map/trend-icon';
 import { useTraffic, useUnits } from '../../providers/use-runtime-state';
-import { Icon, Text, Touchable, useIsLargeText, useIsNarrowWindow } from '../../ui';
+import { Icon, Text, Touchable, useIsLargeText, useIsNarrowWindow, useTextScale } from '../../ui';
 import { openTarget } from './open-target';
+import { ColumnValues, DISTANCE_COLUMN_WIDTH, listColumnTexts } from './target-columns';
 import { TargetTile, ThreatBadge } from './target-tile';
 
 /** Returns "2.3" with "NM NE", or only a `caption` when the distance is unknown. */
@@ -35,11 +36,16 @@ function describeDistance({ separation, position }: Target, units: Units) {
   return { value, caption: `${unit} ${direction}` };
 }
 
+interface RowContent {
+  target: Target;
+  status: string;
+  hasBadge: boolean;
+}
+
 /** Voice control matches the visible text in its order, so what only a symbol shows comes last. */
 function buildAccessibilityLabel(
-  target: Target,
-  status: string,
-  hasBadge: boolean,
+  { target, status, hasBadge }: RowContent,
+  isWide: boolean,
   units: Units,
 ): string {
   const { value, caption } = describeDistance(target, units);
@@ -48,6 +54,7 @@ function buildAccessibilityLabel(
     hasBadge ? getThreat(target) : null,
     target.emergency && EMERGENCY_LABELS[target.emergency],
     status,
+    ...(isWide ? listColumnTexts(target, units) : []),
     joinText([value, caption], ' '),
     describeTargetAltitude(target, units),
   ];
@@ -55,76 +62,92 @@ function buildAccessibilityLabel(
   return joinText([...visibleTexts, ...symbolTexts], ', ');
 }
 
-export const TargetRow = memo(function TargetRow({ target }: { target: Target }) {
+interface TargetRowProps {
+  target: Target;
+  /** Adds the columns of `ColumnValues`. */
+  isWide?: boolean;
+}
+
+export const TargetRow = memo(function TargetRow({ target, isWide = false }: TargetRowProps) {
   const units = useUnits();
   const status = useTraffic(({ nowMs }) => describeTargetStatus(target, nowMs, units));
-  const hasTwoColumns = !useIsLargeText();
+  const isStacked = useIsLargeText() && !isWide;
   const isNarrow = useIsNarrowWindow();
-  const trend = getVerticalTrend(target);
+  const distanceWidth = DISTANCE_COLUMN_WIDTH * useTextScale();
+  const content = { target, status, hasBadge: !isNarrow };
 
   return (
     <Touchable
-      aria-label={buildAccessibilityLabel(target, status, !isNarrow, units)}
+      aria-label={buildAccessibilityLabel(content, isWide, units)}
       onPress={() => openTarget(target.key)}
-      style={[styles.row, isNarrow && styles.narrowRow]}
+      style={[styles.row, isNarrow && styles.narrowRow, isStacked && styles.stackedRow]}
     >
       <TargetTile target={target} size={isNarrow ? 34 : 44} hasLevelShape={isNarrow} />
-      <View style={[styles.content, hasTwoColumns && styles.columns]}>
-        <View style={hasTwoColumns && styles.content}>
-          <View style={styles.nameLine}>
-            <Text
-              variant="rowTitle"
-              color={target.isStale ? 'stale' : 'text'}
-              style={styles.shrink}
-            >
-              {getTargetName(target)}
-            </Text>
-            {!isNarrow && <ThreatBadge target={target} />}
-          </View>
-          {target.emergency && (
-            <Text variant="caption" weight="semibold" color="warning">
-              {EMERGENCY_LABELS[target.emergency]}
-            </Text>
-          )}
-          <View style={styles.captionLine}>
-            {target.mutedUntilMs !== null && (
-              <Icon icon={BellOff} color="textSecondary" size={13} />
-            )}
-            <Text variant="caption" color="textSecondary" style={styles.shrink}>
-              {status}
-            </Text>
-          </View>
+      <View style={[styles.fill, !isStacked && styles.columns]}>
+        <View style={!isStacked && styles.fill}>
+          <TargetSummary {...content} />
         </View>
-        <View style={hasTwoColumns && styles.trailingColumn}>
-          <TargetDistance target={target} />
-          <View style={styles.captionLine}>
-            <Text variant="caption" color="textSecondary" isNumeric>
-              {capitalizeText(describeTargetAltitude(target, units))}
-            </Text>
-            {trend && <TrendIcon trend={trend} color="textSecondary" size={13} />}
-          </View>
+        {isWide && <ColumnValues target={target} />}
+        <View style={[!isStacked && styles.trailingColumn, isWide && { width: distanceWidth }]}>
+          <TargetSeparation target={target} />
         </View>
       </View>
     </Touchable>
   );
 });
 
-function TargetDistance({ target }: { target: Target }) {
-  const { value, caption } = describeDistance(target, useUnits());
+function TargetSummary({ target, status, hasBadge }: RowContent) {
   return (
-    <Text variant="rowTitle" isNumeric>
-      {value}
-      <Text variant="caption" weight="medium" color="textSecondary">
-        {value === null ? caption : ` ${caption}`}
+    <>
+      <View style={styles.nameLine}>
+        <Text variant="rowTitle" color={target.isStale ? 'stale' : 'text'} style={styles.shrink}>
+          {getTargetName(target)}
+        </Text>
+        {hasBadge && <ThreatBadge target={target} />}
+      </View>
+      {target.emergency && (
+        <Text variant="caption" weight="semibold" color="warning">
+          {EMERGENCY_LABELS[target.emergency]}
+        </Text>
+      )}
+      <View style={styles.captionLine}>
+        {target.mutedUntilMs !== null && <Icon icon={BellOff} color="textSecondary" size={13} />}
+        <Text variant="caption" color="textSecondary" style={styles.shrink}>
+          {status}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function TargetSeparation({ target }: { target: Target }) {
+  const units = useUnits();
+  const trendIconSize = 13 * useTextScale();
+  const { value, caption } = describeDistance(target, units);
+  const trend = getVerticalTrend(target);
+  return (
+    <>
+      <Text variant="rowTitle" color={target.isStale ? 'stale' : 'text'} isNumeric>
+        {value}
+        <Text variant="caption" weight="medium" color="textSecondary">
+          {value === null ? caption : ` ${caption}`}
+        </Text>
       </Text>
-    </Text>
+      <View style={styles.captionLine}>
+        <Text variant="caption" color="textSecondary" isNumeric style={styles.shrink}>
+          {capitalizeText(describeTargetAltitude(target, units))}
+        </Text>
+        {trend && <TrendIcon trend={trend} color="textSecondary" size={trendIconSize} />}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 9 },
   narrowRow: { gap: 8 },
-  content: { flex: 1 },
+  stackedRow: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   trailingColumn: { alignItems: 'flex-end' },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },

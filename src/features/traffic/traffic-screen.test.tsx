@@ -4,6 +4,8 @@ import { offsetFromCenter } from '../../../dev/simulator/encoders';
 import { renderApp } from '../../../test/support/render-app';
 import { pressButton, selectOption } from '../../../test/support/user-actions';
 
+const LANDSCAPE_WINDOW_SIZE = { width: 844, height: 390 };
+
 async function renderList(options) {
   const app = await renderApp({ initialUrl: '/traffic', ...options });
   await app.sendOwnship();
@@ -55,6 +57,24 @@ it('labels a row with its visible text, then the vertical trend', async () => {
   expect(screen.getByRole('button', { name })).toBeVisible();
 });
 
+it('adds altitude, vertical rate and track to a row on a wide screen', async () => {
+  const app = await renderList({ windowSize: LANDSCAPE_WINDOW_SIZE });
+
+  await app.sendDrone({ trackDeg: 320, verticalRateFpm: 0 });
+
+  expect(screen.getByRole('button', { name: /^Drone …7C21/ })).toHaveTextContent(
+    /198 ft MSL0 fpm320° true/,
+  );
+});
+
+it('shows an unknown track as unknown on a wide screen', async () => {
+  const app = await renderList({ windowSize: LANDSCAPE_WINDOW_SIZE });
+
+  await app.sendDrone({ trackDeg: null });
+
+  expect(screen.getByText('Unknown')).toBeVisible();
+});
+
 it('opens Target Detail from a row', async () => {
   const app = await renderList();
   await app.sendDrone();
@@ -97,6 +117,17 @@ it('filters by kind', async () => {
   await selectOption('Aircraft');
 
   expect(listRowNames()).toEqual(['N738GE']);
+});
+
+it('says that no receiver is connected when the Aircraft filter matches nothing', async () => {
+  const app = await renderList();
+  await app.sendDrone();
+  await pressButton('Filter traffic');
+
+  await selectOption('Aircraft');
+
+  expect(screen.getByRole('heading', { name: 'No aircraft detected' })).toBeVisible();
+  expect(screen.getByText('No ADS-B receiver')).toBeVisible();
 });
 
 it('offers to remove a filter that matches nothing', async () => {

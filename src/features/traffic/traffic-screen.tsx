@@ -5,11 +5,20 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen, SegmentedControl, TitleHeader, useLayoutClass } from '../../ui';
+import {
+  IconButton,
+  MAX_TWO_COLUMN_WIDTH,
+  Screen,
+  SegmentedControl,
+  TitleHeader,
+  useHasTwoColumns,
+  useLayoutClass,
+} from '../../ui';
 import { HistoryList, openHistorySettings } from '../history/history-list';
 import { SightingList } from '../sightings/sighting-list';
 import { openSightingForm } from '../sightings/sighting-routes';
 import type { KindFilter } from './target-list/group-targets';
+import { KindFilterControl } from './target-list/kind-filter-control';
 import { TargetList } from './target-list/target-list';
 
 type Segment = 'live' | 'history' | 'sightings';
@@ -20,17 +29,16 @@ const SEGMENT_OPTIONS: readonly { value: Segment; label: string }[] = [
   { value: 'sightings', label: 'Sightings' },
 ];
 
-const FILTER_OPTIONS: readonly { value: KindFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  { value: 'aircraft', label: 'Aircraft' },
-  { value: 'drone', label: 'Drones' },
-];
+export function TrafficTabScreen() {
+  return <TrafficScreen isWide={useHasTwoColumns()} />;
+}
 
-export function TrafficScreen() {
+/** Fills the Traffic tab, and the side panel of the Map on a tablet. */
+export function TrafficScreen({ isWide = false }: { isWide?: boolean }) {
   const [segment, setSegment] = useState<Segment>('live');
   // Null closes the filter control, so that a filter is never applied out of sight.
   const [filter, setFilter] = useState<KindFilter | null>(null);
-  const isLandscape = useLayoutClass() === 'landscape';
+  const hasInlineSegments = useLayoutClass() === 'landscape' || isWide;
 
   const headerActions = {
     live: {
@@ -57,32 +65,31 @@ export function TrafficScreen() {
       onChange={setSegment}
     />
   );
+  const filterControl = segment === 'live' && filter && (
+    <KindFilterControl filter={filter} onChange={setFilter} />
+  );
   const trailing = (
     <>
-      {isLandscape && <View style={styles.inlineSegments}>{segmentControl}</View>}
+      {isWide && filterControl}
+      {hasInlineSegments && <View style={styles.inlineSegments}>{segmentControl}</View>}
       <IconButton {...headerActions[segment]} style={styles.headerButton} />
     </>
   );
   const header = (
     <>
       <TitleHeader title="Traffic" trailing={trailing} />
-      {!isLandscape && <View style={styles.control}>{segmentControl}</View>}
-      {segment === 'live' && filter && (
-        <View style={styles.control}>
-          <SegmentedControl
-            accessibilityLabel="Traffic type"
-            options={FILTER_OPTIONS}
-            selectedValue={filter}
-            onChange={setFilter}
-          />
-        </View>
-      )}
+      {!hasInlineSegments && <View style={styles.stackedSegments}>{segmentControl}</View>}
+      {!isWide && filterControl}
     </>
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} maxContentWidth={MAX_TWO_COLUMN_WIDTH}>
       {segment === 'live' && (
-        <TargetList filter={filter ?? 'all'} onRemoveFilter={() => setFilter(null)} />
+        <TargetList
+          filter={filter ?? 'all'}
+          isWide={isWide}
+          onRemoveFilter={() => setFilter(null)}
+        />
       )}
       {segment === 'history' && <HistoryList />}
       {segment === 'sightings' && <SightingList />}
@@ -92,6 +99,6 @@ export function TrafficScreen() {
 
 const styles = StyleSheet.create({
   headerButton: { marginRight: -10 },
-  inlineSegments: { width: '55%' },
-  control: { paddingBottom: 8 },
+  inlineSegments: { flexBasis: 340, flexShrink: 1 },
+  stackedSegments: { paddingBottom: 8 },
 });

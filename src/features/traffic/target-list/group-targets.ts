@@ -3,7 +3,7 @@ import type { Target } from '../../../core/traffic/target';
 
 export type KindFilter = Target['kind'] | 'all';
 
-export interface TargetSection {
+interface TargetSection {
   key: string;
   data: readonly Target[];
 }

@@ -1,7 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NoticeRow } from '../../../map/map-notice';
-import { EmptyState, InlineMessage, ListCard, RadarSweep, ScreenScrollView } from '../../../ui';
+import {
+  EmptyState,
+  InlineMessage,
+  ListCard,
+  RadarSweep,
+  ScreenScrollView,
+  useTextScale,
+} from '../../../ui';
 import {
   isSourceWorking,
   useAdsbStatus,
@@ -10,40 +17,72 @@ import {
   useLocationStatus,
   type SourceStatus,
 } from '../use-source-status';
+import type { KindFilter } from './group-targets';
 
 /** In a shorter window, a large illustration would push the sources out of view. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
+
+const TITLES: Record<KindFilter, string> = {
+  all: 'No drones or aircraft detected',
+  aircraft: 'No aircraft detected',
+  drone: 'No drones detected',
+};
 
 function SourceRow({ status }: { status: SourceStatus }) {
   return <NoticeRow {...status} action={isSourceWorking(status) ? undefined : status.action} />;
 }
 
-export function NoTraffic() {
+/** What is monitored, and what cannot be detected. */
+function Coverage() {
   const bluetoothStatus = useBluetoothStatus();
   const adsbStatus = useAdsbStatus();
   const locationStatus = useLocationStatus();
-  const illustrationSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 64 : 188;
-  const hasTrafficSource = useHasTrafficSource();
-
   return (
-    <ScreenScrollView>
-      <EmptyState
-        illustration={<RadarSweep size={illustrationSize} isSweeping={hasTrafficSource} />}
-        title="No drones or aircraft detected"
-        message={'Not everything that flies broadcasts.\nKeep watching the sky.'}
-      />
+    <View style={styles.coverage}>
       <ListCard>
         <SourceRow status={bluetoothStatus} />
         <SourceRow status={adsbStatus} />
         {!isSourceWorking(locationStatus) && <SourceRow status={locationStatus} />}
       </ListCard>
-      <View style={styles.coverage}>
+      <View style={styles.note}>
         <InlineMessage message="Drones that send Remote ID over Wi-Fi, including DJI and Parrot models, and aircraft without ADS-B won't appear." />
+      </View>
+    </View>
+  );
+}
+
+interface NoTrafficProps {
+  missingKind: KindFilter;
+  isWide: boolean;
+  onRemoveFilter: () => void;
+}
+
+export function NoTraffic({ missingKind, isWide, onRemoveFilter }: NoTrafficProps) {
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT * useTextScale();
+  const hasTrafficSource = useHasTrafficSource();
+  const showAllAction = { label: 'Show all traffic', onPress: onRemoveFilter };
+  return (
+    <ScreenScrollView>
+      <View style={isWide && styles.columns}>
+        <View style={isWide && styles.column}>
+          <EmptyState
+            illustration={<RadarSweep size={isTall ? 188 : 64} isSweeping={hasTrafficSource} />}
+            title={TITLES[missingKind]}
+            message={'Not all traffic broadcasts.\nKeep watching the sky.'}
+            action={missingKind === 'all' ? undefined : showAllAction}
+          />
+        </View>
+        <View style={isWide && styles.column}>
+          <Coverage />
+        </View>
       </View>
     </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  coverage: { paddingHorizontal: 16 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  column: { flex: 1 },
+  coverage: { gap: 12 },
+  note: { paddingHorizontal: 16 },
 });
