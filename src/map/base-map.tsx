@@ -43,6 +43,7 @@ export function BaseMap({
   const isRadar = mapStyle === 'radar' || isFallback;
   const components = isRadar ? RADAR_COMPONENTS : nativeComponents;
   const hasImagery = !isRadar && (mapType === 'satellite' || mapType === 'hybrid');
+  // Imagery is dark in either theme.
   const layerTheme = THEMES[hasImagery ? 'dark' : themeName];
   const mapViewRef = useRef<MapViewHandle>(null);
 
@@ -60,8 +61,8 @@ export function BaseMap({
       moveCamera: (camera, durationMs) =>
         mapViewRef.current?.moveCamera(camera, isTimeoutRunning ? 0 : durationMs),
     };
-    return { components, control, fixedLabels, hasImagery };
-  }, [components, fixedLabels, hasImagery, store, isTimeoutRunning]);
+    return { components, control, fixedLabels };
+  }, [components, fixedLabels, store, isTimeoutRunning]);
 
   // A view reads `initialCamera` only at mount, so one that replaces another continues its camera.
   const viewProps = {

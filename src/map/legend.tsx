@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CenteredSvg, Text } from '../ui';
+import { CenteredSvg, Text, useTextScale } from '../ui';
 
 const MIN_ITEM_WIDTH = 130;
 
@@ -12,7 +12,7 @@ export function Legend({ children }: { children: ReactNode }) {
 
 /** `children` are SVG elements within 22 units of the origin. */
 export function LegendItem({ label, children }: { label: string; children: ReactNode }) {
-  const minWidth = MIN_ITEM_WIDTH * Math.min(2, useWindowDimensions().fontScale);
+  const minWidth = MIN_ITEM_WIDTH * useTextScale();
   return (
     <View style={[styles.item, { minWidth }]}>
       <CenteredSvg size={32} extent={44}>

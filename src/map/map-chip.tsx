@@ -1,19 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FloatingCard, Icon, Text, Touchable, type ColorName } from '../ui';
+import { FloatingCard, Icon, MIN_TOUCH_SIZE, Text, Touchable, type ColorName } from '../ui';
 
 interface MapChipProps {
   icon: LucideIcon;
   color: ColorName;
   label: string;
   /** Contains `label`, by which voice control finds the chip. */
-  accessibilityLabel: string;
+  accessibilityLabel?: string;
   trailingIcon?: LucideIcon;
-  onPress: () => void;
+  /** Without it, the chip is not a button. */
+  onPress?: () => void;
 }
 
-/** A one-line state over the map, which is less urgent than a `MapNotice`. */
+/** A one-line state over the map, which takes less room than a `MapNotice`. */
 export function MapChip({
   icon,
   color,
@@ -22,21 +23,36 @@ export function MapChip({
   trailingIcon,
   onPress,
 }: MapChipProps) {
+  const chip = (
+    <FloatingCard style={styles.chip}>
+      <Icon icon={icon} color={color} size={14} />
+      <Text
+        variant="caption"
+        weight="medium"
+        isNumeric
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon icon={trailingIcon} color="textSecondary" size={14} />}
+    </FloatingCard>
+  );
+  if (!onPress) return <View style={styles.container}>{chip}</View>;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
-      <FloatingCard style={styles.chip}>
-        <Icon icon={icon} color={color} size={14} />
-        <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.3} style={styles.label}>
-          {label}
-        </Text>
-        {trailingIcon && <Icon icon={trailingIcon} color="textSecondary" size={14} />}
-      </FloatingCard>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.container}>
+      {chip}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '100%' },
+  container: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 4,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

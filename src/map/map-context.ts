@@ -28,7 +28,6 @@ export const MapContext = createContext<{
   components: MapComponents;
   control: MapControl;
   fixedLabels: FixedLabelStore;
-  hasImagery: boolean;
 } | null>(null);
 
 function useMapContext() {
@@ -39,11 +38,6 @@ function useMapContext() {
 
 export function useMapComponents(): MapComponents {
   return useMapContext().components;
-}
-
-/** Returns true over satellite imagery, which is dark in either theme. */
-export function useHasImagery(): boolean {
-  return useMapContext().hasImagery;
 }
 
 export function useFixedLabelStore(): FixedLabelStore {

@@ -60,7 +60,7 @@ function HeadingCone({ position }: { position: Coordinate }) {
       height={CONE_MARKER_SIZE}
       headingDeg={headingDeg}
       contentKey={themeName}
-      zIndex={MARKER_Z_INDEX.ringLabel}
+      zIndex={MARKER_Z_INDEX.headingCone}
     >
       <CenteredSvg size={CONE_MARKER_SIZE}>
         <Path d={CONE_PATH} fill={colors.accent} fillOpacity={0.22} />

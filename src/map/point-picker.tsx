@@ -1,6 +1,6 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Circle, Path } from 'react-native-svg';
 
@@ -51,13 +51,16 @@ export function PointPicker({
     createInitialCamera(initialPosition ?? snapshot.getState().ownship?.position, PICKER_ZOOM),
   );
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // The map extends over the side safe areas, which `Screen` pads.
+  const mapStyle = { flex: 1, marginLeft: -insets.left, marginRight: -insets.right };
 
   const overlay = (
     <>
       <Pin />
       <View
-        style={[styles.footer, { paddingBottom }]}
+        style={[styles.footer, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ConfirmationCard {...confirmProps} />
@@ -65,11 +68,13 @@ export function PointPicker({
     </>
   );
   return (
-    <Screen header={<BackHeader title={title} />}>
-      <BaseMap initialCamera={initialCamera} attributionInset={footerHeight} overlay={overlay}>
-        {children}
-        <OwnshipLayer />
-      </BaseMap>
+    <Screen header={<BackHeader title={title} />} maxContentWidth={width}>
+      <View style={mapStyle}>
+        <BaseMap initialCamera={initialCamera} attributionInset={footerHeight} overlay={overlay}>
+          {children}
+          <OwnshipLayer />
+        </BaseMap>
+      </View>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { MarkerProps } from '../services/map';
 import { CenteredSvg, MIN_TOUCH_SIZE, TrafficGlyph, useTheme } from '../ui';
 import { useMapComponents } from './map-context';
 import { REDUCED_SYMBOL_SCALE, type TargetAppearance } from './target-appearance';
-import { MARKER_Z_INDEX } from './z-index';
+import { FRAME_Z_OFFSET, MARKER_Z_INDEX } from './z-index';
 
 const SELECTED_FRAME_SIZE = 60;
 
@@ -70,7 +70,7 @@ export function TargetSymbol({
           width={frameSize}
           height={frameSize}
           contentKey={[themeName, color, alertLevel, hasEmergency, isSelected, scale].join()}
-          zIndex={zIndex - 1}
+          zIndex={zIndex + FRAME_Z_OFFSET}
         >
           <CenteredSvg size={frameSize} extent={frameSize / scale}>
             <SymbolFrame {...appearance} isSelected={isSelected} />

@@ -10,13 +10,17 @@ export const AIRSPACE_Z_INDEX = {
 /** Drawing order of polylines. */
 export const LINE_Z_INDEX = { ring: 10, trail: 11, operatorLine: 12, vector: 13 } as const;
 
-/** Drawing order of markers. The frame of a target symbol is one below its glyph. */
+/** Drawing order of markers. */
 export const MARKER_Z_INDEX = {
+  headingCone: 9,
   ringLabel: 10,
-  operator: 12,
+  operator: 11,
   target: 14,
-  caution: 16,
-  ownship: 18,
-  label: 20,
-  warning: 22,
+  caution: 17,
+  label: 18,
+  ownship: 20,
+  warning: 21,
 } as const;
+
+/** From a target's glyph to its frame. The ownship is above a warning's frame, below its glyph. */
+export const FRAME_Z_OFFSET = -2;

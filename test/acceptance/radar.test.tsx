@@ -23,6 +23,12 @@ const LOAD_TIMEOUT_MS = 6000;
 const isRadarShown = () => screen.queryByTestId('radar-view') !== null;
 const getAircraftMarker = () => screen.getByRole('button', { name: /FIRST.*on map/ });
 
+function listCardinalLetters() {
+  return screen
+    .getAllByText(/^[NESW]$/, { includeHiddenElements: true })
+    .map(({ props }) => props.children);
+}
+
 function setMapStyle(app, mapStyle) {
   return act(() => app.runtime.settings.updateSettings({ mapStyle }));
 }
@@ -83,9 +89,17 @@ describe('Radar style', () => {
   });
 
   it('labels the cardinal directions', async () => {
+    const app = await renderApp({ settings: { mapStyle: 'radar' } });
+
+    await app.sendOwnship();
+
+    expect(listCardinalLetters()).toEqual(['N', 'E', 'S', 'W']);
+  });
+
+  it('hides the cardinal letter under a target', async () => {
     await renderRadar();
 
-    expect(screen.getAllByText(/^[NESW]$/, { includeHiddenElements: true })).toHaveLength(4);
+    expect(listCardinalLetters()).toEqual(['E', 'S', 'W']);
   });
 
   it.each([AIRCRAFT, NEARBY_AIRCRAFT])(

@@ -2,14 +2,18 @@ import type { PreviewPage } from '../../automation/preview-page';
 import { pressButtons, scrollToText } from '../page-actions';
 import { METRIC_UNITS, WARNING_TIME_S, type ScreenshotState } from '../screenshot-state';
 
-async function panMap({ page }: PreviewPage): Promise<void> {
-  const box = await page.getByLabel('Your position', { exact: true }).boundingBox();
-  if (box === null) throw new Error('The ownship marker is not visible');
-  // The preview map misses a release over a control, so the drag stays on the open map.
-  await page.mouse.move(box.x - 150, box.y - 60);
-  await page.mouse.down();
-  await page.mouse.move(box.x + 40, box.y - 150, { steps: 8 });
-  await page.mouse.up();
+/** Zooms in until the alerting targets are outside the view on every device. */
+async function zoomInOnOwnship({
+  page,
+  advanceTime,
+  waitUntilSettled,
+}: PreviewPage): Promise<void> {
+  await page.getByLabel('Your position', { exact: true }).hover({ force: true });
+  for (let stepCount = 0; stepCount < 2; stepCount += 1) {
+    await page.mouse.wheel(0, -2000);
+    await waitUntilSettled();
+  }
+  await advanceTime(1000);
 }
 
 const RENDER_ERROR_MESSAGE = 'MapView failed to render';
@@ -34,6 +38,13 @@ export const states: ScreenshotState[] = [
     timeS: WARNING_TIME_S,
     settings: { alerts: { warningRangeNm: 2.8 } },
   },
+  {
+    name: 'map-warnings-and-notices',
+    timeS: WARNING_TIME_S,
+    settings: { alerts: { warningRangeNm: 2.8 } },
+    faults: ['lowVolume', 'bluetoothOff'],
+    interact: pressButtons('Mute all'),
+  },
   { name: 'map-own-drone', scenario: 'ownDrone', timeS: WARNING_TIME_S },
   {
     name: 'map-track-up',
@@ -45,7 +56,7 @@ export const states: ScreenshotState[] = [
   { name: 'map-edge-cases', scenario: 'edgeCases' },
   { name: 'map-dense', scenario: 'dense', timeS: 5, settings: { alerts: { cautionRangeNm: 10 } } },
   { name: 'map-mute-all', faults: ['lowVolume'], interact: pressButtons('Mute all') },
-  { name: 'map-edge-pointers', timeS: WARNING_TIME_S, interact: panMap },
+  { name: 'map-edge-pointers', timeS: WARNING_TIME_S, interact: zoomInOnOwnship },
   { name: 'map-following', interact: pressButtons(/N738GE/, /^Follow$/, 'Close') },
   { name: 'map-metric', timeS: WARNING_TIME_S, settings: { units: METRIC_UNITS } },
   {

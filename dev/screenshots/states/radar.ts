@@ -1,6 +1,6 @@
 import type { PreviewPage } from '../../automation/preview-page';
 import { clickButton } from '../page-actions';
-import type { ScreenshotState } from '../screenshot-state';
+import { WARNING_TIME_S, type ScreenshotState } from '../screenshot-state';
 
 /** A point that no marker or control covers in the default scenario. */
 async function findEmptyPoint({ page }: PreviewPage) {
@@ -19,7 +19,7 @@ async function zoomIn(preview: PreviewPage): Promise<void> {
 
 const RADAR_STATES: ScreenshotState[] = [
   { name: 'radar-default' },
-  { name: 'radar-warning', timeS: 55 },
+  { name: 'radar-warning', timeS: WARNING_TIME_S },
   { name: 'radar-track-up', scenario: 'inFlight', settings: { mapOrientation: 'trackUp' } },
   {
     name: 'radar-dense',

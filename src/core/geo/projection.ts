@@ -123,7 +123,7 @@ export function computeCircleFitZoom(center: Coordinate, radiusNm: number, area:
   return computeFitZoom({ width: diameter, height: diameter }, area);
 }
 
-interface CameraFit {
+export interface CameraFit {
   size: Size;
   area: Rect;
   headingDeg: number;

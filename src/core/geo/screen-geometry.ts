@@ -17,16 +17,20 @@ export interface Rect {
   bottom: number;
 }
 
-const NO_INSETS = { left: 0, top: 0, right: 0, bottom: 0 };
-
-/** `insets` are distances inward from each edge of the view. */
-export function createViewRect({ width, height }: Size, insets = NO_INSETS): Rect {
-  const { left, top } = insets;
-  return { left, top, right: width - insets.right, bottom: height - insets.bottom };
+export function createViewRect({ width, height }: Size): Rect {
+  return { left: 0, top: 0, right: width, bottom: height };
 }
 
 export function createCenteredRect({ x, y }: Point, { width, height }: Size): Rect {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+export function createSquare(center: Point, halfSide: number): Rect {
+  return createCenteredRect(center, { width: 2 * halfSide, height: 2 * halfSide });
+}
+
+export function getShorterSide({ left, top, right, bottom }: Rect): number {
+  return Math.min(right - left, bottom - top);
 }
 
 export function getRectCenter({ left, top, right, bottom }: Rect): Point {
@@ -52,6 +56,10 @@ export function computeBoundingRect(points: readonly Point[]): Rect {
   };
 }
 
+export function computePointDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {
   return x >= rect.left && x <= rect.right && y >= rect.top && y <= rect.bottom;
 }
@@ -64,17 +72,22 @@ export function intersectsRect(rect: Rect, { left, top, right, bottom }: Rect): 
   return rect.left < right && left < rect.right && rect.top < bottom && top < rect.bottom;
 }
 
+export function intersectsAnyRect(rect: Rect, otherRects: readonly Rect[]): boolean {
+  return otherRects.some((otherRect) => intersectsRect(rect, otherRect));
+}
+
 export function computeOverlapArea(rect: Rect, { left, top, right, bottom }: Rect): number {
   const width = Math.min(rect.right, right) - Math.max(rect.left, left);
   const height = Math.min(rect.bottom, bottom) - Math.max(rect.top, top);
   return Math.max(0, width) * Math.max(0, height);
 }
 
-/** Returns where the line from the center of `rect` to `outsidePoint` crosses its edge. */
-export function computeEdgeIntersection(rect: Rect, outsidePoint: Point): Point {
+/** Moves a point outside `rect` to its edge, along the line to its center. */
+export function clampPointToRect(rect: Rect, point: Point): Point {
+  if (containsPoint(rect, point)) return point;
   const center = getRectCenter(rect);
-  const deltaX = outsidePoint.x - center.x;
-  const deltaY = outsidePoint.y - center.y;
+  const deltaX = point.x - center.x;
+  const deltaY = point.y - center.y;
   const fraction = Math.min(
     deltaX === 0 ? 1 : (rect.right - center.x) / Math.abs(deltaX),
     deltaY === 0 ? 1 : (rect.bottom - center.y) / Math.abs(deltaY),

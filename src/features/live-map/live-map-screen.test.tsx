@@ -179,6 +179,27 @@ describe('banners', () => {
 
     expect(screen.getByText('Watching Palo Alto')).toBeVisible();
   });
+
+  it('shortens a notice to a chip below the alert banner', async () => {
+    const app = await renderMap();
+    await pressButton('Mute all');
+
+    await app.sendTraffic({ position: offsetFromCenter(0.5), pressureAltFt: 300 });
+
+    expect(screen.getByRole('button', { name: /^All muted \d+:\d\d\. Unmute$/ })).toBeVisible();
+  });
+
+  it('shortens the third notice to a chip on a small phone', async () => {
+    const app = await renderMap({
+      permissions: { location: 'denied', bluetooth: 'denied' },
+      windowSize: { width: 320, height: 568 },
+    });
+
+    await app.sendInput(() => app.services.audio.setVolume(0.05));
+
+    expect(screen.getByText('Volume is low')).toBeVisible();
+    expect(screen.queryByText('Turn it up to hear alerts')).toBeNull();
+  });
 });
 
 describe('status bar', () => {

@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { BaseMap } from '../../map/base-map';
 import { createInitialCamera } from '../../map/initial-camera';
 import { OwnshipLayer } from '../../map/ownship-marker';
-import { useIsOnRadar } from '../../map/radar/radar-context';
 import { useRuntime } from '../../providers/app-context';
 import { useLayoutClass, useSidePanelWidth, useTheme } from '../../ui';
 import { AirspaceLayers } from '../airspace/map-layers/airspace-layers';
 import { TrafficScreen } from '../traffic/traffic-screen';
 import { RingLayer } from './layers/ring-layer';
-import { ScopeLayer } from './layers/scope-layer';
 import { TrafficLayer } from './layers/traffic-layer';
 import { LiveMapContext, useLiveMap, useLiveMapState } from './live-map-context';
 import { createLiveMapStore } from './live-map-store';
@@ -47,12 +45,10 @@ function TrafficPanel() {
 
 /** Each layer subscribes to its own data, so that a traffic update renders no other layer. */
 const MapLayers = memo(function MapLayers() {
-  const isOnRadar = useIsOnRadar();
-  const { setChartLabelPositions } = useLiveMap();
+  const freeArea = useLiveMapState((state) => state.freeArea);
   return (
     <>
-      {isOnRadar && <ScopeLayer />}
-      <AirspaceLayers onLabelsChange={setChartLabelPositions} />
+      <AirspaceLayers freeArea={freeArea} />
       <RingLayer />
       <OwnshipLayer />
       <TrafficLayer />

@@ -6,7 +6,7 @@ import type { Rect } from '../../core/geo/screen-geometry';
 export interface LiveMapState {
   /** The target whose sheet is open. */
   selectedKey: string | null;
-  /** The position whose airspace sheet is open. The camera centers it before anything else. */
+  /** The position whose airspace sheet is open. The camera keeps it in view before anything else. */
   focusPosition: Coordinate | null;
   /** The camera frames the selection, else follows a target, else follows the alert center. */
   isFramingSelection: boolean;
@@ -18,10 +18,9 @@ export interface LiveMapState {
   freeArea: Rect | null;
   /** The corner of `freeArea` that the map controls cover. */
   controlsArea: Rect | null;
-  /** The airspace and airport labels, which traffic labels avoid. */
-  chartLabelPositions: readonly Coordinate[];
   hiddenTargetCount: number;
-  hasNotices: boolean;
+  /** True while the banner stack has a notice or a prompt other than a chip. */
+  hasNoticeCards: boolean;
 }
 
 export function isCameraCentered(state: LiveMapState): boolean {
@@ -41,9 +40,8 @@ export function createLiveMapStore() {
     userZoom: null,
     freeArea: null,
     controlsArea: null,
-    chartLabelPositions: [],
     hiddenTargetCount: 0,
-    hasNotices: false,
+    hasNoticeCards: false,
   }));
 
   return {
@@ -59,8 +57,6 @@ export function createLiveMapStore() {
       const isFramingSelection = state.getState().selectedKey !== null;
       state.setState({ followedKey: null, isFramingSelection, isFollowingCenter: true });
     },
-    setChartLabelPositions: (chartLabelPositions: readonly Coordinate[]) =>
-      state.setState({ chartLabelPositions }),
     resumeFollowing: () => state.setState({ isFollowingCenter: true }),
     recenterCamera: () =>
       state.setState({

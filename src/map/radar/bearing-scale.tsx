@@ -5,12 +5,13 @@ import type { Coordinate } from '../../core/geo/coordinate';
 import { computeCircle, computeDestination } from '../../core/geo/geodesy';
 import { getCompassPoint } from '../../core/units/format-direction';
 import { applyOpacity, Text, useTheme } from '../../ui';
-import { LINE_Z_INDEX } from '../z-index';
-import { RadarMarker } from './radar-marker';
+import { FixedLabel } from '../fixed-label';
+import { LINE_Z_INDEX, MARKER_Z_INDEX } from '../z-index';
 import { FILL_Z_INDEX, RadarShape } from './radar-shapes';
 
 const SCALE_Z_INDEX = LINE_Z_INDEX.ring - 1;
-const LABEL_SIZE = { width: 32, height: 18 };
+const LABEL_HEIGHT = 16;
+const LABEL_WIDTHS = { letter: 18, numeral: 28 };
 /** Clears the ticks, and the range label on the rim. */
 const LABEL_INSETS = { letters: 22, numerals: 30 };
 /** In points. On a smaller scale, these details would crowd the traffic. */
@@ -33,7 +34,14 @@ function BearingLabel({ bearingDeg, coordinate }: { bearingDeg: number; coordina
     ? getCompassPoint(bearingDeg).abbreviation
     : String(bearingDeg).padStart(3, '0');
   return (
-    <RadarMarker coordinate={coordinate} {...LABEL_SIZE} contentKey={text}>
+    <FixedLabel
+      coordinate={coordinate}
+      width={isCardinal ? LABEL_WIDTHS.letter : LABEL_WIDTHS.numeral}
+      height={LABEL_HEIGHT}
+      contentKey={text}
+      zIndex={MARKER_Z_INDEX.ringLabel}
+      isMinor={!isCardinal}
+    >
       <Text
         weight={isCardinal ? 'bold' : 'medium'}
         color={isCardinal ? 'text' : 'textSecondary'}
@@ -43,7 +51,7 @@ function BearingLabel({ bearingDeg, coordinate }: { bearingDeg: number; coordina
       >
         {text}
       </Text>
-    </RadarMarker>
+    </FixedLabel>
   );
 }
 
@@ -78,7 +86,7 @@ export const BearingScale = memo(function BearingScale(props: BearingScaleProps)
         kind="lines"
         parts={listBearingsDeg(90).map((bearingDeg) => [
           center,
-          computePosition(bearingDeg, labelInset + LABEL_SIZE.height),
+          computePosition(bearingDeg, labelInset + LABEL_HEIGHT),
         ])}
         zIndex={SCALE_Z_INDEX}
         style={{ stroke: applyOpacity(colors.textSecondary, 0.16) }}
@@ -107,6 +115,6 @@ export const BearingScale = memo(function BearingScale(props: BearingScaleProps)
 });
 
 const styles = StyleSheet.create({
-  cardinal: { fontSize: 14, lineHeight: LABEL_SIZE.height },
-  numeral: { fontSize: 12, lineHeight: LABEL_SIZE.height },
+  cardinal: { fontSize: 14, lineHeight: LABEL_HEIGHT },
+  numeral: { fontSize: 12, lineHeight: LABEL_HEIGHT },
 });

@@ -73,6 +73,15 @@ it('keeps the alert center in the middle of the free area', () => {
   expect(projectToScreen(NORTH)).toEqual([200, 500]);
 });
 
+it('uses spare width to keep the caution ring clear of the controls', () => {
+  const { liveMap, projectToScreen } = startController();
+  const freeArea = { left: 0, top: 0, right: 400, bottom: 348 };
+
+  liveMap.state.setState({ freeArea, controlsArea: { ...freeArea, left: 340, top: 150 } });
+
+  expect(projectToScreen(computeDestination(CENTER, 3, 90))).toEqual([334, 174]);
+});
+
 it('does not move for GPS noise', () => {
   const { moveCamera, publishSnapshot } = startController();
 
@@ -100,9 +109,22 @@ it('returns to the alert center at once on recenter after a pan', () => {
   expect(projectToScreen(CENTER)).toEqual([200, 400]);
 });
 
+it.each([
+  ['leaves an airspace position that is well inside the view', 2, [200, 283]],
+  ['moves an airspace position away from the edge', 6.5, [200, 80]],
+  ['centers an airspace position that is out of view', 10, [200, 400]],
+])('%s', (_description, distanceNm, expectedPoint) => {
+  const { liveMap, projectToScreen } = startController();
+  const focusPosition = computeDestination(CENTER, distanceNm, 0);
+
+  liveMap.state.setState({ focusPosition });
+
+  expect(projectToScreen(focusPosition)).toEqual(expectedPoint);
+});
+
 it('leaves the position of an open airspace sheet on recenter', () => {
   const { liveMap, projectToScreen } = startController();
-  liveMap.state.setState({ focusPosition: NORTH });
+  liveMap.state.setState({ focusPosition: computeDestination(CENTER, 10, 0) });
 
   liveMap.recenterCamera();
 
@@ -149,7 +171,18 @@ it('frames a selected drone with its operator above the sheet', () => {
   ]);
 });
 
-it('does not take a frame of its own animation for a pinch', () => {
+it('adds the alert center to the frame of a drone when there is room', () => {
+  const { liveMap, projectToScreen } = startController();
+
+  liveMap.selectTarget('drone');
+
+  expect([projectToScreen(NORTH), projectToScreen(CENTER)]).toEqual([
+    [200, 80],
+    [200, 720],
+  ]);
+});
+
+it('does not interpret its own zoom animation as a pinch', () => {
   const { liveMap, moveCamera, reportZoom } = startController();
   moveCamera.mockImplementation(() => undefined);
   liveMap.selectTarget('drone');

@@ -2,22 +2,30 @@ import type { Coordinate, MapCamera } from '../../../core/geo/coordinate';
 import {
   centerCameraInArea,
   computeCircleFitZoom,
-  fitCamera,
   projectCoordinate,
   type Viewport,
 } from '../../../core/geo/projection';
-import { containsPoint, createViewRect, expandRect } from '../../../core/geo/screen-geometry';
+import {
+  clampPointToRect,
+  containsPoint,
+  createSquare,
+  createViewRect,
+  expandRect,
+  getRectCenter,
+  getShorterSide,
+  type Rect,
+} from '../../../core/geo/screen-geometry';
 import type { TrafficSnapshot } from '../../../core/traffic/traffic-snapshot';
 import type { LiveMapState } from '../live-map-store';
+import { computeFrameArea, frameTarget } from './frame-target';
 
 const RING_MARGIN = 24;
-const MIN_FRAME_MARGIN = 64;
-const FRAME_MARGIN_RATIO = 0.2;
+/** Between the caution ring and the controls. */
+const CONTROLS_GAP = 6;
 /** A framed position that drifts this close to the edge causes a new frame. */
 const REFRAME_MARGIN = 24;
-const MAX_FRAME_ZOOM = { drone: 16.5, aircraft: 14 };
 
-export interface CameraInputs {
+interface CameraInputs {
   viewport: Viewport;
   liveMap: LiveMapState;
   snapshot: TrafficSnapshot;
@@ -39,60 +47,82 @@ export function findMapCenter({
   );
 }
 
-function getFreeArea({ liveMap, viewport }: CameraInputs) {
+function getFreeArea({ liveMap, viewport }: CameraInputs): Rect {
   return liveMap.freeArea ?? createViewRect(viewport);
 }
 
-/** Frames a drone with its operator, and any other target with the alert center. */
+function centerPosition(
+  center: Coordinate,
+  zoom: number,
+  area: Rect,
+  inputs: CameraInputs,
+): MapCamera {
+  const camera = { center, zoom, headingDeg: inputs.trackUpHeadingDeg ?? 0 };
+  return centerCameraInArea(camera, inputs.viewport, area);
+}
+
+/** Centers a position that is out of view. One that is in view only moves away from the edge. */
+function revealPosition(position: Coordinate, inputs: CameraInputs): MapCamera {
+  const freeArea = getFreeArea(inputs);
+  const point = projectCoordinate(inputs.viewport, position);
+  const area = containsPoint(freeArea, point)
+    ? createSquare(clampPointToRect(computeFrameArea(freeArea), point), 0)
+    : freeArea;
+  return centerPosition(position, inputs.viewport.camera.zoom, area, inputs);
+}
+
 function frameSelection(inputs: CameraInputs): MapCamera | null {
   const { viewport, liveMap, snapshot } = inputs;
   const target = snapshot.targets.find(({ key }) => key === liveMap.selectedKey);
-  if (!target?.position) return null;
+  if (!target) return null;
 
-  const companions = [target.operator?.position ?? snapshot.alertCenter].filter(
-    (position) => position !== null,
-  );
-  const positions = [target.position, ...companions] as const;
   const freeArea = getFreeArea(inputs);
+  const frame = frameTarget(target, snapshot.alertCenter, {
+    size: viewport,
+    area: computeFrameArea(freeArea),
+    headingDeg: inputs.trackUpHeadingDeg ?? 0,
+  });
+  if (frame === null) return null;
+
   const isInView = (position: Coordinate) =>
     containsPoint(expandRect(freeArea, -REFRAME_MARGIN), projectCoordinate(viewport, position));
-  if (!inputs.isFrameOutdated && positions.every(isInView)) return viewport.camera;
-
-  const shorterSide = Math.min(freeArea.right - freeArea.left, freeArea.bottom - freeArea.top);
-  const margin = Math.max(MIN_FRAME_MARGIN, shorterSide * FRAME_MARGIN_RATIO);
-  return fitCamera(positions, {
-    size: viewport,
-    area: expandRect(freeArea, -margin),
-    headingDeg: inputs.trackUpHeadingDeg ?? 0,
-    maxZoom: MAX_FRAME_ZOOM[target.kind],
-  });
+  return !inputs.isFrameOutdated && frame.positions.every(isInView)
+    ? viewport.camera
+    : frame.camera;
 }
 
-function followPosition(center: Coordinate, zoom: number, inputs: CameraInputs): MapCamera {
-  const camera = { center, zoom, headingDeg: inputs.trackUpHeadingDeg ?? 0 };
-  return centerCameraInArea(camera, inputs.viewport, getFreeArea(inputs));
+/** Returns the square that the caution ring fills. It uses any spare width to clear the controls. */
+function computeRingArea(inputs: CameraInputs): Rect {
+  const area = expandRect(getFreeArea(inputs), -RING_MARGIN);
+  const radius = getShorterSide(area) / 2;
+  const { x, y } = getRectCenter(area);
+  const maxX = (inputs.liveMap.controlsArea?.left ?? Infinity) - CONTROLS_GAP - radius;
+  return createSquare({ x: Math.max(area.left + radius, Math.min(x, maxX)), y }, radius);
 }
 
 /** Returns where the Map's camera should be. */
 export function computeCamera(inputs: CameraInputs): MapCamera {
   const { viewport, liveMap, snapshot } = inputs;
-  if (liveMap.focusPosition) {
-    return followPosition(liveMap.focusPosition, viewport.camera.zoom, inputs);
-  }
+  if (liveMap.focusPosition) return revealPosition(liveMap.focusPosition, inputs);
 
   const framedCamera = liveMap.isFramingSelection ? frameSelection(inputs) : null;
   if (framedCamera) return framedCamera;
 
-  const followedPosition = snapshot.targets.find(
-    ({ key }) => key === liveMap.followedKey,
-  )?.position;
-  if (followedPosition) return followPosition(followedPosition, viewport.camera.zoom, inputs);
+  const followedTarget = snapshot.targets.find(({ key }) => key === liveMap.followedKey);
+  if (followedTarget?.position) {
+    return centerPosition(
+      followedTarget.position,
+      viewport.camera.zoom,
+      getFreeArea(inputs),
+      inputs,
+    );
+  }
 
   const center = findMapCenter(snapshot);
   if (center && liveMap.isFollowingCenter) {
-    const ringArea = expandRect(getFreeArea(inputs), -RING_MARGIN);
+    const ringArea = computeRingArea(inputs);
     const zoom = liveMap.userZoom ?? computeCircleFitZoom(center, inputs.cautionRangeNm, ringArea);
-    return followPosition(center, zoom, inputs);
+    return centerPosition(center, zoom, ringArea, inputs);
   }
 
   // Turning a map that the user has panned would interrupt the next gesture.

@@ -1,64 +1,14 @@
-import { Fragment, useMemo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import type { Coordinate } from '../../../core/geo/coordinate';
-import { computeDestination } from '../../../core/geo/geodesy';
-import { computePointsPerNm } from '../../../core/geo/projection';
-import type { LabelContent } from '../../../map/label-content';
-import { useMapComponents, useMapState } from '../../../map/map-context';
-import { useIsLayerVisible } from '../../../map/layer-visibility';
-import { MapLabel } from '../../../map/map-label';
-import { RING_STYLES, RingShape } from '../../../map/ring-shape';
+import { useMapComponents } from '../../../map/map-context';
+import { BearingScale } from '../../../map/radar/bearing-scale';
+import { RingShape } from '../../../map/ring-shape';
 import { MARKER_Z_INDEX } from '../../../map/z-index';
-import { useSettings, useTraffic, useUnits } from '../../../providers/use-runtime-state';
+import { useSettings } from '../../../providers/use-runtime-state';
 import { CenteredSvg, useTheme } from '../../../ui';
-import { listRings, type Ring } from './rings';
-import { TRAFFIC_LAYERS } from './layer-definitions';
+import { useRings } from './use-rings';
 
-/** Rings move in steps of about 5 m, because iOS redraws an overlay on every change. */
-const CENTER_STEPS_PER_DEGREE = 20_000;
 const SITE_MARKER_SIZE = 26;
-
-function useRingCenterAxis(axis: keyof Coordinate): number | null {
-  return useTraffic(
-    ({ alertCenter }) =>
-      alertCenter &&
-      Math.round(alertCenter[axis] * CENTER_STEPS_PER_DEGREE) / CENTER_STEPS_PER_DEGREE,
-  );
-}
-
-interface PositionedRing extends Omit<Ring, 'label'> {
-  center: Coordinate;
-  label: (LabelContent & { coordinate: Coordinate }) | null;
-}
-
-/** Returns the visible rings, each with its label toward the top of the screen. */
-export function useRings(): PositionedRing[] {
-  const lat = useRingCenterAxis('lat');
-  const lon = useRingCenterAxis('lon');
-  const center = useMemo(() => (lat === null || lon === null ? null : { lat, lon }), [lat, lon]);
-  const zoom = useMapState((state) => state.viewport.camera.zoom);
-  const headingDeg = useMapState((state) => state.viewport.camera.headingDeg);
-  const alertSettings = useSettings((settings) => settings.alerts);
-  const units = useUnits();
-  const hasRangeRings = useIsLayerVisible(TRAFFIC_LAYERS.rangeRings);
-
-  return useMemo(() => {
-    if (center === null) return [];
-    return listRings(alertSettings, computePointsPerNm(center.lat, zoom), units)
-      .filter(({ kind }) => hasRangeRings || kind !== 'range')
-      .map(({ kind, radiusNm, label }) => {
-        const coordinate = computeDestination(center, radiusNm, headingDeg);
-        const content = { name: null, value: label, trend: null, color: RING_STYLES[kind].color };
-        return {
-          kind,
-          radiusNm,
-          center,
-          label: label === null ? null : { ...content, coordinate },
-        };
-      });
-  }, [center, zoom, headingDeg, alertSettings, units, hasRangeRings]);
-}
 
 function FixedSiteMarker() {
   const { Marker } = useMapComponents();
@@ -84,13 +34,16 @@ function FixedSiteMarker() {
 }
 
 export function RingLayer() {
+  const ringSet = useRings();
+  if (ringSet === null) return null;
+  const { center, pointsPerNm, rings, scopeRim } = ringSet;
   return (
     <>
-      {useRings().map(({ label, center, ...ring }) => (
-        <Fragment key={`${ring.kind}-${ring.radiusNm}`}>
-          <RingShape {...ring} {...center} />
-          {label && <MapLabel {...label} zIndex={MARKER_Z_INDEX.ringLabel} />}
-        </Fragment>
+      {scopeRim && (
+        <BearingScale center={center} radiusNm={scopeRim.radiusNm} pointsPerNm={pointsPerNm} />
+      )}
+      {rings.map(({ kind, radiusNm }) => (
+        <RingShape key={`${kind}-${radiusNm}`} kind={kind} radiusNm={radiusNm} {...center} />
       ))}
       <FixedSiteMarker />
     </>

@@ -8,6 +8,7 @@ import {
   type Point,
 } from '../../../core/geo/screen-geometry';
 import type { Target } from '../../../core/traffic/target';
+import type { TrafficSnapshot } from '../../../core/traffic/traffic-snapshot';
 
 const MAX_MARKER_COUNT = 150;
 /** Above this many markers, only the highest priorities and the warnings keep their full size. */
@@ -23,6 +24,13 @@ export interface TargetMarker {
   /** Zero for ordinary traffic. */
   priority: number;
   isReduced: boolean;
+}
+
+/** A target with a range but no bearing, which can be anywhere on a circle around the receiver. */
+export interface BearinglessMarker {
+  target: Target;
+  center: Coordinate;
+  radiusNm: number;
 }
 
 function computePriority(target: Target, pinnedKeys: readonly (string | null)[]): number {
@@ -63,4 +71,25 @@ export function selectMarkers(
     })),
     hiddenCount: hiddenMarkers.filter(({ point }) => containsPoint(viewRect, point)).length,
   };
+}
+
+export function selectBearinglessMarkers(
+  targets: readonly Target[],
+  center: Coordinate,
+): BearinglessMarker[] {
+  return targets.flatMap((target) =>
+    target.position === null && target.separation !== null
+      ? { target, center, radiusNm: target.separation.distanceNm }
+      : [],
+  );
+}
+
+/** Returns the positions of the ownship and the fixed site, which no label or pointer covers. */
+export function selectReferencePositions({ ownship, alertCenter }: TrafficSnapshot): Coordinate[] {
+  return [ownship?.position ?? null, alertCenter].filter((position) => position !== null);
+}
+
+/** Native markers flicker when their order changes, so they are mounted in the order of their keys. */
+export function sortByTargetKey<Item extends { target: Target }>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => (first.target.key < second.target.key ? -1 : 1));
 }

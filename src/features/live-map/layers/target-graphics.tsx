@@ -1,22 +1,18 @@
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
-import { useShallow } from 'zustand/react/shallow';
 
 import { describeTarget } from '../../../core/descriptions/target-status';
 import type { Coordinate } from '../../../core/geo/coordinate';
 import { computeDestination } from '../../../core/geo/geodesy';
 import type { Target } from '../../../core/traffic/target';
 import { useMapComponents } from '../../../map/map-context';
-import { MapLabel } from '../../../map/map-label';
 import { OperatorLink } from '../../../map/operator-link';
 import { getTargetAppearance, getTargetColor } from '../../../map/target-appearance';
 import { TargetSymbol } from '../../../map/target-symbol';
 import { LINE_Z_INDEX, MARKER_Z_INDEX } from '../../../map/z-index';
-import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
-import type { MarkerProps } from '../../../services/map';
+import { useUnits } from '../../../providers/use-runtime-state';
 import { applyOpacity, CenteredSvg, useTheme } from '../../../ui';
 import { openTarget } from '../../traffic/open-target';
-import { getTargetLabel } from './target-labels';
 
 const VECTOR_DURATION_S = 60;
 const APPROACH_MARKER_SIZE = 14;
@@ -34,14 +30,11 @@ interface TargetGraphicsProps extends PositionedTargetProps {
   hasVector: boolean;
   hasTrail: boolean;
   hasOperator: boolean;
-  /** Both are undefined when the target has no label. */
-  labelOffsetX: number | undefined;
-  labelOffsetY: number | undefined;
 }
 
-/** Everything that the map draws for one target. Its props change only when that target does. */
+/** The symbol and the lines of one target. Its props change only when that target does. */
 export const TargetGraphics = memo(function TargetGraphics(props: TargetGraphicsProps) {
-  const { target, position, isSelected, labelOffsetX, labelOffsetY } = props;
+  const { target, position, isSelected } = props;
   const units = useUnits();
   const handlePress = () => openTarget(target.key);
   return (
@@ -66,27 +59,9 @@ export const TargetGraphics = memo(function TargetGraphics(props: TargetGraphics
         accessibilityLabel={`${describeTarget(target, units)}, on map`}
         onPress={handlePress}
       />
-      {labelOffsetX !== undefined && (
-        <TargetLabel
-          target={target}
-          coordinate={position}
-          offsetX={labelOffsetX}
-          offsetY={labelOffsetY}
-        />
-      )}
     </>
   );
 });
-
-interface TargetLabelProps extends Pick<MarkerProps, 'coordinate' | 'offsetX' | 'offsetY'> {
-  target: Target;
-}
-
-export function TargetLabel({ target, ...markerProps }: TargetLabelProps) {
-  const units = useUnits();
-  const content = useTraffic(useShallow(({ nowMs }) => getTargetLabel(target, nowMs, units)));
-  return <MapLabel {...content} {...markerProps} onPress={() => openTarget(target.key)} />;
-}
 
 function VelocityVector({ target, position }: PositionedTargetProps) {
   const { Polyline } = useMapComponents();

@@ -3,13 +3,13 @@ import { G, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
 import { describeTarget, getThreat } from '../../../core/descriptions/target-status';
-import { createViewRect } from '../../../core/geo/screen-geometry';
 import { useMapState } from '../../../map/map-context';
 import { getTargetColor } from '../../../map/target-appearance';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import { CenteredSvg, Touchable, useTheme, type ColorName } from '../../../ui';
 import { openTarget } from '../../traffic/open-target';
-import { useLiveMapState } from '../live-map-context';
+import { selectReferencePositions } from '../layers/select-markers';
+import { useVisibleArea } from '../live-map-context';
 import { layOutEdgePointers, type EdgePointerLayout } from './edge-pointer-layout';
 
 const POINTER_SIZE = 48;
@@ -51,12 +51,12 @@ export function EdgePointers() {
   const threats = useTraffic(
     useShallow(({ targets }) => targets.filter((target) => getThreat(target) !== null)),
   );
-  const viewport = useMapState((state) => state.liveViewport);
-  const freeArea = useLiveMapState((state) => state.freeArea) ?? createViewRect(viewport);
-  const controlsArea = useLiveMapState((state) => state.controlsArea);
-  return layOutEdgePointers(threats, viewport, freeArea, controlsArea).map((pointer) => (
-    <EdgePointer key={pointer.target.key} {...pointer} />
-  ));
+  const pointers = layOutEdgePointers(threats, {
+    viewport: useMapState((state) => state.liveViewport),
+    visibleArea: useVisibleArea(),
+    referencePositions: useTraffic(useShallow(selectReferencePositions)),
+  });
+  return pointers.map((pointer) => <EdgePointer key={pointer.target.key} {...pointer} />);
 }
 
 const styles = StyleSheet.create({

@@ -6,20 +6,40 @@ import { StyleSheet, View } from 'react-native';
 import { getTargetName } from '../../../core/descriptions/target-identity';
 import { MapChip } from '../../../map/map-chip';
 import { useSettings, useTraffic } from '../../../providers/use-runtime-state';
+import { useLayoutClass } from '../../../ui';
 import { AirspaceNotice } from '../../airspace/status/airspace-notice';
-import { useSourceProblems } from '../../traffic/use-source-status';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
-import { openAlertSettings } from './map-notices';
+import { ALERT_SETTINGS_ACTION, type LiveMapNotice } from './use-map-notices';
 
-/** With `isSpaceLimited`, the chips give way to the banner of three failed sources. */
-export function MapChips({ isSpaceLimited }: { isSpaceLimited: boolean }) {
-  if (useSourceProblems().length > 2 && isSpaceLimited) return null;
+export function MapChips({ notices }: { notices: readonly LiveMapNotice[] }) {
+  const isTablet = useLayoutClass() === 'tablet';
   return (
-    <View style={styles.chips}>
+    <View style={[styles.chips, isTablet && styles.centered]}>
+      {notices.map((notice) => (
+        <NoticeChip key={notice.title} {...notice} />
+      ))}
       <DisabledKindChip />
       <FollowChip />
       <AirspaceNotice />
     </View>
+  );
+}
+
+function NoticeChip({
+  icon,
+  color,
+  title,
+  chipLabel = title,
+  action,
+}: Omit<LiveMapNotice, 'message'>) {
+  return (
+    <MapChip
+      icon={icon}
+      color={color}
+      label={chipLabel}
+      accessibilityLabel={action && `${chipLabel}. ${action.label}`}
+      onPress={action?.onPress}
+    />
   );
 }
 
@@ -28,16 +48,8 @@ function DisabledKindChip() {
   const { aircraftEnabled, dronesEnabled } = useSettings((settings) => settings.alerts);
   if (aircraftEnabled === dronesEnabled) return null;
 
-  const label = aircraftEnabled ? 'Drone alerts off' : 'Aircraft alerts off';
-  return (
-    <MapChip
-      icon={BellOff}
-      color="caution"
-      label={label}
-      accessibilityLabel={`${label}. Change`}
-      onPress={openAlertSettings}
-    />
-  );
+  const title = aircraftEnabled ? 'Drone alerts off' : 'Aircraft alerts off';
+  return <NoticeChip icon={BellOff} color="caution" title={title} action={ALERT_SETTINGS_ACTION} />;
 }
 
 function FollowChip() {
@@ -62,12 +74,13 @@ function FollowChip() {
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than the chip, and supplies the gap above it.
+  // A chip's touch target is taller than the chip, and supplies the gaps above and below it.
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 6,
-    marginTop: -8,
+    minHeight: 8,
     pointerEvents: 'box-none',
   },
+  centered: { justifyContent: 'center' },
 });

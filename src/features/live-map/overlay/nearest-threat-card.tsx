@@ -5,27 +5,32 @@ import { StyleSheet } from 'react-native';
 
 import { hasBannerTarget } from '../../../core/alerts/banner-target';
 import { formatTargetCounts } from '../../../core/descriptions/target-identity';
-import type { Target } from '../../../core/traffic/target';
 import { useTraffic } from '../../../providers/use-runtime-state';
 import { DividedRows, FloatingCard, Icon, Text, Touchable } from '../../../ui';
 import { TargetRow } from '../../traffic/target-row';
 import { useHasTrafficSource } from '../../traffic/use-source-status';
 import { useLiveMapState } from '../live-map-context';
+import { OVERLAY_MARGIN } from './free-area';
+import { useMapNotices } from './use-map-notices';
 
-/** Returns undefined while the alert banner already shows the highest threat. */
-function findNearestThreat(targets: readonly Target[]): Target | undefined {
-  if (hasBannerTarget(targets)) return undefined;
-  return targets.find(({ exemption, separation }) => exemption === null && separation !== null);
-}
-
-/** With `isSpaceLimited`, the target's row gives way to any notice. */
+/**
+ * The highest threat, unless the alert banner shows it, and the button for the list. With
+ * `isSpaceLimited`, notices replace the row, and notices below the alert banner replace the card.
+ */
 export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean }) {
-  const hasRow = !useLiveMapState((state) => state.hasNotices) || !isSpaceLimited;
-  const target = useTraffic(({ targets }) => findNearestThreat(targets));
+  const hasBanner = useTraffic(({ targets }) => hasBannerTarget(targets));
+  const hasNotices = useMapNotices().length > 0;
+  const hasNoticeCards = useLiveMapState((state) => state.hasNoticeCards);
+  const target = useTraffic(({ targets }) =>
+    targets.find(({ exemption, separation }) => exemption === null && separation !== null),
+  );
   const emptySummary = useHasTrafficSource() ? 'No traffic detected' : "Traffic can't be detected";
   const summary = useTraffic(({ targets }) =>
     targets.length === 0 ? emptySummary : formatTargetCounts(targets),
   );
+  if (isSpaceLimited && hasBanner && hasNotices) return null;
+
+  const hasRow = !hasBanner && !(isSpaceLimited && hasNoticeCards);
   return (
     <FloatingCard style={styles.card}>
       <DividedRows>
@@ -47,7 +52,7 @@ export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 12, borderRadius: 20 },
+  card: { margin: OVERLAY_MARGIN, marginTop: 0, paddingHorizontal: 12, borderRadius: 20 },
   listButton: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 2 },
   summary: { flex: 1 },
 });
