@@ -156,6 +156,26 @@ it('checks a picked point when location access is denied', async () => {
   expect(screen.getByRole('button', { name: 'Place: Map point' })).toBeVisible();
 });
 
+it('checks typed coordinates when location access is denied', async () => {
+  const permissions = { location: 'denied' };
+  await renderApp({ services: createServices(), initialUrl: '/preflight', permissions });
+
+  await enterText('Coordinates', '37.3, -122.3');
+  await pressButton('Use these coordinates');
+
+  expect(await findHeading('Restricted')).toBeVisible();
+});
+
+it('keeps partly typed coordinates when the first GPS fix arrives', async () => {
+  const app = await renderApp({ services: createServices(), initialUrl: '/preflight' });
+  await enterText('Coordinates', '37.3, -12');
+
+  await app.sendOwnship();
+  await findHeading('No restrictions found');
+
+  expect(screen.getByDisplayValue('37.3, -12')).toBeVisible();
+});
+
 it('keeps the planned height while a point is picked', async () => {
   await renderPreflight('No restrictions found');
   await pressButton('Height: 200 ft');
@@ -178,14 +198,29 @@ it('works offline from stored data, and states its age', async () => {
   expect(screen.getByText('Checked 2 h ago')).toBeVisible();
 });
 
-it('gives no verdict until the weather has arrived', async () => {
-  const services = createServices();
+it.each([
+  ['No restrictions found', BASE],
+  ['Authorization needed', buildOverheadAirspace()],
+])('gives the verdict "%s" only after the weather has arrived', async (verdictTitle, volume) => {
+  const services = createServices({ airspace: [volume] });
   services.weatherSource.setDelay(3000);
   const app = await renderPreflight('Checking this flight', services);
 
   await app.advanceTime(3000);
 
-  expect(await findHeading('No restrictions found')).toBeVisible();
+  expect(await findHeading(verdictTitle)).toBeVisible();
+});
+
+it('requests unavailable weather alerts on "Check again"', async () => {
+  const services = createServices();
+  services.weatherSource.setSnapshot(WEATHER_VARIANTS.weatherAlertsUnavailable);
+  await renderPreflight('Not enough data', services);
+  await pressButton(/Weather alerts unavailable/);
+  services.weatherSource.setSnapshot(WEATHER_VARIANTS.calmWeather);
+
+  await pressButton('Check again');
+
+  expect(await findHeading('No weather alerts')).toBeVisible();
 });
 
 it('shares the result as text', async () => {

@@ -8,7 +8,10 @@ interface Preflight extends PreflightCheck {
   /** Null means the user's position. */
   point: Coordinate | null;
   options: FlightOptions;
+  /** Typed and not yet submitted. It outlives its field, which a first GPS fix unmounts. */
+  coordinateText: string;
   setPoint: (point: Coordinate | null) => void;
+  setCoordinateText: (text: string) => void;
   updateOptions: (changes: Partial<FlightOptions>) => void;
 }
 
@@ -18,11 +21,14 @@ const PreflightContext = createContext<Preflight | null>(null);
 export function PreflightProvider({ children }: { children: ReactNode }) {
   const [point, setPoint] = useState<Coordinate | null>(null);
   const [options, setOptions] = useState(DEFAULT_FLIGHT_OPTIONS);
+  const [coordinateText, setCoordinateText] = useState('');
   const preflight: Preflight = {
     ...usePreflightCheck(point, options),
     point,
     options,
+    coordinateText,
     setPoint,
+    setCoordinateText,
     updateOptions: (changes) => setOptions((current) => ({ ...current, ...changes })),
   };
   return <PreflightContext value={preflight}>{children}</PreflightContext>;

@@ -16,13 +16,15 @@ import {
   ScreenScrollView,
   TitleHeader,
   useHasTwoColumns,
+  useLayoutClass,
 } from '../../ui';
+import { useManualRefresh } from '../weather/use-manual-refresh';
 import { CheckScope } from './check-scope';
 import { FindingList } from './finding-list';
 import { MissingPosition } from './missing-position';
 import { PlanBar } from './plan/plan-bar';
 import { usePreflight } from './preflight-context';
-import { UpdateNotice, useDataRefresh } from './update-notice';
+import { UpdateNotice } from './update-notice';
 import { PendingVerdictCard, VerdictCard } from './verdict-card';
 
 /** The picker and the airspace sheet pass the point as route parameters. */
@@ -38,13 +40,14 @@ function useRoutePoint(): void {
 
 export function PreflightScreen() {
   useRoutePoint();
-  const { site } = usePreflight();
+  const { site, refreshData } = usePreflight();
+  const refresh = useManualRefresh(refreshData);
   return (
     <Screen
       maxContentWidth={MAX_TWO_COLUMN_WIDTH}
       header={<TitleHeader title="Preflight" trailing={<ShareButton />} />}
     >
-      <ScreenScrollView refresh={useDataRefresh()}>
+      <ScreenScrollView refresh={refresh}>
         {site === null ? <MissingPosition /> : <PreflightReport />}
       </ScreenScrollView>
     </Screen>
@@ -82,6 +85,8 @@ function CurrentVerdict() {
 function PreflightReport() {
   const { result, isPending } = usePreflight();
   const hasTwoColumns = useHasTwoColumns();
+  // In landscape an open editor fills its column, and would push the verdict out of view.
+  const isPlanBesideVerdict = useLayoutClass() === 'landscape' && hasTwoColumns;
   // Data that is on its way is not reported as missing.
   const findings = result?.findings.filter(({ status }) => !isPending || status !== 'unknown');
   const scope = result && !isPending && <CheckScope result={result} />;
@@ -89,7 +94,7 @@ function PreflightReport() {
     <ScreenColumns
       first={
         <>
-          <PlanBar />
+          {!isPlanBesideVerdict && <PlanBar />}
           <CurrentVerdict />
           <UpdateNotice />
           {hasTwoColumns && scope}
@@ -97,6 +102,7 @@ function PreflightReport() {
       }
       second={
         <>
+          {isPlanBesideVerdict && <PlanBar />}
           <FindingList findings={findings ?? []} />
           {!hasTwoColumns && scope}
         </>

@@ -1,22 +1,16 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTransition } from 'react';
 
 import { NoticeRow } from '../../map/map-notice';
 import { ListCard } from '../../ui';
 import { FAILURE_MESSAGES } from '../airspace/status/data-issues';
 import { useUpdateFailure } from '../airspace/status/use-data-issues';
+import { useManualRefresh } from '../weather/use-manual-refresh';
 import { usePreflight } from './preflight-context';
-
-export function useDataRefresh() {
-  const { refreshData } = usePreflight();
-  const [isRefreshing, startRefresh] = useTransition();
-  return { isRefreshing, onRefresh: () => startRefresh(refreshData) };
-}
 
 /** Says why the check uses stored data. Renders nothing while updates work. */
 export function UpdateNotice() {
   const failure = useUpdateFailure();
-  const { isRefreshing, onRefresh } = useDataRefresh();
+  const { isRefreshing, onRefresh } = useManualRefresh(usePreflight().refreshData);
   if (failure === null) return null;
   const canRetry = failure !== 'offline' && failure !== 'notConfigured';
   const retryAction = { label: isRefreshing ? 'Trying…' : 'Retry', onPress: onRefresh };

@@ -9,6 +9,7 @@ import { REFRESH_INTERVAL_MS } from '../../runtime/weather/fetch-weather';
 interface Reply {
   position: Coordinate;
   requestedAtEpochMs: number;
+  retryCount: number;
   snapshot: WeatherSnapshot | null;
 }
 
@@ -21,13 +22,14 @@ export function usePointWeather(position: Coordinate | null, nowEpochMs: number)
   const isVisible = useIsScreenVisible();
   const isOnline = useLiveStore(device.state, (state) => state.isInternetReachable);
   const [retryCount, setRetryCount] = useState(0);
-  const [lastReply, setReply] = useState<Reply | null>(null);
+  const [lastReply, setLastReply] = useState<Reply | null>(null);
 
   useEffect(() => {
     if (position === null || !isVisible) return;
     let isLatestRequest = true;
-    void weather.getWeatherAt(position).then(({ snapshot }) => {
-      if (isLatestRequest) setReply({ position, requestedAtEpochMs: nowEpochMs, snapshot });
+    void weather.getWeatherAt(position).then((snapshot) => {
+      if (!isLatestRequest) return;
+      setLastReply({ position, requestedAtEpochMs: nowEpochMs, retryCount, snapshot });
     });
     return () => {
       isLatestRequest = false;
@@ -37,7 +39,9 @@ export function usePointWeather(position: Coordinate | null, nowEpochMs: number)
   const reply = lastReply?.position === position ? lastReply : null;
   return {
     snapshot: reply?.snapshot ?? null,
-    isLoading: reply === null || nowEpochMs - reply.requestedAtEpochMs > REFRESH_INTERVAL_MS,
+    isLoading:
+      reply?.retryCount !== retryCount ||
+      nowEpochMs - reply.requestedAtEpochMs > REFRESH_INTERVAL_MS,
     retryRequest: () => setRetryCount((count) => count + 1),
   };
 }

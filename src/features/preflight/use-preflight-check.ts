@@ -97,13 +97,12 @@ export function usePreflightCheck(
   }, [options, siteReport, tfrDocument, weather, windLimitKt, units, nowEpochMs]);
 
   const isDownloading = useIsDownloading(result);
-  const status = result?.verdict.status;
+  const hasWeatherGap = result?.findings.some(({ topic }) => topic === 'weather') ?? false;
+  const isAwaitingData = isDownloading || (pointWeather.isLoading && hasWeatherGap);
   return {
     site,
     result,
-    isPending:
-      (isDownloading && status !== 'restricted') ||
-      (pointWeather.isLoading && status === 'unknown'),
+    isPending: isAwaitingData && result?.verdict.status !== 'restricted',
     refreshData() {
       pointWeather.retryRequest();
       return airspace.refreshData();

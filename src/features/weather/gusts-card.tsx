@@ -2,14 +2,14 @@ import type { HourlyForecast, WeatherSnapshot } from '@drone-airspace/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { formatSpeed, toSpeedQuantity } from '../../core/units/format-quantity';
 import { listForecastHours } from '../../core/weather/current-weather';
 import { exceedsWindLimit, getPeakGustKt, summarizeGusts } from '../../core/weather/wind-limit';
 import { useRuntime } from '../../providers/app-context';
 import { useSettings, useUnits } from '../../providers/use-runtime-state';
-import { Button, Card, Divider, Text, useTheme, useTint } from '../../ui';
+import { Button, Card, Divider, Text, useTextScale, useTheme, useTint } from '../../ui';
 import { WindLimitEditor } from './wind-limit-editor';
 
 const CARD_PADDING = 16;
@@ -89,7 +89,7 @@ interface GustCellProps {
 /** A gust over the limit has an outline as well as its color. */
 function GustCell({ hour, isCurrentHour, limitKt }: GustCellProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const units = useUnits();
   const gustKt = getPeakGustKt(hour);
   const isOverLimit = exceedsWindLimit(gustKt, limitKt, units);
@@ -105,7 +105,7 @@ function GustCell({ hour, isCurrentHour, limitKt }: GustCellProps) {
       accessible
       role="img"
       aria-label={`${timeLabel}, gusts ${speedLabel}${isOverLimit ? ', over your limit' : ''}`}
-      style={[styles.cell, { minWidth: MIN_CELL_WIDTH * fontScale }]}
+      style={[styles.cell, { minWidth: MIN_CELL_WIDTH * textScale }]}
     >
       <View style={[styles.chip, { backgroundColor, borderColor }]}>
         <Text weight="semibold" color={color} align="center" isNumeric>

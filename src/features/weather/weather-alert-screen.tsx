@@ -2,26 +2,16 @@ import type { WeatherAlert } from '@drone-airspace/contract';
 import { useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { splitAlertText, type AlertParagraph } from '../../core/weather/alert-text';
 import { listUnexpiredAlerts } from '../../core/weather/current-weather';
 import { formatAlertPeriod } from '../../core/weather/format-weather';
 import { useRuntime } from '../../providers/app-context';
 import { useEpochMs } from '../../providers/use-epoch-ms';
-import {
-  BackHeader,
-  Badge,
-  Card,
-  EmptyState,
-  IconTile,
-  navigateBack,
-  Screen,
-  ScreenScrollView,
-  Text,
-} from '../../ui';
+import { BackHeader, EmptyState, IconTile, navigateBack, Screen, ScreenScrollView } from '../../ui';
 import { SEVERITY_BADGES } from './alert-severity';
+import { AlertText } from './alert-text';
+import { SummaryCard } from './summary-card';
 
 export function WeatherAlertScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -49,63 +39,15 @@ export function WeatherAlertScreen() {
 }
 
 function AlertDetails({ alert, nowEpochMs }: { alert: WeatherAlert; nowEpochMs: number }) {
-  const badge = SEVERITY_BADGES[alert.severity];
   return (
     <>
-      <Card>
-        <View style={styles.symbols}>
-          <IconTile icon={TriangleAlert} color={badge.color} size={44} />
-          <Badge {...badge} />
-        </View>
-        <View style={styles.paragraph}>
-          <Text role="heading" variant="heading">
-            {alert.title}
-          </Text>
-          <Text color="textSecondary">{formatAlertPeriod(alert, nowEpochMs)}</Text>
-        </View>
-      </Card>
+      <SummaryCard
+        icon={TriangleAlert}
+        badge={SEVERITY_BADGES[alert.severity]}
+        title={alert.title}
+        subtitle={formatAlertPeriod(alert, nowEpochMs)}
+      />
       <AlertText alert={alert} />
     </>
   );
 }
-
-export function AlertText({ alert }: { alert: WeatherAlert }) {
-  return (
-    <>
-      <ParagraphCard paragraphs={splitAlertText(alert.description ?? '')} />
-      <ParagraphCard paragraphs={[{ label: 'What to do', text: alert.instruction ?? '' }]} />
-      <ParagraphCard
-        paragraphs={[
-          { label: 'Area', text: alert.area ?? '' },
-          { label: 'Issued by', text: alert.sender ?? '' },
-        ]}
-      />
-    </>
-  );
-}
-
-/** Omits empty paragraphs, and renders nothing when all are empty. */
-function ParagraphCard({ paragraphs }: { paragraphs: AlertParagraph[] }) {
-  const visibleParagraphs = paragraphs.filter(({ text }) => text !== '');
-  if (visibleParagraphs.length === 0) return null;
-  return (
-    <Card style={styles.paragraphCard}>
-      {visibleParagraphs.map(({ label, text }, index) => (
-        <View key={index} style={styles.paragraph}>
-          {label !== null && (
-            <Text variant="overline" color="textSecondary">
-              {label}
-            </Text>
-          )}
-          <Text selectable>{text}</Text>
-        </View>
-      ))}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  symbols: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  paragraphCard: { gap: 16 },
-  paragraph: { gap: 4 },
-});

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -19,33 +18,27 @@ import {
   Text,
   TitleHeader,
 } from '../../ui';
+import { useManualRefresh } from './use-manual-refresh';
 import { useWeatherNotice } from './use-weather-notice';
 import { WeatherReport } from './weather-report';
 import { WeatherSkeleton } from './weather-skeleton';
 
-/** Tracks only the refreshes that the user starts, so that a scheduled one shows no spinner. */
-function useManualRefresh() {
+function useWeatherRefresh() {
   const { weather } = useRuntime();
   const { dialogs } = useServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshWeather(): Promise<void> {
-    setIsRefreshing(true);
+  return useManualRefresh(async () => {
     await weather.refreshWeather();
-    setIsRefreshing(false);
     if (weather.state.getState().failure !== null) {
       dialogs.showToast('Could not update the weather', 'error');
     }
-  }
-
-  return { isRefreshing, onRefresh: () => void refreshWeather() };
+  });
 }
 
 export function WeatherScreen() {
   const weather = useStore(useRuntime().weather.state);
   const fixedSite = useSettings((settings) => settings.alerts.fixedSite);
   const nowEpochMs = useEpochMs();
-  const refresh = useManualRefresh();
+  const refresh = useWeatherRefresh();
   const { position, snapshot, hasStorageFailed } = weather;
   const isNear = snapshot !== null && position !== null && isWeatherNear(snapshot, position);
   const isCurrent = isNear && !isWeatherStale(snapshot, nowEpochMs);

@@ -1,5 +1,5 @@
 import type { WeatherConditions } from '@drone-airspace/contract';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { METERS_PER_FOOT } from '../../core/units/conversions';
 import { formatBearing, getCompassPoint } from '../../core/units/format-direction';
@@ -7,7 +7,7 @@ import { toSpeedQuantity } from '../../core/units/format-quantity';
 import { getLengthUnit, type Units } from '../../core/units/units';
 import { exceedsWindLimit, getPeakGustKt } from '../../core/weather/wind-limit';
 import { useSettings, useUnits } from '../../providers/use-runtime-state';
-import { Card, Metric, MetricRow, useColumnWidth } from '../../ui';
+import { Card, Metric, MetricRow, useColumnWidth, useTextScale } from '../../ui';
 import { COMPASS_SIZE, WindCompass } from './wind-compass';
 
 /** The card's width from which two columns of metrics fit beside the compass. */
@@ -31,8 +31,8 @@ interface WindCardProps {
 export function WindCard({ conditions, isCurrent }: WindCardProps) {
   const { windKt, windDirDeg, wind80mKt, wind120mKt } = conditions;
   const units = useUnits();
-  const { fontScale } = useWindowDimensions();
-  const isWide = useColumnWidth() >= MIN_WIDE_CARD_WIDTH * fontScale;
+  const textScale = useTextScale();
+  const isWide = useColumnWidth() >= MIN_WIDE_CARD_WIDTH * textScale;
   const currentColor = useIsOverWindLimit(windKt) ? 'warning' : 'accent';
   const isCalm = windKt !== null && Math.round(windKt) === 0;
   const directionDeg = isCalm ? null : windDirDeg;

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../../core/geo/coordinate';
 import { ApiError } from '../../services/http/api-client';
 import type { WeatherSource } from '../../services/weather-source';
-import type { WeatherResult } from './weather-monitor';
+import type { WeatherState } from './weather-monitor';
 
 export const REFRESH_INTERVAL_MS = 5 * 60_000;
 
@@ -9,7 +9,7 @@ export const REFRESH_INTERVAL_MS = 5 * 60_000;
 export async function fetchWeather(
   weatherSource: WeatherSource,
   { lat, lon }: Coordinate,
-): Promise<WeatherResult> {
+): Promise<Pick<WeatherState, 'snapshot' | 'failure'>> {
   try {
     return { snapshot: await weatherSource.getSnapshot(lat, lon), failure: null };
   } catch (error) {

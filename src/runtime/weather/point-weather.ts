@@ -8,6 +8,10 @@ import type { ReadonlyStore } from '../store';
 import { fetchWeather, REFRESH_INTERVAL_MS } from './fetch-weather';
 import type { WeatherMonitor } from './weather-monitor';
 
+function hasFailedPart({ conditionsSource, alertsStatus, metarStatus }: WeatherSnapshot): boolean {
+  return conditionsSource !== 'forecast' || [alertsStatus, metarStatus].includes('unavailable');
+}
+
 /** Stores the snapshot of the last point, so that a flight planned online can be checked offline. */
 export function createPointWeatherGetter(
   {
@@ -29,21 +33,20 @@ export function createPointWeatherGetter(
     const freshSnapshot = nearbySnapshots.find(
       (snapshot) =>
         getWeatherPath(snapshot) === getWeatherPath(position) &&
+        !hasFailedPart(snapshot) &&
         clock.getEpochMs() - Date.parse(snapshot.fetchedAt) < REFRESH_INTERVAL_MS,
     );
-    if (freshSnapshot !== undefined) return { snapshot: freshSnapshot, failure: null };
+    if (freshSnapshot !== undefined) return freshSnapshot;
 
     const [cachedSnapshot = null] = nearbySnapshots;
     // On a receiver's Wi-Fi a request would fail only at its timeout.
-    if (!deviceState.getState().isInternetReachable) {
-      return { snapshot: cachedSnapshot, failure: 'unreachable' };
-    }
-    const { snapshot, failure } = await fetchWeather(weatherSource, position);
-    if (snapshot === null) return { snapshot: cachedSnapshot, failure };
+    if (!deviceState.getState().isInternetReachable) return cachedSnapshot;
+    const { snapshot } = await fetchWeather(weatherSource, position);
+    if (snapshot === null) return cachedSnapshot;
 
     pointSnapshotPromise = Promise.resolve(snapshot);
     // After a failed write the snapshot lasts until a restart, and is then reported as missing.
     await writeWeatherSnapshot(keyValueStore, 'point', snapshot).catch(() => undefined);
-    return { snapshot, failure: null };
+    return snapshot;
   };
 }

@@ -4,14 +4,11 @@ import type { Coordinate } from '../../core/geo/coordinate';
 import type { ApiFailure } from '../../services/http/api-client';
 import type { ReadonlyStore } from '../store';
 
-export interface WeatherResult {
+export interface WeatherState {
   /** After a failure it is the cached one, of any age: see `isWeatherStale`. */
   snapshot: WeatherSnapshot | null;
   /** The result of the latest request. */
   failure: ApiFailure | null;
-}
-
-export interface WeatherState extends WeatherResult {
   /**
    * The rounded position of the fixed site or the user; null while it is unknown. A cached
    * `snapshot` can be for another position: see `isWeatherNear`.
@@ -28,9 +25,9 @@ export interface WeatherMonitor {
   /** Refreshes now, or joins the refresh in progress. Never rejects. */
   refreshWeather: () => Promise<void>;
   /**
-   * Gets the weather at any position, without changing `state`. A cached snapshot under 5 minutes
-   * old needs no request. After a failure the result has the cached one within 5 NM. Never rejects.
+   * Gets the weather at any position, without changing `state`. A complete snapshot under 5
+   * minutes old needs no request. After a failure it returns the cached one within 5 NM, or null.
    */
-  getWeatherAt: (position: Coordinate) => Promise<WeatherResult>;
+  getWeatherAt: (position: Coordinate) => Promise<WeatherSnapshot | null>;
   stop: () => void;
 }

@@ -1,14 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { StyleSheet, View } from 'react-native';
 
 import { STATUS_LABELS, type Finding } from '../../../core/preflight/finding';
 import {
   BackHeader,
-  Badge,
   Button,
-  Card,
   EmptyState,
   IconTile,
   InlineMessage,
@@ -21,9 +18,11 @@ import {
 import { DetailList } from '../../airspace/details/detail-list';
 import { LoadingIndicator } from '../../airspace/details/sheet-states';
 import { useUpdateFailure } from '../../airspace/status/use-data-issues';
+import { SummaryCard } from '../../weather/summary-card';
+import { useManualRefresh } from '../../weather/use-manual-refresh';
 import { getFindingColor, TOPIC_ICONS } from '../finding-style';
 import { usePreflight } from '../preflight-context';
-import { UpdateNotice, useDataRefresh } from '../update-notice';
+import { UpdateNotice } from '../update-notice';
 import { SourceDetails } from './source-details';
 
 export function FindingScreen() {
@@ -68,41 +67,31 @@ function RouteFinding() {
 }
 
 function FindingCard({ finding }: { finding: Finding }) {
-  const color = getFindingColor(finding);
   return (
-    <Card>
-      <View style={styles.symbols}>
-        <IconTile icon={TOPIC_ICONS[finding.topic]} color={color} size={44} />
-        <Badge label={STATUS_LABELS[finding.status]} color={color} />
-      </View>
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading">
-          {finding.title}
-        </Text>
-        <Text color="textSecondary">{finding.subtitle}</Text>
-      </View>
+    <SummaryCard
+      icon={TOPIC_ICONS[finding.topic]}
+      badge={{ label: STATUS_LABELS[finding.status], color: getFindingColor(finding) }}
+      title={finding.title}
+      subtitle={finding.subtitle}
+    >
       <Text>{finding.explanation}</Text>
       {finding.note !== undefined && <InlineMessage message={finding.note} />}
-    </Card>
+    </SummaryCard>
   );
 }
 
 function RefreshControls() {
   const failure = useUpdateFailure();
-  const { isRefreshing, onRefresh } = useDataRefresh();
+  const { isPending, refreshData } = usePreflight();
+  const { isRefreshing, onRefresh } = useManualRefresh(refreshData);
   if (failure !== null) return <UpdateNotice />;
   return (
     <Button
       variant="tonal"
       icon={RefreshCw}
       label="Check again"
-      isBusy={isRefreshing}
+      isBusy={isRefreshing || isPending}
       onPress={onRefresh}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  symbols: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  titles: { gap: 4 },
-});

@@ -6,10 +6,10 @@ import { Card, SectionHeader } from '../../../ui';
 import { AirportDetails } from '../../airspace/details/airport-details';
 import { ObstructionDetails } from '../../airspace/details/obstruction-details';
 import { VolumeDetails } from '../../airspace/details/volume-details';
+import { AlertText } from '../../weather/alert-text';
 import { GustsCard } from '../../weather/gusts-card';
 import { MetarCard } from '../../weather/metar-card';
 import { PrecipCard } from '../../weather/precip-card';
-import { AlertText } from '../../weather/weather-alert-screen';
 import { WeatherAttribution } from '../../weather/weather-attribution';
 import { NoticeList } from './notice-list';
 

@@ -1,25 +1,32 @@
+import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { Coordinate } from '../../../core/geo/coordinate';
 import { parseCoordinate } from '../../../core/units/parse-coordinate';
 import { IconButton, LabeledField, TextField } from '../../../ui';
+import { usePreflight } from '../preflight-context';
 
 const LABEL = 'Coordinates';
 const FORMAT_MESSAGE =
   'Enter latitude, then longitude, such as 37.4611, -122.115 or 37 27 40 N 122 06 54 W.';
 const MAX_TEXT_LENGTH = 80;
 
-export function CoordinateField({ onSubmit }: { onSubmit: (position: Coordinate) => void }) {
-  const [text, setText] = useState('');
+/** Makes the typed position the point of the check, then calls `onDone`. */
+export function CoordinateField({ onDone }: { onDone?: () => void }) {
+  const { coordinateText: text, setCoordinateText } = usePreflight();
   const [rejectedText, setRejectedText] = useState<string | null>(null);
   const isInvalid = text === rejectedText;
 
   function submitText(): void {
     const position = parseCoordinate(text);
-    if (position === null) setRejectedText(text);
-    else onSubmit(position);
+    if (position === null) {
+      setRejectedText(text);
+      return;
+    }
+    setCoordinateText('');
+    router.setParams({ ...position });
+    onDone?.();
   }
 
   const submitButton = (
@@ -44,7 +51,7 @@ export function CoordinateField({ onSubmit }: { onSubmit: (position: Coordinate)
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
         maxLength={MAX_TEXT_LENGTH}
         returnKeyType="go"
-        onChangeText={setText}
+        onChangeText={setCoordinateText}
         onSubmitEditing={submitText}
       />
     </LabeledField>

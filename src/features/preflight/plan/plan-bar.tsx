@@ -48,10 +48,12 @@ function PlanChip({ name, icon, value, isExpanded, onPress }: PlanChipProps) {
 
 /** A chip opens its editor in place, so that the verdict stays in view while it changes. */
 export function PlanBar() {
-  const { point, options } = usePreflight();
+  const { point, options, coordinateText } = usePreflight();
   const { fontScale } = useWindowDimensions();
   const nowEpochMs = useEpochMs(millisecondsInMinute);
-  const [editorName, setEditorName] = useState<'Place' | 'Time' | 'Height' | null>(null);
+  const [editorName, setEditorName] = useState<'Place' | 'Time' | 'Height' | null>(
+    coordinateText === '' ? null : 'Place',
+  );
   const chips = [
     { name: 'Place', icon: MapPin, value: point === null ? 'My location' : 'Map point' },
     {

@@ -3,7 +3,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet } from 'react-native';
 
-import type { Coordinate } from '../../../core/geo/coordinate';
 import {
   formatStartTime,
   getSlotIndex,
@@ -36,11 +35,6 @@ export function SiteEditor({ onDone }: { onDone: () => void }) {
     else router.setParams({ lat: undefined, lon: undefined });
   }
 
-  function selectCoordinate(position: Coordinate): void {
-    onDone();
-    router.setParams({ ...position });
-  }
-
   return (
     <ListCard>
       <OptionList
@@ -62,7 +56,7 @@ export function SiteEditor({ onDone }: { onDone: () => void }) {
         selectedValue={point !== null}
         onChange={selectSiteType}
       />
-      <CoordinateField onSubmit={selectCoordinate} />
+      <CoordinateField onDone={onDone} />
     </ListCard>
   );
 }
