@@ -5,9 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconTile } from './icon';
 import { Text } from './text';
-import type { ColorName } from './tokens';
+import { MAX_COMPACT_TEXT_SCALE, MAX_TEXT_SCALE, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 import { useIsLargeText } from './use-layout';
+
+/** Matches a word, such as a drone ID, that is wider than a phone at `MAX_TEXT_SCALE`. */
+const LONG_WORD_PATTERN = /\S{15}/;
 
 export interface ListRowProps {
   title: string;
@@ -69,10 +72,16 @@ export function ListRow({
 
 /** A read-only label and its value. */
 export function DetailRow({ label, value }: { label: string; value: string }) {
+  const maxValueScale = LONG_WORD_PATTERN.test(value) ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
   return (
     <View style={styles.detailRow}>
       <Text color="textSecondary">{label}</Text>
-      <Text selectable weight="medium" style={styles.detailValue}>
+      <Text
+        selectable
+        weight="medium"
+        maxFontSizeMultiplier={maxValueScale}
+        style={styles.detailValue}
+      >
         {value}
       </Text>
     </View>
