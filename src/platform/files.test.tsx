@@ -81,6 +81,17 @@ describe('createFiles', () => {
     await expect(download).rejects.toMatchObject({ name: 'DownloadError', httpStatus });
   });
 
+  it('rejects an aborted download whose native task never settles', async () => {
+    mockDownload(() => new Promise(() => undefined));
+    const controller = new AbortController();
+    const { signal } = controller;
+    const download = files.downloadFile('http://127.0.0.1/a.zip', 'a.zip', { signal });
+
+    controller.abort();
+
+    await expect(download).rejects.toMatchObject({ name: 'DownloadError', httpStatus: null });
+  });
+
   it('passes decoded paths to the ZIP library', async () => {
     await files.unzipArchive('south bay.zip', 'south bay');
 

@@ -51,6 +51,16 @@ async function runWrite(operation: () => unknown): Promise<void> {
   }
 }
 
+function rejectOnAbort(promise: Promise<unknown>, signal?: AbortSignal): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(new Error('signal was aborted'));
+    signal?.addEventListener('abort', handleAbort);
+    void promise
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', handleAbort));
+  });
+}
+
 /** Both platforms report an error status only in the message, as "HTTP 404". */
 function parseHttpStatus(error: unknown): number | null {
   const match = /HTTP (\d{3})/.exec(String(error));
@@ -72,7 +82,8 @@ export function createFiles(): Files {
             onProgress?.(bytesWritten, totalBytes < 0 ? null : totalBytes),
         });
         try {
-          await task.downloadAsync();
+          // Android never settles a task that is canceled between two reads of the response.
+          await rejectOnAbort(task.downloadAsync(), signal);
         } catch (cause) {
           throw new DownloadError(parseHttpStatus(cause), `Download of ${url} failed`, { cause });
         }
