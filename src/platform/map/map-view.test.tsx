@@ -44,8 +44,8 @@ function getNativeProps(testID) {
   return screen.getByTestId(testID).props;
 }
 
-function emitNativeEvent(testID, handlerName, event) {
-  return act(async () => getNativeProps(testID)[handlerName](event));
+function emitNativeEvent(testID, handlerName, ...args) {
+  return act(async () => getNativeProps(testID)[handlerName](...args));
 }
 
 async function completeNativeMount() {
@@ -107,7 +107,7 @@ describe('camera', () => {
     const listener = jest.fn();
     await renderMap({ [propName]: listener });
 
-    await emitNativeEvent('map', handlerName);
+    await emitNativeEvent('map', handlerName, {}, { isGesture: true });
 
     expect(listener.mock.lastCall[0]).toMatchObject({
       zoom: expect.closeTo(13.934),
@@ -305,6 +305,22 @@ describeOnPlatform('android', () => {
 
     expect(getNativeProps('marker').title).toBe(expectedTitle);
   });
+
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])(
+    'after a move with isGesture %s, sends a recreated map %i camera commands',
+    async (isGesture, commandCount) => {
+      await renderMap();
+      await emitNativeEvent('map', 'onRegionChangeComplete', {}, { isGesture });
+      mockCommands.setCamera.mockClear();
+
+      await emitNativeEvent('map', 'onMapReady');
+
+      expect(mockCommands.setCamera).toHaveBeenCalledTimes(commandCount);
+    },
+  );
 
   it('restyles the map when the theme changes', async () => {
     const map = await renderMap();

@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type RefObject } from 'react';
 import { Platform } from 'react-native';
 import type NativeMapView from 'react-native-maps';
+import type { Details, Region } from 'react-native-maps';
 
 import type { Size } from '../../core/geo/screen-geometry';
 import type { MapViewProps } from '../../services/map';
@@ -21,12 +22,13 @@ export function useNativeCamera(
 ) {
   const calibrationRef = useRef(estimateCalibration(size));
   const isReadingCameraRef = useRef(false);
+  const hasGestureSinceRequestRef = useRef(false);
   const [cameraAtMount] = useState(initialCamera);
   const initialNativeCamera = useMemo(
     () => convertToNativeCamera(cameraAtMount, estimateCalibration(size)),
     [cameraAtMount, size],
   );
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
   const [request, setRequest] = useState({ camera: initialCamera, durationMs: 0 });
   const [headingDeg, setHeadingDeg] = useState(initialCamera.headingDeg);
 
@@ -34,6 +36,7 @@ export function useNativeCamera(
     ref,
     () => ({
       moveCamera(camera, durationMs) {
+        hasGestureSinceRequestRef.current = false;
         setRequest({ camera, durationMs });
         // Apple Maps reports no camera during an animation.
         setHeadingDeg(camera.headingDeg);
@@ -48,12 +51,12 @@ export function useNativeCamera(
 
   // The native map ignores commands until it is ready, so the latest request waits in state.
   useEffect(() => {
-    if (!isReady) return;
+    if (readyCount === 0) return;
     const nativeCamera = convertToNativeCamera(request.camera, calibrationRef.current);
     // `animateCamera` replaces a duration of 0 with 500 ms.
     if (request.durationMs === 0) mapRef.current?.setCamera(nativeCamera);
     else mapRef.current?.animateCamera(nativeCamera, { duration: request.durationMs });
-  }, [isReady, mapRef, request]);
+  }, [readyCount, mapRef, request]);
 
   // Queries reject once the native view is detached, when their result is no longer needed.
   async function calibrateCamera(): Promise<void> {
@@ -69,11 +72,17 @@ export function useNativeCamera(
     listener?.(convertFromNativeCamera(nativeCamera, calibrationRef.current));
   }
 
+  // Android creates the map again whenever its screen returns, and can lose a command meanwhile.
+  async function handleMapReady(): Promise<void> {
+    await calibrateCamera();
+    if (!hasGestureSinceRequestRef.current) setReadyCount((count) => count + 1);
+  }
+
   return {
     initialNativeCamera,
     headingDeg,
     isRotated: headingDeg !== 0 || request.camera.headingDeg !== 0,
-    handleMapReady: () => void calibrateCamera().then(() => setIsReady(true)),
+    handleMapReady: () => void handleMapReady(),
     handleRegionChange: () => {
       // The event fires on every frame, and its region does not give the zoom of a rotated map.
       if (isReadingCameraRef.current) return;
@@ -82,6 +91,9 @@ export function useNativeCamera(
         isReadingCameraRef.current = false;
       });
     },
-    handleRegionChangeComplete: () => void calibrateCamera().then(() => reportCamera(onCameraIdle)),
+    handleRegionChangeComplete: (_region: Region, { isGesture }: Details) => {
+      if (isGesture) hasGestureSinceRequestRef.current = true;
+      void calibrateCamera().then(() => reportCamera(onCameraIdle));
+    },
   };
 }
