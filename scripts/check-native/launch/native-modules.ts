@@ -15,11 +15,11 @@ function createModule(constants: object, methods: object = {}): object {
   return createAsyncStub({ ...constants, getConstants: () => constants, ...methods });
 }
 
-function resolveTo(value: unknown) {
+function createAsyncGetter(value: unknown) {
   return () => Promise.resolve(value);
 }
 
-function neverResolve(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 
@@ -32,7 +32,7 @@ export function createNativeModules(onSocketBind: () => void): object {
     AppState: createModule({ initialAppState: 'active' }),
     DeviceInfo: createModule({ Dimensions: { window: WINDOW, screen: WINDOW } }),
     ExpoLinking: createAsyncStub({ getLinkingURL: () => null }),
-    ExpoLocation: createAsyncStub({ getForegroundPermissionsAsync: resolveTo(GRANTED) }),
+    ExpoLocation: createAsyncStub({ getForegroundPermissionsAsync: createAsyncGetter(GRANTED) }),
     ExponentConstants: {
       executionEnvironment: 'bare',
       manifest: JSON.stringify({ scheme: 'droneairspace' }),
@@ -40,7 +40,7 @@ export function createNativeModules(onSocketBind: () => void): object {
     ExpoGo: null,
     ExpoUpdates: null,
     EXDevLauncher: null,
-    IntentAndroid: createAsyncStub({ getInitialURL: resolveTo(null) }),
+    IntentAndroid: createAsyncStub({ getInitialURL: createAsyncGetter(null) }),
     PlatformConstants: createModule({
       Version: 36,
       osVersion: '26.0',
@@ -63,10 +63,10 @@ export function createNativeModules(onSocketBind: () => void): object {
     NativeUnimoduleProxy: null,
     NativeReactNativeFeatureFlagsCxx: createSyncStub(),
     NotificationsServerRegistrationModule: createAsyncStub({
-      getRegistrationInfoAsync: resolveTo(null),
+      getRegistrationInfoAsync: createAsyncGetter(null),
     }),
     SourceCode: createModule({ scriptURL: 'file:///index.bundle' }),
     UdpSockets: createAsyncStub({ bind: onSocketBind }),
-    WMDatabaseBridge: createAsyncStub({ initialize: neverResolve }),
+    WMDatabaseBridge: createAsyncStub({ initialize: createPendingPromise }),
   });
 }
