@@ -45,6 +45,20 @@ describe('the permission prompt on the Map', () => {
     expect(runtime.settings.state.getState().dismissedPermissionPrompts).toEqual(['notifications']);
   });
 
+  it('returns when a granted permission is undetermined at a later start', async () => {
+    const { runtime, services } = await renderApp({
+      permissions: { notifications: 'undetermined' },
+    });
+    await pressButton('Allow Notifications');
+    screen.unmount();
+    runtime.stop();
+
+    services.permissions.setStatus('notifications', 'undetermined');
+    await renderApp({ services, settings: null });
+
+    expect(screen.getByText(NOTIFICATIONS_REASON)).toBeOnTheScreen();
+  });
+
   it('hides during a warning', async () => {
     const app = await renderApp({ permissions: { notifications: 'undetermined' } });
 

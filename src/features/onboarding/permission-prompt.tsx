@@ -52,13 +52,18 @@ export function PermissionPrompt() {
       dismissedPermissionPrompts: [...dismissedPermissionPrompts, name],
     }));
 
+  const requestPermission = async () => {
+    // A grant is not stored: a backup restores the settings to a new phone, but no permission.
+    if ((await device.requestPermission(name)) !== 'granted') await dismissPrompt();
+  };
+
   const actions = (
     <View style={styles.actions}>
       <Button
         label="Allow"
         accessibilityLabel={`Allow ${title}`}
         variant="link"
-        onPress={() => void device.requestPermission(name).then(dismissPrompt)}
+        onPress={() => void requestPermission()}
       />
       <IconButton
         icon={X}

@@ -64,7 +64,7 @@ function PrivacyCard() {
       <ListRow
         icon={Smartphone}
         title="Stored on this device"
-        subtitle="Settings, history, sightings and downloads are never sent to our server."
+        subtitle="Settings, history and sightings stay on this device and in its backup. They are never sent to our server."
       />
     </ListCard>
   );
