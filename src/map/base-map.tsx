@@ -78,17 +78,19 @@ export function BaseMap({
         onLayout={(event) => store.handleResize(event.nativeEvent.layout)}
       >
         {isFallback && <NativeMapProbe {...viewProps} onLoad={handleNativeLoad} />}
-        <components.MapView
-          ref={mapViewRef}
-          onLoad={isRadar ? undefined : handleNativeLoad}
-          onCameraMove={store.handleCameraMove}
-          onCameraIdle={store.handleCameraIdle}
-          {...mapViewProps}
-          {...viewProps}
-        >
-          {mapType === 'none' && !isRadar && <OfflineBaseLayers />}
-          <ThemeContext value={layerTheme}>{children}</ThemeContext>
-        </components.MapView>
+        <ThemeContext value={layerTheme}>
+          <components.MapView
+            ref={mapViewRef}
+            onLoad={isRadar ? undefined : handleNativeLoad}
+            onCameraMove={store.handleCameraMove}
+            onCameraIdle={store.handleCameraIdle}
+            {...mapViewProps}
+            {...viewProps}
+          >
+            {mapType === 'none' && !isRadar && <OfflineBaseLayers />}
+            {children}
+          </components.MapView>
+        </ThemeContext>
         {isRadar && (
           <RadarFooter bottomInset={mapViewProps.attributionInset} isFallback={isFallback} />
         )}

@@ -14,7 +14,7 @@ import {
   type ColorName,
 } from '../ui';
 
-const MAX_COMPACT_TEXT_SCALE = 1.3;
+const MAX_NOTICE_TEXT_SCALE = 1.3;
 
 export interface Notice {
   icon: LucideIcon;
@@ -45,20 +45,16 @@ function CompactNoticeRow({ icon, color, title, message, action }: Notice) {
     <View style={styles.compactRow}>
       <Icon icon={icon} color={color} />
       <View style={styles.texts}>
-        <Text weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
           {title}
         </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
-        >
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
           {message}
         </Text>
       </View>
       {action && (
         <Touchable aria-label={action.accessibilityLabel} onPress={action.onPress}>
-          <Text weight="semibold" color="accent" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+          <Text weight="semibold" color="accent" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
             {action.label}
           </Text>
         </Touchable>

@@ -68,8 +68,8 @@ function createSceneLayout(scene: LabelScene): LabelLayout {
     ],
     softObstacles: [
       ...markers.map(createMarkerRect),
-      ...markers.flatMap(({ target: { operator } }) =>
-        operator ? createSymbolRect(operator.position, SYMBOL_RADIUS.operator) : [],
+      ...markers.flatMap(({ target: { operator }, isReduced }) =>
+        operator && !isReduced ? createSymbolRect(operator.position, SYMBOL_RADIUS.operator) : [],
       ),
     ],
   });

@@ -1,17 +1,28 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import List from 'lucide-react-native/icons/list';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { hasBannerTarget } from '../../../core/alerts/banner-target';
 import { formatTargetCounts } from '../../../core/descriptions/target-identity';
 import { useTraffic } from '../../../providers/use-runtime-state';
-import { DividedRows, FloatingCard, Icon, Text, Touchable } from '../../../ui';
+import {
+  DividedRows,
+  FloatingCard,
+  Icon,
+  MAX_COMPACT_TEXT_SCALE,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../../ui';
 import { TargetRow } from '../../traffic/target-row';
 import { useHasTrafficSource } from '../../traffic/use-source-status';
 import { useLiveMapState } from '../live-map-context';
 import { OVERLAY_MARGIN } from './free-area';
 import { useMapNotices } from './use-map-notices';
+
+/** At large text sizes, the row would leave too little of the map in a shorter window. */
+const MIN_LARGE_ROW_WINDOW_HEIGHT = 700;
 
 /**
  * The highest threat, unless the alert banner shows it, and the button for the list. With
@@ -21,6 +32,8 @@ export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean 
   const hasBanner = useTraffic(({ targets }) => hasBannerTarget(targets));
   const hasNotices = useMapNotices().length > 0;
   const hasNoticeCards = useLiveMapState((state) => state.hasNoticeCards);
+  const { height } = useWindowDimensions();
+  const isRowTooTall = useIsLargeText() && height < MIN_LARGE_ROW_WINDOW_HEIGHT;
   const target = useTraffic(({ targets }) =>
     targets.find(({ exemption, separation }) => exemption === null && separation !== null),
   );
@@ -30,7 +43,7 @@ export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean 
   );
   if (isSpaceLimited && hasBanner && hasNotices) return null;
 
-  const hasRow = !hasBanner && !(isSpaceLimited && hasNoticeCards);
+  const hasRow = !hasBanner && !isRowTooTall && !(isSpaceLimited && hasNoticeCards);
   return (
     <FloatingCard style={styles.card}>
       <DividedRows>
@@ -41,7 +54,11 @@ export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean 
           style={styles.listButton}
         >
           <Icon icon={List} color="textSecondary" size={18} />
-          <Text weight="medium" maxFontSizeMultiplier={1.4} style={styles.summary}>
+          <Text
+            weight="medium"
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+            style={styles.summary}
+          >
             {summary}
           </Text>
           <Icon icon={ChevronRight} color="textSecondary" size={18} />
