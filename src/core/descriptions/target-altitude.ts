@@ -16,8 +16,9 @@ const RELATIVE_ALTITUDE_STEPS = { aircraft: { ft: 100, m: 10 }, drone: { ft: 10,
 export type VerticalTrend = 'climbing' | 'descending';
 
 export function getVerticalTrend({ verticalRateFpm, isStale }: Target): VerticalTrend | null {
-  if (isStale || verticalRateFpm === null || Math.abs(verticalRateFpm) < MIN_TREND_RATE_FPM)
+  if (isStale || verticalRateFpm === null || Math.abs(verticalRateFpm) < MIN_TREND_RATE_FPM) {
     return null;
+  }
   return verticalRateFpm > 0 ? 'climbing' : 'descending';
 }
 

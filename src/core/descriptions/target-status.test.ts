@@ -1,4 +1,4 @@
-import { buildTarget } from '../../../test/builders/traffic';
+import { buildSeparation, buildTarget } from '../../../test/builders/traffic';
 import {
   describeAlertLevel,
   describeClosestApproach,
@@ -25,6 +25,7 @@ it.each([
   ['Light aircraft', { speedKt: null }],
   ['Light aircraft · on ground', { isOnGround: true }],
   ['Light aircraft · closest in 36 s', { alertLevel: 'warning', closestApproach: { timeS: 36 } }],
+  ['Light aircraft · near your drone', { ownDroneSeparation: buildSeparation() }],
   ['Warning in 20 s', { timeToWarningS: 20 }],
   ['Muted for 8 min', { mutedUntilMs: 480_000 }],
   ['Last seen 18 s ago', { isStale: true }],
@@ -58,6 +59,12 @@ it('describes a target for a screen reader', () => {
   expect(describeTarget(target, UNITS)).toBe(
     'N825V, caution, Minimum fuel, 4.0 NM, north, 1,500 ft above, descending',
   );
+});
+
+it('tells a screen reader when the own drone is the cause of an alert', () => {
+  const target = buildTarget({ alertLevel: 'warning', ownDroneSeparation: buildSeparation() });
+
+  expect(describeTarget(target, UNITS)).toMatch(/^N825V, warning, near your drone, /);
 });
 
 it('rounds a countdown up to the second', () => {

@@ -78,6 +78,7 @@ export function describeTargetStatus(target: Target, nowMs: number, units: Units
   if (target.isStale) return `Last seen ${formatAge(nowMs - target.lastSeenAtMs)}`;
   if (timeToWarning !== null) return timeToWarning;
   if (mutedUntilMs !== null) return `Muted for ${Math.ceil((mutedUntilMs - nowMs) / 60_000)} min`;
+  if (target.ownDroneSeparation !== null) return `${category} · near your drone`;
   if (target.isOnGround) return `${category} · on ground`;
   if (target.alertLevel === 'warning' && closestApproach !== null) {
     return `${category} · closest in ${formatSeconds(closestApproach.timeS)}`;
@@ -103,6 +104,7 @@ export function describeTarget(target: Target, units: Units): string {
     [
       getTargetTitle(target),
       getThreat(target),
+      target.ownDroneSeparation && 'near your drone',
       emergency && EMERGENCY_LABELS[emergency],
       separation && formatDistance(separation.distanceNm, units),
       bearingDeg === null ? null : getCompassPoint(bearingDeg).name,

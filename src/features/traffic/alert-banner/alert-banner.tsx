@@ -17,8 +17,8 @@ interface AlertBannerProps extends Pick<ViewProps, 'style'> {
 export function AlertBanner({ isCompact, onPressTarget, style }: AlertBannerProps) {
   const { colors } = useTheme();
   const { targets, nowMs, ownship } = useTraffic((snapshot) => snapshot);
-  const fixedSiteName = useSettings((settings) => settings.alerts.fixedSite?.name ?? null);
-  const context = { nowMs, ownship, fixedSiteName, units: useUnits() };
+  const hasFixedSite = useSettings((settings) => settings.alerts.fixedSite !== null);
+  const context = { nowMs, ownship, hasFixedSite, units: useUnits() };
   const [target, ...otherTargets] = selectBannerTargets(targets);
   if (!target) return null;
 

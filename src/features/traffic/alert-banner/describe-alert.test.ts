@@ -4,7 +4,7 @@ import { describeAlert, describeOtherAlerts, selectBannerTargets } from './descr
 const CONTEXT = {
   nowMs: 18_000,
   ownship: buildOwnship(),
-  fixedSiteName: null,
+  hasFixedSite: false,
   units: { length: 'ft', speed: 'kt' },
 };
 const FLYING_OWNSHIP = buildOwnship({ isInFlight: true, trackDeg: 345 });
@@ -45,11 +45,11 @@ it('gives a clock position in flight', () => {
 });
 
 it('gives a compass direction from a fixed site, also in flight', () => {
-  const context = { ...CONTEXT, ownship: FLYING_OWNSHIP, fixedSiteName: 'KPAO' };
+  const context = { ...CONTEXT, ownship: FLYING_OWNSHIP, hasFixedSite: true };
 
   expect(describeAlert(buildWarning(), context)).toMatchObject({
     position: '0.8 NM northeast',
-    detail: 'From KPAO, 300 ft above, descending',
+    detail: 'From the site, 300 ft above, descending',
   });
 });
 

@@ -24,7 +24,7 @@ import type { Units } from '../../../core/units/units';
 interface AlertContext {
   nowMs: number;
   ownship: Ownship | null;
-  fixedSiteName: string | null;
+  hasFixedSite: boolean;
   units: Units;
 }
 
@@ -73,21 +73,21 @@ function formatPosition(
   return `${distance}, ${getClockHour(bearingDeg, trackDeg)} o'clock`;
 }
 
-function describePosition(target: Target, { ownship, fixedSiteName, units }: AlertContext): string {
+function describePosition(target: Target, { ownship, hasFixedSite, units }: AlertContext): string {
   if (target.ownDroneSeparation !== null) return 'near your drone';
   if (target.separation === null) return 'position unknown';
-  const trackDeg = ownship?.isInFlight && fixedSiteName === null ? ownship.trackDeg : null;
+  const trackDeg = ownship?.isInFlight && !hasFixedSite ? ownship.trackDeg : null;
   return formatPosition(target.separation, trackDeg, units);
 }
 
 function describeOrigin(
   { ownDroneSeparation }: Target,
-  { fixedSiteName, units }: AlertContext,
+  { hasFixedSite, units }: AlertContext,
 ): string | null {
   if (ownDroneSeparation !== null) {
     return `${formatDistance(ownDroneSeparation.distanceNm, units)} from it`;
   }
-  return fixedSiteName === null ? null : `from ${fixedSiteName}`;
+  return hasFixedSite ? 'from the site' : null;
 }
 
 /** Returns the reason that `target` cannot be predicted, or null when it can. */
