@@ -90,12 +90,22 @@ describe('the History list', () => {
   it('shows a drone that is recorded while it is open', async () => {
     const app = await renderApp({ initialUrl: '/traffic' });
     await selectOption('History');
-    expect(screen.getByText('Nothing recorded yet')).toBeOnTheScreen();
+    expect(screen.getByText('No flights yet')).toBeOnTheScreen();
 
     await app.sendDrone();
     await app.advanceTime(4000);
 
     expect(screen.getByRole('button', { name: /7C21.*Dronetag/ })).toBeOnTheScreen();
+  });
+
+  it('turns history on with one press', async () => {
+    const app = await renderApp({ initialUrl: '/traffic' });
+    await act(() => app.runtime.settings.updateSettings({ historyRetentionDays: 0 }));
+    await selectOption('History');
+
+    await pressButton('Turn on history');
+
+    expect(app.runtime.settings.state.getState().historyRetentionDays).toBe(30);
   });
 
   it('shows only the entries that match the search', async () => {

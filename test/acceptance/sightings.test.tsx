@@ -115,6 +115,17 @@ describe('the form', () => {
     expect(screen.getByRole('button', { name: new RegExp(NOTE) })).toBeOnTheScreen();
   });
 
+  it('accepts the time once a future date is corrected', async () => {
+    await renderApp({ initialUrl: '/sightings/edit' });
+    await enterText('Date', '1/9/2028');
+    await pressButton('Save');
+    expect(screen.getByText('This time is in the future.')).toBeOnTheScreen();
+
+    await enterText('Date', '1/8/2027');
+
+    expect(screen.queryByText('This time is in the future.')).toBeNull();
+  });
+
   it('starts with the observer of the previous sighting', async () => {
     await typeNote();
     await enterText('Observer', 'Airport operations');
@@ -190,7 +201,7 @@ it('logs a drone without Remote ID by position and description', async () => {
   const app = await renderApp({ initialUrl: '/traffic' });
   await app.sendOwnship();
   await selectOption('Sightings');
-  await pressButton('Log a drone without Remote ID');
+  await pressButton('Log a visual sighting');
   await enterText('Description', 'White quadcopter');
   await pressButton(/Choose on the map/);
   await pressButton('Use this position');

@@ -144,7 +144,7 @@ function buildSightings(): Sighting[] {
   };
   const longSighting = {
     id: 'long-text',
-    activity: 'W'.repeat(200),
+    agenciesNotified: 'W'.repeat(200),
     note: `=1+1 <b>Zürich</b> 100% "quoted"\n${'It hovered over the fuel farm, then left to the east. '.repeat(36)}`,
   };
   const visualSighting = {

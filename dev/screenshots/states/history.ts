@@ -1,6 +1,6 @@
 import type { PreviewPage } from '../../automation/preview-page';
 import { clickButton, expandSheet, scrollToHeading } from '../page-actions';
-import type { ScreenshotState } from '../screenshot-state';
+import { METRIC_UNITS, type ScreenshotState } from '../screenshot-state';
 
 type Step = (preview: PreviewPage) => Promise<unknown>;
 
@@ -90,7 +90,6 @@ const LIVE_FORM = [
 ];
 const WITH_TRAFFIC = { scenario: 'default', timeS: 18 } as const;
 const ON_MAP = { ...WITH_TRAFFIC, route: '/' };
-const IN_METRIC_UNITS = { settings: { units: { length: 'm', speed: 'kmh' } } } as const;
 
 export const states: ScreenshotState[] = [
   createState('history-list', HISTORY),
@@ -103,7 +102,7 @@ export const states: ScreenshotState[] = [
   createState('history-read-error', [failReads, selectOption('History')]),
   createState('history-write-error', [...HISTORY, failWrites, advanceSeconds(4)], WITH_TRAFFIC),
   createState('history-replay', REPLAY),
-  createState('history-replay-metric', REPLAY, IN_METRIC_UNITS),
+  createState('history-replay-metric', REPLAY, { settings: { units: METRIC_UNITS } }),
   createState('history-replay-scrubbed', [...REPLAY, dragScrubber]),
   createState('history-replay-details', [...REPLAY, expandSheet, scrollTo('Sightings')]),
   createState('history-replay-warning', [...REPLAY, advanceSeconds(37)], WITH_TRAFFIC),
@@ -131,5 +130,9 @@ export const states: ScreenshotState[] = [
   createState('sightings-form-invalid', [enterText('Time', '25:00'), pressButton('Save')], {
     route: '/sightings/edit',
   }),
-  createState('sightings-target-detail', [...LIVE_FORM, pressButton('Save')], WITH_TRAFFIC),
+  createState(
+    'sightings-target-detail',
+    [...LIVE_FORM, pressButton('Save'), expandSheet, scrollTo('Sightings')],
+    WITH_TRAFFIC,
+  ),
 ];

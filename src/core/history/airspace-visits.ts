@@ -65,6 +65,11 @@ export function hasRealData(coverage: CoverageStatus | null | undefined): boolea
   return hasFullCharts(coverage) || coverage === 'partial';
 }
 
+/** Returns the most restrictive real airspace that was entered. */
+export function findMainVisit(record: AirspaceRecord): AirspaceVisit | null {
+  return record.airspaceCoverage === 'sample' ? null : (record.airspaceVisits[0] ?? null);
+}
+
 function selectWorseCoverage(first: CoverageStatus, second: CoverageStatus): CoverageStatus {
   return COVERAGE_STATUSES.indexOf(first) > COVERAGE_STATUSES.indexOf(second) ? first : second;
 }

@@ -60,13 +60,18 @@ export function formatOtherDays(otherDayCount: number): string | null {
   return `on ${otherDayCount} other ${otherDayCount === 1 ? 'day' : 'days'}`;
 }
 
+/** Returns the manufacturer, or else the type. */
+export function getMakeLabel(identity: HistoryEntry['identity']): string {
+  return findManufacturer(identity.uasId) ?? getCategoryLabel(identity);
+}
+
 /** Returns the second line of an entry's row. */
 export function summarizeEntry(
   { identity, durationMs, closestApproach }: HistoryEntry,
   units: Units,
 ): string {
   return joinPhrases(
-    findManufacturer(identity.uasId) ?? getCategoryLabel(identity),
+    getMakeLabel(identity),
     formatDuration(durationMs),
     closestApproach && `closest ${formatDistance(closestApproach.separation.distanceNm, units)}`,
   );

@@ -19,14 +19,19 @@ it('fits a height below the takeoff point', () => {
 });
 
 it('marks 400 ft in the datum of a drone', () => {
-  expect(computeProfile({ takeoff: 300, msl: 900 }).limit).toEqual({
+  expect(computeProfile({ takeoff: 300, msl: 900 }).guide).toEqual({
     valueFt: 400,
     datum: 'takeoff',
+    isLimit: true,
   });
 });
 
-it('marks no limit on an altitude above sea level', () => {
-  expect(computeProfile({ msl: 900 }).limit).toBeNull();
+it('marks the greatest height instead of a limit above sea level', () => {
+  expect(computeProfile({ msl: 900 }).guide).toEqual({
+    valueFt: 900,
+    datum: 'msl',
+    isLimit: false,
+  });
 });
 
 it('is null without a height', () => {

@@ -6,9 +6,8 @@ import { listDrawnSegments, type RecordedTrack } from './track';
 const MIN_AXIS_SPAN_FT = 30;
 
 export interface HeightProfile {
-  maxHeight: DatumHeight;
-  /** Set when a drone reached at least half of it. Above takeoff, it is only a guide. */
-  limit: DatumHeight | null;
+  /** The labeled line: the 400 ft limit when a drone reached half of it, else the greatest height. */
+  guide: DatumHeight & { isLimit: boolean };
   /** SVG path data. */
   linePath: string;
   areaPath: string;
@@ -31,9 +30,10 @@ export function computeHeightProfile(
   const segments = listDrawnSegments(points.filter(({ heightsFt }) => heightsFt[datum] !== null));
   if (segments.length === 0) return null;
 
-  const hasLimit = isRelativeDatum(datum) && maxHeight.valueFt >= MAX_DRONE_HEIGHT_AGL_FT / 2;
+  const isLimit = isRelativeDatum(datum) && maxHeight.valueFt >= MAX_DRONE_HEIGHT_AGL_FT / 2;
+  const guide = { valueFt: isLimit ? MAX_DRONE_HEIGHT_AGL_FT : maxHeight.valueFt, datum, isLimit };
   const bottomFt = Math.min(0, ...segments.flat().map(({ heightsFt }) => heightsFt[datum] ?? 0));
-  const topFt = Math.max(maxHeight.valueFt, hasLimit ? MAX_DRONE_HEIGHT_AGL_FT : MIN_AXIS_SPAN_FT);
+  const topFt = Math.max(maxHeight.valueFt, guide.valueFt, MIN_AXIS_SPAN_FT);
   const projectTime = (elapsedMs: number) =>
     area.left + ((area.right - area.left) * elapsedMs) / Math.max(1, entry.durationMs);
   const projectHeight = (heightFt: number) =>
@@ -51,6 +51,5 @@ export function computeHeightProfile(
     linePath += `M${vertices.join('L')}h0`;
     areaPath += `M${startX.toFixed(1)} ${area.bottom}L${vertices.join('L')}V${area.bottom}Z`;
   }
-  const limit = hasLimit ? { valueFt: MAX_DRONE_HEIGHT_AGL_FT, datum } : null;
-  return { maxHeight, limit, linePath, areaPath, projectTime, projectHeight };
+  return { guide, linePath, areaPath, projectTime, projectHeight };
 }

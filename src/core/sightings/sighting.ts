@@ -1,3 +1,4 @@
+import { joinText } from '../descriptions/join-text';
 import { getTargetTitle } from '../descriptions/target-identity';
 import type { Coordinate } from '../geo/coordinate';
 import type { HistoryEntry } from '../history/history-entry';
@@ -108,5 +109,6 @@ export function getObservationTitle({ identity }: Pick<Observation, 'identity'>)
 
 /** Returns the text that best tells a sighting from the others. */
 export function summarizeSighting({ description, activity, note }: Sighting): string {
-  return [description, activity, note].filter((text) => text !== '').join(' · ') || 'No notes';
+  const texts = [description, activity, note].filter((text) => text !== '');
+  return joinText(texts).replace(/\s+/g, ' ') || 'No notes';
 }

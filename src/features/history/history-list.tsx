@@ -1,15 +1,19 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import History from 'lucide-react-native/icons/history';
-import { memo } from 'react';
+import { View } from 'react-native';
 
-import { summarizeEntry } from '../../core/history/describe-entry';
+import { formatRetention } from '../../core/history/retention';
+import { DEFAULT_SETTINGS } from '../../core/settings/settings';
 import { useRuntime } from '../../providers/app-context';
 import { useLiveStore } from '../../providers/screen-visibility';
-import { useSettings, useUnits } from '../../providers/use-runtime-state';
+import { useSettings } from '../../providers/use-runtime-state';
 import type { ListedEntry } from '../../storage/history/entry-repository';
-import { Card, EmptyState, IconTile, InlineMessage, Text } from '../../ui';
+import { EmptyState, IconTile, ListCard, ListRow, Text } from '../../ui';
 import { RecordList } from '../records/record-list';
-import { RecordRow } from '../records/record-row';
+import { ENTRY_COLUMN_TITLES, EntryRow, WideEntryRow } from './entry-row';
+
+const OPEN_MAP_ACTION = { label: 'Open the Map', onPress: () => router.navigate('/') };
 
 export function openHistorySettings(): void {
   router.navigate('/settings/history', { withAnchor: true });
@@ -19,38 +23,48 @@ function getStartedAtEpochMs(entry: ListedEntry): number {
   return entry.startedAtEpochMs;
 }
 
-const EntryRow = memo(function EntryRow({ item }: { item: ListedEntry }) {
+function NoHistory() {
+  const isBesideMap = usePathname() === '/';
   return (
-    <RecordRow
-      identity={item.identity}
-      alertLevel={item.maxAlertLevel}
-      epochMs={item.startedAtEpochMs}
-      summary={summarizeEntry(item, useUnits())}
-      hasSighting={item.hasSighting}
-      onPress={() => router.navigate({ pathname: '/history/[id]', params: { id: item.id } })}
-    />
-  );
-});
-
-function NoHistory({ isRecording }: { isRecording: boolean }) {
-  return isRecording ? (
     <EmptyState
       illustration={<IconTile icon={History} size={72} />}
-      title="Nothing recorded yet"
-      message="Every drone that is detected, and every aircraft that sets off an alert, is saved here for you to replay."
-      action={{ label: 'Open the Map', onPress: () => router.navigate('/') }}
-    />
-  ) : (
-    <EmptyState
-      illustration={<IconTile icon={History} color="stale" size={72} />}
-      title="History is off"
-      message="Turn it on to replay flights, and to have a track in your sighting reports."
-      action={{ label: 'Turn on history', onPress: openHistorySettings }}
+      title="No flights yet"
+      message="Every drone, and every aircraft that sets off an alert, is saved here to replay."
+      action={isBesideMap ? undefined : OPEN_MAP_ACTION}
     />
   );
 }
 
-export function HistoryList() {
+function HistoryOff() {
+  const { updateSettings } = useRuntime().settings;
+  const { historyRetentionDays } = DEFAULT_SETTINGS;
+  const enableHistory = () => void updateSettings({ historyRetentionDays });
+  return (
+    <EmptyState
+      illustration={<IconTile icon={History} color="stale" size={72} />}
+      title="History is off"
+      message={`Turn it on to keep flights for ${formatRetention(historyRetentionDays)}, to replay them and add them to reports.`}
+      action={{ label: 'Turn on history', onPress: enableHistory }}
+    />
+  );
+}
+
+function WriteFailureNotice() {
+  return (
+    <View role="alert">
+      <ListCard>
+        <ListRow
+          icon={CircleAlert}
+          iconColor="warning"
+          title="New history is not being saved"
+          subtitle="Free up some storage. Alerts still work."
+        />
+      </ListCard>
+    </View>
+  );
+}
+
+export function HistoryList({ isWide = false }: { isWide?: boolean }) {
   const { getEntryPage, writerState } = useRuntime().history;
   const { batchCount, hasFailed } = useLiveStore(writerState, (state) => state);
   const retentionDays = useSettings((settings) => settings.historyRetentionDays);
@@ -62,21 +76,13 @@ export function HistoryList() {
       getPage={getEntryPage}
       getEpochMs={getStartedAtEpochMs}
       revision={batchCount}
-      Row={EntryRow}
-      emptyState={<NoHistory isRecording={isRecording} />}
-      notice={
-        hasFailed && (
-          <Card>
-            <InlineMessage
-              kind="error"
-              message="New history is not being saved. Free up some storage and it resumes by itself. Alerts are not affected."
-            />
-          </Card>
-        )
-      }
+      Row={isWide ? WideEntryRow : EntryRow}
+      columnTitles={isWide ? ENTRY_COLUMN_TITLES : undefined}
+      emptyState={isRecording ? <NoHistory /> : <HistoryOff />}
+      notice={hasFailed && <WriteFailureNotice />}
       footer={
         <Text variant="caption" color="textSecondary" align="center">
-          {isRecording ? `Kept on this device for ${retentionDays} days` : 'History is off'}
+          {isRecording ? `Kept for ${formatRetention(retentionDays)}` : 'History is off'}
         </Text>
       }
     />

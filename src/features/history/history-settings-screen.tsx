@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_HISTORY_SIZE_BYTES } from '../../core/history/retention';
+import { formatRetention, MAX_HISTORY_SIZE_BYTES } from '../../core/history/retention';
 import { formatInteger } from '../../core/units/format-quantity';
 import { formatSize } from '../../core/units/format-size';
 import { useRuntime } from '../../providers/app-context';
@@ -15,10 +15,12 @@ import {
   InlineMessage,
   ListCard,
   ListRow,
+  MAX_TWO_COLUMN_WIDTH,
   Metric,
   MetricRow,
   OptionList,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
   SectionHeader,
   Text,
@@ -28,10 +30,7 @@ import { DeleteButton, useConfirmedDeletion } from '../records/delete-button';
 import { useRecordQuery } from '../records/use-record-query';
 
 const RETENTION_OPTIONS = [
-  { value: 7, label: '7 days' },
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
-  { value: 365, label: '1 year' },
+  ...[7, 30, 90, 365].map((value) => ({ value, label: formatRetention(value) })),
   { value: 0, label: 'Off', subtitle: 'Record nothing' },
 ];
 
@@ -44,7 +43,7 @@ export function HistorySettingsRow() {
       icon={History}
       iconColor="drone"
       title="History"
-      subtitle={retentionDays > 0 ? `Kept for ${retentionDays} days` : 'Off'}
+      subtitle={retentionDays > 0 ? `Kept for ${formatRetention(retentionDays)}` : 'Off'}
       onPress={() => router.navigate('/settings/history')}
     />
   );
@@ -57,19 +56,14 @@ function UsageCard({ usage }: { usage: HistoryUsage | null }) {
   return (
     <Card>
       <MetricRow>
-        <Metric
-          isWide
-          label="Storage"
-          value={usage && formatSize(usage.sizeBytes)}
-          unit={`of ${formatSize(MAX_HISTORY_SIZE_BYTES)}`}
-        />
         <Metric label="Flights" value={usage && formatInteger(usage.entryCount)} />
+        <Metric label="Size" value={usage && formatSize(usage.sizeBytes)} />
       </MetricRow>
       <View style={[styles.bar, { backgroundColor: colors.border }]}>
         {usedFraction > 0 && <View style={[styles.bar, barStyle]} />}
       </View>
       <Text variant="caption" color="textSecondary">
-        At the limit, the oldest flights are removed first.
+        {`Above ${formatSize(MAX_HISTORY_SIZE_BYTES)}, the oldest flights are removed.`}
       </Text>
     </Card>
   );
@@ -96,26 +90,36 @@ export function HistorySettingsScreen() {
     });
   }
 
-  return (
-    <Screen header={<BackHeader title="History" />}>
-      <ScreenScrollView>
-        <UsageCard usage={usage} />
-        <SectionHeader title="Keep flights for" />
-        <ListCard>
-          <OptionList
-            accessibilityLabel="Keep flights for"
-            options={RETENTION_OPTIONS}
-            selectedValue={retentionDays}
-            onChange={(days) => void changeRetention(days)}
-          />
-        </ListCard>
-        <InlineMessage message="A flight with a sighting is kept until you delete the sighting." />
-        <DeleteButton
-          label="Clear history"
-          message={`All recorded flights will be deleted. ${SIGHTINGS_NOTE}`}
-          isDisabled={usage?.entryCount === 0}
-          onDelete={history.clearEntries}
+  const retentionSection = (
+    <>
+      <SectionHeader title="Keep flights for" />
+      <ListCard>
+        <OptionList
+          accessibilityLabel="Keep flights for"
+          options={RETENTION_OPTIONS}
+          selectedValue={retentionDays}
+          onChange={(days) => void changeRetention(days)}
         />
+      </ListCard>
+    </>
+  );
+  const storageSection = (
+    <>
+      <SectionHeader title="Storage" />
+      <UsageCard usage={usage} />
+      <DeleteButton
+        label="Clear history"
+        message={`All recorded flights will be deleted. ${SIGHTINGS_NOTE}`}
+        isDisabled={usage?.entryCount === 0}
+        onDelete={history.clearEntries}
+      />
+      <InlineMessage message="A flight with a sighting is always kept." />
+    </>
+  );
+  return (
+    <Screen header={<BackHeader title="History" />} maxContentWidth={MAX_TWO_COLUMN_WIDTH}>
+      <ScreenScrollView>
+        <ScreenColumns first={retentionSection} second={storageSection} />
       </ScreenScrollView>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TargetField } from '../../core/descriptions/target-fields';
 import { useServices } from '../../providers/app-context';
-import { DetailRow, DividedRows, Icon, Touchable } from '../../ui';
+import { DetailRow, DividedRows, Icon, Touchable, useIsLargeText } from '../../ui';
 
 export function FieldRows({ fields }: { fields: readonly TargetField[] }) {
   return (
@@ -37,7 +37,7 @@ function CopyableRow({ label, value }: { label: string; value: string }) {
       <View style={styles.text}>
         <DetailRow label={label} value={value} />
       </View>
-      <Icon icon={Copy} color="textSecondary" size={15} />
+      <Icon icon={Copy} color="textSecondary" size={useIsLargeText() ? 22 : 15} />
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ import {
   ScreenScrollView,
   useTheme,
 } from '../../ui';
+import { useHasRowTiles } from './record-tile';
 import type { RecordQuery } from './use-record-query';
 
 const SKELETON_TITLE_WIDTHS = ['44%', '58%', '36%', '50%'] as const;
@@ -22,12 +23,13 @@ function SkeletonBlock({ width, height }: { width: DimensionValue; height: numbe
 }
 
 export function LoadingRows() {
+  const hasTiles = useHasRowTiles();
   return (
     <View accessible role="progressbar" aria-label="Loading">
       <ListCard>
         {SKELETON_TITLE_WIDTHS.map((width) => (
           <View key={width} style={styles.row}>
-            <SkeletonBlock width={44} height={44} />
+            {hasTiles && <SkeletonBlock width={44} height={44} />}
             <View style={styles.lines}>
               <SkeletonBlock width={width} height={16} />
               <SkeletonBlock width="80%" height={12} />

@@ -20,10 +20,11 @@ import {
   CardSegmentHeader,
   EmptyState,
   IconTile,
-  SCREEN_CONTENT_STYLE,
   SearchField,
+  useScreenContentStyle,
 } from '../../ui';
 import { LoadingRows, ReadFailure } from './query-states';
+import { ColumnTitles } from './record-columns';
 import { useEditCount } from './use-record-query';
 
 interface RecordListProps<Item> {
@@ -35,6 +36,8 @@ interface RecordListProps<Item> {
   /** Changes whenever the newest items do. */
   revision?: number;
   Row: ComponentType<{ item: Item }>;
+  /** The titles of the `cells` that `Row` has. */
+  columnTitles?: readonly string[];
   emptyState: ReactElement;
   notice?: ReactNode;
   /** Buttons that apply to the whole list, which a search hides. */
@@ -62,18 +65,22 @@ function groupByDay<Item>(items: Item[], getEpochMs: (item: Item) => number): Da
   return sections;
 }
 
-function DayHeader({ dayEpochMs }: { dayEpochMs: number }) {
-  return <CardSegmentHeader title={formatDay(dayEpochMs, useEpochMs())} />;
+function DayHeader(props: { dayEpochMs: number; columnTitles?: readonly string[] }) {
+  return (
+    <View style={styles.dayHeader}>
+      <CardSegmentHeader title={formatDay(props.dayEpochMs, useEpochMs())} />
+      {props.columnTitles && <ColumnTitles titles={props.columnTitles} />}
+    </View>
+  );
 }
 
-/** A searchable list by day, which loads one page at a time. */
-export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
-  const { subject, getEpochMs, revision, Row } = props;
-  const [list] = useState(() => createPagedList(props.getPage));
-  const { items, nextCursor, status, searchText: appliedSearchText } = useStore(list.state);
-  const [searchText, setSearchText] = useState('');
+/** Reads again when the search, a stored record or `revision` changes. */
+function usePagedList<Item extends { id: string }>(
+  { getPage, revision }: RecordListProps<Item>,
+  searchText: string,
+) {
+  const [list] = useState(() => createPagedList(getPage));
   const editCount = useEditCount();
-  const sections = useMemo(() => groupByDay(items, getEpochMs), [items, getEpochMs]);
 
   useEffect(() => {
     void list.reloadItems(searchText);
@@ -83,8 +90,20 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     if (list.state.getState().status === 'ready') void list.refreshFirstPage();
   }, [list, revision]);
 
+  return list;
+}
+
+/** A searchable list by day, which loads one page at a time. */
+export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
+  const { subject, getEpochMs, Row, columnTitles } = props;
+  const [searchText, setSearchText] = useState('');
+  const list = usePagedList(props, searchText);
+  const { items, nextCursor, status, searchText: appliedSearchText } = useStore(list.state);
+  const sections = useMemo(() => groupByDay(items, getEpochMs), [items, getEpochMs]);
+  const contentStyle = useScreenContentStyle();
+
   const hasMore = nextCursor !== null;
-  const isEmpty = status === 'ready' && items.length === 0;
+  const isEmpty = status !== 'loading' && items.length === 0;
   const isSearching = searchText !== '' || appliedSearchText !== '';
 
   function renderFooter() {
@@ -107,7 +126,9 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   return (
     <SectionList
       sections={sections}
-      renderSectionHeader={({ section }) => <DayHeader dayEpochMs={section.dayEpochMs} />}
+      renderSectionHeader={({ section }) => (
+        <DayHeader dayEpochMs={section.dayEpochMs} columnTitles={columnTitles} />
+      )}
       renderItem={({ item, index, section }) => (
         <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
           <Row item={item} />
@@ -117,14 +138,18 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
         <View style={styles.header}>
           {props.notice}
           {(!isEmpty || isSearching) && (
-            <SearchField
-              accessibilityLabel={`Search ${subject}`}
-              placeholder={props.searchPlaceholder}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            <View style={styles.toolbar}>
+              <View style={styles.search}>
+                <SearchField
+                  accessibilityLabel={`Search ${subject}`}
+                  placeholder={props.searchPlaceholder}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
+              </View>
+              {items.length > 0 && !isSearching && props.actions}
+            </View>
           )}
-          {items.length > 0 && !isSearching && props.actions}
         </View>
       }
       ListFooterComponent={renderFooter()}
@@ -134,11 +159,14 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
+      contentContainerStyle={contentStyle}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: 8, paddingBottom: 12 },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  search: { flexGrow: 4, flexShrink: 1, flexBasis: 300 },
+  dayHeader: { flexDirection: 'row', justifyContent: 'space-between' },
 });

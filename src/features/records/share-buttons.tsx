@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ExportContent, ReportContent } from '../../core/sightings/export-content';
 import { useRuntime, useServices } from '../../providers/app-context';
-import { Button } from '../../ui';
+import { Button, useIsLargeText } from '../../ui';
 
 /** Lays out buttons side by side, until their labels no longer fit. */
 export const BUTTON_ROW_STYLES = StyleSheet.create({
@@ -59,18 +59,21 @@ export function ReportButton({ name, getContent }: ExportProps<ReportContent>) {
 
 export function ExportButtons({ name, getContent }: ExportProps<ExportContent>) {
   const { shareCsv, shareKml } = useRuntime().history.exporter;
+  const labelPrefix = useIsLargeText() ? '' : 'Export ';
   return (
     <View style={BUTTON_ROW_STYLES.row}>
       <ShareButton
         variant="tonal"
         icon={Table}
-        label="Export CSV"
+        label={`${labelPrefix}CSV`}
+        accessibilityLabel="Export CSV"
         onShare={async () => shareCsv(await getContent(), name)}
       />
       <ShareButton
         variant="tonal"
         icon={Earth}
-        label="Export KML"
+        label={`${labelPrefix}KML`}
+        accessibilityLabel="Export KML"
         onShare={async () => shareKml(await getContent(), name)}
       />
     </View>

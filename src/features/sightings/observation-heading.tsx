@@ -3,19 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { formatDayAndTime } from '../../core/history/describe-entry';
 import { getObservationTitle, type Observation } from '../../core/sightings/sighting';
 import { useEpochMs } from '../../providers/use-epoch-ms';
-import { Text } from '../../ui';
-import { RecordTile } from '../records/record-row';
+import { MAX_COMPACT_TEXT_SCALE, Text } from '../../ui';
+import { RecordTile, useHasRowTiles } from '../records/record-tile';
 
 export function ObservationHeading({ observation }: { observation: Observation }) {
   const nowEpochMs = useEpochMs();
   return (
     <View style={styles.heading}>
-      <RecordTile identity={observation.identity} />
+      {useHasRowTiles() && <RecordTile identity={observation.identity} />}
       <View style={styles.titles}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
           {getObservationTitle(observation)}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        >
           {formatDayAndTime(observation.observedAtEpochMs, nowEpochMs)}
         </Text>
       </View>

@@ -1,15 +1,19 @@
 import { format } from 'date-fns/format';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo } from 'react';
+import { View } from 'react-native';
 
 import { summarizeSighting, type Sighting } from '../../core/sightings/sighting';
 import { useRuntime } from '../../providers/app-context';
 import { useEpochMs } from '../../providers/use-epoch-ms';
-import { EmptyState, IconTile } from '../../ui';
+import { EmptyState, IconTile, useTextScale } from '../../ui';
 import { RecordList } from '../records/record-list';
 import { RecordRow } from '../records/record-row';
 import { ExportButtons } from '../records/share-buttons';
 import { openSighting, openSightingForm } from './sighting-routes';
+
+/** The buttons share a line with the search field where both fit. */
+const EXPORT_BUTTONS_WIDTH = 288;
 
 function getObservedAtEpochMs({ observation }: Sighting): number {
   return observation.observedAtEpochMs;
@@ -28,11 +32,14 @@ const SightingRow = memo(function SightingRow({ item }: { item: Sighting }) {
 
 function LogExportButtons() {
   const { getAllSightings } = useRuntime().history.sightings;
+  const flexBasis = EXPORT_BUTTONS_WIDTH * useTextScale();
   return (
-    <ExportButtons
-      name={`sightings-${format(useEpochMs(), 'yyyy-MM-dd')}`}
-      getContent={async () => ({ sightings: await getAllSightings(), track: null })}
-    />
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+      <ExportButtons
+        name={`sightings-${format(useEpochMs(), 'yyyy-MM-dd')}`}
+        getContent={async () => ({ sightings: await getAllSightings(), track: null })}
+      />
+    </View>
   );
 }
 
@@ -49,8 +56,8 @@ export function SightingList() {
         <EmptyState
           illustration={<IconTile icon={NotebookPen} size={72} />}
           title="No sightings yet"
-          message="Open a drone on the Map or in History and tap Log. You get a report to share, with its track and operator."
-          action={{ label: 'Log a drone without Remote ID', onPress: () => openSightingForm(null) }}
+          message="Tap Log on any drone to get a report with its track and operator."
+          action={{ label: 'Log a visual sighting', onPress: () => openSightingForm(null) }}
         />
       }
     />

@@ -6,29 +6,31 @@ import { listDrawnSegments } from '../../core/history/track';
 import { fitTrackCamera } from '../../core/history/track-camera';
 import type { ReportContent } from '../../core/sightings/export-content';
 import { BaseMap } from '../../map/base-map';
-import { RADIUS, useTheme } from '../../ui';
+import { RADIUS, useLayoutClass, useTheme } from '../../ui';
 import { RecordedTarget, TrackLines } from '../records/track-layers';
 
 const MAP_HEIGHT = 180;
+const TABLET_MAP_HEIGHT = 280;
 const MAP_PADDING = 28;
 
 /** A fixed view of the sighting on its track. */
-export function SightingMap({ content: { observation, track } }: { content: ReportContent }) {
+export function SightingMap({ observation, track }: Pick<ReportContent, 'observation' | 'track'>) {
   const borderColor = useTheme().colors.border;
   const [width, setWidth] = useState(0);
+  const height = useLayoutClass() === 'tablet' ? TABLET_MAP_HEIGHT : MAP_HEIGHT;
   const segments = useMemo(() => listDrawnSegments(track?.points ?? []), [track]);
   const { position, identity } = observation;
   if (position === null) return null;
 
-  const size = { width, height: MAP_HEIGHT };
+  const size = { width, height };
   const area = expandRect(createViewRect(size), -MAP_PADDING);
-  const view = { size, area, maxZoom: track ? 17 : 13 };
+  const view = { size, area, maxZoom: identity ? 17 : 13 };
   const camera = fitTrackCamera([observation, ...segments.flat()], observation, view);
   const color = identity?.kind ?? 'drone';
   return (
     <View
       aria-hidden
-      style={[styles.map, { borderColor }]}
+      style={[styles.map, { height, borderColor }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && camera && (
@@ -43,7 +45,6 @@ export function SightingMap({ content: { observation, track } }: { content: Repo
 
 const styles = StyleSheet.create({
   map: {
-    height: MAP_HEIGHT,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     overflow: 'hidden',

@@ -1,47 +1,33 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Play from 'lucide-react-native/icons/play';
+import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 
-import { listIdentityFields } from '../../core/descriptions/target-fields';
-import { formatEntryPeriod } from '../../core/history/describe-entry';
-import type { RecordedTrack } from '../../core/history/track';
 import {
   createSightingContent,
   getExportName,
   type ReportContent,
 } from '../../core/sightings/export-content';
-import {
-  listObservationFields,
-  listSurroundingsFields,
-  listTextFields,
-  listTimeFields,
-} from '../../core/sightings/record-fields';
 import type { Sighting } from '../../core/sightings/sighting';
 import { useRuntime } from '../../providers/app-context';
-import { useUnits } from '../../providers/use-runtime-state';
 import type { History } from '../../runtime/history/start-history';
 import {
   BackHeader,
   Button,
-  Card,
-  ListCard,
-  ListRow,
+  MAX_TWO_COLUMN_WIDTH,
   navigateBack,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
-  SectionHeader,
-  Text,
+  useHasTwoColumns,
 } from '../../ui';
 import { DeleteButton } from '../records/delete-button';
-import { FieldRows } from '../records/field-rows';
-import { OperatorRows } from '../records/operator-rows';
 import { UnloadedScreen } from '../records/query-states';
-import { ExportButtons, ReportButton } from '../records/share-buttons';
+import { BUTTON_ROW_STYLES, ExportButtons, ReportButton } from '../records/share-buttons';
 import { useRecordQuery } from '../records/use-record-query';
 import { ObservationHeading } from './observation-heading';
 import { SightingMap } from './sighting-map';
 import { openSightingForm } from './sighting-routes';
+import { FactSections, ReplayCard, TextsCard } from './sighting-sections';
 
 async function readContent({ getTrack }: History, sighting: Sighting): Promise<ReportContent> {
   const track = sighting.entryId === null ? null : await getTrack(sighting.entryId);
@@ -57,104 +43,58 @@ export function SightingScreen() {
       return sighting && { sighting, content: await readContent(history, sighting) };
     }, [history, id]),
   );
-  if (query.value === null)
+  if (query.value === null) {
     return <UnloadedScreen title="Sighting" subject="this sighting" query={query} />;
+  }
+  return <SightingDetail {...query.value} />;
+}
 
-  const { sighting, content } = query.value;
-  const { identity, observedAtEpochMs } = content.observation;
+function SightingDetail({ sighting, content }: { sighting: Sighting; content: ReportContent }) {
+  const { history } = useRuntime();
+  const hasTwoColumns = useHasTwoColumns();
+  const { observation, track } = content;
   const exportProps = {
-    name: getExportName(identity, observedAtEpochMs),
+    name: getExportName(observation.identity, observation.observedAtEpochMs),
     getContent: () => readContent(history, sighting),
   };
-  const editButton = (
-    <Button
-      variant="link"
-      label="Edit"
-      onPress={() => openSightingForm({ sighting, isNew: false })}
-    />
+  const editSighting = () => openSightingForm({ sighting, isNew: false });
+  const editButton = <Button variant="link" label="Edit" onPress={editSighting} />;
+  const primaryAction = (
+    <View style={BUTTON_ROW_STYLES.row}>
+      <ReportButton {...exportProps} />
+    </View>
+  );
+  const secondaryActions = (
+    <>
+      <ExportButtons {...exportProps} />
+      <DeleteButton
+        label="Delete sighting"
+        message="The sighting and your notes will be deleted from this device."
+        onDelete={() => history.sightings.deleteSighting(sighting.id).then(navigateBack)}
+      />
+    </>
+  );
+  const overview = (
+    <>
+      <ObservationHeading observation={observation} />
+      <SightingMap observation={observation} track={track} />
+      {hasTwoColumns && primaryAction}
+      {track && <ReplayCard track={track} />}
+      <TextsCard sighting={sighting} />
+      {hasTwoColumns && secondaryActions}
+    </>
   );
   return (
     <Screen
       hasBottomInset
       header={<BackHeader title="Sighting" trailing={editButton} />}
-      footer={<ReportButton {...exportProps} />}
+      footer={!hasTwoColumns && primaryAction}
+      maxContentWidth={MAX_TWO_COLUMN_WIDTH}
     >
       <ScreenScrollView>
-        <ObservationHeading observation={content.observation} />
-        <SightingMap content={content} />
-        <TextsCard sighting={sighting} />
-        {content.track && <ReplayCard track={content.track} />}
-        <FactSections content={content} />
-        <ExportButtons {...exportProps} />
-        <DeleteButton
-          label="Delete sighting"
-          message="The sighting and your notes will be deleted from this device."
-          onDelete={() => history.sightings.deleteSighting(id).then(navigateBack)}
-        />
+        <ScreenColumns first={overview} second={<FactSections content={content} />} />
+        {!hasTwoColumns && secondaryActions}
       </ScreenScrollView>
     </Screen>
-  );
-}
-
-function TextsCard({ sighting }: { sighting: Sighting }) {
-  const fields = listTextFields(sighting).filter(({ value }) => value !== null);
-  if (fields.length === 0) return null;
-  return (
-    <Card>
-      {fields.map(({ label, value }) => (
-        <View key={label}>
-          <Text variant="caption" color="textSecondary">
-            {label}
-          </Text>
-          <Text selectable>{value}</Text>
-        </View>
-      ))}
-    </Card>
-  );
-}
-
-function ReplayCard({ track: { entry, points } }: { track: RecordedTrack }) {
-  if (points.length === 0) return null;
-  return (
-    <ListCard>
-      <ListRow
-        icon={Play}
-        title="Replay the flight"
-        subtitle={formatEntryPeriod(entry)}
-        onPress={() => router.navigate({ pathname: '/history/[id]', params: { id: entry.id } })}
-      />
-    </ListCard>
-  );
-}
-
-function FactSections({ content }: { content: ReportContent }) {
-  const units = useUnits();
-  const { observation } = content;
-  const { identity } = observation;
-  return (
-    <>
-      <SectionHeader title="When and where" />
-      <ListCard>
-        <FieldRows fields={listTimeFields(observation)} />
-        <FieldRows fields={listObservationFields(observation, units)} />
-        <FieldRows fields={listSurroundingsFields(content, units)} />
-      </ListCard>
-      {identity?.kind === 'drone' && (
-        <>
-          <SectionHeader title="Operator" />
-          <ListCard>
-            <OperatorRows observation={observation} />
-          </ListCard>
-        </>
-      )}
-      {identity && (
-        <>
-          <SectionHeader title="Identity, as broadcast" />
-          <ListCard>
-            <FieldRows fields={listIdentityFields(identity)} />
-          </ListCard>
-        </>
-      )}
-    </>
   );
 }

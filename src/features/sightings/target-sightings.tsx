@@ -68,7 +68,7 @@ export function TargetSightings({ target, entryId }: LoggedTargetProps) {
       [getRelatedSightings, entryId, targetId],
     ),
   );
-  return <RelatedSightings sightings={query.value ?? []} />;
+  return <RelatedSightings sightings={query.value ?? []} isOnSheet />;
 }
 
 const styles = StyleSheet.create({

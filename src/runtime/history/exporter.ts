@@ -2,15 +2,21 @@ import type { ExportContent, ReportContent } from '../../core/sightings/export-c
 import { generateCsvChunks } from '../../core/sightings/export-csv';
 import { generateKmlChunks } from '../../core/sightings/export-kml';
 import { renderReport } from '../../core/sightings/report/render-report';
+import { iterateInTimeSlices, type SliceClock } from '../../services/time-slices';
 import { querySurroundings } from './airspace-lookups';
 import type { HistoryDependencies } from './history-dependencies';
-import { joinChunks } from './join-chunks';
 
 /** Each `name` is a file name without its extension. */
 export interface Exporter {
   shareReport: (content: ReportContent, name: string) => Promise<void>;
   shareCsv: (content: ExportContent, name: string) => Promise<void>;
   shareKml: (content: ExportContent, name: string) => Promise<void>;
+}
+
+async function joinChunks(chunks: Iterable<string>, clock: SliceClock): Promise<string> {
+  const parts: string[] = [];
+  await iterateInTimeSlices(chunks, clock, (chunk) => parts.push(chunk));
+  return parts.join('');
 }
 
 export function createExporter({ services, settings, airspace }: HistoryDependencies): Exporter {

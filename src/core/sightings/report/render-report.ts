@@ -67,7 +67,7 @@ function createProfileView(track: RecordedTrack, units: Units) {
   const profile = computeHeightProfile(track, PROFILE_AREA);
   if (profile === null || track.points.length < 2) return null;
   const { startedAtEpochMs, durationMs } = track.entry;
-  const guide = profile.limit ?? profile.maxHeight;
+  const { guide } = profile;
   return {
     linePath: profile.linePath,
     areaPath: profile.areaPath,

@@ -2,41 +2,42 @@ import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
 import { VOLUME_TYPE_NAMES } from '../../../core/airspace/format-names';
-import { joinText } from '../../../core/descriptions/join-text';
+import { joinPhrases } from '../../../core/descriptions/join-text';
 import { getTargetTitle } from '../../../core/descriptions/target-identity';
 import { formatCountdown } from '../../../core/descriptions/target-status';
+import { findMainVisit } from '../../../core/history/airspace-visits';
 import {
   DATUM_LABELS,
   formatEntryPeriod,
   formatOtherDays,
+  getMakeLabel,
 } from '../../../core/history/describe-entry';
 import type { HistoryEntry } from '../../../core/history/history-entry';
-import { findManufacturer } from '../../../core/history/manufacturer';
 import { listKnownHeights } from '../../../core/history/target-state';
 import type { RecordedTrack } from '../../../core/history/track';
 import { toDistanceQuantity, toLengthQuantity } from '../../../core/units/format-quantity';
 import { useUnits } from '../../../providers/use-runtime-state';
-import { Metric, MetricRow, Text } from '../../../ui';
-import { AlertLevelBadge } from '../../records/record-row';
+import { MAX_COMPACT_TEXT_SCALE, Metric, MetricRow, Text } from '../../../ui';
+import { AlertLevelBadge } from '../../records/record-tile';
 
 const MAX_LABELED_TYPE_LENGTH = 7;
 
 export function EntryHeading({ track: { entry, otherDayCount } }: { track: RecordedTrack }) {
   const otherDays = formatOtherDays(otherDayCount);
-  const subtitle = joinText([
-    findManufacturer(entry.identity.uasId),
+  const subtitle = joinPhrases(
+    getMakeLabel(entry.identity),
     formatEntryPeriod(entry),
     otherDays && `seen ${otherDays}`,
-  ]);
+  );
   return (
     <View>
       <View style={styles.titleLine}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
           {getTargetTitle(entry.identity)}
         </Text>
         <AlertLevelBadge alertLevel={entry.maxAlertLevel} />
       </View>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
         {subtitle}
       </Text>
     </View>
@@ -45,7 +46,7 @@ export function EntryHeading({ track: { entry, otherDayCount } }: { track: Recor
 
 /** Shows the time in the most restrictive airspace entered, or else the whole duration. */
 function DurationMetric({ entry }: { entry: HistoryEntry }) {
-  const visit = entry.airspaceCoverage === 'sample' ? undefined : entry.airspaceVisits[0];
+  const visit = findMainVisit(entry);
   const wholeSeconds = Math.floor((visit ?? entry).durationMs / 1000);
   const quantity = { value: formatCountdown(wholeSeconds * 1000), unit: 'min' };
   if (!visit) return <Metric label="Duration" {...quantity} />;

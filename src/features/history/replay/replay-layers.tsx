@@ -1,15 +1,18 @@
 import { memo, useMemo } from 'react';
 
 import { getTargetName } from '../../../core/descriptions/target-identity';
+import type { Coordinate } from '../../../core/geo/coordinate';
+import { computeDestination } from '../../../core/geo/geodesy';
 import { listKnownHeights } from '../../../core/history/target-state';
 import {
   computeReplayFrame,
   listDrawnSegments,
   type TrackPoint,
 } from '../../../core/history/track';
-import { formatLength } from '../../../core/units/format-quantity';
+import { formatDistance, formatLength } from '../../../core/units/format-quantity';
 import { MapLabel } from '../../../map/map-label';
 import { RingShape } from '../../../map/ring-shape';
+import { MARKER_Z_INDEX } from '../../../map/z-index';
 import { useUnits } from '../../../providers/use-runtime-state';
 import type { ColorName } from '../../../ui';
 import { RecordedTarget, TrackLines } from '../../records/track-layers';
@@ -41,6 +44,23 @@ const TrackProgress = memo(function TrackProgress({
   );
 });
 
+const WarningRing = memo(function WarningRing(props: Coordinate & { radiusNm: number }) {
+  const { radiusNm, ...center } = props;
+  return (
+    <>
+      <RingShape kind="warning" {...props} />
+      <MapLabel
+        coordinate={computeDestination(center, radiusNm, 0)}
+        zIndex={MARKER_Z_INDEX.ringLabel}
+        name={null}
+        value={formatDistance(radiusNm, useUnits())}
+        trend={null}
+        color="warning"
+      />
+    </>
+  );
+});
+
 export function ReplayLayers({ track: { entry, points }, playback }: ReplayProps) {
   const units = useUnits();
   const frame = computeReplayFrame(points, useElapsedMs(playback));
@@ -52,16 +72,17 @@ export function ReplayLayers({ track: { entry, points }, playback }: ReplayProps
   const color = isSignalLost ? 'stale' : levelColor;
   const [height] = listKnownHeights(point.heightsFt);
   const heightText = height ? formatLength(height.valueFt, units) : null;
+  const { alertCenter } = point;
+  // The label takes the side away from the user's symbol.
+  const isNorthOfCenter = alertCenter !== null && position.lat > alertCenter.lat;
   return (
     <>
-      {point.alertCenter && (
-        <RingShape kind="warning" {...point.alertCenter} radiusNm={entry.warningRangeNm} />
-      )}
+      {alertCenter && <WarningRing {...alertCenter} radiusNm={entry.warningRangeNm} />}
       <TrackProgress points={points} flownUntilMs={point.elapsedMs} color={identity.kind} />
       <RecordedTarget {...point} identity={identity} position={position} color={color} />
       <MapLabel
         coordinate={position}
-        offsetY={LABEL_OFFSET_Y}
+        offsetY={isNorthOfCenter ? -LABEL_OFFSET_Y : LABEL_OFFSET_Y}
         name={getTargetName(identity)}
         value={isSignalLost ? 'no signal' : heightText}
         trend={null}

@@ -1,18 +1,20 @@
 import { format } from 'date-fns/format';
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import type { MapCamera } from '../../../core/geo/coordinate';
 import { expandRect } from '../../../core/geo/screen-geometry';
 import { formatDay } from '../../../core/history/describe-entry';
 import { listDrawnSegments } from '../../../core/history/track';
 import { fitTrackCamera } from '../../../core/history/track-camera';
 import { createTrackObservation, getKeyElapsedMs } from '../../../core/sightings/sighting';
 import { BaseMap } from '../../../map/base-map';
+import { useMapControl } from '../../../map/map-context';
 import { useEpochMs } from '../../../providers/use-epoch-ms';
 import { BackButton, Badge, FloatingCard, Text } from '../../../ui';
-import { AirspaceLayers } from '../../airspace/map-layers/airspace-layers';
+import { ReplayAirspace } from './replay-airspace';
 import { ReplayLayers } from './replay-layers';
 import type { ReplayProps } from './use-playback';
 
@@ -22,56 +24,71 @@ const TIME_BAR_MARGIN = 8;
 const TRACK_MARGIN = 48;
 
 interface ReplayMapProps extends ReplayProps {
-  /** How far the sheet extends from the left and bottom edges of the window. */
-  coverage: { left: number; bottom: number };
+  /** How far a side panel extends from the left edge of the window. */
+  left: number;
+  /** How far the sheet or the safe area extends from the bottom edge. */
+  bottom: number;
 }
 
-function TimeBar({ track, playback }: ReplayProps) {
-  const insets = useSafeAreaInsets();
+function TimeBar({ track, playback, hasBackButton }: ReplayProps & { hasBackButton: boolean }) {
+  const marginTop = useSafeAreaInsets().top + TIME_BAR_MARGIN;
   const nowEpochMs = useEpochMs();
   const epochMs = useStore(
     playback.state,
     ({ elapsedMs }) => Math.floor((track.entry.startedAtEpochMs + elapsedMs) / 1000) * 1000,
   );
-  const margins = { marginTop: insets.top + TIME_BAR_MARGIN, marginRight: insets.right + 12 };
   return (
-    <FloatingCard style={[styles.timeBar, margins]}>
-      <BackButton />
+    <FloatingCard style={[styles.timeBar, !hasBackButton && styles.compactTimeBar, { marginTop }]}>
+      {hasBackButton && <BackButton />}
       <Badge label="REPLAY" color="accent" />
-      <Text weight="semibold" isNumeric maxFontSizeMultiplier={1.2} style={styles.time}>
-        {`${formatDay(epochMs, nowEpochMs)}, ${format(epochMs, 'h:mm:ss\u00A0a')}`}
-      </Text>
+      <View style={[styles.times, hasBackButton && styles.wrappingTimes]}>
+        <Text weight="semibold" isNumeric maxFontSizeMultiplier={1.2}>
+          {format(epochMs, 'h:mm:ss a')}
+        </Text>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          {formatDay(epochMs, nowEpochMs)}
+        </Text>
+      </View>
     </FloatingCard>
   );
 }
 
-/** Fills the window to the right of the sheet, and starts with the track in view. */
-export function ReplayMap({ coverage, ...replayProps }: ReplayMapProps) {
+function CameraController({ camera }: { camera: MapCamera }) {
+  const { moveCamera } = useMapControl();
+  useEffect(() => moveCamera(camera, 0), [moveCamera, camera]);
+  return null;
+}
+
+/** Fills the window to the right of a side panel, and keeps the track in view until the user pans. */
+export function ReplayMap({ left, bottom, ...replayProps }: ReplayMapProps) {
   const { track } = replayProps;
   const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const [initialCamera] = useState(() => {
-    const size = { width: width - coverage.left, height };
-    const top = insets.top + TIME_BAR_HEIGHT;
-    const freeArea = {
+  const { top, right } = useSafeAreaInsets();
+  const [hasPanned, setHasPanned] = useState(false);
+  const { freeArea, camera } = useMemo(() => {
+    const size = { width: width - left, height };
+    const area = {
       left: 0,
-      top,
-      right: size.width - insets.right,
-      bottom: height - coverage.bottom,
+      top: top + TIME_BAR_MARGIN + TIME_BAR_HEIGHT,
+      right: size.width - right,
+      bottom: height - bottom,
     };
-    const view = { size, area: expandRect(freeArea, -TRACK_MARGIN), maxZoom: 19 };
+    const view = { size, area: expandRect(area, -TRACK_MARGIN), maxZoom: 19 };
     const observation = createTrackObservation(track, getKeyElapsedMs(track));
-    return fitTrackCamera(listDrawnSegments(track.points).flat(), observation, view);
-  });
-  if (initialCamera === null) return null;
+    const points = listDrawnSegments(track.points).flat();
+    return { freeArea: area, camera: fitTrackCamera(points, observation, view) };
+  }, [track, width, height, left, top, right, bottom]);
+  if (camera === null) return null;
 
   return (
     <BaseMap
-      initialCamera={initialCamera}
-      attributionInset={coverage.bottom}
-      overlay={<TimeBar {...replayProps} />}
+      initialCamera={camera}
+      attributionInset={bottom}
+      onPan={() => setHasPanned(true)}
+      overlay={<TimeBar {...replayProps} hasBackButton={left === 0} />}
     >
-      <AirspaceLayers />
+      {!hasPanned && <CameraController camera={camera} />}
+      <ReplayAirspace freeArea={freeArea} />
       <ReplayLayers {...replayProps} />
     </BaseMap>
   );
@@ -81,12 +98,19 @@ const styles = StyleSheet.create({
   timeBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: 420,
     minHeight: TIME_BAR_HEIGHT,
-    marginLeft: 12,
+    marginHorizontal: 12,
     paddingLeft: 10,
     paddingRight: 16,
     borderRadius: TIME_BAR_HEIGHT / 2,
   },
-  time: { flexShrink: 1, marginLeft: 8 },
+  compactTimeBar: { alignSelf: 'flex-start', paddingLeft: 14 },
+  times: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    columnGap: 8,
+    marginLeft: 10,
+    paddingVertical: 2,
+  },
+  wrappingTimes: { flex: 1, flexWrap: 'wrap' },
 });

@@ -3,33 +3,31 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { RecordedTrack } from '../../../core/history/track';
-import type { Sighting } from '../../../core/sightings/sighting';
 import { useRuntime } from '../../../providers/app-context';
 import {
-  BackHeader,
-  Card,
-  InlineMessage,
-  Screen,
-  ScreenScrollView,
+  BackButton,
+  SCREEN_MARGIN,
   SheetFrame,
   useIsLargeText,
   useSheetCoverage,
 } from '../../../ui';
 import { UnloadedScreen } from '../../records/query-states';
 import { useRecordQuery } from '../../records/use-record-query';
-import { EntryDetails } from './entry-details';
+import { PrimaryActions, type EntryProps } from './entry-actions';
+import { FlightSections, TargetSections } from './entry-details';
 import { EntryHeading, EntryMetrics } from './entry-summary';
+import { NoTrackScreen } from './no-track-screen';
 import { PlaybackControls } from './playback-controls';
 import { ReplayMap } from './replay-map';
 import { Scrubber } from './scrubber';
 import { usePlayback } from './use-playback';
 
 /** Used until the first layout. */
-const ESTIMATED_PLAYER_HEIGHT = 278;
+const ESTIMATED_PLAYER_HEIGHT = 338;
 /** The sheet's handle, and the gap below the player. */
 const PLAYER_MARGIN = 31;
-const ACTION_ROW_HEIGHT = 60;
+/** In a shorter window, the metrics would leave too little of the map above the sheet. */
+const MIN_HEIGHT_FOR_METRICS = 700;
 
 export function ReplayScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -40,60 +38,53 @@ export function ReplayScreen() {
       return track && { track, sightings: await history.sightings.getRelatedSightings(id, null) };
     }, [history, id]),
   );
-  if (query.value === null)
+  if (query.value === null) {
     return <UnloadedScreen title="Replay" subject="this flight" query={query} />;
-  return <Replay {...query.value} />;
+  }
+  const hasPoints = query.value.track.points.length > 0;
+  return hasPoints ? <Replay {...query.value} /> : <NoTrackScreen {...query.value} />;
 }
 
-function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sighting[] }) {
-  const playback = usePlayback(track);
-  const { width } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
-  const { left, bottom: maxSheetHeight } = useSheetCoverage();
-  const [playerHeight, setPlayerHeight] = useState(ESTIMATED_PLAYER_HEIGHT);
-  const insets = useSafeAreaInsets();
-  const minSheetHeight = playerHeight + PLAYER_MARGIN + insets.bottom;
-  // The collapsed sheet includes the row of actions only where all of it fits.
-  const bottom =
-    [minSheetHeight + ACTION_ROW_HEIGHT, minSheetHeight].find(
-      (height) => height <= maxSheetHeight,
-    ) ?? maxSheetHeight;
+function PanelHeader({ track }: Pick<EntryProps, 'track'>) {
+  return (
+    <View style={styles.panelHeader}>
+      <BackButton />
+      <View style={styles.panelHeading}>
+        <EntryHeading track={track} />
+      </View>
+    </View>
+  );
+}
 
-  if (track.points.length === 0) {
-    return (
-      <Screen hasBottomInset header={<BackHeader title="Flight" />}>
-        <ScreenScrollView>
-          <Card>
-            <EntryHeading track={track} />
-            <EntryMetrics entry={track.entry} />
-            <InlineMessage message="It broadcast no position, so there is no track to replay." />
-            <EntryDetails track={track} playback={playback} sightings={sightings} />
-          </Card>
-        </ScreenScrollView>
-      </Screen>
-    );
-  }
+function Replay(props: EntryProps) {
+  const { track } = props;
+  const playback = usePlayback(track);
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { left } = useSheetCoverage();
+  const [playerHeight, setPlayerHeight] = useState(ESTIMATED_PLAYER_HEIGHT);
+  const isSidePanel = left > 0;
+  const hasMetricsInPlayer = !useIsLargeText() && (isSidePanel || height >= MIN_HEIGHT_FOR_METRICS);
+  // The collapsed sheet shows exactly the player.
+  const bottom = insets.bottom + (isSidePanel ? 0 : playerHeight + PLAYER_MARGIN);
+
   return (
     <View style={[styles.screen, { paddingLeft: left }]}>
-      {/* The key fits the track again after a rotation. */}
-      <ReplayMap key={width} track={track} playback={playback} coverage={{ left, bottom }} />
-      <SheetFrame initialHeight={bottom}>
+      <ReplayMap track={track} playback={playback} left={left} bottom={bottom} />
+      <SheetFrame initialHeight={bottom} header={isSidePanel && <PanelHeader track={track} />}>
         <View
-          style={styles.player}
+          style={[styles.player, !isSidePanel && { marginBottom: insets.bottom }]}
           onLayout={(event) => setPlayerHeight(Math.round(event.nativeEvent.layout.height))}
         >
-          <EntryHeading track={track} />
-          {!isLargeText && <EntryMetrics entry={track.entry} />}
+          {!isSidePanel && <EntryHeading track={track} />}
+          {hasMetricsInPlayer && <EntryMetrics entry={track.entry} />}
           <Scrubber track={track} playback={playback} />
           <PlaybackControls playback={playback} />
+          <PrimaryActions {...props} getElapsedMs={() => playback.state.getState().elapsedMs} />
         </View>
-        {isLargeText && <EntryMetrics entry={track.entry} />}
-        <EntryDetails
-          track={track}
-          playback={playback}
-          sightings={sightings}
-          actionsMargin={insets.bottom}
-        />
+        {!hasMetricsInPlayer && <EntryMetrics entry={track.entry} />}
+        <TargetSections {...props} isOnSheet />
+        <FlightSections {...props} isOnSheet />
       </SheetFrame>
     </View>
   );
@@ -102,4 +93,11 @@ function Replay({ track, sightings }: { track: RecordedTrack; sightings: Sightin
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   player: { gap: 12 },
+  panelHeader: {
+    flexDirection: 'row',
+    paddingLeft: 8,
+    paddingRight: SCREEN_MARGIN,
+    paddingBottom: 12,
+  },
+  panelHeading: { flex: 1, marginLeft: -8, pointerEvents: 'none' },
 });

@@ -12,7 +12,7 @@ import { useElapsedMs, type ReplayProps } from './use-playback';
 
 const CHART_HEIGHT = 84;
 const CURSOR_SIZE = 12;
-/** Leaves room for the label of the limit. */
+/** Leaves room for the label of the guide. */
 const PROFILE_TOP = 18;
 const PROFILE_BOTTOM = CHART_HEIGHT - CURSOR_SIZE / 2;
 const ACCESSIBILITY_STEP_COUNT = 20;
@@ -25,8 +25,8 @@ interface ChartProps {
 function ProfileChart({ profile, width, color }: ChartProps & { color: ColorName }) {
   const { colors } = useTheme();
   const units = useUnits();
-  const limit = profile?.limit;
-  const limitY = limit ? profile.projectHeight(limit.valueFt) : 0;
+  const guideY = profile?.projectHeight(profile.guide.valueFt) ?? 0;
+  const guideColor = profile?.guide.isLimit ? 'caution' : 'textSecondary';
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT}>
@@ -38,8 +38,14 @@ function ProfileChart({ profile, width, color }: ChartProps & { color: ColorName
           strokeWidth={2}
         />
         {profile && <Path d={profile.areaPath} fill={colors[color]} fillOpacity={0.16} />}
-        {limit && (
-          <Line x2={width} y1={limitY} y2={limitY} stroke={colors.caution} strokeDasharray="3 4" />
+        {profile && (
+          <Line
+            x2={width}
+            y1={guideY}
+            y2={guideY}
+            stroke={colors[guideColor]}
+            strokeDasharray="3 4"
+          />
         )}
         {profile && (
           <Path
@@ -52,17 +58,16 @@ function ProfileChart({ profile, width, color }: ChartProps & { color: ColorName
           />
         )}
       </Svg>
-      {limit && (
+      {profile ? (
         <Text
           weight="semibold"
-          color="caution"
+          color={guideColor}
           allowFontScaling={false}
-          style={[styles.label, { top: limitY - PROFILE_TOP }]}
+          style={[styles.label, { top: guideY - PROFILE_TOP }]}
         >
-          {formatDatumHeight(limit, units)}
+          {formatDatumHeight(profile.guide, units)}
         </Text>
-      )}
-      {profile === null && (
+      ) : (
         <Text
           color="textSecondary"
           allowFontScaling={false}
@@ -81,7 +86,7 @@ function Cursor({ track: { entry, points }, playback, profile, width }: ReplayPr
   const elapsedMs = useElapsedMs(playback);
   const frame = computeReplayFrame(points, elapsedMs);
   const heightFt =
-    profile && frame && !frame.isSignalLost ? frame.point.heightsFt[profile.maxHeight.datum] : null;
+    profile && frame && !frame.isSignalLost ? frame.point.heightsFt[profile.guide.datum] : null;
   const top = profile && heightFt !== null ? profile.projectHeight(heightFt) : PROFILE_BOTTOM;
   const left = (width * elapsedMs) / Math.max(1, entry.durationMs);
   const stepMs = entry.durationMs / ACCESSIBILITY_STEP_COUNT;

@@ -1,7 +1,8 @@
+import type { ComponentProps } from 'react';
 import { useController, useFormState, type Control } from 'react-hook-form';
-import { Platform, StyleSheet, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { SIGHTING_TEXT_LABELS } from '../../../core/sightings/sighting';
+import { SIGHTING_TEXT_LABELS, type SightingTexts } from '../../../core/sightings/sighting';
 import type { SightingFormValues } from '../../../core/sightings/sighting-form';
 import { getLengthInputUnit } from '../../../core/units/quantity-input';
 import { PositionRow } from '../../../map/position-route';
@@ -11,6 +12,7 @@ import {
   ListCard,
   QuantityField,
   TextField,
+  useTextScale,
   type WithQuantityInputs,
 } from '../../../ui';
 
@@ -23,30 +25,56 @@ interface FieldProps {
   control: Control<SightingFormInput, unknown, SightingFormValues>;
 }
 
-interface FormTextFieldProps
-  extends
-    FieldProps,
-    Pick<TextInputProps, 'placeholder' | 'multiline' | 'autoCapitalize' | 'keyboardType'> {
-  name: keyof typeof FIELD_LABELS;
-}
+type InputProps = FieldProps & Omit<ComponentProps<typeof TextField>, 'accessibilityLabel'>;
 
-function FormTextField({ control, name, ...inputProps }: FormTextFieldProps) {
+function FormInput({
+  control,
+  name,
+  ...inputProps
+}: InputProps & { name: keyof typeof FIELD_LABELS }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: name === 'date' ? 'time' : undefined } });
   return (
-    <LabeledField label={FIELD_LABELS[name]} errorMessage={fieldState.error?.message}>
-      <TextField
-        ref={ref}
-        accessibilityLabel={FIELD_LABELS[name]}
-        value={value}
-        isInvalid={fieldState.invalid}
-        returnKeyType={inputProps.multiline ? 'default' : 'done'}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        {...inputProps}
-      />
+    <TextField
+      ref={ref}
+      accessibilityLabel={FIELD_LABELS[name]}
+      value={value}
+      isInvalid={fieldState.invalid}
+      returnKeyType={inputProps.multiline ? 'default' : 'done'}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...inputProps}
+    />
+  );
+}
+
+function FormTextField(props: InputProps & { name: keyof SightingTexts }) {
+  const { control, name } = props;
+  const { errors } = useFormState({ control, name });
+  return (
+    <LabeledField label={FIELD_LABELS[name]} errorMessage={errors[name]?.message}>
+      <FormInput isWrapping {...props} />
+    </LabeledField>
+  );
+}
+
+function DateTimeField({ control }: FieldProps) {
+  const { errors } = useFormState({ control });
+  const columnStyle = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * useTextScale() };
+  // The numeric keypads have no slash, colon or letters.
+  const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
+  return (
+    <LabeledField label="Date and time" errorMessage={(errors.date ?? errors.time)?.message}>
+      <View style={styles.columns}>
+        <View style={columnStyle}>
+          <FormInput control={control} name="date" keyboardType={keyboardType} />
+        </View>
+        <View style={columnStyle}>
+          <FormInput control={control} name="time" keyboardType={keyboardType} />
+        </View>
+      </View>
     </LabeledField>
   );
 }
@@ -66,27 +94,16 @@ function PositionField({ control }: FieldProps) {
 export function VisualFields({ control }: FieldProps) {
   const units = useUnits();
   const heightError = useFormState({ control }).errors.heightFt;
-  const columnStyle = { flex: 1, minWidth: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
-  // The numeric keypads have no slash, colon or letters.
-  const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
   return (
     <ListCard>
       <PositionField control={control} />
       <FormTextField control={control} name="description" placeholder="Size, color, lights" />
-      <View style={styles.columns}>
-        <View style={columnStyle}>
-          <FormTextField control={control} name="date" keyboardType={keyboardType} />
-        </View>
-        <View style={columnStyle}>
-          <FormTextField control={control} name="time" keyboardType={keyboardType} />
-        </View>
-      </View>
-      <LabeledField label="Estimated height above ground" errorMessage={heightError?.message}>
+      <DateTimeField control={control} />
+      <LabeledField label="Estimated height AGL, optional" errorMessage={heightError?.message}>
         <QuantityField
           control={control}
           name="heightFt"
           accessibilityLabel="Estimated height"
-          placeholder="Optional"
           unit={getLengthInputUnit(units)}
         />
       </LabeledField>
@@ -98,7 +115,7 @@ export function AccountFields({ control }: FieldProps) {
   return (
     <ListCard>
       <FormTextField control={control} name="note" placeholder="What happened?" multiline />
-      <FormTextField control={control} name="activity" placeholder="Hovering, circling, passing" />
+      <FormTextField control={control} name="activity" placeholder="Hovering, circling" />
       <FormTextField
         control={control}
         name="observer"
@@ -111,5 +128,5 @@ export function AccountFields({ control }: FieldProps) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

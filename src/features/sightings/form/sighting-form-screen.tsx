@@ -2,7 +2,11 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { createVisualObservation, type Sighting } from '../../../core/sightings/sighting';
+import {
+  createVisualObservation,
+  type Observation,
+  type Sighting,
+} from '../../../core/sightings/sighting';
 import {
   applyFormValues,
   createSightingFormSchema,
@@ -18,11 +22,15 @@ import {
   Button,
   createCastingResolver,
   InlineMessage,
+  MAX_TWO_COLUMN_WIDTH,
   navigateBack,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
+  useHasTwoColumns,
 } from '../../../ui';
 import { ObservationHeading } from '../observation-heading';
+import { SightingMap } from '../sighting-map';
 import { draftStore, type SightingDraft } from '../sighting-routes';
 import { AccountFields, VisualFields, type SightingFormInput } from './sighting-fields';
 
@@ -64,6 +72,15 @@ function useSightingForm(sighting: Sighting, isNew: boolean) {
   return form;
 }
 
+function TargetSummary({ observation }: { observation: Observation }) {
+  return (
+    <>
+      <ObservationHeading observation={observation} />
+      {useHasTwoColumns() && <SightingMap observation={observation} track={null} />}
+    </>
+  );
+}
+
 export function SightingFormScreen() {
   const { dialogs } = useServices();
   const { saveSighting } = useRuntime().history.sightings;
@@ -82,7 +99,7 @@ export function SightingFormScreen() {
       await saveSighting(applyFormValues(sighting, values));
       dialogs.showToast('Sighting saved', 'success');
     } catch {
-      setError('root', { message: 'Could not save. Free up some storage, then tap Save again.' });
+      setError('root', { message: 'Could not save. Free up storage and try again.' });
     }
   });
 
@@ -95,7 +112,8 @@ export function SightingFormScreen() {
     />
   );
   // The position has no input to focus, so its error may be scrolled out of view.
-  const errorMessage = errors.root?.message ?? (errors.position && 'The position is missing.');
+  const errorMessage =
+    errors.root?.message ?? (errors.position && 'Not saved. Check the marked fields.');
   const header = (
     <>
       <BackHeader title={isNew ? 'Log sighting' : 'Edit sighting'} trailing={saveButton} />
@@ -106,16 +124,25 @@ export function SightingFormScreen() {
       )}
     </>
   );
+  const { observation } = sighting;
   return (
-    <Screen hasBottomInset header={header}>
+    <Screen hasBottomInset header={header} maxContentWidth={MAX_TWO_COLUMN_WIDTH}>
       <ScreenScrollView>
-        {sighting.observation.identity ? (
-          <ObservationHeading observation={sighting.observation} />
-        ) : (
-          <VisualFields control={control} />
-        )}
-        <AccountFields control={control} />
-        <InlineMessage message="Sightings are stored only on this device." />
+        <ScreenColumns
+          first={
+            observation.identity ? (
+              <TargetSummary observation={observation} />
+            ) : (
+              <VisualFields control={control} />
+            )
+          }
+          second={
+            <>
+              <AccountFields control={control} />
+              <InlineMessage message="Sightings stay on this device and in its backup." />
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );
