@@ -11,6 +11,7 @@ import { distance } from '@turf/distance';
 
 import { getServedCell, listServedAirspace } from '../server/served-airspace';
 import type { TestServer } from '../server/test-server';
+import { assertClose } from './conformance-suite';
 
 interface ExpectedLimit {
   reference: string;
@@ -104,13 +105,6 @@ function formatLimits({ floor, ceiling }: ExpectedVolume | AirspaceProperties): 
   return `${formatLimit(floor)} to ${formatLimit(ceiling)}`;
 }
 
-function assertClose(actual: number | undefined, expected: number, tolerance: number): void {
-  assert.ok(
-    Math.abs((actual ?? NaN) - expected) <= tolerance,
-    `expected ${expected}, received ${String(actual)}`,
-  );
-}
-
 export async function verifyAirspace(server: TestServer, answer: AirspaceAnswer): Promise<void> {
   const expected = answer.containing
     .filter(({ type }) => !UNPUBLISHED_TYPES.includes(type))
@@ -172,6 +166,7 @@ export async function verifyStadiums(
     assert.ok(center, `${name} is missing`);
     // The answers are ellipsoidal and rounded, and turf's distance is spherical.
     assertClose(
+      'distanceNm',
       distance([lon, lat], [center.lon, center.lat], { units: 'nauticalmiles' }),
       distanceNm,
       0.015,
@@ -184,8 +179,8 @@ export async function verifyObstacle(server: TestServer, answer: ObstacleAnswer)
   const { obstructions } = await getServedCell(server, lat, lon);
   const obstruction = obstructions.find((feature) => feature.id === id);
   assert.ok(obstruction, `${id} of ${file} is missing`);
-  assertClose(obstruction.geometry.coordinates[0], lon, 1.5e-6);
-  assertClose(obstruction.geometry.coordinates[1], lat, 1.5e-6);
+  assertClose('lon', obstruction.geometry.coordinates[0] ?? null, lon, 1.5e-6);
+  assertClose('lat', obstruction.geometry.coordinates[1] ?? null, lat, 1.5e-6);
   assert.deepEqual(obstruction.properties, {
     ...sharedProperties,
     isVerified: verified,

@@ -11,6 +11,7 @@ import {
 } from '@drone-airspace/contract';
 
 import { createApp } from '../../server/src/create-app';
+import { removeContactDetails } from '../../server/src/tfr/contact-details';
 import { importLiveTfrs, importLocalTfrs } from '../../server/src/tfr/import-tfrs';
 import { readXnotamNotice } from '../../server/src/tfr/xnotam-schema';
 import { createTestServer, type TestServer } from '../server/test-server';
@@ -129,6 +130,8 @@ async function verifyNotice(
   // The document omits the text of a notice with a shape, and the merged ring of a circle.
   const { txtDescrUSNS = '', TfrNot } = readXnotamNotice(xml);
   assert.equal(txtDescrUSNS.match(/\d{10}-(?:\d{10}|PERM)/g)?.at(-1) ?? null, notice.textValidity);
+  // Any notice can lose its shape, and its text is then published.
+  assert.doesNotMatch(removeContactDetails(txtDescrUSNS, []), CONTACT_PLACEHOLDERS);
 
   const features = await fetchFeatures(server);
   assert.equal(features.length, notice.areas.length);

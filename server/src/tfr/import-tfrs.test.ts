@@ -1,7 +1,3 @@
-import { mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import {
   findNextTfrWindow,
   isTfrDocumentStale,
@@ -10,9 +6,9 @@ import {
 } from '@drone-airspace/contract';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
-import { buildTfrList, buildXnotam } from '../../../dev/server/feeds/xnotam-builder';
+import { buildXnotam } from '../../../dev/server/feeds/xnotam-builder';
 import { advanceDate, registerFeedServerHooks } from '../../../test/server/feed-test-server';
-import { importLiveTfrs, importLocalTfrs } from './import-tfrs';
+import { importLiveTfrs } from './import-tfrs';
 
 const IMPORT_INTERVAL_MS = 5 * 60_000;
 const CIRCLE_AREA = { ceiling: [2000, 'FT', 'HEI'], circle: { center: [-122, 37], radiusNm: 3 } };
@@ -275,40 +271,5 @@ describe('a later import', () => {
     const { warnings } = await importNotices([OTHER_NOTICE]);
 
     expect(warnings).toEqual(['7/0043: The details belong to notice 7/0042']);
-  });
-});
-
-describe('a local import', () => {
-  let directory;
-
-  beforeEach(async () => {
-    directory = await mkdtemp(path.join(tmpdir(), 'tfr-import-'));
-    await writeFile(
-      path.join(directory, 'getTfrList.json'),
-      JSON.stringify(buildTfrList([NOTICE])),
-    );
-    await writeFile(path.join(directory, 'detail_7_0042.xml'), buildXnotam(NOTICE));
-  });
-
-  afterEach(() => rm(directory, { recursive: true }));
-
-  it('publishes the notices with the modification time of the list', async () => {
-    const savedAtEpochS = Date.parse('2027-02-20T08:00:00Z') / 1000;
-    await utimes(path.join(directory, 'getTfrList.json'), savedAtEpochS, savedAtEpochS);
-
-    await importLocalTfrs(server.context, directory);
-
-    expect(await fetchDocument()).toMatchObject({
-      fetchedAt: '2027-02-20T08:00:00.000Z',
-      features: [{ id: '7-0042-1', geometry: { type: 'Polygon' } }],
-    });
-  });
-
-  it('names the candidates when the directory has several lists', async () => {
-    await writeFile(path.join(directory, 'exportTfrList.json'), '[]');
-
-    await expect(importLocalTfrs(server.context, directory)).rejects.toThrow(
-      'Pass one of: exportTfrList.json, getTfrList.json',
-    );
   });
 });

@@ -59,6 +59,7 @@ const noticeSchema = object({
   // The notice as issued. `txtDescrTraditional` is generated from a template, and can contradict it.
   txtDescrUSNS: textSchema,
   txtDescrPurpose: textSchema,
+  txtNamePOC: createRepeatedSchema(string().defined()),
   TfrNot: object({
     codeType: textSchema,
     TFRAreaGroup: createRepeatedSchema(areaGroupSchema),

@@ -98,3 +98,11 @@ it('takes the purpose of a notice without a shape from its first sentence', () =
 
   expect(properties.purpose).toBe('UAS OPS NEAR U.S. CONVOYS.');
 });
+
+it('removes the name of the point of contact from a sentence without a phone number', () => {
+  const purpose = 'Survey flights under the duty officer';
+
+  const { properties } = parseXnotam(buildXnotam({ ...NOTICE, purpose, areas: [{}] }));
+
+  expect(properties.purpose).toBe('Survey flights under the [contact omitted]');
+});

@@ -151,9 +151,24 @@ function extractSubject(text: string): string | null {
   return text.replace(TEXT_HEADER, '').split(SENTENCE_BOUNDARY)[0] ?? null;
 }
 
+function parseWording(
+  { txtDescrPurpose, txtDescrUSNS, txtNamePOC }: XnotamNotice,
+  needsText: boolean,
+): Pick<NoticeProperties, 'purpose' | 'text'> {
+  const contactNames = txtNamePOC.flatMap((names) => names.split(','));
+  const text =
+    needsText && txtDescrUSNS !== undefined
+      ? removeContactDetails(txtDescrUSNS, contactNames)
+      : null;
+  if (txtDescrPurpose !== undefined) {
+    return { purpose: removeContactDetails(txtDescrPurpose, contactNames), text };
+  }
+  return { purpose: text === null ? null : extractSubject(text), text };
+}
+
 export function parseXnotam(xml: string): ParsedNotice {
   const notice = readXnotamNotice(xml);
-  const { NotUid, TfrNot, txtDescrPurpose: purpose, txtDescrUSNS } = notice;
+  const { NotUid, TfrNot } = notice;
   const period = {
     effectiveFrom: parseTime(notice.dateEffective),
     effectiveTo: parseTime(notice.dateExpire),
@@ -164,15 +179,12 @@ export function parseXnotam(xml: string): ParsedNotice {
   }));
   if (areas.length === 0) areas.push({ properties: createUnknownArea(period), shape: null });
   const needsText = areas.some(({ shape }) => shape === null);
-  const text = needsText && txtDescrUSNS !== undefined ? removeContactDetails(txtDescrUSNS) : null;
-  const subject = text === null ? null : extractSubject(text);
 
   return {
     properties: {
       notamId: `${NotUid.dateIndexYear.slice(-1)}/${NotUid.noSeqNo.padStart(4, '0')}`,
       regulation: TfrNot.codeType ?? null,
-      purpose: purpose === undefined ? subject : removeContactDetails(purpose),
-      text,
+      ...parseWording(notice, needsText),
       ...period,
     },
     areas,
