@@ -8,7 +8,7 @@ export interface ScheduledJob {
   /** A cron expression, in UTC. */
   cron: string;
   timeoutS: number;
-  /** `signal` aborts at the timeout and at shutdown. The next scheduled run is the only retry. */
+  /** `signal` aborts at the timeout and at shutdown. A failure is retried by the next scheduled run. */
   run: (context: ServerContext, signal: AbortSignal) => Promise<void>;
 }
 
@@ -20,15 +20,19 @@ export interface Scheduler {
 const CRON_CHECK_INTERVAL_S = 10;
 const STOP_TIMEOUT_MS = 10_000;
 
+function getRunOptions({ timeoutS }: ScheduledJob): PgBoss.SendOptions {
+  return { expireInSeconds: timeoutS, retryLimit: 0 };
+}
+
 /** Stores the schedules. A job that is new to the database also runs at once. */
 async function registerSchedules(boss: PgBoss, jobs: ScheduledJob[]): Promise<void> {
   const knownNames = (await boss.getSchedules()).map(({ name }) => name);
-  for (const { name, cron, timeoutS } of jobs) {
-    const options = { expireInSeconds: timeoutS, retryLimit: 0 };
+  for (const job of jobs) {
+    const { name, cron } = job;
     // The "short" policy queues at most one run, so runs do not accumulate behind a slow one.
     await boss.createQueue(name, { name, policy: 'short' });
-    await boss.schedule(name, cron, {}, options);
-    if (!knownNames.includes(name)) await boss.send(name, {}, options);
+    await boss.schedule(name, cron, {}, getRunOptions(job));
+    if (!knownNames.includes(name)) await boss.send(name, {}, getRunOptions(job));
   }
 }
 
@@ -45,13 +49,20 @@ export async function startScheduler(
   });
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
 
-  async function runJob({ name, timeoutS, run }: ScheduledJob): Promise<void> {
+  async function runJob(job: ScheduledJob): Promise<void> {
+    const { name, timeoutS, run } = job;
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), timeoutS * 1_000);
+    const timeoutError = new Error(`The job exceeded its timeout of ${timeoutS} s`);
+    const timer = setTimeout(() => timeout.abort(timeoutError), timeoutS * 1_000);
     try {
       await run(context, AbortSignal.any([shutdown.signal, timeout.signal]));
     } catch (error) {
-      logger.error({ job: name, err: error }, 'Job failed');
+      if (shutdown.signal.aborted) {
+        await boss.send(name, {}, getRunOptions(job));
+        logger.info({ job: name }, 'Job queued again for the next process');
+      } else {
+        logger.error({ job: name, err: error }, 'Job failed');
+      }
       throw error;
     } finally {
       clearTimeout(timer);
