@@ -9,6 +9,13 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
 
+/** The features of one dataset in one cell. */
+export interface CellRow {
+  cellId: string;
+  dataset: DatasetName;
+  lines: string;
+}
+
 interface FacilityCell {
   id: string;
   geometry: Point;
@@ -62,33 +69,26 @@ function groupFacilityCells(cells: FacilityCell[]): FacilityMapFeature[] {
   return features;
 }
 
-/** Returns the JSON text of each feature in a cell, in an order that depends only on the content. */
-export async function getCellFeatureTexts(
-  database: Database,
-  cellId: string,
-): Promise<Record<PackageLayer, string[]>> {
-  const resultRows = await database
+/** Reads the features of each cell that has any, in an order that depends only on the content. */
+export async function readCellRows(database: Database, cellIds: string[]): Promise<CellRow[]> {
+  const rows = await database
     .selectFrom('feature')
-    .select(['dataset', FEATURE_LINES.as('lines')])
-    .where('cell_id', '=', cellId)
-    .groupBy('dataset')
+    .select(['cell_id as cellId', 'dataset', FEATURE_LINES.as('lines')])
+    .where('cell_id', '=', sql<string>`ANY(${cellIds})`)
+    .groupBy(['cell_id', 'dataset'])
+    .orderBy('cell_id')
     .orderBy('dataset')
     .execute();
-  // node-postgres retains each result until a full garbage collection. Unless they are emptied, the
-  // results of a national import take 200 MB.
-  const rows = resultRows.splice(0);
+  // node-postgres retains its result array until a full garbage collection, so the rows move out.
+  return rows.splice(0);
+}
 
-  function listTexts(layer: PackageLayer): string[] {
-    return rows
-      .filter(({ dataset }) => DATASET_LAYERS[dataset] === layer)
-      .flatMap(({ lines }) => lines.split('\n'));
-  }
-
-  const facilityCells = listTexts('facilityMap').map((text) => JSON.parse(text) as FacilityCell);
-  return {
-    airspace: listTexts('airspace'),
-    obstructions: listTexts('obstructions'),
-    airports: listTexts('airports'),
-    facilityMap: groupFacilityCells(facilityCells).map((feature) => JSON.stringify(feature)),
-  };
+/** Returns the JSON text of each feature of a layer, from the rows of one cell. */
+export function listFeatureTexts(cellRows: CellRow[], layer: PackageLayer): string[] {
+  const texts = cellRows
+    .filter(({ dataset }) => DATASET_LAYERS[dataset] === layer)
+    .flatMap(({ lines }) => lines.split('\n'));
+  if (layer !== 'facilityMap') return texts;
+  const facilityCells = texts.map((text) => JSON.parse(text) as FacilityCell);
+  return groupFacilityCells(facilityCells).map((feature) => JSON.stringify(feature));
 }

@@ -1,35 +1,36 @@
 import { hash } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-import { assembleAirspacePackage, PACKAGE_LAYERS } from '@drone-airspace/contract';
+import { assembleAirspacePackage } from '@drone-airspace/contract';
 import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
-import { getCellFeatureTexts } from './cell-features';
+import { listFeatureTexts, readCellRows, type CellRow } from './cell-features';
 import { createPackageArchive } from './package-archive';
 
 /** A paused download can resume for this long with the catalog that it started from. */
 const SUPERSEDED_RETENTION = '7 days';
-const CELLS_PER_BATCH = 50;
+/** Two batches are in memory at a time, and a dense cell has several megabytes of text. */
+const CELLS_PER_BATCH = 5;
 
 type PackageRow = Insertable<Tables['airspace_package']>;
 
-/** Resolves to the cell's package, or to none if the cell has no features. */
-async function buildPackageRows(transaction: Database, cellId: string): Promise<PackageRow[]> {
-  const texts = await getCellFeatureTexts(transaction, cellId);
-  if (PACKAGE_LAYERS.every((layer) => texts[layer].length === 0)) return [];
-  const files = assembleAirspacePackage(cellId, (layer) => texts[layer]);
-  const { archive, unpackedSizeBytes } = createPackageArchive(files);
-  const md5 = hash('md5', archive);
-  return [{ md5, cell_id: cellId, archive, unpacked_size_bytes: unpackedSizeBytes }];
+async function buildPackageRows(cellRows: CellRow[]): Promise<PackageRow[]> {
+  const packageRows: PackageRow[] = [];
+  for (const cellId of new Set(cellRows.map((row) => row.cellId))) {
+    // Compression is synchronous. Queries and HTTP requests proceed between cells.
+    await yieldToEventLoop();
+    const rows = cellRows.filter((row) => row.cellId === cellId);
+    const files = assembleAirspacePackage(cellId, (layer) => listFeatureTexts(rows, layer));
+    const { archive, unpackedSizeBytes } = createPackageArchive(files);
+    const md5 = hash('md5', archive);
+    packageRows.push({ md5, cell_id: cellId, archive, unpacked_size_bytes: unpackedSizeBytes });
+  }
+  return packageRows;
 }
 
-/** The queries queue on one connection, so PostgreSQL reads a cell while another is compressed. */
-async function insertPackages(transaction: Database, cellIds: string[]): Promise<void> {
-  const rowsByCell = await Promise.all(
-    cellIds.map((cellId) => buildPackageRows(transaction, cellId)),
-  );
-  const rows = rowsByCell.flat();
+async function insertPackages(transaction: Database, rows: PackageRow[]): Promise<void> {
   if (rows.length === 0) return;
   await transaction
     .insertInto('airspace_package')
@@ -55,10 +56,19 @@ export async function rebuildPackages(
     .where('cell_id', '=', sql<string>`ANY(${cellIds})`)
     .execute();
 
+  const readBatch = (startIndex: number) =>
+    readCellRows(transaction, cellIds.slice(startIndex, startIndex + CELLS_PER_BATCH));
+  let cellRows = await readBatch(0);
   for (let startIndex = 0; startIndex < cellIds.length; startIndex += CELLS_PER_BATCH) {
-    const batch = cellIds.slice(startIndex, startIndex + CELLS_PER_BATCH);
-    await insertPackages(transaction, batch);
-    onProgress(startIndex + batch.length);
+    const endIndex = Math.min(startIndex + CELLS_PER_BATCH, cellIds.length);
+    // PostgreSQL reads the next batch while this one is compressed.
+    const [nextCellRows, packageRows] = await Promise.all([
+      readBatch(endIndex),
+      buildPackageRows(cellRows),
+    ]);
+    await insertPackages(transaction, packageRows);
+    cellRows = nextCellRows;
+    onProgress(endIndex);
   }
 }
 

@@ -17,6 +17,9 @@ export interface LoadContext {
   onBatchRead: (readCount: number) => void;
 }
 
+/** Lets the parser work ahead while PostgreSQL stores rows. With the default, they take turns. */
+const COPY_BUFFER_BYTES = 1024 * 1024;
+
 export function getPartitionName(dataset: DatasetName): string {
   return `feature_${dataset.replaceAll('-', '_')}`;
 }
@@ -27,8 +30,9 @@ export function formatJsonField(value: object): string {
 }
 
 /**
- * Streams every record into `tableName`. `formatFields` returns the values of all its columns,
- * returns null to skip the record, or throws `RecordError` to reject it.
+ * Streams every record into `tableName`, which this transaction must have created or truncated.
+ * `formatFields` returns the values of all its columns, returns null to skip the record, or throws
+ * `RecordError` to reject it.
  */
 export async function copyRecords(
   { dataset, batches, client, onBatchRead }: LoadContext,
@@ -60,6 +64,10 @@ export async function copyRecords(
     }
   }
 
-  await pipeline(formatBatches, client.query(copyFrom(`COPY ${tableName} FROM STDIN`)));
+  // FREEZE saves the later rewrite of every page by a vacuum.
+  const copy = copyFrom(`COPY ${tableName} FROM STDIN (FREEZE)`, {
+    highWaterMark: COPY_BUFFER_BYTES,
+  });
+  await pipeline(formatBatches, client.query(copy));
   return summary;
 }

@@ -4,6 +4,7 @@ import type { LoadContext } from './copy-records';
 import { loadAirspace } from './load-airspace';
 import { loadPoints } from './load-points';
 import type { LoadSummary } from './load-summary';
+import { ObstacleNumberSet } from './obstacle-number-set';
 import { parseAirport } from './records/airports';
 import {
   parseBoundaryAirspace,
@@ -29,5 +30,5 @@ export const DATASET_LOADERS: Record<DatasetName, (context: LoadContext) => Prom
     stadiums: (context) => loadAirspace(context, parseStadium),
     airports: (context) => loadPoints(context, parseAirport),
     'facility-map': (context) => loadPoints(context, parseFacilityMapCell),
-    obstacles: (context) => loadPoints(context, parseObstacle),
+    obstacles: (context) => loadPoints(context, parseObstacle, new ObstacleNumberSet()),
   };

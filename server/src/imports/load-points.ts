@@ -5,6 +5,11 @@ import type { LoadSummary } from './load-summary';
 import type { PointRow } from './records/rows';
 import { RecordError, type SourceRecord } from './source-record';
 
+interface IdSet {
+  has: (id: string) => boolean;
+  add: (id: string) => unknown;
+}
+
 /** Little-endian, a point with an SRID, 4326. */
 const EWKB_POINT_HEADER = '0101000020E6100000';
 const coordinateBytes = Buffer.alloc(16);
@@ -16,12 +21,12 @@ function formatPointField(lat: number, lon: number): string {
   return EWKB_POINT_HEADER + coordinateBytes.toString('hex');
 }
 
-/** Loads point records into the dataset's empty partition. */
+/** Loads point records into the dataset's empty partition, and rejects a repeated id. */
 export function loadPoints(
   context: LoadContext,
   parseRecord: (record: SourceRecord) => PointRow | null,
+  loadedIds: IdSet = new Set(),
 ): Promise<LoadSummary> {
-  const loadedIds = new Set<string>();
   return copyRecords(context, getPartitionName(context.dataset), (record) => {
     const row = parseRecord(record);
     if (row === null) return null;
