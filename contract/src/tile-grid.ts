@@ -40,10 +40,10 @@ export function getTilePackageGridSize(zoom: number): number {
 /** Returns the package that contains a position. */
 export function getTilePackage(lat: number, lon: number, zoom: number): TilePackage {
   const gridSize = getTilePackageGridSize(zoom);
-  const toIndex = (fraction: number) =>
+  const computeIndex = (fraction: number) =>
     Math.max(0, Math.min(gridSize - 1, Math.floor(fraction * gridSize)));
   const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI;
-  return { zoom, column: toIndex((lon + 180) / 360), row: toIndex((1 - mercatorY) / 2) };
+  return { zoom, column: computeIndex((lon + 180) / 360), row: computeIndex((1 - mercatorY) / 2) };
 }
 
 export function getPackageOfTile({ z, x, y }: TileIndex): TilePackage {

@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 
 import { parseConfig, type Config, type Environment } from '../../server/src/config';
-import { createFakeFaa, fakeFaaRoutes } from './faa/fake-faa';
+import { createFakeFaa, addFakeFaaRoutes } from './faa/fake-faa';
 import { registerFakeFeeds } from './feeds/register-fake-feeds';
 
 const REMOTE_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
@@ -10,7 +10,7 @@ const REMOTE_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 export async function startFakeUpstreams() {
   const app = Fastify({ forceCloseConnections: true });
   const faa = createFakeFaa();
-  app.register(fakeFaaRoutes, { faa });
+  app.register(addFakeFaaRoutes, { faa });
   const feeds = registerFakeFeeds(app);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 

@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { boolean, number, object, string, ValidationError, type InferType } from 'yup';
 
 function createIntegerSchema(min: number, max: number) {
@@ -7,13 +9,24 @@ function createIntegerSchema(min: number, max: number) {
 
 /** The message omits the value, because a URL can contain a password. */
 function createUrlSchema(schemes = ['http://', 'https://']) {
-  return string().test(
-    'url',
-    `\${path} must be a URL that starts with ${schemes.join(' or ')}`,
-    (value) =>
-      value === undefined ||
-      (URL.canParse(value) && schemes.some((scheme) => value.startsWith(scheme))),
-  );
+  return string().test('url', (value, { createError }) => {
+    if (value === undefined) return true;
+    if (!schemes.some((scheme) => value.startsWith(scheme))) {
+      return createError({
+        message: `\${path} must be a URL that starts with ${schemes.join(' or ')}`,
+      });
+    }
+    return (
+      URL.canParse(value) ||
+      createError({
+        message: '${path} is not a valid URL. In a password, percent-encode #, / and ?',
+      })
+    );
+  });
+}
+
+function isAddressList(text: string): boolean {
+  return text.split(',').every((entry) => isIP(entry.trim().replace(/\/\d+$/, '')) !== 0);
 }
 
 /** Paths are appended to a base URL, so it loses its trailing slash. */
@@ -31,7 +44,11 @@ const configSchema = object({
   HOST: string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(8080),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  TRUSTED_PROXIES: string(),
+  TRUSTED_PROXIES: string().test(
+    'addresses',
+    '${path} must be comma-separated IP addresses or CIDR ranges, received ${value}',
+    (value) => value === undefined || isAddressList(value),
+  ),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(600),
   RUN_JOBS: boolean()
     .typeError('RUN_JOBS must be true or false, received ${originalValue}')

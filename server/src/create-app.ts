@@ -1,13 +1,13 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
-import { airspaceRoutes } from './airspace/airspace-routes';
-import { healthRoutes } from './http/health-routes';
+import { addAirspaceRoutes } from './airspace/airspace-routes';
+import { addHealthRoutes } from './http/health-routes';
 import { HttpError, sendError } from './http/http-error';
 import type { ServerContext } from './server-context';
-import { tfrRoutes } from './tfr/tfr-routes';
-import { tileRoutes } from './tiles/tile-routes';
-import { weatherRoutes } from './weather/weather-routes';
+import { addTfrRoutes } from './tfr/tfr-routes';
+import { addTileRoutes } from './tiles/tile-routes';
+import { addWeatherRoutes } from './weather/weather-routes';
 
 /** No route reads a request body. */
 const MAX_BODY_BYTES = 1_024;
@@ -59,11 +59,11 @@ export function createApp(context: ServerContext): FastifyInstance {
     },
   });
 
-  app.register(healthRoutes, context);
-  app.register(airspaceRoutes, context);
-  app.register(tfrRoutes, context);
-  app.register(tileRoutes, context);
-  app.register(weatherRoutes, context);
+  app.register(addHealthRoutes, context);
+  app.register(addAirspaceRoutes, context);
+  app.register(addTfrRoutes, context);
+  app.register(addTileRoutes, context);
+  app.register(addWeatherRoutes, context);
 
   return app;
 }

@@ -27,14 +27,14 @@ export function advanceDate(durationMs: number): void {
  */
 export function registerFeedServerHooks() {
   let sharedServer: TestServer;
-  const closers: (() => Promise<unknown>)[] = [];
+  const cleanupSteps: (() => Promise<unknown>)[] = [];
 
   beforeAll(async () => {
     sharedServer = await createTestServer();
   });
   afterEach(async () => {
     jest.useRealTimers();
-    for (const close of closers.splice(0)) await close();
+    for (const runStep of cleanupSteps.splice(0)) await runStep();
   });
   afterAll(() => sharedServer.close());
 
@@ -45,7 +45,7 @@ export function registerFeedServerHooks() {
     const config = parseLoopbackConfig({ ...environment, ...upstreams.environment, ...overrides });
     const context = { ...sharedServer.context, config };
     const app = createApp(context);
-    closers.push(() => app.close(), upstreams.close);
+    cleanupSteps.push(() => app.close(), upstreams.close);
     await context.database.deleteFrom('tfr_notice').execute();
     logLines.length = 0;
     return { app, context, feeds: upstreams.feeds, logLines };

@@ -21,14 +21,14 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-/** Forwards requests, and closes the socket halfway through the body while `shouldCut` says so. */
-async function startProxy(shouldCut) {
+/** Forwards requests, and closes the socket halfway through the body if `shouldTruncate(path)`. */
+async function startProxy(shouldTruncate) {
   const completedPaths = [];
   const proxy = createServer(async (request, response) => {
     const reply = await fetch(serverUrl + request.url);
     const body = Buffer.from(await reply.arrayBuffer());
     response.writeHead(reply.status, { 'content-length': body.length, connection: 'close' });
-    if (shouldCut(request.url)) {
+    if (shouldTruncate(request.url)) {
       response.write(body.subarray(0, body.length / 2), () => response.destroy());
     } else {
       completedPaths.push(request.url);
@@ -46,8 +46,8 @@ describe('an offline area from the real server', () => {
   let interruptedArea;
 
   beforeAll(async () => {
-    let isConnectionCut = true;
-    proxy = await startProxy((path) => isConnectionCut && path.startsWith('/v1/tiles/10/'));
+    let isFaultEnabled = true;
+    proxy = await startProxy((path) => isFaultEnabled && path.startsWith('/v1/tiles/10/'));
     services = createSqliteServices();
     app = await launchOfflineAreas({ ...services, ...createHttpSources(proxy.url, services) });
 
@@ -55,17 +55,17 @@ describe('an offline area from the real server', () => {
     await app.waitForStatus('failed');
     [interruptedArea] = app.listAreas();
 
-    isConnectionCut = false;
+    isFaultEnabled = false;
     app.setOnline(false);
     app.setOnline(true);
     await app.waitForStatus('ready');
   });
 
-  it('fails as unreachable when the connection is cut inside a package', () => {
+  it('fails as unreachable when the connection closes inside a package', () => {
     expect(interruptedArea.failure).toBe('unreachable');
   });
 
-  it('has all 12 tiles and no other file once the connection is back', () => {
+  it('has all 12 tiles and no other file after reconnecting', () => {
     const paths = Object.keys(getDownloadedFiles(services.files));
 
     expect(paths).toEqual(Array(12).fill(expect.stringMatching(/^offline\/tiles\/\d+\/\d+\/\d+$/)));

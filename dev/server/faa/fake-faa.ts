@@ -43,7 +43,7 @@ function buildPage(features: FaaFeature[], query: Query, maxRecordCount: number)
 }
 
 /** The FAA's ArcGIS feature services and its daily obstacle archive. */
-export const fakeFaaRoutes: FastifyPluginCallback<{ faa: FakeFaa }> = (app, { faa }, done) => {
+export const addFakeFaaRoutes: FastifyPluginCallback<{ faa: FakeFaa }> = (app, { faa }, done) => {
   app.addHook('onRequest', (request, _reply, next) => {
     faa.requestUrls.push(request.url);
     next();

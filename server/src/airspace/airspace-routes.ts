@@ -28,7 +28,11 @@ const packageParametersSchema = object({
 });
 type PackageParameters = InferType<typeof packageParametersSchema>;
 
-export const airspaceRoutes: FastifyPluginCallback<ServerContext> = (app, { database }, done) => {
+export const addAirspaceRoutes: FastifyPluginCallback<ServerContext> = (
+  app,
+  { database },
+  done,
+) => {
   const catalogCache = new LRUCache<number, CachedResponse>({
     ...SHARED_CACHE_OPTIONS,
     max: 1,

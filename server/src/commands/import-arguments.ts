@@ -15,7 +15,7 @@ export interface ImportArguments {
   isShrinkAllowed: boolean;
 }
 
-const USAGE = `Usage: npm run import -- DATASET [--file PATH --coverage=AREA [--date DATE]] [--allow-shrink]
+export const IMPORT_USAGE = `Usage: npm run import -- DATASET [--file PATH --coverage=AREA [--date DATE]] [--allow-shrink]
 
   DATASET         all, or one of ${IMPORT_NAMES.join(', ')}
   --file          Reads a local file (also .gz or .zip) instead of the FAA's URL
@@ -51,12 +51,11 @@ export function parseImportArguments(args: string[]): ImportArguments {
       coverage: { type: 'string' },
       date: { type: 'string' },
       'allow-shrink': { type: 'boolean', default: false },
-      help: { type: 'boolean', default: false },
     },
   });
   const [selection] = positionals;
   const names = IMPORT_NAMES.filter((name) => selection === 'all' || selection === name);
-  if (values.help || positionals.length !== 1 || names.length === 0) throw new Error(USAGE);
+  if (positionals.length !== 1 || names.length === 0) throw new Error(IMPORT_USAGE);
   const isShrinkAllowed = values['allow-shrink'];
   const hasFileOptions = values.coverage !== undefined || values.date !== undefined;
 

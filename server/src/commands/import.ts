@@ -4,21 +4,26 @@ import { parseConfig } from '../config';
 import { getErrorMessage } from '../error-message';
 import { importDataset, type ImportProgress } from '../imports/import-dataset';
 import { openFileSource, openLiveSource } from '../imports/sources/open-source';
+import { createLogger } from '../logger';
 import { openServerContext, type ServerContext } from '../server-context';
 import { importLiveTfrs, importLocalTfrs } from '../tfr/import-tfrs';
 import { createUpstreamClient } from '../upstream/upstream-client';
-import { parseImportArguments, type ImportArguments } from './import-arguments';
+import { IMPORT_USAGE, parseImportArguments, type ImportArguments } from './import-arguments';
 import { runCommand } from './run-command';
 
 const PROGRESS_INTERVAL_MS = 1_000;
 
 function formatProgress(progress: ImportProgress): string {
-  return progress.phase === 'reading'
-    ? `read ${progress.readCount} records`
-    : `packaged ${progress.packagedCellCount} of ${progress.changedCellCount} cells`;
+  switch (progress.phase) {
+    case 'waiting':
+      return 'waiting for another import to finish';
+    case 'reading':
+      return `read ${progress.readCount} records`;
+    case 'packaging':
+      return `packaged ${progress.packagedCellCount} of ${progress.changedCellCount} cells`;
+  }
 }
 
-/** Progress goes to stderr, so that stdout has only the results. */
 function createProgressPrinter(dataset: DatasetName) {
   let lastPrintedAtMs = 0;
   return (progress: ImportProgress) => {
@@ -59,8 +64,15 @@ async function runTfrImport(context: ServerContext, { file }: ImportArguments): 
 }
 
 runCommand(async () => {
-  const importArguments = parseImportArguments(process.argv.slice(2));
-  const context = await openServerContext(parseConfig(process.env));
+  const args = process.argv.slice(2);
+  if (args.includes('--help')) {
+    console.log(IMPORT_USAGE);
+    return;
+  }
+  const importArguments = parseImportArguments(args);
+  const config = parseConfig(process.env);
+  // Logs and progress go to stderr, so that stdout has only the results.
+  const context = await openServerContext(config, createLogger(config.LOG_LEVEL, process.stderr));
   for (const name of importArguments.names) {
     try {
       if (name === 'tfrs') await runTfrImport(context, importArguments);

@@ -47,10 +47,16 @@ export function runBulkTransaction<Result>(
     .execute(async (transaction) => callback(transaction, await pendingClient));
 }
 
-/** Waits until no other process holds `lockName`, and holds it until the transaction ends. */
+/** Holds `lockName` until the transaction ends. Calls `onWait` and waits if another one holds it. */
 export async function acquireAdvisoryLock(
   transaction: Transaction<Tables>,
   lockName: string,
+  onWait?: () => void,
 ): Promise<void> {
+  const { rows } = await sql`SELECT WHERE pg_try_advisory_xact_lock(hashtext(${lockName}))`.execute(
+    transaction,
+  );
+  if (rows.length > 0) return;
+  onWait?.();
   await sql`SELECT pg_advisory_xact_lock(hashtext(${lockName}))`.execute(transaction);
 }

@@ -6,7 +6,7 @@ import { HttpError } from './http-error';
 
 const PROBE_OPTIONS = { config: { rateLimit: false }, logLevel: 'warn' } as const;
 
-export const healthRoutes: FastifyPluginCallback<ServerContext> = (app, { database }, done) => {
+export const addHealthRoutes: FastifyPluginCallback<ServerContext> = (app, { database }, done) => {
   app.get('/v1/health', PROBE_OPTIONS, (_request, reply) =>
     reply.header('cache-control', 'no-store').send({ status: 'ok' }),
   );

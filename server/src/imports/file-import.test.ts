@@ -151,3 +151,9 @@ it('imports GeoJSON with a byte order mark and a final line break', async () => 
 
   expect(recordCount).toBe(1);
 });
+
+it('refuses a directory', async () => {
+  await expect(openFileSource('obstacles', directory, null)).rejects.toThrow(
+    `${directory} is a directory, expected a file`,
+  );
+});

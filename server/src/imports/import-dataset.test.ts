@@ -13,6 +13,8 @@ import {
 } from '../../../test/server/airspace-imports';
 import { getServedCatalog, getServedCell } from '../../../test/server/served-airspace';
 import { createTestServer } from '../../../test/server/test-server';
+import { PUBLICATION_LOCK_NAME } from '../airspace/catalog-store';
+import { acquireAdvisoryLock } from '../database/database';
 
 const NORTHERN_LINE = buildObstacleLine({ OAS: '06-900002', LATDEC: '40.5' });
 
@@ -90,6 +92,16 @@ describe('publication', () => {
     const { obstructions, airports } = await getServedCell(server, 37.5, -122.5);
     expect([obstructions.length, airports.length]).toEqual([1, 1]);
   });
+
+  it('reports that it waits for another publication', async () => {
+    const lockHolder = await server.context.database.startTransaction().execute();
+    await acquireAdvisoryLock(lockHolder, PUBLICATION_LOCK_NAME);
+    const onProgress = jest.fn().mockImplementationOnce(() => lockHolder.rollback().execute());
+
+    await importObstacleLines(server, [buildObstacleLine()], { onProgress });
+
+    expect(onProgress).toHaveBeenNthCalledWith(1, { phase: 'waiting' });
+  });
 });
 
 describe('rejected records', () => {
@@ -108,6 +120,12 @@ describe('rejected records', () => {
         'line 6: an earlier record has the id 06-000000',
       ],
     });
+  });
+
+  it('accepts the same obstacle number in two regions', async () => {
+    const lines = ['06-000001', 'PR-000001'].map((OAS) => buildObstacleLine({ OAS }));
+
+    expect((await importObstacleLines(server, lines)).rejections).toEqual([]);
   });
 
   it('fails the import when there are too many', async () => {

@@ -16,6 +16,7 @@ import { assertLoadComplete, getRecordCount, type LoadSummary } from './load-sum
 import type { DatasetSource } from './source-record';
 
 export type ImportProgress =
+  | { phase: 'waiting' }
   | { phase: 'reading'; readCount: number }
   | { phase: 'packaging'; packagedCellCount: number; changedCellCount: number };
 
@@ -48,7 +49,9 @@ export function importDataset(
   }
 
   return runBulkTransaction(pool, async (transaction, client) => {
-    await acquireAdvisoryLock(transaction, PUBLICATION_LOCK_NAME);
+    await acquireAdvisoryLock(transaction, PUBLICATION_LOCK_NAME, () =>
+      reportProgress({ phase: 'waiting' }),
+    );
     // The planner's high cost for PostGIS functions makes it start workers and compile each query,
     // which takes far longer than the query for one cell.
     await sql`SET LOCAL jit = off; SET LOCAL max_parallel_workers_per_gather = 0`.execute(

@@ -22,7 +22,7 @@ async function loadDocumentResponse({ database }: ServerContext): Promise<Cached
   return createJsonResponse(buildTfrDocument(tfrSet), 'application/geo+json; charset=utf-8');
 }
 
-export const tfrRoutes: FastifyPluginCallback<ServerContext> = (app, context, done) => {
+export const addTfrRoutes: FastifyPluginCallback<ServerContext> = (app, context, done) => {
   const responseCache = new LRUCache<string, CachedResponse>({
     ...SHARED_CACHE_OPTIONS,
     max: 1,

@@ -37,7 +37,7 @@ function parseTilePackage(parameters: unknown): TilePackage {
   return zoomSchema.shape({ column: indexSchema, row: indexSchema }).validateSync(parameters);
 }
 
-export const tileRoutes: FastifyPluginAsync<ServerContext> = async (app, context) => {
+export const addTileRoutes: FastifyPluginAsync<ServerContext> = async (app, context) => {
   const client = createUpstreamClient({
     userAgent: context.config.UPSTREAM_USER_AGENT,
     timeoutMs: TILE_TIMEOUT_MS,

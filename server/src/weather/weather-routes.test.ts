@@ -200,6 +200,8 @@ describe('without API keys', () => {
 
   it.each([
     ['lon=-122', 'lat must be a number from -90 to 90'],
+    ['lat=37&lat=38&lon=0', 'lat must be a number from -90 to 90'],
+    ['lat=3%207&lon=0', 'lat must be a number from -90 to 90'],
     ['lat=91&lon=0', 'lat must be a number from -90 to 90'],
     ['lat=37&lon=west', 'lon must be a number from -180 to 180'],
   ])('answers 400 to the query %s', async (query, message) => {

@@ -30,7 +30,7 @@ const querySchema = object({
   lon: createNumberParameterSchema(-180, 180),
 });
 
-export const weatherRoutes: FastifyPluginCallback<ServerContext> = (app, context, done) => {
+export const addWeatherRoutes: FastifyPluginCallback<ServerContext> = (app, context, done) => {
   const client = createUpstreamClient({
     userAgent: context.config.UPSTREAM_USER_AGENT,
     maxResponseBytes: MAX_UPSTREAM_REPLY_BYTES,

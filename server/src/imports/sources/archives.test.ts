@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 
 import { readLocalFile } from './archives';
@@ -16,8 +16,8 @@ beforeAll(async () => {
 });
 afterAll(() => rm(directory, { recursive: true }));
 
-async function readSlowly(filePath) {
-  for await (const chunk of readLocalFile(filePath)) await waitForNextTurn(chunk);
+async function readWithBackpressure(filePath) {
+  for await (const chunk of readLocalFile(filePath)) await yieldToEventLoop(chunk);
 }
 
 it(
@@ -27,7 +27,7 @@ it(
     await writeFile(filePath, gzipSync('OAS,CITY\r\n'.repeat(50)).subarray(0, -10));
 
     const results = await Promise.allSettled(
-      Array.from({ length: READ_COUNT }, () => readSlowly(filePath)),
+      Array.from({ length: READ_COUNT }, () => readWithBackpressure(filePath)),
     );
 
     expect(new Set(results.map(({ reason }) => reason?.message))).toEqual(

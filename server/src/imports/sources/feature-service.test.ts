@@ -43,6 +43,7 @@ it.each([
   ['an empty page', (page) => ({ ...page, features: [] })],
   ['error 429 inside HTTP 200', () => ({ error: { code: 429, message: 'Quota exceeded' } })],
   ['error 400 for the quota', () => ({ error: { code: 400, message: 'Too many requests' } })],
+  ['an empty body', () => ''],
   ['a truncated body', (page) => JSON.stringify(page).slice(0, 500)],
 ])('reads every record after %s', async (_description, getBody) => {
   interceptFirstPage(getBody);
@@ -74,6 +75,12 @@ it.each([400, 429])('fails with the message of a persistent error %d', async (co
   faa.interceptPage = () => ({ error: { code, message: 'Query refused' } });
 
   await expect(readNames()).rejects.toThrow(`ArcGIS error ${code}: Query refused`);
+});
+
+it('names the format when the replies are other JSON', async () => {
+  faa.interceptPage = () => ({ status: 'maintenance' });
+
+  await expect(readNames()).rejects.toThrow('the reply is not in the ArcGIS format');
 });
 
 it('fails when the pages end before the announced count', async () => {

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { array, boolean, number, object, string, type Schema } from 'yup';
+import { array, boolean, number, object, string, ValidationError, type Schema } from 'yup';
 
 import { UpstreamError, type UpstreamClient } from '../../upstream/upstream-client';
 import type { DatasetSource, RecordBatch } from '../source-record';
@@ -77,6 +77,9 @@ async function requestResource<Reply>(
     try {
       return schema.validateSync(await fetchReply(connection, url), { strict: true });
     } catch (error) {
+      if (error instanceof ValidationError) {
+        throw new UpstreamError(url, `the reply is not in the ArcGIS format (${error.message})`);
+      }
       if (!isQuotaError(error) || waitCount === MAX_QUOTA_WAIT_COUNT) throw error;
       await delay(quotaDelayMs, undefined, { signal });
     }

@@ -54,8 +54,9 @@ export async function openFileSource(
   coverage: BoundingBox | null,
   retrievedAt?: Date,
 ): Promise<DatasetSource> {
-  const { mtime } = await stat(filePath);
+  const stats = await stat(filePath);
+  if (stats.isDirectory()) throw new Error(`${filePath} is a directory, expected a file`);
   const readRecords = dataset === 'obstacles' ? readObstacleFile : readGeoJsonFile;
   const batches = readRecords(readLocalFile(filePath));
-  return { batches, coverage, retrievedAt: retrievedAt ?? mtime, editedAt: null };
+  return { batches, coverage, retrievedAt: retrievedAt ?? stats.mtime, editedAt: null };
 }
