@@ -6,6 +6,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { MAX_COMPACT_TEXT_SCALE, MAX_TEXT_SCALE, RADIUS, type ColorName } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-layout';
 
 const BUTTON_VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -38,6 +39,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
@@ -52,7 +54,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} color={foreground} size={18} />}
+      {icon && !isBusy && !isLargeText && <Icon icon={icon} color={foreground} size={18} />}
       <Text
         weight="semibold"
         color={foreground}

@@ -54,11 +54,17 @@ export function ListRow({
   const content = (
     <View style={styles.content}>
       <View style={styles.row}>
-        {leading}
-        {icon && <IconTile icon={icon} color={iconColor} />}
-        <View style={styles.titles}>
-          <Text weight={icon ? 'semibold' : 'medium'}>{title}</Text>
-          {!isLargeText && subtitleText}
+        <View style={[styles.row, styles.fill]}>
+          {leading}
+          {icon && (
+            <View style={styles.icon}>
+              <IconTile icon={icon} color={iconColor} />
+            </View>
+          )}
+          <View style={styles.fill}>
+            <Text weight={icon ? 'semibold' : 'medium'}>{title}</Text>
+            {!isLargeText && subtitleText}
+          </View>
         </View>
         {!isLargeText && valueText}
         {trailing ?? (onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />)}
@@ -70,8 +76,9 @@ export function ListRow({
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-/** A read-only label and its value. */
+/** A read-only label and its value, which moves below the label when both do not fit. */
 export function DetailRow({ label, value }: { label: string; value: string }) {
+  const isRightAligned = !useIsLargeText() && value.includes('\n');
   const maxValueScale = LONG_WORD_PATTERN.test(value) ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
   return (
     <View style={styles.detailRow}>
@@ -79,6 +86,7 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
       <Text
         selectable
         weight="medium"
+        align={isRightAligned ? 'right' : 'left'}
         maxFontSizeMultiplier={maxValueScale}
         style={styles.detailValue}
       >
@@ -91,7 +99,8 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: 2, minHeight: 52, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1 },
+  fill: { flex: 1 },
+  icon: { alignSelf: 'flex-start' },
   trailingValue: { maxWidth: '50%', textAlign: 'right' },
   detailRow: {
     flexDirection: 'row',

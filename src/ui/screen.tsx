@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -66,11 +66,15 @@ interface ScreenScrollViewProps {
 export function ScreenScrollView({ refresh, children }: ScreenScrollViewProps) {
   const { colors } = useTheme();
   const contentStyle = useScreenContentStyle();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <ScrollView
+      style={[styles.scrollView, { borderColor: isScrolled ? colors.border : colors.background }]}
       contentContainerStyle={[contentStyle, styles.scrollContent]}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      scrollEventThrottle={16}
       refreshControl={
         refresh && (
           <RefreshControl
@@ -97,6 +101,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
   },
   content: { paddingTop: 4, paddingBottom: 24 },
+  scrollView: { borderTopWidth: StyleSheet.hairlineWidth },
   scrollContent: { gap: 12 },
   footer: { paddingTop: 8, paddingBottom: 16, gap: 8 },
 });

@@ -11,25 +11,16 @@ const MIN_CONTROL_WIDTH = 168;
 type SegmentedRowProps<Value> = Omit<
   ComponentProps<typeof SegmentedControl<Value>>,
   'accessibilityLabel'
-> & { title: string; subtitle?: string };
+> & { title: string };
 
 /** A list row with a one-word title and a few short choices, which wrap at large text sizes. */
-export function SegmentedRow<Value>({
-  title,
-  subtitle,
-  ...controlProps
-}: SegmentedRowProps<Value>) {
+export function SegmentedRow<Value>({ title, ...controlProps }: SegmentedRowProps<Value>) {
   const textScale = useTextScale();
   return (
     <View style={styles.row}>
-      <View style={[styles.column, { flexBasis: TITLE_WIDTH * textScale }]}>
-        <Text weight="medium">{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <Text weight="medium" style={[styles.column, { flexBasis: TITLE_WIDTH * textScale }]}>
+        {title}
+      </Text>
       <View style={[styles.column, { flexBasis: MIN_CONTROL_WIDTH * textScale }]}>
         <SegmentedControl accessibilityLabel={title} {...controlProps} />
       </View>

@@ -88,13 +88,7 @@ export function SliderRow({
 }
 
 const styles = StyleSheet.create({
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 6,
-  },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexGrow: 1 },
   // A value that wrapped only at some lengths would move the slider during a drag.
   fullWidthTitle: { width: '100%' },
