@@ -12,7 +12,7 @@ async function writeAppThresholds({ page, advanceTime }: PreviewPage): Promise<v
 }
 
 export const states: ScreenshotState[] = [
-  { name: 'receivers', route: RECEIVERS_ROUTE },
+  { name: 'receivers', route: RECEIVERS_ROUTE, timeS: 200 },
   { name: 'receivers-under-warning', route: RECEIVERS_ROUTE, timeS: 62 },
   { name: 'receivers-target-limit', route: RECEIVERS_ROUTE, scenario: 'targetLimit', timeS: 3 },
   {

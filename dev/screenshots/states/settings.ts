@@ -1,4 +1,4 @@
-import { scrollToHeading } from '../page-actions';
+import { scrollToHeading, scrollToText } from '../page-actions';
 import type { ScreenshotState } from '../screenshot-state';
 
 export const states: ScreenshotState[] = [
@@ -29,6 +29,6 @@ export const states: ScreenshotState[] = [
   {
     name: 'settings-about-sources',
     route: '/settings/about',
-    interact: ({ page }) => scrollToHeading(page, 'Data sources'),
+    interact: scrollToText('Federal Aviation Administration.'),
   },
 ];

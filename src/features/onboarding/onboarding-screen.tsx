@@ -11,15 +11,18 @@ import {
   ListRow,
   RadarSweep,
   Screen,
-  SCREEN_CONTENT_STYLE,
   Text,
-  useLayoutClass,
+  useHasTwoColumns,
+  useScreenContentStyle,
+  useTextScale,
 } from '../../ui';
 
-const MAX_RADAR_SIZE = 280;
+const MAX_WIDTH = 840;
+const MAX_RADAR_SIZE = 320;
 const MIN_RADAR_SIZE = 96;
 /** The height of everything but the illustration, which takes the rest of the window. */
-const CONTENT_HEIGHT = 632;
+const ONE_COLUMN_CONTENT_HEIGHT = 632;
+const TWO_COLUMN_CONTENT_HEIGHT = 212;
 
 function SourceList() {
   return (
@@ -45,7 +48,7 @@ function SourceList() {
   );
 }
 
-function ContinueButton() {
+function ContinueControls() {
   const { device, settings } = useRuntime();
   const [isRequesting, startRequests] = useTransition();
 
@@ -57,61 +60,78 @@ function ContinueButton() {
   }
 
   return (
-    <Button
-      label="Continue"
-      isBusy={isRequesting}
-      onPress={() => startRequests(completeOnboarding)}
-    />
-  );
-}
-
-export function OnboardingScreen() {
-  const isLandscape = useLayoutClass() === 'landscape';
-  const { height, fontScale } = useWindowDimensions();
-  const radarSize = Math.min(MAX_RADAR_SIZE, height - CONTENT_HEIGHT * fontScale);
-  const footer = (
     <>
       <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
         Advisory only. Keep watching the sky.
       </Text>
-      <ContinueButton />
+      <Button
+        label="Continue"
+        isBusy={isRequesting}
+        onPress={() => startRequests(completeOnboarding)}
+      />
     </>
   );
+}
+
+function Introduction({ radarSize, align }: { radarSize: number; align: 'left' | 'center' }) {
   return (
-    <Screen hasBottomInset header={null} footer={footer}>
-      <ScrollView
-        contentContainerStyle={[
-          SCREEN_CONTENT_STYLE,
-          styles.content,
-          isLandscape && styles.columns,
-        ]}
-      >
-        {radarSize >= MIN_RADAR_SIZE && (
-          <View style={styles.illustration}>
-            <RadarSweep size={radarSize} hasTraffic />
-          </View>
-        )}
-        <View style={[styles.introduction, isLandscape && styles.narrowColumn]}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
-            {'See the traffic\naround you'}
-          </Text>
-          <Text color="textSecondary">
-            Drones, aircraft and airspace on one map. No account, and it works without internet.
-          </Text>
+    <View style={styles.introduction}>
+      {radarSize >= MIN_RADAR_SIZE && (
+        <View style={styles.illustration}>
+          <RadarSweep size={Math.min(radarSize, MAX_RADAR_SIZE)} hasTraffic />
         </View>
-        <View style={isLandscape && styles.wideColumn}>
-          <SourceList />
-        </View>
-      </ScrollView>
+      )}
+      <Text role="heading" variant="title" align={align} maxFontSizeMultiplier={1.3}>
+        {'See the traffic\naround you'}
+      </Text>
+      <Text color="textSecondary" align={align}>
+        Drones, aircraft and airspace on one map. No account, and it works without internet.
+      </Text>
+    </View>
+  );
+}
+
+function OneColumnContent() {
+  const radarSize = useWindowDimensions().height - ONE_COLUMN_CONTENT_HEIGHT * useTextScale();
+  return (
+    <ScrollView contentContainerStyle={[useScreenContentStyle(), styles.content]}>
+      <Introduction radarSize={radarSize} align="left" />
+      <SourceList />
+    </ScrollView>
+  );
+}
+
+function TwoColumnContent() {
+  const radarSize = useWindowDimensions().height - TWO_COLUMN_CONTENT_HEIGHT * useTextScale();
+  return (
+    <ScrollView contentContainerStyle={[useScreenContentStyle(), styles.content, styles.columns]}>
+      <View style={styles.column}>
+        <Introduction radarSize={radarSize} align="center" />
+      </View>
+      <View style={styles.column}>
+        <SourceList />
+        <ContinueControls />
+      </View>
+    </ScrollView>
+  );
+}
+
+export function OnboardingScreen() {
+  return useHasTwoColumns() ? (
+    <Screen hasBottomInset header={null} maxContentWidth={MAX_WIDTH}>
+      <TwoColumnContent />
+    </Screen>
+  ) : (
+    <Screen hasBottomInset header={null} footer={<ContinueControls />}>
+      <OneColumnContent />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingTop: 16, paddingBottom: 8 },
-  columns: { flexDirection: 'row', alignItems: 'center' },
-  narrowColumn: { flex: 2 },
-  wideColumn: { flex: 3 },
-  illustration: { alignItems: 'center', paddingBottom: 8 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 32 },
+  column: { flex: 1, gap: 12 },
+  illustration: { alignItems: 'center', paddingBottom: 16 },
   introduction: { gap: 8 },
 });

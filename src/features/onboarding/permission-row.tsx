@@ -1,13 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Check from 'lucide-react-native/icons/check';
 import Gauge from 'lucide-react-native/icons/gauge';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { View } from 'react-native';
 
 import { useRuntime, useServices } from '../../providers/app-context';
 import { useDeviceState } from '../../providers/use-runtime-state';
 import type { PermissionName } from '../../services/system';
-import { Button, ListRow } from '../../ui';
+import { Button, Icon, ListRow } from '../../ui';
 
 export const PERMISSION_DESCRIPTIONS: Record<
   PermissionName,
@@ -15,11 +17,7 @@ export const PERMISSION_DESCRIPTIONS: Record<
 > = {
   location: { icon: MapPin, title: 'Precise location', reason: 'Your distance to traffic' },
   bluetooth: { icon: Bluetooth, title: 'Bluetooth', reason: 'Detects nearby drones' },
-  motion: {
-    icon: Gauge,
-    title: 'Motion',
-    reason: 'Altitude from the barometer',
-  },
+  motion: { icon: Gauge, title: 'Motion', reason: 'Altitude from the barometer' },
   notifications: { icon: Bell, title: 'Notifications', reason: 'Alerts on the lock screen' },
 };
 
@@ -45,27 +43,22 @@ export function usePermissionAction(name: PermissionName) {
 
 export function PermissionRow({ name }: { name: PermissionName }) {
   const isGranted = useDeviceState((state) => state.permissions[name] === 'granted');
-  const action = usePermissionAction(name);
+  const { onPress } = usePermissionAction(name);
   const { icon, title, reason } = PERMISSION_DESCRIPTIONS[name];
-  if (isGranted) {
-    return (
-      <ListRow icon={icon} iconColor="success" title={title} subtitle={reason} value="Allowed" />
-    );
-  }
+  const trailing = isGranted ? (
+    <View accessible role="img" aria-label={`${title} allowed`}>
+      <Icon icon={Check} color="success" />
+    </View>
+  ) : (
+    <Button label="Allow" accessibilityLabel={`Allow ${title}`} variant="link" onPress={onPress} />
+  );
   return (
     <ListRow
       icon={icon}
-      iconColor="caution"
+      iconColor={isGranted ? 'success' : 'caution'}
       title={title}
       subtitle={reason}
-      trailing={
-        <Button
-          label="Allow"
-          accessibilityLabel={`Allow ${title}`}
-          variant="link"
-          onPress={action.onPress}
-        />
-      }
+      trailing={trailing}
     />
   );
 }

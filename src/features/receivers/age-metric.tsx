@@ -8,7 +8,7 @@ const PRECISE_AGE_LIMIT_MS = 9950;
 /** Shows the time since the monotonic time `eventAtMs`, which is null if the event never occurred. */
 export function AgeMetric({ label, eventAtMs }: { label: string; eventAtMs: number | null }) {
   const nowMs = useTraffic((snapshot) => snapshot.nowMs);
-  if (eventAtMs === null) return <Metric label={label} value="Never" color="textSecondary" />;
+  if (eventAtMs === null) return <Metric label={label} value="None" color="textSecondary" />;
 
   const ageMs = Math.max(0, nowMs - eventAtMs);
   if (ageMs < PRECISE_AGE_LIMIT_MS) {

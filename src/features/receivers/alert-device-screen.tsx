@@ -55,7 +55,7 @@ function DeviceSlider({ name, form, isDisabled }: DeviceSliderProps) {
 function AlarmCard(props: SliderCardProps) {
   const { cautionRangeNm, cautionAltFt } = useSettings((settings) => settings.alerts);
   return (
-    <Card style={styles.sliderCard}>
+    <Card style={styles.alarmCard}>
       <DeviceSlider name="alarmRangeNm" {...props} />
       <DeviceSlider name="alarmAltFt" {...props} />
       <Button
@@ -73,7 +73,7 @@ function AlarmCard(props: SliderCardProps) {
 
 function OutputCard(props: SliderCardProps) {
   return (
-    <Card style={styles.sliderCard}>
+    <Card style={styles.outputCard}>
       <DeviceSlider name="volume" {...props} />
       <DeviceSlider name="ledBrightness" {...props} />
     </Card>
@@ -147,5 +147,6 @@ export function AlertDeviceScreen() {
 }
 
 const styles = StyleSheet.create({
-  sliderCard: { gap: 4 },
+  alarmCard: { gap: 4 },
+  outputCard: { gap: 4, paddingBottom: 8 },
 });

@@ -53,7 +53,7 @@ export function AlertDeviceStatusCard() {
         status={status}
       />
       {connection === 'searching' && (
-        <SearchProgress message="Reading its settings over Wi-Fi. This needs local network access." />
+        <SearchProgress message="Reading its settings. This needs local network access." />
       )}
       {connection === 'disconnected' && !hasBeenConnected && <SetupInstructions />}
       {connection === 'disconnected' && hasBeenConnected && (
@@ -62,7 +62,7 @@ export function AlertDeviceStatusCard() {
       {connection === 'unsupportedDevice' && (
         <InlineMessage
           kind="error"
-          message="The device on this Wi-Fi isn't a skyAlert, so the app won't change it. Join your skyAlert's Wi-Fi."
+          message="The device on this Wi-Fi isn't a skyAlert, so the app won't change it. Join your skyAlert's network."
         />
       )}
     </Card>

@@ -36,7 +36,7 @@ export function SourceHeader({ icon, title, subtitle, status }: SourceHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -12,8 +12,10 @@ import {
   Icon,
   ListCard,
   ListRow,
+  MAX_TWO_COLUMN_WIDTH,
   RadarSweep,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
   SectionHeader,
   Text,
@@ -48,6 +50,19 @@ function DataSourceRow({ title, attribution, url }: DataSource) {
   );
 }
 
+function AdvisoryCard() {
+  return (
+    <ListCard>
+      <ListRow
+        icon={Eye}
+        iconColor="caution"
+        title="Advisory only"
+        subtitle="Not everything that flies broadcasts, and data can be late or wrong. This app isn't certified for navigation or collision avoidance, and doesn't authorize a flight. Seeing and avoiding traffic is up to you."
+      />
+    </ListCard>
+  );
+}
+
 function PrivacyCard() {
   return (
     <ListCard>
@@ -70,27 +85,34 @@ function PrivacyCard() {
   );
 }
 
+function DataSourcesSection() {
+  return (
+    <>
+      <SectionHeader title="Data sources" />
+      <ListCard>
+        {DATA_SOURCES.map((source) => (
+          <DataSourceRow key={source.title} {...source} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
 export function AboutScreen() {
   return (
-    <Screen header={<BackHeader title="About" />}>
+    <Screen maxContentWidth={MAX_TWO_COLUMN_WIDTH} header={<BackHeader title="About" />}>
       <ScreenScrollView>
-        <AppIdentity />
-        <ListCard>
-          <ListRow
-            icon={Eye}
-            iconColor="caution"
-            title="Advisory only"
-            subtitle="Not everything that flies broadcasts, and data can be late or wrong. This app isn't certified for navigation or collision avoidance, and doesn't authorize a flight. Seeing and avoiding traffic is up to you."
-          />
-        </ListCard>
-        <SectionHeader title="Privacy" />
-        <PrivacyCard />
-        <SectionHeader title="Data sources" />
-        <ListCard>
-          {DATA_SOURCES.map((source) => (
-            <DataSourceRow key={source.title} {...source} />
-          ))}
-        </ListCard>
+        <ScreenColumns
+          first={
+            <>
+              <AppIdentity />
+              <AdvisoryCard />
+              <SectionHeader title="Privacy" />
+              <PrivacyCard />
+            </>
+          }
+          second={<DataSourcesSection />}
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
 import { getDistanceUnit, getSpeedUnit, SPEED_UNITS } from '../../core/units/units';
 import { getMapStyleOption } from '../../map/map-style-options';
 import { useRuntime } from '../../providers/app-context';
 import { useSettings, useUnits } from '../../providers/use-runtime-state';
-import { ListCard, ListRow, SectionHeader, SegmentedRow } from '../../ui';
+import { ListCard, ListRow, RowMessage, SectionHeader, SegmentedRow } from '../../ui';
 
 const LENGTH_OPTIONS = [
   { value: 'ft', label: 'Feet' },
@@ -21,6 +22,7 @@ export function DisplaySection() {
   const units = useUnits();
   const themeName = useSettings((settings) => settings.theme);
   const mapStyle = useSettings((settings) => settings.mapStyle);
+  const temperatureSymbol = units.length === 'ft' ? '°F' : '°C';
   const speedOptions = SPEED_UNITS.map((speed) => ({
     value: speed,
     label: getSpeedUnit({ ...units, speed }).symbol,
@@ -32,18 +34,21 @@ export function DisplaySection() {
       <ListCard>
         <SegmentedRow
           title="Altitude"
-          subtitle={`Temp in ${units.length === 'ft' ? '°F' : '°C'}`}
           options={LENGTH_OPTIONS}
           selectedValue={units.length}
           onChange={(length) => void updateSettings({ units: { ...units, length } })}
         />
-        <SegmentedRow
-          title="Speed"
-          subtitle={`Range in ${getDistanceUnit(units).symbol}`}
-          options={speedOptions}
-          selectedValue={units.speed}
-          onChange={(speed) => void updateSettings({ units: { ...units, speed } })}
-        />
+        <View>
+          <SegmentedRow
+            title="Speed"
+            options={speedOptions}
+            selectedValue={units.speed}
+            onChange={(speed) => void updateSettings({ units: { ...units, speed } })}
+          />
+          <RowMessage
+            message={`Distances in ${getDistanceUnit(units).symbol}, temperatures in ${temperatureSymbol}.`}
+          />
+        </View>
         <SegmentedRow
           title="Theme"
           options={THEME_OPTIONS}
