@@ -8,7 +8,11 @@ export function clickButton(page: Page, name: string | RegExp): Promise<void> {
 
 /** Scrolls the heading `name` to the top of its scroll view, or as far as it goes. */
 export function scrollToHeading(page: Page, name: string): Promise<void> {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+  // Without `container`, the clipped container of a bottom sheet scrolls too.
+  const options = { block: 'start', container: 'nearest' } as const;
+  return page
+    .getByRole('heading', { name })
+    .evaluate((heading, scrollOptions) => heading.scrollIntoView(scrollOptions), options);
 }
 
 /** Does nothing where the sheet is a side panel. */
