@@ -64,7 +64,7 @@ function WriteFailureNotice() {
   );
 }
 
-export function HistoryList({ isWide = false }: { isWide?: boolean }) {
+export function HistoryList({ isWide }: { isWide: boolean }) {
   const { getEntryPage, writerState } = useRuntime().history;
   const { batchCount, hasFailed } = useLiveStore(writerState, (state) => state);
   const retentionDays = useSettings((settings) => settings.historyRetentionDays);

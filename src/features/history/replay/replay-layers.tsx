@@ -2,7 +2,8 @@ import { memo, useMemo } from 'react';
 
 import { getTargetName } from '../../../core/descriptions/target-identity';
 import type { Coordinate } from '../../../core/geo/coordinate';
-import { computeDestination } from '../../../core/geo/geodesy';
+import { computeDestination, computeDistanceNm } from '../../../core/geo/geodesy';
+import { computePointsPerNm } from '../../../core/geo/projection';
 import { listKnownHeights } from '../../../core/history/target-state';
 import {
   computeReplayFrame,
@@ -10,6 +11,7 @@ import {
   type TrackPoint,
 } from '../../../core/history/track';
 import { formatDistance, formatLength } from '../../../core/units/format-quantity';
+import { useMapState } from '../../../map/map-context';
 import { MapLabel } from '../../../map/map-label';
 import { RingShape } from '../../../map/ring-shape';
 import { MARKER_Z_INDEX } from '../../../map/z-index';
@@ -19,6 +21,8 @@ import { RecordedTarget, TrackLines } from '../../records/track-layers';
 import { useElapsedMs, type ReplayProps } from './use-playback';
 
 const LABEL_OFFSET_Y = 34;
+/** In points. A nearer target, or its label, would overlap the label of the ring. */
+const RING_LABEL_CLEARANCE = 92;
 
 interface TrackProgressProps {
   points: readonly TrackPoint[];
@@ -44,22 +48,34 @@ const TrackProgress = memo(function TrackProgress({
   );
 });
 
-const WarningRing = memo(function WarningRing(props: Coordinate & { radiusNm: number }) {
-  const { radiusNm, ...center } = props;
+interface WarningRingProps {
+  center: Coordinate;
+  radiusNm: number;
+  targetPosition: Coordinate;
+}
+
+function WarningRing({ center, radiusNm, targetPosition }: WarningRingProps) {
+  const units = useUnits();
+  const zoom = useMapState((state) => state.viewport.camera.zoom);
+  const labelPosition = computeDestination(center, radiusNm, 0);
+  const targetDistance =
+    computeDistanceNm(labelPosition, targetPosition) * computePointsPerNm(center.lat, zoom);
   return (
     <>
-      <RingShape kind="warning" {...props} />
-      <MapLabel
-        coordinate={computeDestination(center, radiusNm, 0)}
-        zIndex={MARKER_Z_INDEX.ringLabel}
-        name={null}
-        value={formatDistance(radiusNm, useUnits())}
-        trend={null}
-        color="warning"
-      />
+      <RingShape kind="warning" {...center} radiusNm={radiusNm} />
+      {targetDistance >= RING_LABEL_CLEARANCE && (
+        <MapLabel
+          coordinate={labelPosition}
+          zIndex={MARKER_Z_INDEX.ringLabel}
+          name={null}
+          value={formatDistance(radiusNm, units)}
+          trend={null}
+          color="warning"
+        />
+      )}
     </>
   );
-});
+}
 
 export function ReplayLayers({ track: { entry, points }, playback }: ReplayProps) {
   const units = useUnits();
@@ -77,7 +93,13 @@ export function ReplayLayers({ track: { entry, points }, playback }: ReplayProps
   const isNorthOfCenter = alertCenter !== null && position.lat > alertCenter.lat;
   return (
     <>
-      {alertCenter && <WarningRing {...alertCenter} radiusNm={entry.warningRangeNm} />}
+      {alertCenter && (
+        <WarningRing
+          center={alertCenter}
+          targetPosition={position}
+          radiusNm={entry.warningRangeNm}
+        />
+      )}
       <TrackProgress points={points} flownUntilMs={point.elapsedMs} color={identity.kind} />
       <RecordedTarget {...point} identity={identity} position={position} color={color} />
       <MapLabel

@@ -27,7 +27,9 @@ const ESTIMATED_PLAYER_HEIGHT = 338;
 /** The sheet's handle, and the gap below the player. */
 const PLAYER_MARGIN = 31;
 /** In a shorter window, the metrics would leave too little of the map above the sheet. */
-const MIN_HEIGHT_FOR_METRICS = 700;
+const MIN_WINDOW_HEIGHT_FOR_METRICS = 700;
+/** In a shorter side panel, they would push the actions out of view. */
+const MIN_PANEL_HEIGHT_FOR_METRICS = 360;
 
 export function ReplayScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -64,7 +66,10 @@ function Replay(props: EntryProps) {
   const { left } = useSheetCoverage();
   const [playerHeight, setPlayerHeight] = useState(ESTIMATED_PLAYER_HEIGHT);
   const isSidePanel = left > 0;
-  const hasMetricsInPlayer = !useIsLargeText() && (isSidePanel || height >= MIN_HEIGHT_FOR_METRICS);
+  const hasRoomForMetrics = isSidePanel
+    ? height - insets.top >= MIN_PANEL_HEIGHT_FOR_METRICS
+    : height >= MIN_WINDOW_HEIGHT_FOR_METRICS;
+  const hasMetricsInPlayer = !useIsLargeText() && hasRoomForMetrics;
   // The collapsed sheet shows exactly the player.
   const bottom = insets.bottom + (isSidePanel ? 0 : playerHeight + PLAYER_MARGIN);
 

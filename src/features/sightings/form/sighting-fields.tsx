@@ -99,7 +99,7 @@ export function VisualFields({ control }: FieldProps) {
       <PositionField control={control} />
       <FormTextField control={control} name="description" placeholder="Size, color, lights" />
       <DateTimeField control={control} />
-      <LabeledField label="Estimated height AGL, optional" errorMessage={heightError?.message}>
+      <LabeledField label="Estimated height AGL" errorMessage={heightError?.message}>
         <QuantityField
           control={control}
           name="heightFt"

@@ -139,7 +139,7 @@ export function SightingFormScreen() {
           second={
             <>
               <AccountFields control={control} />
-              <InlineMessage message="Sightings stay on this device and in its backup." />
+              <InlineMessage message="Sightings are stored only on this device." />
             </>
           }
         />
