@@ -1,7 +1,10 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { formatSize } from '../../core/units/format-size';
-import { Text } from '../../ui';
+import { MAX_COMPACT_TEXT_SCALE, Text } from '../../ui';
+
+/** Keeps the summary on one line of the form. */
+const TEXT_PROPS = { isNumeric: true, maxFontSizeMultiplier: MAX_COMPACT_TEXT_SCALE };
 
 interface SizeSummaryProps {
   /** Null when the size cannot be computed. */
@@ -19,17 +22,17 @@ export function SizeSummary(props: SizeSummaryProps) {
   return (
     <View accessible style={[styles.summary, style]}>
       {sizeBytes === null ? (
-        <Text variant="metric" color="textSecondary">
+        <Text {...TEXT_PROPS} variant="metric" color="textSecondary">
           Too large
         </Text>
       ) : (
-        <Text variant="metric" isNumeric>
+        <Text {...TEXT_PROPS} variant="metric">
           {prefix + value}
-          <Text variant="caption" color="textSecondary">{` ${unit}${suffix}`}</Text>
+          <Text {...TEXT_PROPS} variant="caption" color="textSecondary">{` ${unit}${suffix}`}</Text>
         </Text>
       )}
       {freeBytes !== null && (
-        <Text variant="caption" color="textSecondary" isNumeric>
+        <Text {...TEXT_PROPS} variant="caption" color="textSecondary">
           {`${formatSize(freeBytes)} free`}
         </Text>
       )}

@@ -53,9 +53,6 @@ export function DataIssueList({ coverage, hasGaps = false }: DataIssueListProps)
           ))}
         </RaisedCard>
       )}
-      {coverage?.status === 'none' && failure === null && (
-        <InlineMessage message="Airspace data covers only the United States." />
-      )}
       {hasIssues && failure !== null ? (
         <>
           <InlineMessage message={FAILURE_MESSAGES[failure]} />

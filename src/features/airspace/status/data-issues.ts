@@ -25,17 +25,23 @@ export const GAP_ISSUE: DataIssue = {
   message: 'Part of the map view has no data. An empty map there does not mean clear airspace.',
 };
 
+const EMPTY_MAP_MESSAGE = 'An empty map does not mean clear airspace.';
+
+/** The issue of a position without data, by the status of the cell downloads. */
+const NO_DATA_ISSUES = {
+  loading: { title: 'Loading airspace', message: EMPTY_MAP_MESSAGE },
+  failed: { title: 'No airspace data here', message: EMPTY_MAP_MESSAGE },
+  complete: {
+    title: 'No airspace data here',
+    message: `${EMPTY_MAP_MESSAGE} The app covers the United States.`,
+  },
+};
+
 export function findCoverageIssue(
-  coverage: AirspaceCoverage,
-  isDownloading: boolean,
+  { status, cycle, missingDatasets }: AirspaceCoverage,
+  downloadStatus: keyof typeof NO_DATA_ISSUES,
 ): DataIssue | null {
-  const { status, cycle, missingDatasets } = coverage;
-  if (status === 'none') {
-    return {
-      title: isDownloading ? 'Loading airspace' : 'No airspace data here',
-      message: 'An empty map does not mean clear airspace.',
-    };
-  }
+  if (status === 'none') return NO_DATA_ISSUES[downloadStatus];
   if (status === 'sample' || cycle === null) {
     return {
       title: 'Sample airspace',

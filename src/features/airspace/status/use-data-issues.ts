@@ -34,7 +34,9 @@ export function useDataIssues(coverage: AirspaceCoverage | null, hasGaps: boolea
   const isLoadingCells = useLiveStore(sync, (state) => state.isSyncing && state.failure === null);
   const isLoadingTfrs = useLiveStore(tfrs, (state) => state.isRefreshing && state.failure === null);
   const tfrStatus = useLiveStore(tfrs, (state) => state.status);
-  const coverageIssue = coverage && findCoverageIssue(coverage, isLoadingCells);
+  const idleStatus = useUpdateFailure() === null ? 'complete' : 'failed';
+  const coverageIssue =
+    coverage && findCoverageIssue(coverage, isLoadingCells ? 'loading' : idleStatus);
   return [
     coverageIssue ?? (hasGaps ? GAP_ISSUE : null),
     findTfrIssue(tfrStatus, useTfrAge(), isLoadingTfrs),

@@ -153,7 +153,7 @@ describe('Add area', () => {
 
   it('keeps the form when the area cannot be saved', async () => {
     const app = await renderAddArea();
-    const { adapter } = await app.runtime.downloadDatabase.read(async (database) => database);
+    const { adapter } = await app.runtime.database.read(async (database) => database);
     jest.spyOn(adapter, 'batch').mockRejectedValue(new Error('disk I/O error'));
 
     await pressButton('Download');

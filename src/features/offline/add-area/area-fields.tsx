@@ -4,7 +4,14 @@ import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, InlineMessage, RangeSlider, Text, TextField } from '../../../ui';
+import {
+  Icon,
+  InlineMessage,
+  MAX_COMPACT_TEXT_SCALE,
+  RangeSlider,
+  Text,
+  TextField,
+} from '../../../ui';
 
 export type ZoomRange = [minZoom: number, maxZoom: number];
 
@@ -34,6 +41,19 @@ export const NameField = memo(function NameField(props: { control: Control<{ nam
   );
 });
 
+function SliderCaption({ text }: { text: string }) {
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      isNumeric
+      maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+    >
+      {text}
+    </Text>
+  );
+}
+
 interface ZoomFieldProps {
   range: ZoomRange;
   onChange: (range: ZoomRange) => void;
@@ -44,10 +64,12 @@ export const ZoomField = memo(function ZoomField({ range, onChange }: ZoomFieldP
   return (
     <View>
       <View style={styles.labels}>
-        <Text weight="medium">Map detail</Text>
-        <Text variant="caption" color="textSecondary" isNumeric>
-          {minZoom === maxZoom ? `Zoom ${minZoom}` : `Zoom ${minZoom} to ${maxZoom}`}
+        <Text weight="medium" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+          Map detail
         </Text>
+        <SliderCaption
+          text={minZoom === maxZoom ? `Zoom ${minZoom}` : `Zoom ${minZoom} to ${maxZoom}`}
+        />
       </View>
       <RangeSlider
         range={range}
@@ -58,12 +80,8 @@ export const ZoomField = memo(function ZoomField({ range, onChange }: ZoomFieldP
         onChange={onChange}
       />
       <View aria-hidden style={[styles.labels, styles.scaleLabels]}>
-        <Text variant="caption" color="textSecondary">
-          Region
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          Streets
-        </Text>
+        <SliderCaption text="Region" />
+        <SliderCaption text="Streets" />
       </View>
     </View>
   );

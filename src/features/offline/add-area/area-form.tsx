@@ -8,13 +8,33 @@ import { areaNameSchema } from '../../../core/offline/area-name';
 import type { AreaSelection } from '../../../core/offline/area-selection';
 import { useRuntime } from '../../../providers/app-context';
 import { useDiscardPrompt } from '../../../providers/use-discard-prompt';
-import { Button, InlineMessage, navigateBack, SCREEN_MARGIN } from '../../../ui';
+import {
+  Button,
+  InlineMessage,
+  navigateBack,
+  SCREEN_MARGIN,
+  useIsLargeText,
+  useTextScale,
+} from '../../../ui';
 import { SizeSummary } from '../size-summary';
 import { NameField, ZoomField, type ZoomRange } from './area-fields';
+import type { DownloadNotice } from './download-notice';
 import { useDownloadPreview } from './use-download-preview';
 import { useSuggestedName } from './use-suggested-name';
 
 const DEFAULT_ZOOM_RANGE: ZoomRange = [8, 13];
+const NOTICE_LINE_HEIGHT = 18;
+
+/** Has the height of a long notice, so that a shorter one does not move the slider during a drag. */
+function NoticeRow(notice: DownloadNotice) {
+  const lineCount = useIsLargeText() ? 3 : 2;
+  const minHeight = lineCount * NOTICE_LINE_HEIGHT * useTextScale();
+  return (
+    <View style={[styles.notice, { minHeight }]}>
+      <InlineMessage {...notice} />
+    </View>
+  );
+}
 
 interface AreaFormProps {
   selection: AreaSelection;
@@ -40,11 +60,11 @@ export function AreaForm({ selection, isCompact }: AreaFormProps) {
     if (!isDirty) resetField('name', { defaultValue: suggestedName });
   }, [isDirty, resetField, suggestedName]);
 
-  // With large text the notice is out of view, and it explains a disabled or failed Download.
+  // With large text the notice can be out of view, and it explains a disabled or failed Download.
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (notice.kind !== 'info' || saveError)
-      scrollViewRef.current?.scrollToEnd({ animated: false });
+    const hasProblem = notice.kind !== 'info' || saveError !== undefined;
+    if (hasProblem) scrollViewRef.current?.scrollToEnd({ animated: false });
   }, [notice.kind, saveError]);
 
   // Leaves only after the render that lifts the discard prompt.
@@ -72,9 +92,7 @@ export function AreaForm({ selection, isCompact }: AreaFormProps) {
         <ZoomField range={zoomRange} onChange={setZoomRange} />
         {/* The panel has room for one message, and the name's error takes precedence. */}
         {errors.name === undefined && (
-          <View style={styles.notice}>
-            <InlineMessage {...(saveError ? { kind: 'error', message: saveError } : notice)} />
-          </View>
+          <NoticeRow {...(saveError ? { kind: 'error', message: saveError } : notice)} />
         )}
       </ScrollView>
       <View style={[styles.footer, isCompact && styles.compactFooter]}>
@@ -95,8 +113,7 @@ export function AreaForm({ selection, isCompact }: AreaFormProps) {
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
   fields: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
-  // The height of two lines, so that a shorter notice does not move the slider during a drag.
-  notice: { minHeight: 36, justifyContent: 'center' },
+  notice: { justifyContent: 'center' },
   footer: { gap: 12, paddingTop: 16, paddingHorizontal: SCREEN_MARGIN },
   compactFooter: { flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
   compactSummary: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', flex: 1 },

@@ -7,7 +7,7 @@ import { formatSize } from '../../../core/units/format-size';
 import type { AirspaceFailure } from '../../../runtime/airspace/airspace-failure';
 
 /** An `error` prevents the download. */
-interface DownloadNotice {
+export interface DownloadNotice {
   kind: 'info' | 'caution' | 'error';
   message: string;
 }
@@ -27,13 +27,13 @@ function findError(conditions: DownloadConditions): string | null {
   const { isTooLarge, hasFreeSpace, serverFailure, airspaceCoverage, isTopoMissing } = conditions;
   if (serverFailure === 'notConfigured') return 'This build has no server to download from.';
   if (isTooLarge) {
-    return `Zoom in. An area can be up to ${MAX_AREA_SIDE_KM} × ${MAX_AREA_SIDE_KM} km.`;
+    return `Zoom in. The limit is ${MAX_AREA_SIDE_KM} × ${MAX_AREA_SIDE_KM} km.`;
   }
   if (airspaceCoverage === 'none' && isTopoMissing) {
     return 'No topo map or airspace data here. Move the map to another place.';
   }
   if (hasFreeSpace) return null;
-  return `Not enough space: ${formatSize(RESERVED_BYTES)} must stay free. Free up storage, or reduce the area.`;
+  return `Not enough space: ${formatSize(RESERVED_BYTES)} must stay free. Free up storage.`;
 }
 
 function findCaution(conditions: DownloadConditions): string | null {
@@ -58,6 +58,6 @@ export function selectDownloadNotice(conditions: DownloadConditions): DownloadNo
   const message =
     conditions.minZoom > MIN_TILE_ZOOM
       ? `Zoomed out past level ${conditions.minZoom}, the map shows only a grid.`
-      : 'Topo map, airspace and obstructions. TFRs still need internet to stay current.';
+      : 'Topo map, airspace and obstructions. TFR updates still need internet.';
   return { kind: 'info', message };
 }

@@ -9,7 +9,8 @@ import { SIZE_LABEL_SPACE } from './use-add-area-layout';
 import type { SelectionControl } from './use-area-selection';
 
 const SHADE_COLORS = { dark: 'background', light: 'border' } as const;
-const SHADE_OPACITY = 0.6;
+/** The map's attribution is under the shade, and must stay legible. */
+const SHADE_OPACITY = 0.42;
 const LABEL_ROW_WIDTH = 240;
 const ACCESSIBILITY_ZOOM_STEP = 0.25;
 const CORNERS: readonly Corner[] = [

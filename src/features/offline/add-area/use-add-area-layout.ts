@@ -7,7 +7,7 @@ import { useLayoutClass, useSidePanelWidth, useTextScale } from '../../../ui';
 
 const HEADER_HEIGHT = 60;
 /** Above the frame, for its size. */
-export const SIZE_LABEL_SPACE = 40;
+export const SIZE_LABEL_SPACE = 45;
 /** Keeps the handles off the edges, where a drag is the system's back gesture. */
 const HANDLE_MARGIN = 24;
 const MIN_REGULAR_HEIGHT = 700;

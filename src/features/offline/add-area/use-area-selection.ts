@@ -59,10 +59,10 @@ export function useAreaSelection(initialFrame: Rect, freeArea: Rect) {
   const [previousFreeArea, setPreviousFreeArea] = useState(freeArea);
   const [drag, setDrag] = useState<CornerDrag | null>(null);
 
-  const restingFrame = limitFrame(requestedFrame, camera);
+  const committedFrame = limitFrame(requestedFrame, camera);
   const applyDrag = (cornerDrag: CornerDrag) =>
-    limitFrame(moveCorner(restingFrame, cornerDrag, { camera, freeArea }), camera);
-  const frame = drag === null ? restingFrame : applyDrag(drag);
+    limitFrame(moveCorner(committedFrame, cornerDrag, { camera, freeArea }), camera);
+  const frame = drag === null ? committedFrame : applyDrag(drag);
   const selection = computeSelection(frame, camera);
 
   function selectBounds(bbox: BoundingBox): void {

@@ -13,7 +13,7 @@ import {
   RADIUS,
   RowMessage,
   Text,
-  useIsNarrowWindow,
+  useIsLargeText,
   useTextScale,
   useTheme,
   useTint,
@@ -55,9 +55,7 @@ function AreaSummary({ area, onDelete }: { area: OfflineArea; onDelete: () => vo
       onAccessibilityAction={onDelete}
       style={[styles.summary, { flexBasis: MIN_TEXT_WIDTH * textScale }]}
     >
-      <Text variant="rowTitle" numberOfLines={2}>
-        {area.name}
-      </Text>
+      <Text variant="rowTitle">{area.name}</Text>
       {lines.map(({ text, color = 'textSecondary' }, index) => (
         <Text key={index} variant="caption" color={color} isNumeric={area.status === 'downloading'}>
           {text}
@@ -96,14 +94,14 @@ interface AreaCardProps {
 export const AreaCard = memo(function AreaCard({ area, isEditing }: AreaCardProps) {
   const { requestDeletion, requestCancellation } = useAreaRemoval(area);
   const isStale = isAreaStale(area, useEpochMs());
-  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const warningTint = useTint('warning');
   const gaps = area.contents && describeGaps(area.contents);
   return (
     <SwipeToDelete onDelete={requestDeletion}>
       <Card style={styles.card}>
         <View style={styles.row}>
-          <AreaThumbnail area={area} size={isNarrow ? 44 : 60} />
+          {!isLargeText && <AreaThumbnail area={area} />}
           <AreaSummary area={area} onDelete={requestDeletion} />
           {isEditing ? (
             <IconButton

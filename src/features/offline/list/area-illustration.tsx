@@ -1,6 +1,6 @@
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { useLayoutClass, useTheme } from '../../../ui';
+import { useTheme } from '../../../ui';
 
 const CONTOUR_PATH =
   'M-58 4C-62 -22 -38 -42 -10 -38C10 -35 20 -46 40 -38C62 -29 64 -2 52 14C42 27 30 42 4 40C-20 38 -54 32 -58 4Z';
@@ -10,9 +10,8 @@ const CORNERS = [-46, 46].flatMap((cx) => [-40, 40].map((cy) => ({ cx, cy })));
 /** A selection rectangle over contour lines. */
 export function AreaIllustration() {
   const { colors, tintOpacity } = useTheme();
-  const height = useLayoutClass() === 'landscape' ? 104 : 152;
   return (
-    <Svg aria-hidden width={208} height={height} viewBox="-104 -76 208 152">
+    <Svg aria-hidden width={208} height={152} viewBox="-104 -76 208 152">
       {CONTOUR_SCALES.map((scale) => (
         <Path
           key={scale}

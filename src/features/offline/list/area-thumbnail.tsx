@@ -5,12 +5,27 @@ import type { OfflineArea } from '../../../core/offline/offline-area';
 import { listThumbnailTiles } from '../../../core/offline/thumbnail';
 import { useRuntime, useServices } from '../../../providers/app-context';
 import { getTilePath } from '../../../runtime/offline/tile-files';
-import { applyOpacity, Icon, RADIUS, useTheme } from '../../../ui';
+import {
+  applyOpacity,
+  Icon,
+  RADIUS,
+  useColumnWidth,
+  useIsNarrowWindow,
+  useTheme,
+} from '../../../ui';
 
 const DIMMING_OPACITIES = { dark: 0.2, light: 0 };
+const MIN_LARGE_CARD_WIDTH = 440;
+
+function useThumbnailSize(): number {
+  const isNarrow = useIsNarrowWindow();
+  if (useColumnWidth() >= MIN_LARGE_CARD_WIDTH) return 96;
+  return isNarrow ? 44 : 60;
+}
 
 /** The area's own tiles, or an icon until they have arrived. */
-export function AreaThumbnail({ area, size }: { area: OfflineArea; size: number }) {
+export function AreaThumbnail({ area }: { area: OfflineArea }) {
+  const size = useThumbnailSize();
   const { files } = useServices();
   const { hasTile } = useRuntime().offlineAreas;
   const { name: themeName, colors } = useTheme();

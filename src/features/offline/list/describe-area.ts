@@ -21,8 +21,8 @@ interface AreaLine {
 }
 
 const FAILURE_TEXTS: Record<DownloadFailure, { reason: string; hint: string }> = {
-  unreachable: { reason: 'Connection lost', hint: 'Resumes by itself when it can connect.' },
-  badResponse: { reason: 'Server problem', hint: 'Resumes by itself when the server recovers.' },
+  unreachable: { reason: 'Connection lost', hint: 'Retries by itself.' },
+  badResponse: { reason: 'Server problem', hint: 'Retries by itself.' },
   corruptPackage: { reason: 'Damaged download', hint: 'Try another network, then resume.' },
   notConfigured: { reason: 'No server', hint: 'This build has no server address.' },
   storageFull: { reason: 'Storage is full', hint: 'Free up space, then resume.' },
@@ -33,7 +33,7 @@ function formatDate(date: number | string, nowEpochMs: number): string {
   return format(date, isSameYear(date, nowEpochMs) ? 'MMM d' : 'MMM d, yyyy');
 }
 
-function formatStoredShare({ storedBytes, totalBytes }: DownloadProgress): string {
+function formatStoredSize({ storedBytes, totalBytes }: DownloadProgress): string {
   const storedText = formatSize(storedBytes);
   const totalText = formatSize(totalBytes);
   return `${totalText.endsWith(' MB') ? storedText.replace(' MB', '') : storedText} of ${totalText}`;
@@ -42,7 +42,7 @@ function formatStoredShare({ storedBytes, totalBytes }: DownloadProgress): strin
 function formatRemainingTime({ remainingMs }: DownloadProgress): string | null {
   if (remainingMs === null || remainingMs === 0) return null;
   const stepCount = Math.ceil(remainingMs / REMAINING_TIME_STEP_MS);
-  return `${formatDuration(stepCount * REMAINING_TIME_STEP_MS)} left`;
+  return `${formatDuration(stepCount * REMAINING_TIME_STEP_MS)} left`.replaceAll(' ', '\u00a0');
 }
 
 function describeAirspace(area: OfflineArea, contents: AreaContents, nowEpochMs: number): AreaLine {
@@ -63,7 +63,7 @@ export function describeArea(area: OfflineArea, nowEpochMs: number, isOnline: bo
     ]);
     return [{ text }, describeAirspace(area, contents, nowEpochMs)];
   }
-  const text = contents === null ? formatStoredShare(progress) : 'Airspace update';
+  const text = contents === null ? formatStoredSize(progress) : 'Airspace update';
   if (status === 'downloading') return [{ text: joinText([text, formatRemainingTime(progress)]) }];
   if (status === 'paused') return [{ text }, { text: 'Paused' }];
   if (failure) return [{ text }, { text: FAILURE_TEXTS[failure].reason, color: 'warning' }];
@@ -73,11 +73,11 @@ export function describeArea(area: OfflineArea, nowEpochMs: number, isOnline: bo
 /** Says what happens next with an incomplete download. */
 export function describeNextStep({ status, failure, contents }: OfflineArea): string {
   // iOS suspends the download together with the app.
-  if (status === 'downloading') return 'Keep the app open until it finishes.';
+  if (status === 'downloading') return 'Keep the app open.';
   if (status === 'queued') return 'Starts by itself.';
-  const retainedCycleText = contents && `Cycle ${contents.airspaceCycle.id} stays in use for now.`;
+  const retainedCycleText = contents && `Cycle ${contents.airspaceCycle.id} stays in use.`;
   if (failure !== null) return joinText([FAILURE_TEXTS[failure].hint, retainedCycleText], ' ');
-  return retainedCycleText ?? 'It will continue where it stopped.';
+  return retainedCycleText ?? 'Resumes where it stopped.';
 }
 
 /** Says what a downloaded area lacks, if anything. */

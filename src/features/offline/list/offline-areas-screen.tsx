@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { OfflineArea } from '../../../core/offline/offline-area';
 import { useRuntime } from '../../../providers/app-context';
 import { useLiveStore } from '../../../providers/screen-visibility';
 import {
@@ -9,7 +10,9 @@ import {
   Button,
   Card,
   EmptyState,
+  MAX_TWO_COLUMN_WIDTH,
   Screen,
+  ScreenColumns,
   ScreenScrollView,
   useLayoutClass,
 } from '../../../ui';
@@ -29,12 +32,32 @@ function StorageCard() {
   );
 }
 
+function EmptyList({ onAdd }: { onAdd?: () => void }) {
+  return (
+    <EmptyState
+      illustration={<AreaIllustration />}
+      title="No offline areas yet"
+      message="Download the topo map and airspace to use them with no signal, or on a receiver’s Wi-Fi."
+      action={onAdd && { label: 'Add area', onPress: onAdd }}
+    />
+  );
+}
+
+/** Shows the newest area first. */
+function AreaCards({ areas, isEditing }: { areas: readonly OfflineArea[]; isEditing: boolean }) {
+  const cards = [...areas]
+    .reverse()
+    .map((area) => <AreaCard key={area.id} area={area} isEditing={isEditing} />);
+  if (cards.length === 1) return cards;
+  const splitIndex = Math.ceil(cards.length / 2);
+  return <ScreenColumns first={cards.slice(0, splitIndex)} second={cards.slice(splitIndex)} />;
+}
+
 export function OfflineAreasScreen() {
   const { list, retryLoad } = useRuntime().offlineAreas;
   const { loadStatus, areas } = useLiveStore(list, (state) => state);
   const [isEditing, setIsEditing] = useState(false);
-  // A footer would leave a phone in landscape room for only one area.
-  const hasFooter = useLayoutClass() !== 'landscape';
+  const hasFooter = useLayoutClass() === 'portrait';
   const hasAreas = areas.length > 0;
 
   function handleAddPress(): void {
@@ -42,13 +65,6 @@ export function OfflineAreasScreen() {
     openAddArea();
   }
 
-  const editButton = hasAreas && (
-    <Button
-      variant="link"
-      label={isEditing ? 'Done' : 'Edit'}
-      onPress={() => setIsEditing(!isEditing)}
-    />
-  );
   const addButton = loadStatus === 'ready' && (
     <Button
       variant={hasFooter ? 'primary' : 'link'}
@@ -57,10 +73,14 @@ export function OfflineAreasScreen() {
       onPress={handleAddPress}
     />
   );
-  const headerActions = (
+  const headerActions = hasAreas && (
     <View style={styles.headerActions}>
       {!hasFooter && addButton}
-      {editButton}
+      <Button
+        variant="link"
+        label={isEditing ? 'Done' : 'Edit'}
+        onPress={() => setIsEditing(!isEditing)}
+      />
     </View>
   );
 
@@ -68,21 +88,16 @@ export function OfflineAreasScreen() {
     <Screen
       header={<BackHeader title="Offline areas" trailing={headerActions} />}
       footer={hasFooter && addButton}
+      maxContentWidth={MAX_TWO_COLUMN_WIDTH}
     >
       <ScreenScrollView>
         {loadStatus === 'loading' && <LoadingRows />}
         {loadStatus === 'failed' && <ReadFailure subject="your areas" onRetry={retryLoad} />}
         {loadStatus === 'ready' && !hasAreas && (
-          <EmptyState
-            illustration={<AreaIllustration />}
-            title="No offline areas yet"
-            message="Download the topo map and airspace for where you fly. They work with no signal, and on a receiver’s Wi-Fi."
-          />
+          <EmptyList onAdd={hasFooter ? undefined : handleAddPress} />
         )}
         {hasAreas && <StorageCard />}
-        {[...areas].reverse().map((area) => (
-          <AreaCard key={area.id} area={area} isEditing={isEditing} />
-        ))}
+        {hasAreas && <AreaCards areas={areas} isEditing={isEditing} />}
       </ScreenScrollView>
     </Screen>
   );
