@@ -8,11 +8,10 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { FONT_OPTIONS } from './plugins/font-options';
 import { UNUSED_ANDROID_PERMISSIONS } from './plugins/unused-android-permissions';
-import { withBackupRules } from './plugins/with-backup-rules';
 import { withBluetoothPermissions } from './plugins/with-bluetooth-permissions';
 import { withCleartextHost } from './plugins/with-cleartext-host';
 import { withoutUnusedIosCapabilities } from './plugins/without-unused-ios-capabilities';
-import { DATABASE_NAME, SKY_ALERT_HOST } from './src/platform/build-constants';
+import { SKY_ALERT_HOST } from './src/platform/sky-alert-host';
 
 const APPLICATION_ID = 'app.droneairspace.awareness';
 const BACKGROUND_COLOR = '#0A0E14';
@@ -46,12 +45,12 @@ const config: ExpoConfig = {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription:
         'Connects to your ADS-B receiver and your alert device over their Wi-Fi.',
-      // By default, a restored phone would lose its settings.
-      RCTAsyncStorageExcludeFromBackup: false,
     },
   },
   android: {
     package: APPLICATION_ID,
+    // A cloud backup would take the positions in the history off the phone.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: getIconPath('adaptive-foreground.png'),
       backgroundImage: getIconPath('adaptive-background.png'),
@@ -100,7 +99,5 @@ const config: ExpoConfig = {
 };
 
 export default withoutUnusedIosCapabilities(
-  withBluetoothPermissions(
-    withBackupRules(withCleartextHost(config, SKY_ALERT_HOST), DATABASE_NAME),
-  ),
+  withBluetoothPermissions(withCleartextHost(config, SKY_ALERT_HOST)),
 );

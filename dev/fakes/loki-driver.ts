@@ -14,10 +14,7 @@ async function reopenAdapter(adapter: LokiJSAdapter): Promise<LokiJSAdapter> {
 }
 
 /** Keeps the database in memory across opens, and in IndexedDB too when `isPersistent`. */
-export function createLokiDriver(
-  dbName: string,
-  { isPersistent }: { isPersistent: boolean },
-): DatabaseDriver {
+export function createLokiDriver({ isPersistent }: { isPersistent: boolean }): DatabaseDriver {
   // The adapter logs each step of its setup.
   logger.silence();
   // A throttled save completes on a timer, which screen tests replace by a fake one.
@@ -29,7 +26,7 @@ export function createLokiDriver(
         ? await reopenAdapter(adapter)
         : new LokiJSAdapter({
             ...definition,
-            dbName,
+            dbName: 'drone-airspace',
             useWebWorker: false,
             useIncrementalIndexedDB: true,
             extraLokiOptions: lokiOptions,

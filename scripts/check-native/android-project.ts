@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { SKY_ALERT_HOST } from '../../src/platform/build-constants';
+import { SKY_ALERT_HOST } from '../../src/platform/sky-alert-host';
 import { FONT_FAMILIES } from '../../src/ui/tokens';
 import { getPackagePath, LOCAL_MODULE_NAME } from './autolinking';
 import { PROJECT_DIRECTORY } from './run-cli';
@@ -37,8 +37,6 @@ const EXPECTED_PERMISSIONS = [
   'WAKE_LOCK',
 ].map((name) => `android.permission.${name}`);
 
-const EXPECTED_BACKUP_PATHS = new Set(['RKStorage', 'drone-airspace.db', 'drone-airspace.db-wal']);
-
 /** Merges as Gradle does, except for Maven dependencies, whose manifests are not installed. */
 async function listMergedPermissions(manifestPaths: string[]): Promise<string[]> {
   const manifests = await Promise.all(manifestPaths.map(readAndroidManifestAsync));
@@ -50,27 +48,16 @@ async function listMergedPermissions(manifestPaths: string[]): Promise<string[]>
   return [...names].sort();
 }
 
-function checkXmlResources(
-  sourceDirectory: string,
-  application: AndroidConfig.Manifest.ManifestApplication,
-): void {
-  function readResource(attributeName: string, sourceSet = 'main'): string {
-    const reference = application.$[`android:${attributeName}`];
-    assert.ok(reference, `AndroidManifest.xml has no android:${attributeName}`);
-    const fileName = `${reference.replace('@', '')}.xml`;
-    return readFileSync(path.join(sourceDirectory, sourceSet, 'res', fileName), 'utf8');
-  }
+function checkCleartextRules(sourceDirectory: string): void {
+  const readRules = (sourceSet: string) =>
+    readFileSync(
+      path.join(sourceDirectory, sourceSet, 'res/xml/network_security_config.xml'),
+      'utf8',
+    );
 
-  const releaseRules = readResource('networkSecurityConfig');
-  const debugRules = readResource('networkSecurityConfig', 'debug');
-  assert.match(debugRules, /<base-config cleartextTrafficPermitted="true"/);
-  assert.match(releaseRules, /<base-config cleartextTrafficPermitted="false"/);
-  assert.deepEqual(releaseRules.match(/[^>]+(?=<\/domain>)/g), [SKY_ALERT_HOST]);
-
-  for (const attributeName of ['dataExtractionRules', 'fullBackupContent']) {
-    const backupPaths = readResource(attributeName).match(/(?<=path=")[^"]+/g);
-    assert.deepEqual(new Set(backupPaths), EXPECTED_BACKUP_PATHS);
-  }
+  assert.match(readRules('debug'), /<base-config cleartextTrafficPermitted="true"/);
+  assert.match(readRules('main'), /<base-config cleartextTrafficPermitted="false"/);
+  assert.deepEqual(readRules('main').match(/[^>]+(?=<\/domain>)/g), [SKY_ALERT_HOST]);
 }
 
 async function checkFonts(projectDirectory: string): Promise<void> {
@@ -113,6 +100,9 @@ export async function checkAndroidProject(
     getMainApplicationMetaDataValue(manifest, 'com.google.android.geo.API_KEY'),
     'AndroidManifest.xml has no Google Maps API key',
   );
-  checkXmlResources(sourceDirectory, getMainApplicationOrThrow(manifest));
+  const { $: application } = getMainApplicationOrThrow(manifest);
+  assert.equal(application['android:allowBackup'], 'false');
+  assert.equal(application['android:networkSecurityConfig'], '@xml/network_security_config');
+  checkCleartextRules(sourceDirectory);
   await checkFonts(projectDirectory);
 }

@@ -6,14 +6,11 @@ import type { Services } from '../services/services';
 import { createAlertAudio } from './audio';
 import { createAudioSession } from './audio-session';
 import { createBarometer } from './barometer';
-import { DATABASE_NAME, SKY_ALERT_HOST } from './build-constants';
 import { createClipboard } from './clipboard';
 import { createClock } from './clock';
 import { createCompass } from './compass';
 import { createConnectivity } from './connectivity';
-import { createSqliteDriver } from './database-driver';
 import { createDialogs } from './dialogs';
-import { createDownloadDatabaseDriver } from './download-database-driver';
 import { createFiles } from './files';
 import { createHaptics } from './haptics';
 import { createKeyValueStore } from './key-value-store';
@@ -24,8 +21,10 @@ import { Marker } from './map/marker';
 import { PatternOverlay, Polygon, Polyline, TileOverlay } from './map/overlays';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
+import { createPhoneDatabaseDriver } from './phone-database-driver';
 import { createRemoteIdScanner } from './remote-id-scanner';
 import { createSharing } from './sharing';
+import { SKY_ALERT_HOST } from './sky-alert-host';
 import { createSpeech } from './speech';
 import { createUdpListener } from './udp-listener';
 import { createWifiRoute } from './wifi-route';
@@ -42,8 +41,7 @@ export function createNativeServices(): Services {
     connectivity: createConnectivity(),
     lifecycle: createLifecycle(),
     keyValueStore,
-    database: createSqliteDriver(DATABASE_NAME),
-    downloadDatabase: createDownloadDatabaseDriver(),
+    database: createPhoneDatabaseDriver(),
     files,
     ...createHttpSources(process.env.EXPO_PUBLIC_API_URL, { clock, files }),
 

@@ -55,7 +55,7 @@ describe('createFiles', () => {
   it('deletes a path off the JavaScript thread, whether or not it exists', async () => {
     await files.deletePath('tiles');
 
-    expect(deleteAsync).toHaveBeenLastCalledWith('file:///mock/document/downloads/tiles', {
+    expect(deleteAsync).toHaveBeenLastCalledWith('file:///mock/document/data/tiles', {
       idempotent: true,
     });
   });
@@ -96,8 +96,8 @@ describe('createFiles', () => {
     await files.unzipArchive('south bay.zip', 'south bay');
 
     expect(unzip).toHaveBeenLastCalledWith(
-      '/mock/document/downloads/south bay.zip',
-      '/mock/document/downloads/south bay',
+      '/mock/document/data/south bay.zip',
+      '/mock/document/data/south bay',
     );
   });
 

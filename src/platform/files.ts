@@ -8,7 +8,7 @@ import {
   StorageFullError,
   type Files,
 } from '../services/files';
-import { getDownloadUri } from './download-directory';
+import { getDataUri } from './data-directory';
 import { convertUriToPath } from './file-uri';
 
 /**
@@ -18,15 +18,15 @@ import { convertUriToPath } from './file-uri';
 const LOW_FREE_SPACE_BYTES = 20_000_000;
 
 function getAbsolutePath(path: string): string {
-  return convertUriToPath(getDownloadUri(path));
+  return convertUriToPath(getDataUri(path));
 }
 
 function getFile(path: string): File {
-  return new File(getDownloadUri(path));
+  return new File(getDataUri(path));
 }
 
 function findEntry(path: string): File | Directory | null {
-  const uri = getDownloadUri(path);
+  const uri = getDataUri(path);
   const { exists, isDirectory } = Paths.info(uri);
   if (!exists) return null;
   return isDirectory ? new Directory(uri) : new File(uri);
@@ -69,7 +69,7 @@ function parseHttpStatus(error: unknown): number | null {
 
 export function createFiles(): Files {
   return {
-    getUri: getDownloadUri,
+    getUri: getDataUri,
 
     downloadFile: (url, path, { signal, onProgress } = {}) =>
       runWrite(async () => {
@@ -117,12 +117,12 @@ export function createFiles(): Files {
         // A move onto an existing directory would nest the source inside it.
         findEntry(destinationPath)?.delete();
         createParentDirectory(destinationPath);
-        const uri = getDownloadUri(destinationPath);
+        const uri = getDataUri(destinationPath);
         await source.move(source instanceof Directory ? new Directory(uri) : new File(uri));
       }),
 
     // `Directory.delete` is synchronous, and would delay alerts while it deletes an area's tiles.
-    deletePath: (path) => deleteAsync(getDownloadUri(path), { idempotent: true }),
+    deletePath: (path) => deleteAsync(getDataUri(path), { idempotent: true }),
 
     listDirectory: (path) =>
       runAsync(() => {

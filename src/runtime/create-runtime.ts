@@ -21,7 +21,6 @@ export interface Runtime {
   traffic: TrafficMonitor;
   alertDevice: AlertDeviceStore;
   database: AppDatabase;
-  downloadDatabase: AppDatabase;
   airspace: AirspaceMonitor;
   offlineAreas: OfflineAreas;
   weather: WeatherMonitor;
@@ -38,16 +37,15 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const traffic = startTrafficMonitor({ services, settings, device });
   const stopBackgroundOperation = startBackgroundOperation({ services, settings, device });
   const database = createAppDatabase(services);
-  const downloadDatabase = createAppDatabase({ ...services, database: services.downloadDatabase });
   const airspace = startAirspaceMonitor({
     services,
-    database: downloadDatabase,
+    database,
     deviceState: device.state,
     trafficSnapshot: traffic.snapshot,
   });
   const offlineAreas = startOfflineAreas({
     services,
-    database: downloadDatabase,
+    database,
     airspace,
     deviceState: device.state,
   });
@@ -67,7 +65,6 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     traffic,
     alertDevice: createAlertDeviceStore(services),
     database,
-    downloadDatabase,
     airspace,
     offlineAreas,
     weather,

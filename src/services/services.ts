@@ -18,10 +18,7 @@ export interface Services {
   connectivity: Connectivity;
   lifecycle: AppLifecycle;
   keyValueStore: KeyValueStore;
-  /** Holds the history and the sightings, and is backed up. */
   database: DatabaseDriver;
-  /** Holds airspace, TFRs and offline areas. Like `files`, it is excluded from backups. */
-  downloadDatabase: DatabaseDriver;
   files: Files;
   airspaceSource: AirspaceSource;
   tileSource: TileSource;

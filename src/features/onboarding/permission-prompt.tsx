@@ -53,7 +53,7 @@ export function PermissionPrompt() {
     }));
 
   const requestPermission = async () => {
-    // A grant is not stored: a backup restores the settings to a new phone, but no permission.
+    // A grant is not stored, so that the prompt returns if the system resets the permission.
     if ((await device.requestPermission(name)) !== 'granted') await dismissPrompt();
   };
 

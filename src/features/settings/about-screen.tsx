@@ -79,7 +79,7 @@ function PrivacyCard() {
       <ListRow
         icon={Smartphone}
         title="Stored on this device"
-        subtitle="Settings, history and sightings stay on this device and in its backup. They are never sent to our server."
+        subtitle="Settings, history and sightings are never sent to our server or to a cloud backup. Export what you want to keep."
       />
     </ListCard>
   );

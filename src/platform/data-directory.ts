@@ -8,15 +8,15 @@ interface BackupExclusionModule {
 }
 
 /** Not in the cache directory, which the system can empty while the user is offline. */
-export function getDownloadUri(path = ''): string {
-  return Paths.join(Paths.document, 'downloads', path);
+export function getDataUri(path = ''): string {
+  return Paths.join(Paths.document, 'data', path);
 }
 
-/** Creates the directory if it is missing, and excludes it from backups. */
-export async function prepareDownloadDirectory(): Promise<void> {
-  const directory = new Directory(getDownloadUri());
+/** Creates the directory and excludes it from backups, which would take positions off the phone. */
+export async function prepareDataDirectory(): Promise<void> {
+  const directory = new Directory(getDataUri());
   directory.create({ idempotent: true });
-  // Android backs up only what plugins/with-backup-rules.ts lists.
+  // app.config.ts disables Android's backups.
   if (Platform.OS === 'ios') {
     const nativeModule = requireNativeModule<BackupExclusionModule>('BackupExclusion');
     await nativeModule.excludeFromBackup(directory.uri);
