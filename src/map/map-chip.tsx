@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { FloatingCard, Icon, MIN_TOUCH_SIZE, Text, Touchable, type ColorName } from '../ui';
+import { MAX_OVERLAY_TEXT_SCALE } from './overlay-text-scale';
 
 interface MapChipProps {
   icon: LucideIcon;
@@ -30,7 +31,7 @@ export function MapChip({
         variant="caption"
         weight="medium"
         isNumeric
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
         style={styles.label}
       >
         {label}

@@ -7,34 +7,41 @@ import { useMapComponents } from './map-context';
 import { TrendIcon } from './trend-icon';
 import { MARKER_Z_INDEX } from './z-index';
 
+export const LABEL_BACKGROUND_OPACITY = 0.86;
+
 type MapLabelProps = LabelContent &
   Pick<MarkerProps, 'coordinate' | 'offsetX' | 'offsetY' | 'zIndex' | 'onPress'>;
 
+/** Returns the marker props that draw `content`. */
+export function useLabelMarkerProps(content: LabelContent) {
+  const { name, value, trend, color } = content;
+  return {
+    ...estimateLabelSize(content),
+    contentKey: [useTheme().name, name, value, trend, color].join(),
+    children: <LabelView {...content} />,
+  };
+}
+
 export function MapLabel({ name, value, trend, color, ...markerProps }: MapLabelProps) {
   const { Marker } = useMapComponents();
-  const theme = useTheme();
-  const backgroundColor = applyOpacity(theme.colors.background, 0.86);
+  const contentProps = useLabelMarkerProps({ name, value, trend, color });
+  return <Marker zIndex={MARKER_Z_INDEX.label} {...contentProps} {...markerProps} />;
+}
+
+function LabelView({ name, value, trend, color }: LabelContent) {
+  const backgroundColor = applyOpacity(useTheme().colors.background, LABEL_BACKGROUND_OPACITY);
   return (
-    <Marker
-      {...estimateLabelSize({ name, value, trend, color })}
-      contentKey={[theme.name, name, value, trend, color].join()}
-      zIndex={MARKER_Z_INDEX.label}
-      {...markerProps}
-    >
-      <View style={styles.container}>
-        <View style={[styles.label, { backgroundColor }]}>
-          {name !== null && <LabelText text={name} color={color === 'stale' ? 'stale' : 'text'} />}
-          {value !== null && (
-            <View style={styles.value}>
-              <LabelText text={value} color={color} />
-              {trend && (
-                <TrendIcon trend={trend} color={color} size={LABEL_METRICS.trendIconSize} />
-              )}
-            </View>
-          )}
-        </View>
+    <View style={styles.container}>
+      <View style={[styles.label, { backgroundColor }]}>
+        {name !== null && <LabelText text={name} color={color === 'stale' ? 'stale' : 'text'} />}
+        {value !== null && (
+          <View style={styles.value}>
+            <LabelText text={value} color={color} />
+            {trend && <TrendIcon trend={trend} color={color} size={LABEL_METRICS.trendIconSize} />}
+          </View>
+        )}
       </View>
-    </Marker>
+    </View>
   );
 }
 

@@ -13,8 +13,7 @@ import {
   useIsNarrowWindow,
   type ColorName,
 } from '../ui';
-
-const MAX_NOTICE_TEXT_SCALE = 1.3;
+import { MAX_OVERLAY_TEXT_SCALE } from './overlay-text-scale';
 
 export interface Notice {
   icon: LucideIcon;
@@ -45,16 +44,20 @@ function CompactNoticeRow({ icon, color, title, message, action }: Notice) {
     <View style={styles.compactRow}>
       <Icon icon={icon} color={color} />
       <View style={styles.texts}>
-        <Text weight="semibold" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        >
           {message}
         </Text>
       </View>
       {action && (
         <Touchable aria-label={action.accessibilityLabel} onPress={action.onPress}>
-          <Text weight="semibold" color="accent" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
+          <Text weight="semibold" color="accent" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
             {action.label}
           </Text>
         </Touchable>

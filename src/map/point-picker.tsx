@@ -22,6 +22,7 @@ import {
 import { BaseMap } from './base-map';
 import { createInitialCamera } from './initial-camera';
 import { useMapControl, useMapState } from './map-context';
+import { MAX_OVERLAY_TEXT_SCALE } from './overlay-text-scale';
 import { OwnshipLayer } from './ownship-marker';
 
 const PICKER_ZOOM = 13;
@@ -103,10 +104,14 @@ function ConfirmationCard({
     <FloatingCard style={styles.card}>
       <View style={styles.positionRow}>
         <View style={styles.position}>
-          <Text variant="rowTitle" isNumeric>
+          <Text variant="rowTitle" isNumeric maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
             {formatCoordinate(center)}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          >
             Move the map to place the pin
           </Text>
         </View>

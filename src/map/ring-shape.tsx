@@ -6,7 +6,7 @@ import { applyOpacity, useTheme } from '../ui';
 import { useMapComponents } from './map-context';
 import { LINE_Z_INDEX } from './z-index';
 
-export const RING_STYLES = {
+const RING_STYLES = {
   warning: { color: 'warning', opacity: 1, width: 1.5 },
   caution: { color: 'caution', opacity: 0.85, width: 1.5 },
   range: { color: 'textSecondary', opacity: 0.3, width: 1 },

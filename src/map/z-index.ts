@@ -12,8 +12,9 @@ export const LINE_Z_INDEX = { ring: 10, trail: 11, operatorLine: 12, vector: 13 
 
 /** Drawing order of markers. */
 export const MARKER_Z_INDEX = {
-  headingCone: 9,
-  ringLabel: 10,
+  headingCone: 8,
+  ringLabel: 9,
+  bearingLabel: 10,
   operator: 11,
   target: 14,
   caution: 17,

@@ -5,6 +5,7 @@ import { NM_PER_DEGREE, normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from './ge
 import {
   computeBoundingRect,
   getRectCenter,
+  rotateClockwise,
   type Point,
   type Rect,
   type Size,
@@ -32,12 +33,6 @@ function toNorthingDeg(lat: number): number {
 
 function toLatitudeDeg(northingDeg: number): number {
   return Math.atan(Math.sinh(northingDeg * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
-
-function rotateClockwise({ x, y }: Point, angleDeg: number): Point {
-  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
-  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
 export function projectCoordinate(

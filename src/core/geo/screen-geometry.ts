@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from './geodesy';
+
 /** Screen values are in points, with the origin at the top left. */
 export interface Point {
   x: number;
@@ -54,6 +56,13 @@ export function computeBoundingRect(points: readonly Point[]): Rect {
     right: Math.max(...xValues),
     bottom: Math.max(...yValues),
   };
+}
+
+/** Rotates about the origin. */
+export function rotateClockwise({ x, y }: Point, angleDeg: number): Point {
+  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
 export function computePointDistance(first: Point, second: Point): number {

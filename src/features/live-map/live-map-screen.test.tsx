@@ -126,7 +126,7 @@ describe('banners', () => {
   it.each([
     ['on the ground', 0, 'Alerts use your last position'],
     ['in flight', 100, 'Rings and alerts are off'],
-  ])('says what a GPS loss means %s', async (_, speedKt, expectedMessage) => {
+  ])('says what a GPS loss means %s', async (_description, speedKt, expectedMessage) => {
     const app = await renderApp();
     await app.sendOwnship({ speedKt, trackDeg: 90 });
 
@@ -229,6 +229,12 @@ describe('controls', () => {
     await pressButton('Switch to track-up');
 
     expect(app.services.map.cameraMoves.at(-1).headingDeg).toBe(120);
+  });
+
+  it('disables Recenter while no position is known', async () => {
+    await renderMap({ permissions: { location: 'denied' } });
+
+    expect(screen.getByRole('button', { name: 'Recenter' })).toBeDisabled();
   });
 
   it('changes the map style', async () => {

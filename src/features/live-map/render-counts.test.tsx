@@ -36,7 +36,7 @@ function selectTab(name) {
 }
 
 function getRow(callsign) {
-  return screen.getByLabelText(new RegExp(`^${callsign},.*above$`));
+  return screen.getByRole('button', { name: new RegExp(`^${callsign}`) });
 }
 
 /** Returns a function that tells whether the row has rendered, which gives it new props. */

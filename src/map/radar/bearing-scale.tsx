@@ -39,7 +39,7 @@ function BearingLabel({ bearingDeg, coordinate }: { bearingDeg: number; coordina
       width={isCardinal ? LABEL_WIDTHS.letter : LABEL_WIDTHS.numeral}
       height={LABEL_HEIGHT}
       contentKey={text}
-      zIndex={MARKER_Z_INDEX.ringLabel}
+      zIndex={MARKER_Z_INDEX.bearingLabel}
       isMinor={!isCardinal}
     >
       <Text

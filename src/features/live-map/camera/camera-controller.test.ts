@@ -224,7 +224,7 @@ it('returns to the alert center when the followed target is removed', () => {
 it.each([
   ['the compass at 5 kt', 5, 70],
   ['the GPS track above 5 kt', 6, 200],
-])('turns a track-up map to %s', (_, speedKt, expectedHeadingDeg) => {
+])('turns a track-up map to %s', (_description, speedKt, expectedHeadingDeg) => {
   const { getCamera, publishSnapshot } = startController({ mapOrientation: 'trackUp' });
 
   publishSnapshot({ ownship: buildOwnship({ speedKt, trackDeg: 200 }) });

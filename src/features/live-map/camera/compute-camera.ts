@@ -91,13 +91,14 @@ function frameSelection(inputs: CameraInputs): MapCamera | null {
     : frame.camera;
 }
 
-/** Returns the square that the caution ring fills. It uses any spare width to clear the controls. */
+/** Returns the square that the caution ring fills, which is beside the controls when it fits there. */
 function computeRingArea(inputs: CameraInputs): Rect {
   const area = expandRect(getFreeArea(inputs), -RING_MARGIN);
   const radius = getShorterSide(area) / 2;
   const { x, y } = getRectCenter(area);
   const maxX = (inputs.liveMap.controlsArea?.left ?? Infinity) - CONTROLS_GAP - radius;
-  return createSquare({ x: Math.max(area.left + radius, Math.min(x, maxX)), y }, radius);
+  const fitsBesideControls = maxX - radius >= area.left - RING_MARGIN / 2;
+  return createSquare({ x: fitsBesideControls ? Math.min(x, maxX) : x, y }, radius);
 }
 
 /** Returns where the Map's camera should be. */

@@ -7,8 +7,7 @@ import { getSymbolRadius } from '../layers/symbol-radius';
 
 /** In points, between a symbol and its label. */
 const SYMBOL_GAP = 3;
-/** From a ring label's preferred direction, best first. */
-const RING_OFFSETS_DEG = [0, -30, 30, -60, 60, -90, 90, -120, 120, -150, 150, 180];
+const RING_STEP_DEG = 15;
 
 export interface LabelCandidate {
   coordinate: Coordinate;
@@ -26,8 +25,9 @@ export function listSymbolCandidates(
   const screenTrackDeg = normalizeSignedAngleDeg((marker.target.trackDeg ?? 0) - camera.headingDeg);
   const clearance = getSymbolRadius(marker) + SYMBOL_GAP;
   const behindY = (Math.abs(screenTrackDeg) > 90 ? -1 : 1) * (clearance + size.height / 2);
-  const sideX = clearance + size.width / 2;
-  const shiftX = Math.max(0, size.width / 2 - clearance);
+  const cornerX = size.width / 2;
+  const sideX = cornerX + clearance;
+  const shiftX = Math.max(0, cornerX - clearance);
   const offsets = [
     { x: 0, y: behindY },
     { x: -shiftX, y: behindY },
@@ -37,6 +37,10 @@ export function listSymbolCandidates(
     { x: -sideX, y: 0 },
     { x: -shiftX, y: -behindY },
     { x: shiftX, y: -behindY },
+    { x: -cornerX, y: behindY },
+    { x: cornerX, y: behindY },
+    { x: -cornerX, y: -behindY },
+    { x: cornerX, y: -behindY },
   ];
   return offsets.map(({ x, y }) => ({
     coordinate: marker.position,
@@ -53,13 +57,15 @@ interface RingAnchor {
   preferredAngleDeg: number;
 }
 
+/** Returns positions along the ring, nearest to the preferred one first. */
 export function listRingCandidates(
   { center, radiusNm, preferredAngleDeg }: RingAnchor,
   size: Size,
   viewport: Viewport,
 ): LabelCandidate[] {
   const preferredBearingDeg = viewport.camera.headingDeg + preferredAngleDeg;
-  return RING_OFFSETS_DEG.map((offsetDeg) => {
+  return Array.from({ length: 360 / RING_STEP_DEG }, (_, index) => {
+    const offsetDeg = (index % 2 === 0 ? 1 : -1) * Math.ceil(index / 2) * RING_STEP_DEG;
     const coordinate = computeDestination(center, radiusNm, preferredBearingDeg + offsetDeg);
     const rect = createCenteredRect(projectCoordinate(viewport, coordinate), size);
     return { coordinate, offsetX: 0, offsetY: 0, rect };

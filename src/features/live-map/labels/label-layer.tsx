@@ -18,7 +18,7 @@ import {
   type BearinglessMarker,
   type TargetMarker,
 } from '../layers/select-markers';
-import { useRingLabels } from '../layers/use-rings';
+import { useAlertRingLabels } from '../layers/use-rings';
 import { useVisibleArea } from '../live-map-context';
 import type { LabelCandidate } from './label-candidates';
 import { layOutLabels } from './lay-out-labels';
@@ -41,7 +41,7 @@ export function LabelLayer({ markers, bearinglessMarkers }: LabelLayerProps) {
     markers,
     bearinglessMarkers,
     hasTargetLabels: useIsLayerVisible(TRAFFIC_LAYERS.labels),
-    ringLabels: useRingLabels(),
+    ringLabels: useAlertRingLabels(),
     fixedLabels: useStore(entries),
     nowMs: snapshot.nowMs,
     units: useUnits(),

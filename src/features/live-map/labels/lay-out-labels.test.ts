@@ -77,6 +77,21 @@ describe('target labels', () => {
     expect(layOutLabels(scene).targetLabels).toMatchObject([{ offsetY }]);
   });
 
+  it.each([
+    ['cover an ordinary symbol when a threat has no free position', 'none', 1],
+    ['never cover the symbol of another threat', 'caution', 0],
+  ])('%s', (_description, alertLevel, expectedCount) => {
+    const scene = buildScene({
+      targets: [
+        buildTargetAt(200, 400, { alertLevel: 'warning' }),
+        buildTargetAt(200, 433, { alertLevel }),
+      ],
+      bounds: { left: 160, top: 380, right: 240, bottom: 450 },
+    });
+
+    expect(layOutLabels(scene).targetLabels).toHaveLength(expectedCount);
+  });
+
   it('are at the bottom of the ring of a bearingless target', () => {
     const scene = buildScene({ bearinglessMarkers: [{ ...RING, target: buildTarget() }] });
 
@@ -107,7 +122,7 @@ describe('ring labels', () => {
       targets: [buildTargetAt(215, 280, { trackDeg: 180 })],
     });
 
-    expect(layOutLabels(scene).ringLabels.map(getRoundedCenter)).toEqual([[150, 313]]);
+    expect(layOutLabels(scene).ringLabels.map(getRoundedCenter)).toEqual([[174, 303]]);
   });
 });
 

@@ -44,9 +44,13 @@ interface LabelScene {
 
 interface TargetRequest {
   target: Target;
-  /** Lets the label cover a symbol when it has no free position. */
+  /** Lets the label cover a symbol that is not prominent, when it has no free position. */
   isRequired: boolean;
   listCandidates: (size: Size) => LabelCandidate[];
+}
+
+function isProminent({ priority, isReduced }: TargetMarker): boolean {
+  return priority > 0 && !isReduced;
 }
 
 function createSceneLayout(scene: LabelScene): LabelLayout {
@@ -61,7 +65,7 @@ function createSceneLayout(scene: LabelScene): LabelLayout {
     hardObstacles: [
       ...visibleArea.coveredRects,
       ...referencePositions.map((position) => createSymbolRect(position, SYMBOL_RADIUS.ownship)),
-      ...markers.filter(({ target }) => target.alertLevel === 'warning').map(createMarkerRect),
+      ...markers.filter(isProminent).map(createMarkerRect),
       ...layOutEdgePointers(targets, scene).map(({ point }) =>
         createSquare(point, SYMBOL_RADIUS.edgePointer),
       ),
@@ -83,7 +87,7 @@ function listTargetRequests({
   return [
     ...markers.slice(0, MAX_TARGET_LABEL_COUNT).map((marker) => ({
       target: marker.target,
-      isRequired: marker.priority > 0 && !marker.isReduced,
+      isRequired: isProminent(marker),
       listCandidates: (size: Size) => listSymbolCandidates(marker, size, viewport),
     })),
     ...bearinglessMarkers.map(({ target, ...ring }) => ({
@@ -120,8 +124,8 @@ function createFixedLabelRect(label: FixedLabelEntry, viewport: Viewport): Rect 
 }
 
 /**
- * The collision pass for all text on the Map: targets by priority, then rings, then fixed labels.
- * Where it has a choice, a label leaves the preferred position of a later label free.
+ * The collision pass for all text on the Map: targets by priority, then alert rings, then fixed
+ * labels. Where it has a choice, a label leaves the preferred position of a later label free.
  */
 export function layOutLabels(scene: LabelScene) {
   const { viewport } = scene;

@@ -12,7 +12,7 @@ import { getTargetColor } from '../../../map/target-appearance';
 export interface TargetLabelFormat {
   nowMs: number;
   units: Units;
-  /** A short label omits the name, unless it has no value. */
+  /** A short label omits the name, unless the target has no value or no symbol. */
   isShort: boolean;
 }
 
@@ -24,8 +24,9 @@ function getLabelValue(target: Target, { nowMs, units }: TargetLabelFormat): str
 
 export function getTargetLabelContent(target: Target, format: TargetLabelFormat): LabelContent {
   const value = getLabelValue(target, format);
+  const isNameOmitted = format.isShort && value !== null && target.position !== null;
   return {
-    name: format.isShort && value !== null ? null : getTargetName(target),
+    name: isNameOmitted ? null : getTargetName(target),
     value,
     trend: value === null ? null : getVerticalTrend(target),
     color: getTargetColor(target),

@@ -58,7 +58,7 @@ export function TrafficLegend() {
       <LegendItem label="Last 2 minutes">
         <Path d="M-16 11 Q6 12 15 -11" {...line} strokeWidth={4} strokeOpacity={TRAIL_OPACITY} />
       </LegendItem>
-      <LegendItem label="Direction unknown">
+      <LegendItem label="Bearing unknown">
         <Circle r={15} {...line} strokeDasharray="7 4.8" />
       </LegendItem>
       <LegendItem label="Closest approach">

@@ -1,6 +1,11 @@
+import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { useMapComponents } from '../../../map/map-context';
+import type { Coordinate } from '../../../core/geo/coordinate';
+import { computeDestination } from '../../../core/geo/geodesy';
+import { FixedLabel } from '../../../map/fixed-label';
+import { useMapComponents, useMapState } from '../../../map/map-context';
+import { useLabelMarkerProps } from '../../../map/map-label';
 import { BearingScale } from '../../../map/radar/bearing-scale';
 import { RingShape } from '../../../map/ring-shape';
 import { MARKER_Z_INDEX } from '../../../map/z-index';
@@ -33,6 +38,31 @@ function FixedSiteMarker() {
   );
 }
 
+/** `lat` and `lon` are those of the ring's center. */
+interface RangeLabelProps extends Coordinate {
+  radiusNm: number;
+  text: string;
+}
+
+/** Stays at the top of its ring, because a bare number is clear only in line with the others. */
+const RangeLabel = memo(function RangeLabel({ lat, lon, radiusNm, text }: RangeLabelProps) {
+  const headingDeg = useMapState((state) => state.viewport.camera.headingDeg);
+  const contentProps = useLabelMarkerProps({
+    name: null,
+    value: text,
+    trend: null,
+    color: 'textSecondary',
+  });
+  return (
+    <FixedLabel
+      coordinate={computeDestination({ lat, lon }, radiusNm, headingDeg)}
+      zIndex={MARKER_Z_INDEX.ringLabel}
+      {...contentProps}
+    />
+  );
+});
+
+/** The labels of the two alert rings are in `LabelLayer`, which can move them. */
 export function RingLayer() {
   const ringSet = useRings();
   if (ringSet === null) return null;
@@ -45,6 +75,15 @@ export function RingLayer() {
       {rings.map(({ kind, radiusNm }) => (
         <RingShape key={`${kind}-${radiusNm}`} kind={kind} radiusNm={radiusNm} {...center} />
       ))}
+      {rings
+        .concat(scopeRim ?? [])
+        .map(
+          ({ kind, radiusNm, label }) =>
+            kind === 'range' &&
+            label !== null && (
+              <RangeLabel key={label} text={label} radiusNm={radiusNm} {...center} />
+            ),
+        )}
       <FixedSiteMarker />
     </>
   );

@@ -56,6 +56,6 @@ it('ranks warning, selected, converging, caution and emergency targets before th
 it.each([
   ['outside the view', OUTSIDE_VIEW],
   ['without a position', null],
-])('omits a target %s', (_, position) => {
+])('omits a target %s', (_description, position) => {
   expect(selectKeys([buildTarget({ position })])).toEqual([]);
 });

@@ -7,7 +7,6 @@ import { useIsLayerVisible } from '../../../map/layer-visibility';
 import { useMapState } from '../../../map/map-context';
 import { useIsOnRadar } from '../../../map/radar/radar-context';
 import { selectScopeRange } from '../../../map/radar/scope-range';
-import { RING_STYLES } from '../../../map/ring-shape';
 import { useSettings, useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import type { RingLabel } from '../labels/lay-out-labels';
 import { useVisibleArea } from '../live-map-context';
@@ -59,12 +58,12 @@ export function useRings(): RingSet | null {
   return { center, pointsPerNm, rings, scopeRim };
 }
 
-export function useRingLabels(): RingLabel[] {
+export function useAlertRingLabels(): RingLabel[] {
   const ringSet = useRings();
   if (ringSet === null) return [];
-  const { center, rings, scopeRim } = ringSet;
-  return rings.concat(scopeRim ?? []).flatMap(({ kind, radiusNm, label }) => {
-    const content = { name: null, value: label, trend: null, color: RING_STYLES[kind].color };
-    return label === null ? [] : { center, radiusNm, content };
+  return ringSet.rings.flatMap(({ kind, radiusNm, label }) => {
+    if (kind === 'range' || label === null) return [];
+    const content = { name: null, value: label, trend: null, color: kind };
+    return { center: ringSet.center, radiusNm, content };
   });
 }

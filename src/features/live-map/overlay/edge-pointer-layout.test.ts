@@ -66,12 +66,12 @@ it('keeps a pointer that has no uncovered position', () => {
   expect(pointers).toMatchObject([matchPointer(374, 400, 90)]);
 });
 
-it('does not cover the ownship', () => {
+it('moves along the edge to clear the ownship', () => {
   const pointers = layOutPointers([{ alertLevel: 'caution', position: FAR_EAST }], {
     referencePositions: [EAST_EDGE],
   });
 
-  expect(pointers[0].point.x).toBeLessThanOrEqual(342);
+  expect(pointers[0].point).toEqual({ x: expect.closeTo(374), y: expect.closeTo(350, 0) });
 });
 
 it.each([

@@ -10,6 +10,7 @@ import {
   expandRect,
   getRectCenter,
   intersectsAnyRect,
+  rotateClockwise,
   type Point,
 } from '../../../core/geo/screen-geometry';
 import type { Target } from '../../../core/traffic/target';
@@ -20,10 +21,10 @@ const MAX_POINTER_COUNT = 10;
 const EDGE_MARGIN = 26;
 /** From a pointer's center to that of a symbol or of another pointer. */
 const MIN_SPACING = 38;
-/** A pointer moves inward in steps of this many points. */
+/** To leave a covered area, a pointer moves inward in steps of this many points. */
 const STEP_LENGTH = 4;
-/** A pointer that needs more steps to clear the symbols stays at the edge instead. */
-const MAX_STEP_COUNT = 20;
+/** To clear a symbol, a pointer moves along the edge by one of these angles about the center. */
+const SHIFT_ANGLES_DEG = [0, -8, 8, -16, 16, -24, 24];
 
 export interface EdgePointerLayout {
   target: Target;
@@ -46,27 +47,35 @@ function isClearOfPoints(point: Point, otherPoints: readonly Point[]): boolean {
   return otherPoints.every((otherPoint) => computePointDistance(point, otherPoint) >= MIN_SPACING);
 }
 
-function listLinePoints(start: Point, end: Point): Point[] {
-  const lineLength = computePointDistance(start, end);
-  return Array.from({ length: Math.ceil(lineLength / STEP_LENGTH) }, (_, index) => {
-    const fraction = (index * STEP_LENGTH) / lineLength;
-    return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
-  });
+/** Returns the first position from `start` toward the center at which a pointer is not covered. */
+function findUncoveredPoint(start: Point, { bounds, coveredRects }: VisibleArea): Point {
+  const edgePoint = clampPointToRect(expandRect(bounds, -EDGE_MARGIN), start);
+  const center = getRectCenter(bounds);
+  const lineLength = computePointDistance(edgePoint, center);
+  for (let distance = 0; distance < lineLength; distance += STEP_LENGTH) {
+    const fraction = distance / lineLength;
+    const point = {
+      x: edgePoint.x + (center.x - edgePoint.x) * fraction,
+      y: edgePoint.y + (center.y - edgePoint.y) * fraction,
+    };
+    if (!intersectsAnyRect(createSquare(point, EDGE_MARGIN), coveredRects)) return point;
+  }
+  return edgePoint;
 }
 
-/** Returns the outermost free position on the line from `targetPoint` to the center. */
 function findPointerPoint(
   targetPoint: Point,
-  { bounds, coveredRects }: VisibleArea,
+  visibleArea: VisibleArea,
   symbolPoints: readonly Point[],
 ): Point {
-  const edgePoint = clampPointToRect(expandRect(bounds, -EDGE_MARGIN), targetPoint);
-  const candidates = listLinePoints(edgePoint, getRectCenter(bounds))
-    .filter((point) => !intersectsAnyRect(createSquare(point, EDGE_MARGIN), coveredRects))
-    .slice(0, MAX_STEP_COUNT);
-  return (
-    candidates.find((point) => isClearOfPoints(point, symbolPoints)) ?? candidates[0] ?? edgePoint
-  );
+  const center = getRectCenter(visibleArea.bounds);
+  const offset = { x: targetPoint.x - center.x, y: targetPoint.y - center.y };
+  for (const angleDeg of SHIFT_ANGLES_DEG) {
+    const { x, y } = rotateClockwise(offset, angleDeg);
+    const point = findUncoveredPoint({ x: center.x + x, y: center.y + y }, visibleArea);
+    if (isClearOfPoints(point, symbolPoints)) return point;
+  }
+  return findUncoveredPoint(targetPoint, visibleArea);
 }
 
 /** Returns a pointer for each threat that is not visible, unless a higher threat's is there. */

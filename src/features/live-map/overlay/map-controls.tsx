@@ -17,6 +17,7 @@ import {
   Touchable,
   useTheme,
 } from '../../../ui';
+import { findMapCenter } from '../camera/compute-camera';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
 import { isCameraCentered } from '../live-map-store';
 
@@ -91,9 +92,15 @@ function OrientationButton() {
 function RecenterButton() {
   const { accent } = useTheme().colors;
   const { recenterCamera } = useLiveMap();
-  const isCentered = useLiveMapState(isCameraCentered);
+  const hasCenter = useTraffic((snapshot) => findMapCenter(snapshot) !== null);
+  const isCentered = useLiveMapState(isCameraCentered) && hasCenter;
   return (
-    <Touchable aria-label="Recenter" onPress={recenterCamera} style={styles.button}>
+    <Touchable
+      aria-label="Recenter"
+      disabled={!hasCenter}
+      onPress={recenterCamera}
+      style={styles.button}
+    >
       <Navigation size={21} color={accent} fill={isCentered ? accent : 'none'} />
     </Touchable>
   );

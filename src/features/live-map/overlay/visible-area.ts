@@ -4,7 +4,7 @@ import type { LiveMapState } from '../live-map-store';
 /** At the view's left edge, above the bottom of the free area. The Radar's footer uses it too. */
 export const ATTRIBUTION_SIZE = { width: 208, height: 24 };
 /** In the top left corner of the free area. */
-const HIDDEN_COUNT_SIZE = { width: 200, height: 40 };
+const HIDDEN_COUNT_SIZE = { width: 224, height: 40 };
 
 /** The part of the map that the user can see. */
 export interface VisibleArea {
