@@ -24,8 +24,9 @@ export const states: ScreenshotState[] = [
     },
     interact: scrollToText('Well clear'),
   },
+  { name: 'alerts-sound', route, interact: ({ page }) => scrollToHeading(page, 'Sound') },
   {
-    name: 'alerts-sound',
+    name: 'alerts-center',
     route,
     settings: {
       alerts: {
@@ -36,7 +37,7 @@ export const states: ScreenshotState[] = [
         },
       },
     },
-    interact: ({ page }) => scrollToHeading(page, 'Sound'),
+    interact: ({ page }) => scrollToHeading(page, 'Alert center'),
   },
   {
     name: 'alerts-own-traffic',

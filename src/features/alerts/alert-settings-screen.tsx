@@ -12,7 +12,7 @@ import {
 import { AlertCenterSection } from './alert-center-section';
 import { useAlertForm } from './alert-form';
 import { toAlertFormInput, toAlertSettings, type AlertFormOutput } from './alert-form-values';
-import { OwnTrafficSection } from './own-traffic-section';
+import { OwnAircraftSection, OwnDronesSection } from './own-traffic-sections';
 import { PresetCard } from './preset-card';
 import { SoundSection } from './sound-section';
 import { ThresholdsCard } from './thresholds-card';
@@ -46,17 +46,13 @@ export function AlertSettingsScreen() {
     >
       <ScreenScrollView>
         <ScreenColumns first={<PresetCard />} second={<ThresholdsCard />} />
+        <ScreenColumns first={<TrafficSection />} second={<SoundSection />} />
         <ScreenColumns
-          first={
-            <>
-              <TrafficSection />
-              <SoundSection />
-            </>
-          }
+          first={<OwnDronesSection />}
           second={
             <>
+              <OwnAircraftSection />
               <AlertCenterSection />
-              <OwnTrafficSection />
             </>
           }
         />

@@ -16,7 +16,7 @@ import { useAlertForm } from './alert-form';
 import { FieldErrorMessage } from './alert-form-rows';
 import { appendIdentifier } from './alert-form-values';
 
-const MIN_INPUT_WIDTH = 112;
+const MIN_INPUT_WIDTH = 140;
 
 type IdentifierLabels = Pick<ListRowProps, 'title' | 'subtitle'>;
 

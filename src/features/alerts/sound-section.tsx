@@ -34,7 +34,7 @@ export function SoundSection() {
         <AlertSwitchRow
           name="calloutsEnabled"
           title="Spoken callouts"
-          subtitle="Says what it is and where to look"
+          subtitle="What it is and where to look"
         />
         <AlertSwitchRow name="haptics" title="Haptics" />
       </ListCard>

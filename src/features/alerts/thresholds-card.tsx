@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventLineBreaks } from '../../core/descriptions/join-text';
 import {
   isWarningInsideWellClear,
   WELL_CLEAR_HALF_HEIGHT_FT,
@@ -74,8 +75,8 @@ function ThresholdRow({ level, isTable }: { level: 'caution' | 'warning'; isTabl
 function WellClearNote() {
   const units = useUnits();
   if (!isWarningInsideWellClear(useEditedAlertSettings())) return null;
-  const radius = formatLength(WELL_CLEAR_RADIUS_FT, units);
-  const halfHeight = formatLength(WELL_CLEAR_HALF_HEIGHT_FT, units);
+  const radius = preventLineBreaks(formatLength(WELL_CLEAR_RADIUS_FT, units));
+  const halfHeight = preventLineBreaks(formatLength(WELL_CLEAR_HALF_HEIGHT_FT, units));
   return (
     <RowMessage
       kind="caution"

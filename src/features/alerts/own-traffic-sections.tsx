@@ -13,7 +13,7 @@ function describeAircraft(address: string) {
     : { title: nNumber, subtitle: `ICAO address ${address}` };
 }
 
-export function OwnTrafficSection() {
+export function OwnDronesSection() {
   const units = useUnits();
   return (
     <>
@@ -36,6 +36,13 @@ export function OwnTrafficSection() {
           unit={getLengthInputUnit(units)}
         />
       </ListCard>
+    </>
+  );
+}
+
+export function OwnAircraftSection() {
+  return (
+    <>
       <SectionHeader title="My aircraft" />
       <ListCard>
         <IdentifierList
