@@ -31,7 +31,7 @@ const TARGET_STATES: ScreenshotState[] = [
     name: 'target-long-text',
     route: '/traffic',
     scenario: 'edgeCases',
-    interact: scrollToText('This is my drone', /Drone …WWWW/),
+    interact: scrollToText('Operator ID', /WWWW/),
   },
   {
     name: 'target-removed',

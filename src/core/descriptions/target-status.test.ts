@@ -34,6 +34,13 @@ it.each([
 });
 
 it.each([
+  ['Light aircraft', {}],
+  ['Closest in 36 s', { alertLevel: 'warning', closestApproach: { timeS: 36 } }],
+])('gives the short status "%s"', (expectedText, fields) => {
+  expect(describeTargetStatus(buildTarget(fields), 0, UNITS, { isShort: true })).toBe(expectedText);
+});
+
+it.each([
   ['Caution', { alertLevel: 'caution' }],
   ['None', {}],
   ['None (ground traffic)', { exemption: 'groundTraffic' }],

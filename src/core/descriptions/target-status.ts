@@ -70,20 +70,31 @@ export function describeClosestApproach(approach: ClosestApproach, units: Units)
     : `${prefix} at ${formatQuantity(distance)}`;
 }
 
-/** Returns the most important fact about `target`, for the second line of its row. */
-export function describeTargetStatus(target: Target, nowMs: number, units: Units): string {
-  const { closestApproach, mutedUntilMs, speedKt } = target;
-  const category = getCategoryLabel(target);
+function describeSituation(target: Target): string | null {
+  if (target.ownDroneSeparation !== null) return 'near your drone';
+  if (target.isOnGround) return 'on ground';
+  if (target.alertLevel !== 'warning' || target.closestApproach === null) return null;
+  return describeClosestTime(target.closestApproach).toLowerCase();
+}
+
+/** Returns the second line of the target's row. With `isShort`, it has one fact instead of two. */
+export function describeTargetStatus(
+  target: Target,
+  nowMs: number,
+  units: Units,
+  { isShort = false } = {},
+): string {
+  const { mutedUntilMs, speedKt } = target;
   const timeToWarning = describeTimeToWarning(target);
   if (target.isStale) return `Last seen ${formatAge(nowMs - target.lastSeenAtMs)}`;
   if (timeToWarning !== null) return timeToWarning;
   if (mutedUntilMs !== null) return `Muted for ${Math.ceil((mutedUntilMs - nowMs) / 60_000)} min`;
-  if (target.ownDroneSeparation !== null) return `${category} · near your drone`;
-  if (target.isOnGround) return `${category} · on ground`;
-  if (target.alertLevel === 'warning' && closestApproach !== null) {
-    return `${category} · closest in ${formatSeconds(closestApproach.timeS)}`;
-  }
-  return joinText([category, speedKt === null ? null : formatSpeed(speedKt, units)]);
+
+  const category = getCategoryLabel(target);
+  const situation = describeSituation(target);
+  if (isShort) return capitalizeText(situation ?? category);
+  const speed = speedKt === null ? null : formatSpeed(speedKt, units);
+  return joinText([category, situation ?? speed]);
 }
 
 /** Returns the relative altitude, or the target's own when there is nothing to compare it with. */

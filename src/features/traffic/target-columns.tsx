@@ -6,13 +6,12 @@ import {
 } from '../../core/descriptions/target-altitude';
 import type { Target } from '../../core/traffic/target';
 import { formatBearing } from '../../core/units/format-direction';
-import { formatQuantity, type Quantity } from '../../core/units/format-quantity';
+import type { Quantity } from '../../core/units/format-quantity';
 import type { Units } from '../../core/units/units';
 import { useUnits } from '../../providers/use-runtime-state';
 import { CardSegmentHeader, Text, useTextScale } from '../../ui';
 
 export const DISTANCE_COLUMN_WIDTH = 124;
-const UNKNOWN_TEXT = 'Unknown';
 
 interface Column {
   title: string;
@@ -43,13 +42,6 @@ const COLUMNS: readonly Column[] = [
   },
 ];
 
-export function listColumnTexts(target: Target, units: Units): string[] {
-  return COLUMNS.map(({ getQuantity }) => {
-    const quantity = getQuantity(target, units);
-    return quantity ? formatQuantity(quantity) : UNKNOWN_TEXT;
-  });
-}
-
 /** The values that a wide row adds between the name and the distance. */
 export function ColumnValues({ target }: { target: Target }) {
   const units = useUnits();
@@ -68,7 +60,7 @@ export function ColumnValues({ target }: { target: Target }) {
           >
             {quantity?.value}
             <Text variant="caption" color="textSecondary">
-              {quantity ? ` ${quantity.unit}` : UNKNOWN_TEXT}
+              {quantity ? ` ${quantity.unit}` : 'Unknown'}
             </Text>
           </Text>
         );

@@ -4,11 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { capitalizeText, joinText } from '../../core/descriptions/join-text';
 import { getVerticalTrend } from '../../core/descriptions/target-altitude';
-import {
-  EMERGENCY_LABELS,
-  getTargetName,
-  getTargetTitle,
-} from '../../core/descriptions/target-identity';
+import { EMERGENCY_LABELS, getTargetName } from '../../core/descriptions/target-identity';
 import {
   describeTargetAltitude,
   describeTargetStatus,
@@ -22,7 +18,7 @@ import { TrendIcon } from '../../map/trend-icon';
 import { useTraffic, useUnits } from '../../providers/use-runtime-state';
 import { Icon, Text, Touchable, useIsLargeText, useIsNarrowWindow, useTextScale } from '../../ui';
 import { openTarget } from './open-target';
-import { ColumnValues, DISTANCE_COLUMN_WIDTH, listColumnTexts } from './target-columns';
+import { ColumnValues, DISTANCE_COLUMN_WIDTH } from './target-columns';
 import { TargetTile, ThreatBadge } from './target-tile';
 
 /** Returns "2.3" with "NM NE", or only a `caption` when the distance is unknown. */
@@ -36,32 +32,6 @@ function describeDistance({ separation, position }: Target, units: Units) {
   return { value, caption: `${unit} ${direction}` };
 }
 
-interface RowContent {
-  target: Target;
-  status: string;
-  hasBadge: boolean;
-}
-
-/** Voice control matches the visible text in its order, so what only a symbol shows comes last. */
-function buildAccessibilityLabel(
-  { target, status, hasBadge }: RowContent,
-  isWide: boolean,
-  units: Units,
-): string {
-  const { value, caption } = describeDistance(target, units);
-  const visibleTexts = [
-    getTargetTitle(target),
-    hasBadge ? getThreat(target) : null,
-    target.emergency && EMERGENCY_LABELS[target.emergency],
-    status,
-    ...(isWide ? listColumnTexts(target, units) : []),
-    joinText([value, caption], ' '),
-    describeTargetAltitude(target, units),
-  ];
-  const symbolTexts = [getVerticalTrend(target), hasBadge ? null : getThreat(target)];
-  return joinText([...visibleTexts, ...symbolTexts], ', ');
-}
-
 interface TargetRowProps {
   target: Target;
   /** Adds the columns of `ColumnValues`. */
@@ -69,23 +39,22 @@ interface TargetRowProps {
 }
 
 export const TargetRow = memo(function TargetRow({ target, isWide = false }: TargetRowProps) {
-  const units = useUnits();
-  const status = useTraffic(({ nowMs }) => describeTargetStatus(target, nowMs, units));
   const isStacked = useIsLargeText() && !isWide;
   const isNarrow = useIsNarrowWindow();
   const distanceWidth = DISTANCE_COLUMN_WIDTH * useTextScale();
-  const content = { target, status, hasBadge: !isNarrow };
+  const symbolTexts = [isNarrow ? getThreat(target) : null, getVerticalTrend(target)];
 
   return (
     <Touchable
-      aria-label={buildAccessibilityLabel(content, isWide, units)}
+      // Screen readers speak the row's text, and then what only its symbols show.
+      accessibilityHint={joinText(symbolTexts, ', ')}
       onPress={() => openTarget(target.key)}
       style={[styles.row, isNarrow && styles.narrowRow, isStacked && styles.stackedRow]}
     >
       <TargetTile target={target} size={isNarrow ? 34 : 44} hasLevelShape={isNarrow} />
       <View style={[styles.fill, !isStacked && styles.columns]}>
         <View style={!isStacked && styles.fill}>
-          <TargetSummary {...content} />
+          <TargetSummary target={target} hasBadge={!isNarrow} isShort={isNarrow || isStacked} />
         </View>
         {isWide && <ColumnValues target={target} />}
         <View style={[!isStacked && styles.trailingColumn, isWide && { width: distanceWidth }]}>
@@ -96,7 +65,15 @@ export const TargetRow = memo(function TargetRow({ target, isWide = false }: Tar
   );
 });
 
-function TargetSummary({ target, status, hasBadge }: RowContent) {
+interface TargetSummaryProps {
+  target: Target;
+  hasBadge: boolean;
+  isShort: boolean;
+}
+
+function TargetSummary({ target, hasBadge, isShort }: TargetSummaryProps) {
+  const units = useUnits();
+  const status = useTraffic(({ nowMs }) => describeTargetStatus(target, nowMs, units, { isShort }));
   return (
     <>
       <View style={styles.nameLine}>

@@ -38,7 +38,7 @@ export function TrafficScreen({ isWide = false }: { isWide?: boolean }) {
   const [segment, setSegment] = useState<Segment>('live');
   // Null closes the filter control, so that a filter is never applied out of sight.
   const [filter, setFilter] = useState<KindFilter | null>(null);
-  const hasInlineSegments = useLayoutClass() === 'landscape' || isWide;
+  const isHeaderInline = useLayoutClass() === 'landscape' || isWide;
 
   const headerActions = {
     live: {
@@ -68,18 +68,21 @@ export function TrafficScreen({ isWide = false }: { isWide?: boolean }) {
   const filterControl = segment === 'live' && filter && (
     <KindFilterControl filter={filter} onChange={setFilter} />
   );
-  const trailing = (
-    <>
-      {isWide && filterControl}
-      {hasInlineSegments && <View style={styles.inlineSegments}>{segmentControl}</View>}
-      <IconButton {...headerActions[segment]} style={styles.headerButton} />
-    </>
+  const actionButton = <IconButton {...headerActions[segment]} style={styles.actionButton} />;
+  const inlineControls = (
+    <View style={styles.inlineControls}>
+      <View style={styles.inlineSegments}>{segmentControl}</View>
+      {filterControl}
+      {actionButton}
+    </View>
   );
-  const header = (
+  const header = isHeaderInline ? (
+    <TitleHeader title="Traffic" trailing={inlineControls} />
+  ) : (
     <>
-      <TitleHeader title="Traffic" trailing={trailing} />
-      {!hasInlineSegments && <View style={styles.stackedSegments}>{segmentControl}</View>}
-      {!isWide && filterControl}
+      <TitleHeader title="Traffic" trailing={actionButton} />
+      <View style={styles.stackedSegments}>{segmentControl}</View>
+      {filterControl}
     </>
   );
   return (
@@ -91,14 +94,15 @@ export function TrafficScreen({ isWide = false }: { isWide?: boolean }) {
           onRemoveFilter={() => setFilter(null)}
         />
       )}
-      {segment === 'history' && <HistoryList />}
+      {segment === 'history' && <HistoryList isWide={isWide} />}
       {segment === 'sightings' && <SightingList />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  headerButton: { marginRight: -10 },
-  inlineSegments: { flexBasis: 340, flexShrink: 1 },
+  actionButton: { marginRight: -10 },
+  inlineControls: { width: '100%', flexShrink: 1, flexDirection: 'row', gap: 8, paddingLeft: 16 },
+  inlineSegments: { width: 300, flexShrink: 1, marginRight: 'auto' },
   stackedSegments: { paddingBottom: 8 },
 });

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 
+import { preventLineBreaks } from '../../../core/descriptions/join-text';
 import { Text } from '../../../ui';
 
 export const MAX_BANNER_TEXT_SCALE = 1.3;
@@ -22,7 +23,7 @@ export function QuantityText({ text, ...props }: TextProps & { text: string }) {
           part
         ) : (
           <BannerText key={index} {...props} weight="bold" isNumeric>
-            {part.replace(' ', '\u00a0')}
+            {preventLineBreaks(part)}
           </BannerText>
         ),
       )}

@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import List from 'lucide-react-native/icons/list';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, useIsNarrowWindow } from '../../../ui';
+import type { Target } from '../../../core/traffic/target';
+import { Button, closeSheet, useIsNarrowWindow } from '../../../ui';
 import { LogButton, type LoggedTargetProps } from '../../sightings/target-sightings';
 import { useMuteAction } from '../use-target-mute';
 
@@ -37,6 +40,33 @@ export function TargetActions({
         />
       )}
       <LogButton target={target} entryId={entryId} />
+    </View>
+  );
+}
+
+function openTargetList(): void {
+  closeSheet();
+  router.navigate('/traffic');
+}
+
+interface RemovedTargetActionsProps {
+  /** Undefined when the target was removed before the sheet opened. */
+  target: Target | undefined;
+  entryId: string | null;
+}
+
+export function RemovedTargetActions({ target, entryId }: RemovedTargetActionsProps) {
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant="tonal"
+        icon={isNarrow ? undefined : List}
+        label="See current traffic"
+        onPress={openTargetList}
+        style={styles.action}
+      />
+      {target && <LogButton target={target} entryId={entryId} />}
     </View>
   );
 }

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import List from 'lucide-react-native/icons/list';
 import Radar from 'lucide-react-native/icons/radar';
 import { useState } from 'react';
 
@@ -14,9 +12,8 @@ import type { Target } from '../../../core/traffic/target';
 import { formatAge } from '../../../core/units/format-time';
 import { useRuntime } from '../../../providers/app-context';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
-import { Button, closeSheet, IconTile, InlineMessage, Sheet, Text } from '../../../ui';
+import { IconTile, InlineMessage, Sheet, Text } from '../../../ui';
 import {
-  LogButton,
   TargetSightings,
   useEntryId,
   type LoggedTargetProps,
@@ -25,7 +22,7 @@ import { TargetTile, ThreatBadge } from '../target-tile';
 import { useMuteCountdown } from '../use-target-mute';
 import { isOwnDroneCandidate } from './own-drone-candidate';
 import { OwnershipControl } from './ownership-control';
-import { TargetActions, type FollowProps } from './target-actions';
+import { RemovedTargetActions, TargetActions, type FollowProps } from './target-actions';
 import { TargetFields } from './target-fields';
 import {
   EmergencyHighlight,
@@ -101,11 +98,6 @@ function LiveContent({ target, entryId, ...followProps }: FollowProps & LoggedTa
   );
 }
 
-function openTargetList(): void {
-  closeSheet();
-  router.navigate('/traffic');
-}
-
 interface RemovedContentProps {
   lastKnownTarget: Target | undefined;
   entryId: string | null;
@@ -117,10 +109,9 @@ function RemovedContent({ lastKnownTarget, entryId }: RemovedContentProps) {
       <Text color="textSecondary">
         It may have landed, moved out of range or stopped broadcasting. It could still be nearby.
       </Text>
-      <Button variant="tonal" icon={List} label="See current traffic" onPress={openTargetList} />
+      <RemovedTargetActions target={lastKnownTarget} entryId={entryId} />
       {lastKnownTarget && (
         <>
-          <LogButton target={lastKnownTarget} entryId={entryId} />
           <TargetSightings target={lastKnownTarget} entryId={entryId} />
           <TargetFields
             fields={listLastKnownFields(lastKnownTarget)}

@@ -19,7 +19,7 @@ import type { Target } from '../../../core/traffic/target';
 import { formatDistance } from '../../../core/units/format-quantity';
 import { getTargetColor } from '../../../map/target-appearance';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
-import { IconButton, ListRow, RaisedCard, type ListRowProps } from '../../../ui';
+import { IconButton, ListRow, RaisedCard, useIsNarrowWindow, type ListRowProps } from '../../../ui';
 import { useOpenDirections } from '../../records/use-open-directions';
 
 function Highlight(props: ListRowProps) {
@@ -72,6 +72,7 @@ export function PredictionHighlight({ target }: { target: Target }) {
 export function OperatorHighlight({ target: { operator, position } }: { target: Target }) {
   const units = useUnits();
   const userPosition = useTraffic((snapshot) => snapshot.ownship?.position ?? null);
+  const isNarrow = useIsNarrowWindow();
   const openDirections = useOpenDirections();
   if (operator === null) return null;
 
@@ -83,7 +84,7 @@ export function OperatorHighlight({ target: { operator, position } }: { target: 
     `${formatDistance(computeDistanceNm(position, operator.position), units)} from the drone`;
   return (
     <Highlight
-      icon={User}
+      icon={isNarrow ? undefined : User}
       iconColor="drone"
       title={joinText(['Operator', relativePosition], ' ')}
       subtitle={capitalizeText(

@@ -12,7 +12,7 @@ import { formatBearing, getCompassPoint } from '../../../core/units/format-direc
 import { toDistanceQuantity, toSpeedQuantity } from '../../../core/units/format-quantity';
 import { getLengthUnit, type Units } from '../../../core/units/units';
 import { useSettings, useUnits } from '../../../providers/use-runtime-state';
-import { Metric, MetricRow, useIsLargeText } from '../../../ui';
+import { Metric, MetricRow, useIsLargeText, useIsNarrowWindow } from '../../../ui';
 
 interface MetricText {
   value: string | null;
@@ -24,14 +24,13 @@ const UNKNOWN: MetricText = { value: null };
 /** ADS-B reports the vertical rate in steps of 64 fpm, and one step is noise. */
 const MAX_LEVEL_RATE_FPM = 64;
 
-function describeDistance({ separation }: Target, units: Units): MetricText {
+function describeDistance({ separation }: Target, units: Units, isNarrow: boolean): MetricText {
   if (separation === null) return UNKNOWN;
   const { distanceNm, bearingDeg } = separation;
-  const caption =
-    bearingDeg === null
-      ? 'Bearing unknown'
-      : `${formatBearing(bearingDeg)} true ${getCompassPoint(bearingDeg).abbreviation}`;
-  return { ...toDistanceQuantity(distanceNm, units), caption };
+  const distance = toDistanceQuantity(distanceNm, units);
+  if (bearingDeg === null) return { ...distance, caption: 'Bearing unknown' };
+  const compassPoint = isNarrow ? null : getCompassPoint(bearingDeg).abbreviation;
+  return { ...distance, caption: joinText([formatBearing(bearingDeg), 'true', compassPoint], ' ') };
 }
 
 function describeAltitude(target: Target, units: Units): MetricText {
@@ -55,8 +54,9 @@ function describeRelativeAltitude(target: Target, units: Units): MetricText {
 }
 
 function describeSpeed({ speedKt, isOnGround }: Target, units: Units): MetricText {
-  const speed = speedKt === null ? UNKNOWN : toSpeedQuantity(speedKt, units);
-  return { ...speed, caption: isOnGround ? 'Not airborne' : 'Over ground' };
+  const speed =
+    speedKt === null ? UNKNOWN : { ...toSpeedQuantity(speedKt, units), caption: 'Over ground' };
+  return isOnGround ? { ...speed, caption: 'Not airborne' } : speed;
 }
 
 function describeTrack({ trackDeg }: Target): MetricText {
@@ -75,9 +75,13 @@ function describeVerticalRate({ verticalRateFpm }: Target, units: Units): Metric
 export function TargetMetrics({ target }: { target: Target }) {
   const units = useUnits();
   const hasFixedSite = useSettings((settings) => settings.alerts.fixedSite !== null);
+  const isNarrow = useIsNarrowWindow();
   const columnCount = useIsLargeText() ? 2 : 3;
   const metrics = [
-    { label: hasFixedSite ? 'From site' : 'Distance', ...describeDistance(target, units) },
+    {
+      label: hasFixedSite ? 'From site' : 'Distance',
+      ...describeDistance(target, units, isNarrow),
+    },
     { label: 'Altitude', ...describeAltitude(target, units), isWide: columnCount === 3 },
     { label: 'Relative', ...describeRelativeAltitude(target, units) },
     { label: 'Speed', ...describeSpeed(target, units) },

@@ -5,8 +5,12 @@ import {
   EmptyState,
   InlineMessage,
   ListCard,
+  ListRow,
+  MAX_CONTENT_WIDTH,
   RadarSweep,
   ScreenScrollView,
+  useIsLargeText,
+  useIsNarrowWindow,
   useTextScale,
 } from '../../../ui';
 import {
@@ -28,8 +32,21 @@ const TITLES: Record<KindFilter, string> = {
   drone: 'No drones detected',
 };
 
+/** A source that is not working opens its fix, from a chevron where a button has no room. */
 function SourceRow({ status }: { status: SourceStatus }) {
-  return <NoticeRow {...status} action={isSourceWorking(status) ? undefined : status.action} />;
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const action = isSourceWorking(status) ? undefined : status.action;
+  if (!isNarrow && !isLargeText) return <NoticeRow {...status} action={action} />;
+  return (
+    <ListRow
+      icon={status.icon}
+      iconColor={status.color}
+      title={status.title}
+      subtitle={status.message}
+      onPress={action?.onPress}
+    />
+  );
 }
 
 /** What is monitored, and what cannot be detected. */
@@ -60,19 +77,20 @@ interface NoTrafficProps {
 export function NoTraffic({ missingKind, isWide, onRemoveFilter }: NoTrafficProps) {
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT * useTextScale();
   const hasTrafficSource = useHasTrafficSource();
+  const hasColumns = isWide && !isTall;
   const showAllAction = { label: 'Show all traffic', onPress: onRemoveFilter };
   return (
     <ScreenScrollView>
-      <View style={isWide && styles.columns}>
-        <View style={isWide && styles.column}>
+      <View style={hasColumns ? styles.columns : styles.singleColumn}>
+        <View style={hasColumns && styles.column}>
           <EmptyState
             illustration={<RadarSweep size={isTall ? 188 : 64} isSweeping={hasTrafficSource} />}
             title={TITLES[missingKind]}
-            message={'Not all traffic broadcasts.\nKeep watching the sky.'}
+            message={"Some traffic can't be detected.\nKeep watching the sky."}
             action={missingKind === 'all' ? undefined : showAllAction}
           />
         </View>
-        <View style={isWide && styles.column}>
+        <View style={hasColumns && styles.column}>
           <Coverage />
         </View>
       </View>
@@ -81,6 +99,7 @@ export function NoTraffic({ missingKind, isWide, onRemoveFilter }: NoTrafficProp
 }
 
 const styles = StyleSheet.create({
+  singleColumn: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   column: { flex: 1 },
   coverage: { gap: 12 },
