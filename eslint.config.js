@@ -34,6 +34,7 @@ const DEVICE_LIBRARIES = [
   'expo-sensors',
   'expo-sharing',
   'expo-speech',
+  'expo-status-bar',
   'expo-task-manager',
   'react-native-ble-plx',
   'react-native-maps',
