@@ -29,12 +29,12 @@ const FAULT_GROUPS = {
     metarUnavailable: 'METAR unavailable',
     weatherNotCovered: 'No alert or METAR coverage',
   },
-  Device: {
-    alertDeviceDisconnected: 'Alert device disconnected',
-    alertDeviceTimeout: 'Alert device timeout',
-    alertDeviceSlowRead: 'Alert device reads slowly',
-    alertDeviceClamping: 'Alert device clamps range',
-    alertDeviceUnsupported: 'Wrong alert device',
+  'Alert device': {
+    alertDeviceDisconnected: 'Disconnected',
+    alertDeviceTimeout: 'Write timeout',
+    alertDeviceSlowRead: 'Slow read',
+    alertDeviceClamping: 'Clamped range',
+    alertDeviceUnsupported: 'Wrong device',
   },
 };
 
@@ -42,7 +42,7 @@ export const FAULT_LABELS = {
   ...FAULT_GROUPS.Traffic,
   ...FAULT_GROUPS.Phone,
   ...FAULT_GROUPS.Server,
-  ...FAULT_GROUPS.Device,
+  ...FAULT_GROUPS['Alert device'],
 };
 
 export type FaultName = keyof typeof FAULT_LABELS;

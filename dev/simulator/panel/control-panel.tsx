@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Card, Divider, Text } from '../../../src/ui';
+import { Card, Divider, IconButton, Text } from '../../../src/ui';
 import { SCENARIO_NAMES, SCENARIOS } from '../scenarios';
 import type { Simulator, SimulatorState, TrafficSource } from '../simulator';
 import { Chip, ChipGroup } from './chip';
@@ -37,21 +37,18 @@ function PlaybackStatus({ simulator }: { simulator: Simulator }) {
     describePlayback(simulator.source, state),
   );
   return (
-    <View>
-      <View style={styles.statusRow}>
-        <Text variant="metric" isNumeric>
-          {Math.floor(elapsedS / 60)}:{String(elapsedS % 60).padStart(2, '0')}
-        </Text>
-        <Button
-          label="Restart"
-          variant="link"
-          icon={RotateCcw}
-          onPress={() => simulator.restartWithSource(simulator.source)}
-        />
-      </View>
-      <Text variant="caption" color="textSecondary">
+    <View style={styles.statusRow}>
+      <Text variant="metric" isNumeric>
+        {Math.floor(elapsedS / 60)}:{String(elapsedS % 60).padStart(2, '0')}
+      </Text>
+      <Text variant="caption" color="textSecondary" style={styles.description}>
         {description}
       </Text>
+      <IconButton
+        accessibilityLabel="Restart"
+        icon={RotateCcw}
+        onPress={() => simulator.restartWithSource(simulator.source)}
+      />
     </View>
   );
 }
@@ -85,6 +82,7 @@ export function ControlPanel({ simulator, extraSources }: ControlPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
-  statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  card: { gap: 8, paddingBottom: 8 },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  description: { flex: 1 },
 });
