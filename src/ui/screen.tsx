@@ -94,17 +94,9 @@ export function ScreenScrollView({ refresh, children }: ScreenScrollViewProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SCREEN_MARGIN,
-  },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SCREEN_MARGIN },
   content: { paddingTop: 4, paddingBottom: 24 },
   scrollView: { borderTopWidth: StyleSheet.hairlineWidth },
   scrollContent: { gap: 12 },
   footer: { paddingTop: 8, paddingBottom: 16, gap: 8 },
 });
-
-/** The `contentContainerStyle` of a virtualized list in a `Screen`. */
-export const SCREEN_CONTENT_STYLE = [styles.column, styles.content];

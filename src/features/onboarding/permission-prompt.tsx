@@ -86,6 +86,6 @@ export function PermissionPrompt() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: 12, boxShadow: [] },
-  actions: { flexDirection: 'row' },
+  card: { paddingHorizontal: 12, boxShadow: [] },
+  actions: { flexDirection: 'row', marginRight: -12 },
 });

@@ -57,7 +57,7 @@ export function AlertDeviceStatusCard() {
       )}
       {connection === 'disconnected' && !hasBeenConnected && <SetupInstructions />}
       {connection === 'disconnected' && hasBeenConnected && (
-        <InlineMessage message="These are the last values read. Rejoin the device's Wi-Fi to change them." />
+        <InlineMessage message="Rejoin its Wi-Fi to change these settings." />
       )}
       {connection === 'unsupportedDevice' && (
         <InlineMessage
