@@ -17,8 +17,8 @@ import { ListRow, Metric, MetricRow, RaisedCard } from '../../../ui';
 import { DetailList } from './detail-list';
 
 const LIGHTING_NAMES: Record<ObstructionLighting, string> = {
-  red: 'Red',
-  synchronizedRed: 'Synchronized red',
+  red: 'Red lights',
+  synchronizedRed: 'Synchronized red lights',
   mediumWhiteStrobe: 'White strobe',
   highWhiteStrobe: 'High-intensity white strobe',
   mediumWhiteStrobeAndRed: 'Red and white strobe',
@@ -29,7 +29,7 @@ const LIGHTING_NAMES: Record<ObstructionLighting, string> = {
 
 function formatLighting({ lit, lighting }: ObstructionProperties): string {
   if (lighting !== null) return LIGHTING_NAMES[lighting];
-  if (lit === null) return 'Unknown';
+  if (lit === null) return 'Lighting unknown';
   return lit ? 'Lit' : 'Not lit';
 }
 
@@ -56,8 +56,7 @@ export function ObstructionDetails({ obstruction, children }: ObstructionDetails
         <ListRow
           icon={properties.lit === false ? LightbulbOff : Lightbulb}
           iconColor={properties.lit ? 'accent' : 'caution'}
-          title="Lighting"
-          value={formatLighting(properties)}
+          title={formatLighting(properties)}
         />
       </RaisedCard>
       {children}

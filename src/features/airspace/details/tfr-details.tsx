@@ -13,6 +13,7 @@ import { capitalizeText } from '../../../core/descriptions/join-text';
 import { useServices } from '../../../providers/app-context';
 import { useOpenUrl } from '../../../providers/use-open-url';
 import { Button, InlineMessage, ListRow, RaisedCard, Text } from '../../../ui';
+import { preventLineBreaks } from '../prevent-line-breaks';
 import { useTfrAge } from '../status/use-data-issues';
 import { DetailList } from './detail-list';
 import { LimitMetrics } from './limit-metrics';
@@ -41,7 +42,7 @@ export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
         <ListRow
           icon={Timer}
           iconColor={isTfrActive(properties.schedules, nowEpochMs) ? 'restriction' : 'caution'}
-          title={formatTfrWindow(properties, nowEpochMs)}
+          title={preventLineBreaks(formatTfrWindow(properties, nowEpochMs))}
           subtitle={properties.title}
         />
       </RaisedCard>

@@ -58,7 +58,7 @@ function SymbolMarker({ caption, isCaptionMinor, children, ...markerProps }: Sym
           zIndex={AIRSPACE_Z_INDEX.label}
           isMinor={isCaptionMinor}
         >
-          <ChartText text={caption} color="stale" />
+          <ChartText text={caption} color="textSecondary" />
         </FixedLabel>
       )}
     </>

@@ -7,9 +7,12 @@ import type { Coordinate } from '../../../core/geo/coordinate';
 import type { Size } from '../../../core/geo/screen-geometry';
 import { FixedLabel } from '../../../map/fixed-label';
 import { AIRSPACE_Z_INDEX } from '../../../map/z-index';
-import { useTheme } from '../../../ui';
+import { applyOpacity, useTheme } from '../../../ui';
 import { getVolumeStyle } from '../volume-style';
 import { ChartText } from './chart-text';
+
+/** Keeps the text legible over topo tiles, imagery and lines. */
+const BACKDROP_OPACITY = 0.7;
 
 /** The name of a restricted or prohibited area starts with its designator, such as R-2531A. */
 function getDesignator(volume: Volume): string {
@@ -20,7 +23,7 @@ function getLabelSize(volume: Volume): Size {
   if (!isClassAirspace(volume)) return { width: isTfr(volume) ? 34 : 64, height: 16 };
   const { floor, ceiling } = volume.properties;
   const isShort = [floor, ceiling].every((limit) => formatChartLimit(limit).length <= 3);
-  return { width: isShort ? 34 : 52, height: 32 };
+  return { width: isShort ? 34 : 56, height: 32 };
 }
 
 /** As on the sectional chart, Class D has its ceiling in a box, and B and C ceiling over floor. */
@@ -48,16 +51,20 @@ export const VolumeLabelMarker = memo(function VolumeLabelMarker({
   lat,
   lon,
 }: Coordinate & { volume: Volume }) {
+  const { name: themeName, colors } = useTheme();
+  const backgroundColor = applyOpacity(colors.background, BACKDROP_OPACITY);
   const { floor, ceiling } = volume.properties;
   return (
     <FixedLabel
       coordinate={{ lat, lon }}
       {...getLabelSize(volume)}
-      contentKey={[useTheme().name, formatChartLimit(ceiling), formatChartLimit(floor)].join()}
+      contentKey={[themeName, formatChartLimit(ceiling), formatChartLimit(floor)].join()}
       zIndex={AIRSPACE_Z_INDEX.label}
     >
       <View aria-hidden style={styles.label}>
-        <LabelContent volume={volume} />
+        <View style={[styles.backdrop, { backgroundColor }]}>
+          <LabelContent volume={volume} />
+        </View>
       </View>
     </FixedLabel>
   );
@@ -65,6 +72,13 @@ export const VolumeLabelMarker = memo(function VolumeLabelMarker({
 
 const styles = StyleSheet.create({
   label: { width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
-  box: { paddingHorizontal: 4, paddingVertical: 2, borderWidth: 1, borderStyle: 'dashed' },
+  backdrop: { alignItems: 'center', paddingHorizontal: 3, borderRadius: 4 },
+  box: {
+    marginHorizontal: -3,
+    paddingHorizontal: 4,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
   rule: { width: 24, height: 1 },
 });

@@ -8,6 +8,7 @@ import { getVolumeType, isTfr, type Volume } from '../../../core/airspace/volume
 import { useServices } from '../../../providers/app-context';
 import { useUnits } from '../../../providers/use-runtime-state';
 import { Icon, RADIUS, Text, Touchable, useTheme } from '../../../ui';
+import { preventLineBreaks } from '../prevent-line-breaks';
 import { getVolumeStyle } from '../volume-style';
 
 /** Returns what the name and the limits leave unsaid. */
@@ -35,13 +36,13 @@ export function VolumeRow({ volume, isSelected, onPress }: VolumeRowProps) {
       style={[styles.row, isSelected && { backgroundColor: colors.surfaceRaised }]}
     >
       <View style={styles.texts}>
-        <Text weight="semibold">{formatVolumeName(volume).replace('Class ', 'Class\u00a0')}</Text>
+        <Text weight="semibold">{preventLineBreaks(formatVolumeName(volume))}</Text>
         <Text variant="caption" color="textSecondary">
-          {formatLimits(volume.properties, useUnits())}
+          {preventLineBreaks(formatLimits(volume.properties, useUnits()))}
         </Text>
         {qualifier !== null && (
           <Text variant="caption" weight="medium" color={getVolumeStyle(volume).color}>
-            {qualifier}
+            {preventLineBreaks(qualifier)}
           </Text>
         )}
       </View>

@@ -88,7 +88,7 @@ export function AddAreaScreen() {
       // Topo and Radar show nothing of a region that is not downloaded yet.
       mapStyle="standard"
       initialCamera={initialSelection.camera}
-      attributionInset={layout.sidePanelWidth === null ? layout.maxPanelHeight : 0}
+      attributionInset={layout.bottomInset}
       onPress={() => Keyboard.dismiss()}
       overlay={<AreaEditor initialFrame={initialSelection.frame} layout={layout} />}
     >

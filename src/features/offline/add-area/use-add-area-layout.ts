@@ -19,6 +19,8 @@ export interface AddAreaLayout {
   sidePanelWidth: number | null;
   maxPanelHeight: number;
   isCompact: boolean;
+  /** The height that the panel or the safe area covers at the bottom of the map. */
+  bottomInset: number;
   /** Where the frame can be, in points from the center of the screen. */
   freeArea: Rect;
 }
@@ -37,12 +39,13 @@ export function useAddAreaLayout(): AddAreaLayout {
     const scaledHeight = contentHeight * Math.max(1, textScale);
     const maxPanelHeight = Math.min(height * MAX_PANEL_FRACTION, scaledHeight) + bottom;
     const isPortrait = sidePanelWidth === null;
+    const bottomInset = isPortrait ? maxPanelHeight : bottom;
     const freeArea = {
       left: -width / 2 + (sidePanelWidth ?? 0) + HANDLE_MARGIN,
       top: -height / 2 + top + (isPortrait ? HEADER_HEIGHT : 8) + SIZE_LABEL_SPACE,
       right: width / 2 - right - HANDLE_MARGIN,
-      bottom: height / 2 - (isPortrait ? maxPanelHeight : bottom) - HANDLE_MARGIN,
+      bottom: height / 2 - bottomInset - HANDLE_MARGIN,
     };
-    return { sidePanelWidth, maxPanelHeight, isCompact, freeArea };
+    return { sidePanelWidth, maxPanelHeight, isCompact, bottomInset, freeArea };
   }, [width, height, textScale, top, right, bottom, sidePanelWidth]);
 }
