@@ -64,9 +64,20 @@ it('shows the text of a notice without a shape', async () => {
   await renderPreflight('No restrictions found', createServices({ tfrs }));
 
   await pressButton(/1 text-only notice/);
-  await pressButton(/Security TFR/);
 
   expect(screen.getByText('Stay clear of convoys.')).toBeVisible();
+});
+
+it('expands the pressed one of several notices without a shape', async () => {
+  const tfrs = ['0/0001', '0/0002'].map((notamId) =>
+    buildTfr(null, { notamId, text: `Text of ${notamId}` }),
+  );
+  await renderPreflight('No restrictions found', createServices({ tfrs }));
+  await pressButton(/2 text-only notices/);
+
+  await pressButton(/TFR 0\/0002/);
+
+  expect(screen.getByText(/^Text of/)).toHaveTextContent('Text of 0/0002');
 });
 
 it('lists what it does not check', async () => {
@@ -140,7 +151,7 @@ describe('typed coordinates', () => {
     expect(await findHeading('Restricted')).toBeVisible();
   });
 
-  it('show the accepted notations when they are invalid', async () => {
+  it('show an example when they are invalid', async () => {
     await submitCoordinates('-122.3, 37.3');
 
     expect(screen.getByText(/^Enter latitude, then longitude/)).toBeVisible();

@@ -6,9 +6,10 @@ import {
   buildAirspace,
   buildCircle,
   buildMslLimit,
+  buildTfr,
 } from '../../fakes/airspace/feature-builders';
 import { clickButton, scrollToHeading } from '../page-actions';
-import type { ScreenshotState } from '../screenshot-state';
+import { METRIC_UNITS, type ScreenshotState } from '../screenshot-state';
 
 const AIRPORT = { lat: 37.461, lon: -122.115 };
 const CLASS_D_ROUTE = '/preflight?lat=37.5045&lon=-122.139';
@@ -41,6 +42,17 @@ async function publishAirspace({ page, waitUntilSettled }: PreviewPage): Promise
   await waitUntilSettled();
 }
 
+async function publishUnreadableTfrs({ page }: PreviewPage): Promise<void> {
+  const tfrs = ['Pescadero, CA', 'Perry, GA'].map((title, index) =>
+    buildTfr(null, { notamId: `0/000${index}`, title, detailStatus: 'unavailable' }),
+  );
+  await page.evaluate((publishedTfrs) => {
+    const source = window.preview?.services.airspaceSource as FakeAirspaceSource;
+    source.setTfrs(publishedTfrs);
+    return window.preview?.runtime?.airspace.refreshData();
+  }, tfrs);
+}
+
 function openRow(name: RegExp): ScreenshotState['interact'] {
   return ({ page }) => clickButton(page, name);
 }
@@ -51,7 +63,7 @@ const statesWithData: ScreenshotState[] = [
   { name: 'preflight-restricted-tfr', route: TFR_ROUTE },
   { name: 'preflight-conditions', route: OPEN_COUNTRY_ROUTE, faults: ['severeWeather'] },
   { name: 'preflight-clear', route: OPEN_COUNTRY_ROUTE, faults: ['calmWeather'] },
-  { name: 'preflight-metric', settings: { units: { length: 'm', speed: 'kmh' } } },
+  { name: 'preflight-metric', settings: { units: METRIC_UNITS } },
   { name: 'preflight-sources', interact: ({ page }) => scrollToHeading(page, 'Sources') },
   { name: 'preflight-place', interact: openRow(/^Place/) },
   {
@@ -75,12 +87,12 @@ const statesWithData: ScreenshotState[] = [
   { name: 'preflight-tfr-details', route: TFR_ROUTE, interact: openRow(/^Hazard TFR/) },
   { name: 'preflight-wind-details', interact: openRow(/^Wind \d/) },
   { name: 'preflight-daylight-details', interact: openRow(/^Sunset/) },
+  { name: 'preflight-notices', interact: openRow(/text-only notice/) },
   {
-    name: 'preflight-notices',
-    async interact({ page }) {
-      await clickButton(page, /text-only notice/);
-      await clickButton(page, /^Security TFR/);
-    },
+    name: 'preflight-unreadable-tfr',
+    route: OPEN_COUNTRY_ROUTE,
+    faults: ['calmWeather'],
+    interact: publishUnreadableTfrs,
   },
   { name: 'preflight-loading', route: OPEN_COUNTRY_ROUTE, faults: ['slowWeather'] },
   {

@@ -1,6 +1,6 @@
 import type { PreviewPage } from '../../automation/preview-page';
 import { clickButton, scrollToHeading } from '../page-actions';
-import type { ScreenshotState } from '../screenshot-state';
+import { METRIC_UNITS, type ScreenshotState } from '../screenshot-state';
 
 function scrollToMetar({ page }: PreviewPage): Promise<void> {
   return page.getByRole('link', { name: 'Open-Meteo.com' }).scrollIntoViewIfNeeded();
@@ -9,7 +9,7 @@ function scrollToMetar({ page }: PreviewPage): Promise<void> {
 const weatherStates: ScreenshotState[] = [
   { name: 'weather' },
   { name: 'weather-metar', interact: scrollToMetar },
-  { name: 'weather-metric', settings: { units: { length: 'm', speed: 'kmh' } } },
+  { name: 'weather-metric', settings: { units: METRIC_UNITS } },
   { name: 'weather-calm', faults: ['calmWeather'] },
   { name: 'weather-severe', faults: ['severeWeather'] },
   { name: 'weather-alert', interact: ({ page }) => clickButton(page, /^Wind Advisory/) },
@@ -18,7 +18,7 @@ const weatherStates: ScreenshotState[] = [
     name: 'weather-wind-limit',
     async interact({ page }) {
       await clickButton(page, 'Edit wind limit');
-      await scrollToHeading(page, 'Gusts against your 21 kt limit');
+      await scrollToHeading(page, 'your 21 kt limit');
     },
   },
   { name: 'weather-loading', faults: ['slowWeather'], timeS: 3 },

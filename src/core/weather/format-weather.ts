@@ -14,6 +14,11 @@ const MAX_REPORTED_VISIBILITY = 10;
 /** Absorbs the floating-point error of a unit conversion before rounding down. */
 const ROUNDING_TOLERANCE = 1e-6;
 
+/** Compares whole meters, so that a reported 3 SM is never below the minimum after a conversion. */
+export function isBelowMinVisibility(visibilityM: number | null): boolean {
+  return visibilityM !== null && visibilityM < Math.floor(MIN_DRONE_VISIBILITY_M);
+}
+
 export function toTemperatureQuantity(tempC: number, units: Units): Quantity {
   return units.length === 'ft'
     ? { value: `${formatInteger(tempC * 1.8 + 32)}°`, unit: 'F' }

@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PreflightResult } from '../../core/preflight/run-preflight';
 import { DISCLAIMER_TEXT, UNCHECKED_ITEMS_TEXT } from '../../core/preflight/verdict';
-import { Card, SectionHeader, Text } from '../../ui';
+import { Card, SectionHeader, Text, useIsLargeText, useIsNarrowWindow } from '../../ui';
 import { WeatherAttribution } from '../weather/weather-attribution';
 
 /** What the check is based on, and what it leaves out. */
 export function CheckScope({ result: { sourceAges, input } }: { result: PreflightResult }) {
+  const isNarrow = useIsNarrowWindow();
+  const isStacked = useIsLargeText() || isNarrow;
   return (
     <>
       <SectionHeader title="Not checked" />
@@ -19,7 +21,7 @@ export function CheckScope({ result: { sourceAges, input } }: { result: Prefligh
       <SectionHeader title="Sources" />
       <Card style={styles.card}>
         {sourceAges.map(({ name, description, isCurrent }) => (
-          <View key={name} accessible style={styles.source}>
+          <View key={name} accessible style={!isStacked && styles.sourceRow}>
             <Text variant="caption" weight="medium">
               {name}
             </Text>
@@ -36,7 +38,7 @@ export function CheckScope({ result: { sourceAges, input } }: { result: Prefligh
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  source: {
+  sourceRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -29,9 +29,12 @@ function LocationStatus() {
 }
 
 export function MissingPosition() {
-  const isLandscape = useLayoutClass() === 'landscape';
+  const layoutClass = useLayoutClass();
+  const isLandscape = layoutClass === 'landscape';
   return (
-    <View style={isLandscape ? styles.row : styles.stack}>
+    <View
+      style={[isLandscape ? styles.row : styles.stack, layoutClass === 'tablet' && styles.tablet]}
+    >
       <View style={isLandscape && styles.column}>
         <LocationStatus />
       </View>
@@ -46,7 +49,8 @@ export function MissingPosition() {
 }
 
 const styles = StyleSheet.create({
-  stack: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+  stack: { width: '100%', maxWidth: 400, alignSelf: 'center' },
+  tablet: { marginTop: 64 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   column: { flex: 1 },
 });

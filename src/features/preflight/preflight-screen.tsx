@@ -2,9 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatFlightPeriod } from '../../core/preflight/flight-plan';
 import { formatShareText } from '../../core/preflight/share-text';
-import { formatCoordinate } from '../../core/units/format-direction';
 import { usePositionParams } from '../../map/position-route';
 import { useServices } from '../../providers/app-context';
 import { useIsScreenVisible } from '../../providers/screen-visibility';
@@ -74,14 +72,6 @@ function ShareButton() {
   );
 }
 
-function CurrentVerdict() {
-  const { result, isPending } = usePreflight();
-  if (result === null || isPending) return <PendingVerdictCard />;
-  const { plan, site, nowEpochMs } = result.input;
-  const planTexts = [formatFlightPeriod(plan, nowEpochMs), formatCoordinate(site.position)];
-  return <VerdictCard verdict={result.verdict} planTexts={planTexts} />;
-}
-
 function PreflightReport() {
   const { result, isPending } = usePreflight();
   const hasTwoColumns = useHasTwoColumns();
@@ -95,7 +85,7 @@ function PreflightReport() {
       first={
         <>
           {!isPlanBesideVerdict && <PlanBar />}
-          <CurrentVerdict />
+          {result === null || isPending ? <PendingVerdictCard /> : <VerdictCard result={result} />}
           <UpdateNotice />
           {hasTwoColumns && scope}
         </>

@@ -19,7 +19,7 @@ export function UpdateNotice() {
       <NoticeRow
         icon={WifiOff}
         color="textSecondary"
-        title="Can’t update the data"
+        title="Data is not updating"
         message={FAILURE_MESSAGES[failure]}
         action={canRetry ? retryAction : undefined}
       />

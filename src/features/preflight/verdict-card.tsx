@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
@@ -7,8 +9,20 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { formatFlightPeriod } from '../../core/preflight/flight-plan';
+import type { PreflightResult } from '../../core/preflight/run-preflight';
 import { VERDICT_TITLES, type Verdict, type VerdictStatus } from '../../core/preflight/verdict';
-import { applyOpacity, Card, Icon, Text, useTheme, useTint, type ColorName } from '../../ui';
+import { formatCoordinate } from '../../core/units/format-direction';
+import {
+  applyOpacity,
+  Card,
+  Icon,
+  Text,
+  useTextScale,
+  useTheme,
+  useTint,
+  type ColorName,
+} from '../../ui';
 import { STATUS_COLORS } from './finding-style';
 
 const VERDICT_ICONS: Record<VerdictStatus, LucideIcon> = {
@@ -62,7 +76,18 @@ function VerdictMessage({ message, emphasis = '' }: Verdict) {
   );
 }
 
-export function VerdictCard({ verdict, planTexts }: { verdict: Verdict; planTexts: string[] }) {
+function PlanCaption({ icon, text }: { icon: LucideIcon; text: string }) {
+  return (
+    <View style={styles.planCaption}>
+      <Icon icon={icon} color="textSecondary" size={13 * useTextScale()} />
+      <Text variant="caption" color="textSecondary" style={styles.planText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function VerdictCard({ result: { verdict, input } }: { result: PreflightResult }) {
   const color = STATUS_COLORS[verdict.status];
   return (
     <VerdictFrame
@@ -78,11 +103,8 @@ export function VerdictCard({ verdict, planTexts }: { verdict: Verdict; planText
           </Text>
         )}
         <View style={styles.plan}>
-          {planTexts.map((text) => (
-            <Text key={text} variant="caption" color="textSecondary">
-              {text}
-            </Text>
-          ))}
+          <PlanCaption icon={Clock} text={formatFlightPeriod(input.plan, input.nowEpochMs)} />
+          <PlanCaption icon={MapPin} text={formatCoordinate(input.site.position)} />
         </View>
       </View>
     </VerdictFrame>
@@ -107,6 +129,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
   footer: { gap: 4 },
-  plan: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+  plan: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  planCaption: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  planText: { flexShrink: 1 },
   spinner: { width: 26 },
 });

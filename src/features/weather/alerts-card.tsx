@@ -11,17 +11,13 @@ import { formatAlertPeriod } from '../../core/weather/format-weather';
 import {
   Badge,
   Icon,
-  IconTile,
   ListCard,
   ListRow,
-  Text,
-  Touchable,
-  useTextScale,
+  useIsLargeText,
+  useIsNarrowWindow,
   type ListRowProps,
 } from '../../ui';
 import { SEVERITY_BADGES } from './alert-severity';
-
-const MIN_TITLE_WIDTH = 140;
 
 const STATUS_ROWS = {
   ok: { icon: CircleCheck, iconColor: 'success', title: 'No weather alerts' },
@@ -66,38 +62,27 @@ export function AlertsCard({ alerts, alertsStatus, isCurrent, nowEpochMs }: Aler
 
 function AlertRow({ alert, nowEpochMs }: { alert: WeatherAlert; nowEpochMs: number }) {
   const badge = SEVERITY_BADGES[alert.severity];
-  const textScale = useTextScale();
+  const isNarrow = useIsNarrowWindow();
+  const hasBadge = !useIsLargeText() && !isNarrow;
   const period = formatAlertPeriod(alert, nowEpochMs);
-  return (
-    <Touchable
-      onPress={() => router.navigate({ pathname: '/weather/alert', params: { id: alert.id } })}
-      style={styles.row}
-    >
-      <IconTile icon={TriangleAlert} color={badge.color} />
-      <View style={styles.summary}>
-        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * textScale }]}>
-          <Text weight="semibold">{alert.title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {period}
-          </Text>
-        </View>
-        <Badge {...badge} />
-      </View>
+  const badgeWithChevron = (
+    <View style={styles.trailing}>
+      <Badge {...badge} />
       <Icon icon={ChevronRight} color="textSecondary" size={18} />
-    </Touchable>
+    </View>
+  );
+  return (
+    <ListRow
+      icon={TriangleAlert}
+      iconColor={badge.color}
+      title={alert.title}
+      subtitle={hasBadge ? period : `${period} · ${badge.label.toLowerCase()}`}
+      trailing={hasBadge ? badgeWithChevron : undefined}
+      onPress={() => router.navigate({ pathname: '/weather/alert', params: { id: alert.id } })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 4,
-    marginLeft: 12,
-    marginRight: 4,
-  },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

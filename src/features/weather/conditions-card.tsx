@@ -5,7 +5,7 @@ import { formatQuantity } from '../../core/units/format-quantity';
 import type { Units } from '../../core/units/units';
 import {
   formatCeiling,
-  MIN_DRONE_VISIBILITY_M,
+  isBelowMinVisibility,
   toTemperatureQuantity,
   toVisibilityQuantity,
 } from '../../core/weather/format-weather';
@@ -16,7 +16,7 @@ const UNKNOWN_QUANTITY = { value: null };
 
 /** A forecast model can miss fog that the station observes. */
 function describeLowVisibility({ stationId, visibilityM }: Metar, units: Units): string | null {
-  if (visibilityM === null || visibilityM >= MIN_DRONE_VISIBILITY_M) return null;
+  if (visibilityM === null || !isBelowMinVisibility(visibilityM)) return null;
   const visibility = formatQuantity(toVisibilityQuantity(visibilityM, units));
   return `${stationId} reports visibility of only ${visibility}.`;
 }
@@ -24,6 +24,7 @@ function describeLowVisibility({ stationId, visibilityM }: Metar, units: Units):
 export function ConditionsCard({ snapshot }: { snapshot: WeatherSnapshot }) {
   const { tempC, visibilityM, cloudCoverPercent, conditionsSource, metar } = snapshot;
   const units = useUnits();
+  const isVisibilityLow = isBelowMinVisibility(visibilityM);
   const lowVisibilityMessage = metar && describeLowVisibility(metar, units);
   return (
     <Card>
@@ -35,6 +36,8 @@ export function ConditionsCard({ snapshot }: { snapshot: WeatherSnapshot }) {
         <Metric
           label="Visibility"
           {...(visibilityM === null ? UNKNOWN_QUANTITY : toVisibilityQuantity(visibilityM, units))}
+          color={isVisibilityLow ? 'caution' : 'text'}
+          caption={isVisibilityLow ? 'Too low' : undefined}
         />
         <Metric label="Clouds" value={cloudCoverPercent?.toFixed(0) ?? null} unit="%" />
       </MetricRow>

@@ -9,7 +9,16 @@ import { listForecastHours } from '../../core/weather/current-weather';
 import { exceedsWindLimit, getPeakGustKt, summarizeGusts } from '../../core/weather/wind-limit';
 import { useRuntime } from '../../providers/app-context';
 import { useSettings, useUnits } from '../../providers/use-runtime-state';
-import { Button, Card, Divider, Text, useTextScale, useTheme, useTint } from '../../ui';
+import {
+  Button,
+  Card,
+  Divider,
+  Text,
+  useIsNarrowWindow,
+  useTextScale,
+  useTheme,
+  useTint,
+} from '../../ui';
 import { WindLimitEditor } from './wind-limit-editor';
 
 const CARD_PADDING = 16;
@@ -29,6 +38,7 @@ export function GustsCard({ snapshot, nowEpochMs }: GustsCardProps) {
   const isEditing = draftLimitKt !== null;
   const limitKt = draftLimitKt ?? savedLimitKt;
   const hours = listForecastHours(snapshot, nowEpochMs, nowEpochMs + millisecondsInDay);
+  const titlePrefix = useIsNarrowWindow() ? 'Gusts · your' : 'Gusts against your';
 
   function saveLimit(windLimitKt: number): void {
     if (windLimitKt !== savedLimitKt) void updateSettings({ windLimitKt });
@@ -45,7 +55,7 @@ export function GustsCard({ snapshot, nowEpochMs }: GustsCardProps) {
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text role="heading" variant="overline" color="textSecondary">
-            {`Gusts against your ${formatSpeed(savedLimitKt, units)} limit`}
+            {`${titlePrefix} ${formatSpeed(savedLimitKt, units)} limit`}
           </Text>
           {/* These follow the saved limit, so that a changed line count moves no slider in use. */}
           <Text weight="medium">{summarizeGusts(hours, savedLimitKt, units)}</Text>

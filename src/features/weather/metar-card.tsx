@@ -2,6 +2,7 @@ import type { Metar, WeatherSnapshot } from '@drone-airspace/contract';
 import TowerControl from 'lucide-react-native/icons/tower-control';
 import { StyleSheet, View } from 'react-native';
 
+import { joinPhrases } from '../../core/descriptions/join-text';
 import { computeBearingDeg } from '../../core/geo/geodesy';
 import { formatBearing, getCompassPoint } from '../../core/units/format-direction';
 import { formatInteger, formatQuantity, formatSpeed } from '../../core/units/format-quantity';
@@ -44,8 +45,8 @@ function describeWind({ windKt, windDirDeg, gustKt }: Metar, units: Units): stri
   if (windKt === null) return NOT_REPORTED;
   if (windKt === 0) return 'Calm';
   const direction = windDirDeg === null ? 'Variable' : formatBearing(windDirDeg);
-  const gusts = gustKt === null ? '' : `, gusts ${formatSpeed(gustKt, units)}`;
-  return `${direction} at ${formatSpeed(windKt, units)}${gusts}`;
+  const gusts = gustKt === null ? null : `gusts ${formatSpeed(gustKt, units)}`;
+  return joinPhrases(`${direction} at ${formatSpeed(windKt, units)}`, gusts);
 }
 
 interface MetarCardProps {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { hasPrecip, PRECIP_THRESHOLDS_MM_H } from '../../core/weather/precip-summary';
-import { Text, useTheme, type ColorName } from '../../ui';
+import { Text, useLayoutClass, useTheme, type ColorName } from '../../ui';
 
 /** Each band of intensity has the same height. The top one comes first. */
 const BANDS = [
@@ -16,27 +16,29 @@ const BANDS = [
   { label: 'Light', minMmH: 0, maxMmH: PRECIP_THRESHOLDS_MM_H.moderate },
 ];
 const TIME_LABELS = ['Now', '15 min', '30 min', '45 min'];
-const BAND_HEIGHT = 20;
+const PHONE_BAND_HEIGHT = 20;
+const TABLET_BAND_HEIGHT = 40;
 const DRY_BAR_HEIGHT = 3;
-const CHART_HEIGHT = BANDS.length * BAND_HEIGHT + DRY_BAR_HEIGHT;
 /** Fewer unknown minutes at the end of the chart are too narrow for a label. */
 const MIN_LABELED_UNKNOWN_COUNT = 16;
 /** The chart has a fixed size, and its summary says the same in text of any size. */
 const MAX_LABEL_SCALE = 1.15;
 
-function computeBarStyle(point: MinutePrecip): { height: number; color: ColorName } {
+function computeBar(point: MinutePrecip): { filledBandCount: number; color: ColorName } {
   const { intensityMmH } = point;
-  if (intensityMmH === null) return { height: CHART_HEIGHT, color: 'surfaceRaised' };
-  if (!hasPrecip(point)) return { height: DRY_BAR_HEIGHT, color: 'stale' };
+  if (intensityMmH === null) return { filledBandCount: BANDS.length, color: 'surfaceRaised' };
+  if (!hasPrecip(point)) return { filledBandCount: 0, color: 'stale' };
   const filledBandCount = BANDS.map(({ minMmH, maxMmH }) =>
     Math.max(0, Math.min(1, (intensityMmH - minMmH) / (maxMmH - minMmH))),
   ).reduce((sum, fraction) => sum + fraction);
-  return { height: DRY_BAR_HEIGHT + filledBandCount * BAND_HEIGHT, color: 'accent' };
+  return { filledBandCount, color: 'accent' };
 }
 
 /** Draws one bar for each minute. An unknown minute is shaded over the full height. */
 export function PrecipChart({ points }: { points: readonly MinutePrecip[] }) {
   const { colors } = useTheme();
+  const bandHeight = useLayoutClass() === 'tablet' ? TABLET_BAND_HEIGHT : PHONE_BAND_HEIGHT;
+  const computeHeight = (bandCount: number) => DRY_BAR_HEIGHT + bandCount * bandHeight;
   const unknownCount =
     points.length - 1 - points.findLastIndex((point) => point.intensityMmH !== null);
   return (
@@ -48,40 +50,45 @@ export function PrecipChart({ points }: { points: readonly MinutePrecip[] }) {
     >
       <View>
         {BANDS.map(({ label }) => (
-          <View key={label} style={styles.bandLabel}>
+          <View key={label} style={[styles.bandLabel, { height: bandHeight }]}>
             <ChartLabel text={label} />
           </View>
         ))}
       </View>
       <View style={styles.plot}>
-        <Svg width="100%" height={CHART_HEIGHT}>
-          {BANDS.map(({ label }, index) => (
-            <Line
-              key={label}
-              x2="100%"
-              y1={index * BAND_HEIGHT + 0.5}
-              y2={index * BAND_HEIGHT + 0.5}
-              stroke={colors.border}
-              strokeDasharray="2 4"
-            />
-          ))}
-        </Svg>
-        <View style={styles.bars}>
-          {points.map(computeBarStyle).map(({ height, color }, index) => (
-            <View
-              key={index}
-              testID="precip-bar"
-              style={[styles.bar, { height, backgroundColor: colors[color] }]}
-            />
-          ))}
-        </View>
-        {unknownCount >= MIN_LABELED_UNKNOWN_COUNT && (
-          <View
-            style={[styles.unknownLabel, { width: `${(unknownCount / points.length) * 100}%` }]}
-          >
-            <ChartLabel text="No data" />
+        <View>
+          <Svg width="100%" height={computeHeight(BANDS.length)}>
+            {BANDS.map(({ label }, index) => (
+              <Line
+                key={label}
+                x2="100%"
+                y1={index * bandHeight + 0.5}
+                y2={index * bandHeight + 0.5}
+                stroke={colors.border}
+                strokeDasharray="2 4"
+              />
+            ))}
+          </Svg>
+          <View style={styles.bars}>
+            {points.map(computeBar).map(({ filledBandCount, color }, index) => (
+              <View
+                key={index}
+                testID="precip-bar"
+                style={[
+                  styles.bar,
+                  { height: computeHeight(filledBandCount), backgroundColor: colors[color] },
+                ]}
+              />
+            ))}
           </View>
-        )}
+          {unknownCount >= MIN_LABELED_UNKNOWN_COUNT && (
+            <View
+              style={[styles.unknownLabel, { width: `${(unknownCount / points.length) * 100}%` }]}
+            >
+              <ChartLabel text="No data" />
+            </View>
+          )}
+        </View>
         <View style={styles.timeAxis}>
           {TIME_LABELS.map((label) => (
             <View key={label} style={[styles.timeLabel, { borderColor: colors.border }]}>
@@ -106,19 +113,17 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: 8 },
   plot: { flex: 1, gap: 4 },
   bars: {
-    position: 'absolute',
-    width: '100%',
-    height: CHART_HEIGHT,
+    ...StyleSheet.absoluteFill,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
   bar: { width: '1.1%', borderRadius: 3 },
-  bandLabel: { height: BAND_HEIGHT, justifyContent: 'center' },
+  bandLabel: { justifyContent: 'center' },
   unknownLabel: {
     position: 'absolute',
     right: 0,
-    height: CHART_HEIGHT,
+    height: '100%',
     alignItems: 'center',
     justifyContent: 'center',
   },

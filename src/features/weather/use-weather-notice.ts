@@ -43,12 +43,12 @@ const NOTICES = {
     icon: CloudOff,
     color: 'caution',
     title: 'Weather needs internet',
-    message: "A receiver's Wi-Fi has no internet. Traffic alerts keep working.",
+    message: 'You are offline, or on a receiver’s Wi-Fi. Traffic alerts keep working.',
   },
   unreachable: {
     icon: ServerOff,
     color: 'caution',
-    title: "Can't reach the weather server",
+    title: 'Can’t reach the weather server',
     message: RETRY_MESSAGE,
   },
   badResponse: {
@@ -122,8 +122,9 @@ export function useWeatherNotice(options: WeatherNoticeOptions): WeatherNotice |
     ...NOTICES[name],
     isPending: name === 'loading' || name === 'locating',
   };
-  if (name === 'locationDenied')
+  if (name === 'locationDenied') {
     notice.action = { label: 'Allow location', onPress: permissionAction.onPress };
+  }
   if (position !== null && RETRYABLE_NOTICE_NAMES.includes(name)) {
     notice.action = { label: isRefreshing ? 'Trying…' : 'Retry', onPress: onRetry };
   }

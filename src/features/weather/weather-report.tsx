@@ -1,7 +1,7 @@
 import type { WeatherSnapshot } from '@drone-airspace/contract';
 
 import { listUnexpiredAlerts } from '../../core/weather/current-weather';
-import { ScreenColumns } from '../../ui';
+import { ScreenColumns, useHasTwoColumns } from '../../ui';
 import { isSevereAlert } from './alert-severity';
 import { AlertsCard } from './alerts-card';
 import { ConditionsCard } from './conditions-card';
@@ -20,7 +20,8 @@ interface WeatherReportProps {
 
 export function WeatherReport({ snapshot, isCurrent, nowEpochMs }: WeatherReportProps) {
   const alerts = listUnexpiredAlerts(snapshot, nowEpochMs);
-  const hasSevereAlert = alerts.some(isSevereAlert);
+  // With two columns the alerts are at the top already.
+  const areAlertsFirst = !useHasTwoColumns() && alerts.some(isSevereAlert);
   const alertsCard = (
     <AlertsCard
       alerts={alerts}
@@ -35,7 +36,7 @@ export function WeatherReport({ snapshot, isCurrent, nowEpochMs }: WeatherReport
       <ScreenColumns
         first={
           <>
-            {hasSevereAlert && alertsCard}
+            {areAlertsFirst && alertsCard}
             <WindCard conditions={snapshot} isCurrent={isCurrent} />
             <ConditionsCard snapshot={snapshot} />
             <PrecipCard snapshot={snapshot} nowEpochMs={nowEpochMs} />
@@ -43,7 +44,7 @@ export function WeatherReport({ snapshot, isCurrent, nowEpochMs }: WeatherReport
         }
         second={
           <>
-            {!hasSevereAlert && alertsCard}
+            {!areAlertsFirst && alertsCard}
             <GustsCard snapshot={snapshot} nowEpochMs={nowEpochMs} />
             <MetarCard snapshot={snapshot} nowEpochMs={nowEpochMs} />
           </>

@@ -70,6 +70,12 @@ describe('the report', () => {
     expectTexts('KPAO reports visibility of only 0.25 SM.');
   });
 
+  it('marks a forecast visibility under 3 SM', async () => {
+    await renderWeather(() => ({ visibilityM: 4800 }));
+
+    expectTexts('2.9 SM', 'Too low');
+  });
+
   it('opens the link of a source', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderWeather();
@@ -248,7 +254,7 @@ describe('missing weather', () => {
   });
 
   it.each([
-    ['unreachable', "Can't reach the weather server"],
+    ['unreachable', 'Can’t reach the weather server'],
     ['badResponse', 'The weather service is down'],
     ['notConfigured', 'Weather is not set up'],
   ])('explains the failure %s', async (failure, expectedText) => {

@@ -1,22 +1,30 @@
 import { ActivityIndicator, StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { Card, ScreenColumns, Text, useTheme } from '../../ui';
-import { COMPASS_SIZE } from './wind-compass';
+import { Card, MAX_COMPACT_TEXT_SCALE, ScreenColumns, Text, useTheme } from '../../ui';
+import { useCompassSize } from './wind-compass';
 
 /** Has the outline of the report, so that little moves when the first snapshot arrives. */
 export function WeatherSkeleton({ title, message }: { title: string; message: string }) {
   const { colors } = useTheme();
+  const compassSize = useCompassSize();
+  const compassShape = { width: compassSize, height: compassSize, borderRadius: compassSize / 2 };
   return (
     <ScreenColumns
       first={
         <>
           <Card accessible aria-busy style={styles.statusCard}>
-            <View style={[styles.compass, { borderColor: colors.surfaceRaised }]}>
+            <View style={[styles.compass, compassShape, { borderColor: colors.surfaceRaised }]}>
               <ActivityIndicator aria-hidden color={colors.accent} />
             </View>
             <View style={styles.status}>
-              <Text variant="rowTitle">{title}</Text>
-              <Text variant="caption" color="textSecondary">
+              <Text variant="rowTitle" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+                {title}
+              </Text>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+              >
                 {message}
               </Text>
             </View>
@@ -28,7 +36,8 @@ export function WeatherSkeleton({ title, message }: { title: string; message: st
       second={
         <>
           <SkeletonCard contentHeight={56} />
-          <SkeletonCard contentHeight={112} />
+          <SkeletonCard contentHeight={56} />
+          <SkeletonCard contentHeight={180} />
         </>
       }
     />
@@ -51,13 +60,7 @@ function SkeletonBlock(size: { width: DimensionValue; height: number }) {
 
 const styles = StyleSheet.create({
   statusCard: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  compass: {
-    width: COMPASS_SIZE,
-    height: COMPASS_SIZE,
-    borderRadius: COMPASS_SIZE / 2,
-    borderWidth: 8,
-    justifyContent: 'center',
-  },
+  compass: { borderWidth: 8, justifyContent: 'center' },
   status: { flex: 1, gap: 4 },
   block: { borderRadius: 8 },
 });

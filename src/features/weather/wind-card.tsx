@@ -8,10 +8,10 @@ import { getLengthUnit, type Units } from '../../core/units/units';
 import { exceedsWindLimit, getPeakGustKt } from '../../core/weather/wind-limit';
 import { useSettings, useUnits } from '../../providers/use-runtime-state';
 import { Card, Metric, MetricRow, useColumnWidth, useTextScale } from '../../ui';
-import { COMPASS_SIZE, WindCompass } from './wind-compass';
+import { useCompassSize, WindCompass } from './wind-compass';
 
-/** The card's width from which two columns of metrics fit beside the compass. */
-const MIN_WIDE_CARD_WIDTH = 328;
+/** The width that two columns of metrics and the card's padding need beside the compass. */
+const MIN_METRICS_WIDTH = 212;
 
 /** Rounds to tens, because the forecast's levels are approximate: 80 m reads as 260 ft. */
 function formatHeightLabel(heightM: number, units: Units): string {
@@ -32,7 +32,8 @@ export function WindCard({ conditions, isCurrent }: WindCardProps) {
   const { windKt, windDirDeg, wind80mKt, wind120mKt } = conditions;
   const units = useUnits();
   const textScale = useTextScale();
-  const isWide = useColumnWidth() >= MIN_WIDE_CARD_WIDTH * textScale;
+  const compassSize = useCompassSize();
+  const isWide = useColumnWidth() >= compassSize + MIN_METRICS_WIDTH * textScale;
   const currentColor = useIsOverWindLimit(windKt) ? 'warning' : 'accent';
   const isCalm = windKt !== null && Math.round(windKt) === 0;
   const directionDeg = isCalm ? null : windDirDeg;
@@ -47,7 +48,7 @@ export function WindCard({ conditions, isCurrent }: WindCardProps) {
   return (
     <Card style={styles.card}>
       <View style={[styles.row, isWide && styles.wideRow]}>
-        <View style={!isWide && styles.compassColumn}>
+        <View style={!isWide && [styles.compassColumn, { minWidth: compassSize }]}>
           <WindCompass
             speed={windKt === null ? null : toSpeedQuantity(windKt, units)}
             directionDeg={directionDeg}
@@ -93,6 +94,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   metrics: { flex: 1, gap: 16 },
-  compassColumn: { flex: 1, minWidth: COMPASS_SIZE, alignItems: 'flex-start' },
+  compassColumn: { flex: 1, alignItems: 'flex-start' },
   wideRow: { gap: 16 },
 });

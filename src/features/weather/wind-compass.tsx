@@ -3,10 +3,19 @@ import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 
 import { getCompassPoint } from '../../core/units/format-direction';
 import { formatQuantity, type Quantity } from '../../core/units/format-quantity';
-import { CenteredSvg, FONT_FAMILIES, Text, useTheme, type ColorName } from '../../ui';
+import {
+  CenteredSvg,
+  FONT_FAMILIES,
+  Text,
+  useIsLargeText,
+  useIsNarrowWindow,
+  useLayoutClass,
+  useTheme,
+  type ColorName,
+} from '../../ui';
 
-export const COMPASS_SIZE = 116;
-
+const REGULAR_SIZE = 116;
+const LARGE_SIZE = 152;
 /** The side of the drawing, in its own units. */
 const DRAWING_EXTENT = 122;
 const CARDINAL_LABELS = ['N', 'E', 'S', 'W'];
@@ -25,6 +34,13 @@ interface WindCompassProps {
   color: ColorName;
 }
 
+export function useCompassSize(): number {
+  const isTablet = useLayoutClass() === 'tablet';
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  return isTablet || (isLargeText && !isNarrow) ? LARGE_SIZE : REGULAR_SIZE;
+}
+
 function describeWind(speed: Quantity | null, directionDeg: number | null): string {
   if (speed === null) return 'Wind unknown';
   const origin = directionDeg === null ? '' : ` from the ${getCompassPoint(directionDeg).name}`;
@@ -34,9 +50,11 @@ function describeWind(speed: Quantity | null, directionDeg: number | null): stri
 /** North is up. The arrow starts at a dot on the upwind side, and points where the wind blows. */
 export function WindCompass({ speed, directionDeg, color }: WindCompassProps) {
   const { colors } = useTheme();
+  const size = useCompassSize();
+  const speedStyle = { fontSize: size * 0.24, lineHeight: size * 0.28 };
   return (
     <View accessible role="img" aria-label={describeWind(speed, directionDeg)}>
-      <CenteredSvg size={COMPASS_SIZE} extent={DRAWING_EXTENT}>
+      <CenteredSvg size={size} extent={DRAWING_EXTENT}>
         <CompassDial />
         {directionDeg !== null && (
           <G transform={`rotate(${directionDeg})`} fill={colors[color]} stroke={colors[color]}>
@@ -47,7 +65,7 @@ export function WindCompass({ speed, directionDeg, color }: WindCompassProps) {
         )}
       </CenteredSvg>
       <View style={styles.center}>
-        <Text variant="title" isNumeric allowFontScaling={false} style={styles.speed}>
+        <Text variant="title" isNumeric allowFontScaling={false} style={speedStyle}>
           {speed?.value ?? '–'}
         </Text>
         <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.unit}>
@@ -93,6 +111,5 @@ function CompassDial() {
 
 const styles = StyleSheet.create({
   center: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  speed: { fontSize: 28, lineHeight: 32 },
   unit: { marginTop: -3 },
 });

@@ -18,7 +18,7 @@ function findPositionGap({ site }: PreflightInput): Gap | null {
 function findAirspaceGap({ site, plan, nowEpochMs }: PreflightInput): Gap | null {
   const { status, cycle, missingDatasets, hasGaps } = site.coverage;
   if (status === 'none') {
-    return { title: 'No airspace data here', subtitle: 'Not downloaded, or outside the coverage' };
+    return { title: 'No airspace data here', subtitle: 'Not downloaded or not covered' };
   }
   if (cycle === null) return { title: 'Sample airspace', subtitle: 'Not for flight planning' };
   const cycleEnd = formatClockTime(Date.parse(cycle.effectiveTo), nowEpochMs);

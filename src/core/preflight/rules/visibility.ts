@@ -1,5 +1,9 @@
 import { formatQuantity } from '../../units/format-quantity';
-import { MIN_DRONE_VISIBILITY_M, toVisibilityQuantity } from '../../weather/format-weather';
+import {
+  isBelowMinVisibility,
+  MIN_DRONE_VISIBILITY_M,
+  toVisibilityQuantity,
+} from '../../weather/format-weather';
 import type { Finding, PreflightInput } from '../finding';
 import { findExtreme, getWeatherStatus, isComplete, type FlightWeather } from '../flight-weather';
 
@@ -9,8 +13,7 @@ export function checkVisibility(weather: FlightWeather, { units }: PreflightInpu
   const forecastM = findExtreme(Math.min, forecastsM);
   const observedM = weather.localMetar?.visibilityM ?? null;
   const lowestM = findExtreme(Math.min, [forecastM, observedM]);
-  // Whole meters, so that a reported 3 SM is never below the minimum after a conversion.
-  const isBelowMinimum = lowestM !== null && lowestM < Math.floor(MIN_DRONE_VISIBILITY_M);
+  const isBelowMinimum = isBelowMinVisibility(lowestM);
 
   const formatVisibility = (valueM: number) => formatQuantity(toVisibilityQuantity(valueM, units));
   const minimum = formatVisibility(MIN_DRONE_VISIBILITY_M);

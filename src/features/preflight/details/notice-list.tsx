@@ -8,16 +8,16 @@ import { formatVolumeName } from '../../../core/airspace/format-names';
 import { Icon, ListCard, ListRow, Touchable } from '../../../ui';
 import { TfrDetails } from '../../airspace/details/tfr-details';
 
-/** One card for each notice. A press shows its details and its text. */
+/** One card for each notice. A press toggles its details; a single notice starts expanded. */
 export function NoticeList({ notices }: { notices: readonly TfrFeature[] }) {
-  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const [expandedId, setExpandedId] = useState(notices.length === 1 ? notices[0]?.id : undefined);
   return notices.map((notice) => {
     const isExpanded = notice.id === expandedId;
     return (
       <ListCard key={notice.id}>
         <Touchable
           aria-expanded={isExpanded}
-          onPress={() => setExpandedId(isExpanded ? null : notice.id)}
+          onPress={() => setExpandedId(isExpanded ? undefined : notice.id)}
         >
           <ListRow
             title={`${formatVolumeName(notice)} ${notice.properties.notamId}`}

@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { parseCoordinate } from '../../../core/units/parse-coordinate';
-import { IconButton, LabeledField, TextField } from '../../../ui';
+import { IconButton, LabeledField, MAX_COMPACT_TEXT_SCALE, TextField } from '../../../ui';
 import { usePreflight } from '../preflight-context';
 
 const LABEL = 'Coordinates';
-const FORMAT_MESSAGE =
-  'Enter latitude, then longitude, such as 37.4611, -122.115 or 37 27 40 N 122 06 54 W.';
+const FORMAT_MESSAGE = 'Enter latitude, then longitude, such as 37.4611,\u00a0-122.115.';
 const MAX_TEXT_LENGTH = 80;
 
 /** Makes the typed position the point of the check, then calls `onDone`. */
@@ -49,6 +48,7 @@ export function CoordinateField({ onDone }: { onDone?: () => void }) {
         autoCorrect={false}
         // The numeric keypads have no letters for the hemispheres.
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
         maxLength={MAX_TEXT_LENGTH}
         returnKeyType="go"
         onChangeText={setCoordinateText}

@@ -4,21 +4,34 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatStartTime } from '../../../core/preflight/start-slots';
 import { formatLength } from '../../../core/units/format-quantity';
 import { useEpochMs } from '../../../providers/use-epoch-ms';
 import { useUnits } from '../../../providers/use-runtime-state';
-import { Icon, RADIUS, Text, Touchable, useIsNarrowWindow, useTheme } from '../../../ui';
+import {
+  Icon,
+  MAX_COMPACT_TEXT_SCALE,
+  RADIUS,
+  Text,
+  Touchable,
+  useColumnWidth,
+  useTextScale,
+  useTheme,
+} from '../../../ui';
 import { usePreflight } from '../preflight-context';
 import { HeightEditor, SiteEditor, TimeEditor } from './plan-editors';
 
-/** Below this the chips never wrap, so that a longer label cannot move a slider that is in use. */
-const MIN_WRAPPING_FONT_SCALE = 1.2;
+/** The labels do not decide the row count, because a longer one would move a slider in use. */
+const MIN_TWO_ROW_TEXT_SCALE = 1.1;
+/** In a narrower bar the icons would truncate a start such as "Sun 12:45 AM". */
+const MIN_WIDTH_FOR_ICONS = 350;
+
+type EditorName = 'Place' | 'Time' | 'Height';
 
 interface PlanChipProps {
-  name: string;
+  name: EditorName;
   icon: LucideIcon;
   value: string;
   isExpanded: boolean;
@@ -27,7 +40,7 @@ interface PlanChipProps {
 
 function PlanChip({ name, icon, value, isExpanded, onPress }: PlanChipProps) {
   const { surface, accent } = useTheme().colors;
-  const isNarrow = useIsNarrowWindow();
+  const hasIcon = useColumnWidth() >= MIN_WIDTH_FOR_ICONS;
   return (
     <Touchable
       aria-label={`${name}: ${value}`}
@@ -38,8 +51,13 @@ function PlanChip({ name, icon, value, isExpanded, onPress }: PlanChipProps) {
         { backgroundColor: surface, borderColor: isExpanded ? accent : surface },
       ]}
     >
-      {!isNarrow && <Icon icon={icon} color="accent" size={17} />}
-      <Text weight="semibold" numberOfLines={1} style={styles.label}>
+      {hasIcon && <Icon icon={icon} color="accent" size={17} />}
+      <Text
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        style={styles.label}
+      >
         {value}
       </Text>
     </Touchable>
@@ -49,32 +67,33 @@ function PlanChip({ name, icon, value, isExpanded, onPress }: PlanChipProps) {
 /** A chip opens its editor in place, so that the verdict stays in view while it changes. */
 export function PlanBar() {
   const { point, options, coordinateText } = usePreflight();
-  const { fontScale } = useWindowDimensions();
+  const units = useUnits();
+  const hasTwoRows = useTextScale() >= MIN_TWO_ROW_TEXT_SCALE;
   const nowEpochMs = useEpochMs(millisecondsInMinute);
-  const [editorName, setEditorName] = useState<'Place' | 'Time' | 'Height' | null>(
+  const [editorName, setEditorName] = useState<EditorName | null>(
     coordinateText === '' ? null : 'Place',
   );
-  const chips = [
-    { name: 'Place', icon: MapPin, value: point === null ? 'My location' : 'Map point' },
-    {
-      name: 'Time',
-      icon: Clock,
-      value: formatStartTime(options.scheduledStartEpochMs, nowEpochMs),
-    },
-    { name: 'Height', icon: ArrowUpToLine, value: formatLength(options.heightAglFt, useUnits()) },
-  ] as const;
+
+  const renderChip = (name: EditorName, icon: LucideIcon, value: string) => (
+    <PlanChip
+      name={name}
+      icon={icon}
+      value={value}
+      isExpanded={name === editorName}
+      onPress={() => setEditorName(name === editorName ? null : name)}
+    />
+  );
+  const siteChip = renderChip('Place', MapPin, point === null ? 'My location' : 'Map point');
 
   return (
     <>
-      <View style={[styles.bar, fontScale >= MIN_WRAPPING_FONT_SCALE && styles.wrappingBar]}>
-        {chips.map((chip) => (
-          <PlanChip
-            key={chip.name}
-            {...chip}
-            isExpanded={chip.name === editorName}
-            onPress={() => setEditorName(chip.name === editorName ? null : chip.name)}
-          />
-        ))}
+      <View style={styles.rows}>
+        {hasTwoRows && siteChip}
+        <View style={styles.row}>
+          {!hasTwoRows && siteChip}
+          {renderChip('Time', Clock, formatStartTime(options.scheduledStartEpochMs, nowEpochMs))}
+          {renderChip('Height', ArrowUpToLine, formatLength(options.heightAglFt, units))}
+        </View>
       </View>
       {editorName === 'Place' && <SiteEditor onDone={() => setEditorName(null)} />}
       {editorName === 'Time' && <TimeEditor nowEpochMs={nowEpochMs} />}
@@ -84,8 +103,8 @@ export function PlanBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 8 },
-  wrappingBar: { flexWrap: 'wrap' },
+  rows: { gap: 8 },
+  row: { flexDirection: 'row', gap: 8 },
   chip: {
     flexDirection: 'row',
     flexGrow: 1,

@@ -37,6 +37,8 @@ export function SiteEditor({ onDone }: { onDone: () => void }) {
 
   return (
     <ListCard>
+      {/* First, so that the field and its error stay above the keyboard. */}
+      <CoordinateField onDone={onDone} />
       <OptionList
         accessibilityLabel="Place"
         options={[
@@ -56,7 +58,6 @@ export function SiteEditor({ onDone }: { onDone: () => void }) {
         selectedValue={point !== null}
         onChange={selectSiteType}
       />
-      <CoordinateField onDone={onDone} />
     </ListCard>
   );
 }

@@ -3,16 +3,28 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, RADIUS, SliderRow, useIsNarrowWindow, useTheme } from '../../../ui';
+import {
+  IconButton,
+  RADIUS,
+  SliderRow,
+  useIsLargeText,
+  useIsNarrowWindow,
+  useTheme,
+} from '../../../ui';
 
 /** A slider for coarse changes, with buttons that move to the next multiple of `step`. */
 export function SteppedSlider(props: ComponentProps<typeof SliderRow>) {
   const { title, value, min, max, step, onChange } = props;
-  const buttonStyle = [styles.button, { backgroundColor: useTheme().colors.surfaceRaised }];
+  const isLargeText = useIsLargeText();
+  const buttonStyle = [
+    styles.button,
+    isLargeText && styles.wideButton,
+    { backgroundColor: useTheme().colors.surfaceRaised },
+  ];
   const isNarrow = useIsNarrowWindow();
   return (
-    <View style={[styles.row, isNarrow && styles.narrowRow]}>
-      <View style={styles.slider}>
+    <View style={[styles.row, isLargeText ? styles.wrappedRow : isNarrow && styles.narrowRow]}>
+      <View style={isLargeText ? styles.fullWidthSlider : styles.slider}>
         <SliderRow {...props} />
       </View>
       <IconButton
@@ -38,5 +50,9 @@ const styles = StyleSheet.create({
   // Keeps the longest value on the title's line, so that the slider does not move during a drag.
   narrowRow: { gap: 4, marginRight: -8 },
   slider: { flex: 1, marginRight: 4 },
+  // Large text needs the card's whole width, so the buttons move below the slider.
+  wrappedRow: { flexWrap: 'wrap', rowGap: 0 },
+  fullWidthSlider: { width: '100%' },
+  wideButton: { flexGrow: 1 },
   button: { borderRadius: RADIUS.field, marginBottom: 8 },
 });
