@@ -36,7 +36,7 @@ function formatLighting({ lit, lighting }: ObstructionProperties): string {
 interface ObstructionDetailsProps {
   obstruction: ObstructionFeature;
   /** The actions, which precede the long list of details. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function ObstructionDetails({ obstruction, children }: ObstructionDetailsProps) {

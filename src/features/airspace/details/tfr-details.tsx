@@ -13,7 +13,7 @@ import { capitalizeText } from '../../../core/descriptions/join-text';
 import { useServices } from '../../../providers/app-context';
 import { useOpenUrl } from '../../../providers/use-open-url';
 import { Button, InlineMessage, ListRow, RaisedCard, Text } from '../../../ui';
-import { preventLineBreaks } from '../prevent-line-breaks';
+import { attachSuffixes } from '../attach-suffixes';
 import { useTfrAge } from '../status/use-data-issues';
 import { DetailList } from './detail-list';
 import { LimitMetrics } from './limit-metrics';
@@ -42,11 +42,12 @@ export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
         <ListRow
           icon={Timer}
           iconColor={isTfrActive(properties.schedules, nowEpochMs) ? 'restriction' : 'caution'}
-          title={preventLineBreaks(formatTfrWindow(properties, nowEpochMs))}
+          title={attachSuffixes(formatTfrWindow(properties, nowEpochMs))}
           subtitle={properties.title}
         />
       </RaisedCard>
       {properties.purpose !== null && <Text selectable>{properties.purpose}</Text>}
+      {properties.text !== null && <Text selectable>{properties.text}</Text>}
       <Button
         variant="tonal"
         icon={ExternalLink}
@@ -63,11 +64,6 @@ export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
           Checked: tfrAge && capitalizeText(tfrAge),
         }}
       />
-      {properties.text !== null && (
-        <Text selectable variant="caption" color="textSecondary">
-          {properties.text}
-        </Text>
-      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { joinText } from '../../../core/descriptions/join-text';
+import { joinPhrases, joinText } from '../../../core/descriptions/join-text';
 import {
   isAreaStale,
   type AreaContents,
@@ -42,7 +42,7 @@ function formatStoredSize({ storedBytes, totalBytes }: DownloadProgress): string
 function formatRemainingTime({ remainingMs }: DownloadProgress): string | null {
   if (remainingMs === null || remainingMs === 0) return null;
   const stepCount = Math.ceil(remainingMs / REMAINING_TIME_STEP_MS);
-  return `${formatDuration(stepCount * REMAINING_TIME_STEP_MS)} left`.replaceAll(' ', '\u00a0');
+  return `${formatDuration(stepCount * REMAINING_TIME_STEP_MS)} left`;
 }
 
 function describeAirspace(area: OfflineArea, contents: AreaContents, nowEpochMs: number): AreaLine {
@@ -64,7 +64,7 @@ export function describeArea(area: OfflineArea, nowEpochMs: number, isOnline: bo
     return [{ text }, describeAirspace(area, contents, nowEpochMs)];
   }
   const text = contents === null ? formatStoredSize(progress) : 'Airspace update';
-  if (status === 'downloading') return [{ text: joinText([text, formatRemainingTime(progress)]) }];
+  if (status === 'downloading') return [{ text: joinPhrases(text, formatRemainingTime(progress)) }];
   if (status === 'paused') return [{ text }, { text: 'Paused' }];
   if (failure) return [{ text }, { text: FAILURE_TEXTS[failure].reason, color: 'warning' }];
   return [{ text }, { text: isOnline ? 'Waiting for another area' : 'Waiting for internet' }];
