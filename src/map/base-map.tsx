@@ -61,8 +61,8 @@ export function BaseMap({
       moveCamera: (camera, durationMs) =>
         mapViewRef.current?.moveCamera(camera, isTimeoutRunning ? 0 : durationMs),
     };
-    return { components, control, fixedLabels };
-  }, [components, fixedLabels, store, isTimeoutRunning]);
+    return { components, control, fixedLabels, hasImagery };
+  }, [components, fixedLabels, hasImagery, store, isTimeoutRunning]);
 
   // A view reads `initialCamera` only at mount, so one that replaces another continues its camera.
   const viewProps = {

@@ -28,6 +28,7 @@ export const MapContext = createContext<{
   components: MapComponents;
   control: MapControl;
   fixedLabels: FixedLabelStore;
+  hasImagery: boolean;
 } | null>(null);
 
 function useMapContext() {
@@ -38,6 +39,10 @@ function useMapContext() {
 
 export function useMapComponents(): MapComponents {
   return useMapContext().components;
+}
+
+export function useHasImagery(): boolean {
+  return useMapContext().hasImagery;
 }
 
 export function useFixedLabelStore(): FixedLabelStore {

@@ -7,7 +7,7 @@ import { useMapComponents } from './map-context';
 import { TrendIcon } from './trend-icon';
 import { MARKER_Z_INDEX } from './z-index';
 
-export const LABEL_BACKGROUND_OPACITY = 0.86;
+const LABEL_BACKGROUND_OPACITY = 0.86;
 
 type MapLabelProps = LabelContent &
   Pick<MarkerProps, 'coordinate' | 'offsetX' | 'offsetY' | 'zIndex' | 'onPress'>;

@@ -44,6 +44,15 @@ export function createLiveMapStore() {
     hasNoticeCards: false,
   }));
 
+  function releaseCamera(): void {
+    state.setState({
+      focusPosition: null,
+      isFramingSelection: false,
+      followedKey: null,
+      isFollowingCenter: false,
+    });
+  }
+
   return {
     state,
     selectTarget: (selectedKey: string | null) => {
@@ -66,17 +75,10 @@ export function createLiveMapStore() {
         isFollowingCenter: true,
         userZoom: null,
       }),
-    handleUserPan: () =>
-      state.setState({
-        focusPosition: null,
-        isFramingSelection: false,
-        followedKey: null,
-        isFollowingCenter: false,
-      }),
+    handleUserPan: releaseCamera,
     handleUserZoom: (userZoom: number) => {
-      const { isFramingSelection, followedKey } = state.getState();
-      if (isFramingSelection)
-        state.setState({ isFramingSelection: false, followedKey: null, isFollowingCenter: false });
+      const { isFramingSelection, focusPosition, followedKey } = state.getState();
+      if (isFramingSelection || focusPosition !== null) releaseCamera();
       else if (followedKey === null) state.setState({ userZoom });
     },
   };

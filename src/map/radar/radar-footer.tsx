@@ -3,14 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { computePointsPerNm } from '../../core/geo/projection';
 import { useUnits } from '../../providers/use-runtime-state';
-import { applyOpacity, Text, useTheme } from '../../ui';
+import { Text, useTheme } from '../../ui';
 import { useMapState } from '../map-context';
-import { LABEL_BACKGROUND_OPACITY } from '../map-label';
 import { selectRoundDistance } from './scope-range';
 
 const MAX_SCALE_BAR_WIDTH = 72;
-/** The footer fits below the caution ring. */
-const MARGINS = { left: 12, bottom: 3 };
+/** The footer fits below the caution ring, and to the left of the map's controls. */
+const MARGINS = { left: 16, right: 72, bottom: 3 };
 
 function FooterText({ text }: { text: string }) {
   return (
@@ -45,9 +44,8 @@ interface RadarFooterProps {
 /** Occupies the corner in which a native map shows its legal notice. */
 export function RadarFooter({ bottomInset = 0, isFallback }: RadarFooterProps) {
   const left = useSafeAreaInsets().left + MARGINS.left;
-  const backgroundColor = applyOpacity(useTheme().colors.background, LABEL_BACKGROUND_OPACITY);
   return (
-    <View style={[styles.footer, { left, bottom: bottomInset + MARGINS.bottom, backgroundColor }]}>
+    <View style={[styles.footer, { left, bottom: bottomInset + MARGINS.bottom }]}>
       {isFallback ? <FooterText text="Radar until the map loads" /> : <ScaleBar />}
     </View>
   );
@@ -56,9 +54,8 @@ export function RadarFooter({ bottomInset = 0, isFallback }: RadarFooterProps) {
 const styles = StyleSheet.create({
   footer: {
     position: 'absolute',
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: 6,
+    right: MARGINS.right,
+    alignItems: 'flex-start',
     pointerEvents: 'none',
   },
   scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },

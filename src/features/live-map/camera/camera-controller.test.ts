@@ -111,8 +111,8 @@ it('returns to the alert center at once on recenter after a pan', () => {
 
 it.each([
   ['leaves an airspace position that is well inside the view', 2, [200, 283]],
-  ['moves an airspace position away from the edge', 6.5, [200, 80]],
-  ['centers an airspace position that is out of view', 10, [200, 400]],
+  ['frames a nearby airspace position with the alert center', 15, [200, 80]],
+  ['centers an airspace position that is far from the alert center', 30, [200, 400]],
 ])('%s', (_description, distanceNm, expectedPoint) => {
   const { liveMap, projectToScreen } = startController();
   const focusPosition = computeDestination(CENTER, distanceNm, 0);
@@ -120,6 +120,16 @@ it.each([
   liveMap.state.setState({ focusPosition });
 
   expect(projectToScreen(focusPosition)).toEqual(expectedPoint);
+});
+
+it('keeps the zoom of the user while an airspace sheet is open', () => {
+  const { liveMap, getCamera, publishSnapshot, reportZoom } = startController();
+  liveMap.state.setState({ focusPosition: computeDestination(CENTER, 10, 0) });
+
+  reportZoom(12.5);
+  publishSnapshot({});
+
+  expect(getCamera().zoom).toBe(12.5);
 });
 
 it('leaves the position of an open airspace sheet on recenter', () => {

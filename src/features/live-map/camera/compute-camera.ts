@@ -6,7 +6,6 @@ import {
   type Viewport,
 } from '../../../core/geo/projection';
 import {
-  clampPointToRect,
   containsPoint,
   createSquare,
   createViewRect,
@@ -17,11 +16,13 @@ import {
 } from '../../../core/geo/screen-geometry';
 import type { TrafficSnapshot } from '../../../core/traffic/traffic-snapshot';
 import type { LiveMapState } from '../live-map-store';
-import { computeFrameArea, frameTarget } from './frame-target';
+import { framePosition, frameTarget, type Frame, type FrameFit } from './frames';
 
 const RING_MARGIN = 24;
 /** Between the caution ring and the controls. */
 const CONTROLS_GAP = 6;
+const MIN_FRAME_MARGIN = 64;
+const FRAME_MARGIN_RATIO = 0.2;
 /** A framed position that drifts this close to the edge causes a new frame. */
 const REFRAME_MARGIN = 24;
 
@@ -61,34 +62,43 @@ function centerPosition(
   return centerCameraInArea(camera, inputs.viewport, area);
 }
 
-/** Centers a position that is out of view. One that is in view only moves away from the edge. */
-function revealPosition(position: Coordinate, inputs: CameraInputs): MapCamera {
+/** Keeps the camera still while all of the frame's positions are inside `area`. */
+function applyFrame(frame: Frame, area: Rect, viewport: Viewport): MapCamera {
+  const isInView = frame.positions.every((position) =>
+    containsPoint(area, projectCoordinate(viewport, position)),
+  );
+  return isInView ? viewport.camera : frame.camera;
+}
+
+function createFrameFit(inputs: CameraInputs): FrameFit {
   const freeArea = getFreeArea(inputs);
-  const point = projectCoordinate(inputs.viewport, position);
-  const area = containsPoint(freeArea, point)
-    ? createSquare(clampPointToRect(computeFrameArea(freeArea), point), 0)
-    : freeArea;
-  return centerPosition(position, inputs.viewport.camera.zoom, area, inputs);
+  const margin = Math.max(MIN_FRAME_MARGIN, getShorterSide(freeArea) * FRAME_MARGIN_RATIO);
+  return {
+    size: inputs.viewport,
+    area: expandRect(freeArea, -margin),
+    headingDeg: inputs.trackUpHeadingDeg ?? 0,
+  };
+}
+
+function frameFocusPosition(position: Coordinate, inputs: CameraInputs): MapCamera {
+  const { viewport, liveMap, snapshot } = inputs;
+  const fit = { ...createFrameFit(inputs), maxZoom: viewport.camera.zoom };
+  const frame = framePosition(
+    position,
+    liveMap.isFollowingCenter ? snapshot.alertCenter : null,
+    fit,
+  );
+  const isTurning = fit.headingDeg !== viewport.camera.headingDeg;
+  return isTurning ? frame.camera : applyFrame(frame, fit.area, viewport);
 }
 
 function frameSelection(inputs: CameraInputs): MapCamera | null {
   const { viewport, liveMap, snapshot } = inputs;
   const target = snapshot.targets.find(({ key }) => key === liveMap.selectedKey);
-  if (!target) return null;
-
-  const freeArea = getFreeArea(inputs);
-  const frame = frameTarget(target, snapshot.alertCenter, {
-    size: viewport,
-    area: computeFrameArea(freeArea),
-    headingDeg: inputs.trackUpHeadingDeg ?? 0,
-  });
-  if (frame === null) return null;
-
-  const isInView = (position: Coordinate) =>
-    containsPoint(expandRect(freeArea, -REFRAME_MARGIN), projectCoordinate(viewport, position));
-  return !inputs.isFrameOutdated && frame.positions.every(isInView)
-    ? viewport.camera
-    : frame.camera;
+  const frame = target && frameTarget(target, snapshot.alertCenter, createFrameFit(inputs));
+  if (!frame) return null;
+  if (inputs.isFrameOutdated) return frame.camera;
+  return applyFrame(frame, expandRect(getFreeArea(inputs), -REFRAME_MARGIN), viewport);
 }
 
 /** Returns the square that the caution ring fills, which is beside the controls when it fits there. */
@@ -104,7 +114,7 @@ function computeRingArea(inputs: CameraInputs): Rect {
 /** Returns where the Map's camera should be. */
 export function computeCamera(inputs: CameraInputs): MapCamera {
   const { viewport, liveMap, snapshot } = inputs;
-  if (liveMap.focusPosition) return revealPosition(liveMap.focusPosition, inputs);
+  if (liveMap.focusPosition) return frameFocusPosition(liveMap.focusPosition, inputs);
 
   const framedCamera = liveMap.isFramingSelection ? frameSelection(inputs) : null;
   if (framedCamera) return framedCamera;

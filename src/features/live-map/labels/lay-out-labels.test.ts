@@ -98,6 +98,21 @@ describe('target labels', () => {
     expect(layOutLabels(scene).targetLabels.map(getRoundedCenter)).toEqual([[200, 500]]);
   });
 
+  it('do not move for a fixed label when the target is a warning', () => {
+    const scene = buildScene({
+      targets: [buildTargetAt(200, 400, { alertLevel: 'warning' })],
+      fixedLabels: [buildFixedLabelAt(200, 433)],
+    });
+
+    expect(layOutLabels(scene).targetLabels).toMatchObject([{ offsetX: 0, offsetY: 33 }]);
+  });
+
+  it('are omitted for a symbol outside the visible area', () => {
+    const scene = buildScene({ targets: [buildTargetAt(200, -15)] });
+
+    expect(layOutLabels(scene).targetLabels).toEqual([]);
+  });
+
   it('are omitted while their layer is off', () => {
     const scene = buildScene({
       targets: [buildTargetAt(200, 400)],

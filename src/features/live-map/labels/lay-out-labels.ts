@@ -1,6 +1,8 @@
+import { isBannerTarget } from '../../../core/alerts/banner-target';
 import type { Coordinate } from '../../../core/geo/coordinate';
 import { projectCoordinate, type Viewport } from '../../../core/geo/projection';
 import {
+  containsPoint,
   createCenteredRect,
   createSquare,
   type Rect,
@@ -79,13 +81,11 @@ function createSceneLayout(scene: LabelScene): LabelLayout {
   });
 }
 
-function listTargetRequests({
-  markers,
-  bearinglessMarkers,
-  viewport,
-}: LabelScene): TargetRequest[] {
+function listTargetRequests(scene: LabelScene): TargetRequest[] {
+  const { markers, bearinglessMarkers, viewport, visibleArea } = scene;
+  const visibleMarkers = markers.filter(({ point }) => containsPoint(visibleArea.bounds, point));
   return [
-    ...markers.slice(0, MAX_TARGET_LABEL_COUNT).map((marker) => ({
+    ...visibleMarkers.slice(0, MAX_TARGET_LABEL_COUNT).map((marker) => ({
       target: marker.target,
       isRequired: isProminent(marker),
       listCandidates: (size: Size) => listSymbolCandidates(marker, size, viewport),
@@ -103,8 +103,10 @@ function reserveTargetLabel(
   { target, isRequired, listCandidates }: TargetRequest,
   { nowMs, units }: LabelScene,
   layout: LabelLayout,
-  avoidedRects: readonly Rect[],
+  laterLabelRects: readonly Rect[],
 ) {
+  // The label of a warning or a converging target yields to no other label.
+  const avoidedRects = isBannerTarget(target) ? [] : laterLabelRects;
   const listSizedCandidates = (isShort: boolean) =>
     listCandidates(estimateLabelSize(getTargetLabelContent(target, { nowMs, units, isShort })));
 

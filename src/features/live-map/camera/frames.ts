@@ -1,25 +1,40 @@
 import type { Coordinate, MapCamera } from '../../../core/geo/coordinate';
 import { computeDistanceNm } from '../../../core/geo/geodesy';
 import { computePointsPerNm, fitCamera, type CameraFit } from '../../../core/geo/projection';
-import { expandRect, getShorterSide, type Rect } from '../../../core/geo/screen-geometry';
 import type { Target } from '../../../core/traffic/target';
 
-const MIN_FRAME_MARGIN = 64;
-const FRAME_MARGIN_RATIO = 0.2;
 const MAX_FRAME_ZOOM = { drone: 16.5, aircraft: 14 };
 /** In points. At a smaller distance, the symbols of a drone and its operator overlap. */
 const MIN_OPERATOR_SPACING = 44;
 /** A frame that is at most this many zoom levels wider loses little detail. */
 const MAX_ZOOM_LOSS = 1;
 
-interface Frame {
+export type FrameFit = Omit<CameraFit, 'maxZoom'>;
+
+export interface Frame {
   positions: readonly Coordinate[];
   camera: MapCamera;
 }
 
-export function computeFrameArea(freeArea: Rect): Rect {
-  const margin = Math.max(MIN_FRAME_MARGIN, getShorterSide(freeArea) * FRAME_MARGIN_RATIO);
-  return expandRect(freeArea, -margin);
+function createFrame(
+  position: Coordinate,
+  companions: (Coordinate | null)[],
+  fit: CameraFit,
+): Frame {
+  const positions = [position, ...companions.filter((companion) => companion !== null)] as const;
+  return { positions, camera: fitCamera(positions, fit) };
+}
+
+/** Frames a position with the alert center, or alone when that needs a much wider view. */
+export function framePosition(
+  position: Coordinate,
+  alertCenter: Coordinate | null,
+  fit: CameraFit,
+): Frame {
+  const wideFrame = createFrame(position, [alertCenter], fit);
+  return fit.maxZoom - wideFrame.camera.zoom <= MAX_ZOOM_LOSS
+    ? wideFrame
+    : createFrame(position, [], fit);
 }
 
 /**
@@ -29,17 +44,14 @@ export function computeFrameArea(freeArea: Rect): Rect {
 export function frameTarget(
   { position, operator, kind }: Target,
   alertCenter: Coordinate | null,
-  fit: Omit<CameraFit, 'maxZoom'>,
+  fit: FrameFit,
 ): Frame | null {
   if (position === null) return null;
-  const createFrame = (...companions: (Coordinate | null)[]): Frame => {
-    const positions = [position, ...companions.filter((item) => item !== null)] as const;
-    return { positions, camera: fitCamera(positions, { ...fit, maxZoom: MAX_FRAME_ZOOM[kind] }) };
-  };
-  if (operator === null) return createFrame(alertCenter);
+  const targetFit = { ...fit, maxZoom: MAX_FRAME_ZOOM[kind] };
+  if (operator === null) return createFrame(position, [alertCenter], targetFit);
 
-  const closeFrame = createFrame(operator.position);
-  const wideFrame = createFrame(operator.position, alertCenter);
+  const closeFrame = createFrame(position, [operator.position], targetFit);
+  const wideFrame = createFrame(position, [operator.position, alertCenter], targetFit);
   const operatorSpacing =
     computeDistanceNm(position, operator.position) *
     computePointsPerNm(position.lat, wideFrame.camera.zoom);
