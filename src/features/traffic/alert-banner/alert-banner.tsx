@@ -8,7 +8,7 @@ import { describeAlert, describeOtherAlerts, selectBannerTargets } from './descr
 import { FullContent } from './full-content';
 
 interface AlertBannerProps extends Pick<ViewProps, 'style'> {
-  /** A compact banner has the same height for any number of targets. */
+  /** A compact banner counts the other targets, instead of adding a row for them. */
   isCompact: boolean;
   onPressTarget?: (targetKey: string) => void;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { capitalizeText, joinText } from '../../../core/descriptions/join-text';
 import { useTextScale } from '../../../ui';
 import { BannerSummary, type BannerContentProps } from './banner-content';
+import type { BannerKind } from './banner-kinds';
 import { BannerText, MAX_BANNER_TEXT_SCALE, QuantityText } from './banner-text';
 import { DirectionDial } from './direction-dial';
 import { MuteButton } from './mute-button';
@@ -15,23 +16,38 @@ interface CompactContentProps extends BannerContentProps {
   otherAlertCount: number;
 }
 
+interface LayoutProps extends CompactContentProps {
+  status: string | null;
+}
+
+const LAYOUTS = { narrow: NarrowLayout, regular: RegularLayout, wide: WideLayout };
+
+function getWidthClass(width: number): keyof typeof LAYOUTS {
+  if (width < MIN_REGULAR_WIDTH) return 'narrow';
+  return width < MIN_WIDE_WIDTH ? 'regular' : 'wide';
+}
+
 export function CompactContent(props: CompactContentProps) {
+  const { countdown, shortPrediction } = props.description;
   const [layoutWidth, setLayoutWidth] = useState(MIN_REGULAR_WIDTH);
-  const width = layoutWidth / Math.min(MAX_BANNER_TEXT_SCALE, useTextScale());
+  const textScale = Math.min(MAX_BANNER_TEXT_SCALE, useTextScale());
+  const Layout = LAYOUTS[getWidthClass(layoutWidth / textScale)];
   return (
     <View onLayout={(event) => setLayoutWidth(event.nativeEvent.layout.width)}>
-      {width < MIN_REGULAR_WIDTH ? (
-        <NarrowLayout {...props} />
-      ) : (
-        <RowLayout {...props} isWide={width >= MIN_WIDE_WIDTH} />
-      )}
+      <Layout {...props} status={countdown ?? shortPrediction} />
     </View>
   );
 }
 
 /** The last line runs below the dial and the button, which leave too little width between them. */
-function NarrowLayout(props: CompactContentProps) {
-  const { target, kind, description, onPress } = props;
+function NarrowLayout({
+  target,
+  kind,
+  description,
+  status,
+  otherAlertCount,
+  onPress,
+}: LayoutProps) {
   return (
     <>
       <View style={[styles.row, styles.narrowRow]}>
@@ -40,54 +56,73 @@ function NarrowLayout(props: CompactContentProps) {
           <BannerText variant="rowTitle" weight="bold" color={kind.text} isNumeric>
             {capitalizeText(description.position)}
           </BannerText>
-          <Caption {...props} text={description.detail} />
+          <Caption kind={kind} text={description.detail} />
         </BannerSummary>
         <MuteButton target={target} kind={kind} isCompact />
       </View>
-      <StatusLine {...props} prefix={description.type} />
+      <View style={styles.line}>
+        <Caption kind={kind} text={joinText([description.type, status])} />
+        <OtherAlertCount kind={kind} count={otherAlertCount} />
+      </View>
     </>
   );
 }
 
-function RowLayout(props: CompactContentProps & { isWide: boolean }) {
-  const { target, kind, description, isWide, onPress } = props;
+function RegularLayout({
+  target,
+  kind,
+  description,
+  status,
+  otherAlertCount,
+  onPress,
+}: LayoutProps) {
   return (
-    <View style={[styles.row, isWide && styles.wideRow]}>
+    <View style={styles.row}>
       <DirectionDial target={target} color={kind.dot} size={44} />
       <BannerSummary onPress={onPress} style={styles.fill}>
-        <BannerText
-          variant="heading"
-          color={kind.text}
-          isNumeric
-          style={!isWide && styles.smallTitle}
-        >
+        <BannerText variant="heading" color={kind.text} isNumeric style={styles.regularTitle}>
           {`${description.type}, ${description.position}`}
         </BannerText>
-        {!isWide && <Caption {...props} text={description.detail} />}
-        <StatusLine {...props} prefix={isWide ? description.detail : null} />
+        <Caption kind={kind} text={description.detail} />
+        <View style={styles.line}>
+          {status !== null && <Caption kind={kind} text={status} />}
+          <OtherAlertCount kind={kind} count={otherAlertCount} />
+        </View>
       </BannerSummary>
-      <MuteButton target={target} kind={kind} isCompact={!isWide} />
+      <MuteButton target={target} kind={kind} isCompact />
     </View>
   );
 }
 
-function Caption({ kind, text }: BannerContentProps & { text: string }) {
+function WideLayout({ target, kind, description, status, otherAlertCount, onPress }: LayoutProps) {
+  return (
+    <View style={[styles.row, styles.wideRow]}>
+      <DirectionDial target={target} color={kind.dot} size={44} />
+      <BannerSummary onPress={onPress} style={styles.fill}>
+        <View style={styles.line}>
+          <BannerText variant="heading" color={kind.text} isNumeric>
+            {`${description.type}, ${description.position}`}
+          </BannerText>
+          <OtherAlertCount kind={kind} count={otherAlertCount} />
+        </View>
+        <Caption kind={kind} text={joinText([description.detail, status])} />
+      </BannerSummary>
+      <MuteButton target={target} kind={kind} isCompact={false} />
+    </View>
+  );
+}
+
+function Caption({ kind, text }: { kind: BannerKind; text: string }) {
   return <QuantityText variant="caption" weight="medium" color={kind.text} text={text} />;
 }
 
-function StatusLine(props: CompactContentProps & { prefix: string | null }) {
-  const { kind, description, otherAlertCount, prefix } = props;
-  const text = joinText([prefix, description.countdown ?? description.shortPrediction]);
+function OtherAlertCount({ kind, count }: { kind: BannerKind; count: number }) {
+  if (count === 0) return null;
   return (
-    <View style={styles.statusLine}>
-      {text !== '' && <Caption {...props} text={text} />}
-      {otherAlertCount > 0 && (
-        <View style={[styles.count, { backgroundColor: kind.shade }]}>
-          <BannerText variant="caption" weight="bold" color={kind.text}>
-            {`+${otherAlertCount} more`}
-          </BannerText>
-        </View>
-      )}
+    <View style={[styles.count, { backgroundColor: kind.shade }]}>
+      <BannerText variant="caption" weight="bold" color={kind.text}>
+        {`+${count} more`}
+      </BannerText>
     </View>
   );
 }
@@ -97,7 +132,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   narrowRow: { marginBottom: 4 },
   wideRow: { gap: 12 },
-  smallTitle: { fontSize: 16, lineHeight: 20, letterSpacing: -0.2 },
-  statusLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  regularTitle: { fontSize: 16, lineHeight: 20, letterSpacing: -0.2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   count: { borderRadius: 8, paddingHorizontal: 6 },
 });

@@ -7,7 +7,7 @@ import {
 import {
   getCategoryLabel,
   getShortId,
-  getTargetName,
+  getTargetTitle,
 } from '../../../core/descriptions/target-identity';
 import {
   describeClosestApproach,
@@ -122,6 +122,6 @@ export function describeOtherAlerts(
 ): string | null {
   if (!next) return null;
   const state = describeTimeToWarning(next)?.toLowerCase() ?? describePosition(next, context);
-  const summary = `Also ${getTargetName(next)}, ${state}`;
+  const summary = `Also ${getTargetTitle(next)}, ${state}`;
   return remaining.length === 0 ? summary : `${summary}, and ${remaining.length} more`;
 }

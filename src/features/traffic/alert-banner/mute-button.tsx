@@ -39,10 +39,10 @@ export function MuteButton({ target, kind, isCompact }: MuteButtonProps) {
     >
       <Icon icon={icon} color={kind.text} size={18} />
       <BannerText
-        variant={isCompact ? 'caption' : 'body'}
         weight="semibold"
         color={kind.text}
         isNumeric
+        style={isCompact && styles.compactLabel}
       >
         {isCompact ? compactLabel : label}
       </BannerText>
@@ -53,5 +53,6 @@ export function MuteButton({ target, kind, isCompact }: MuteButtonProps) {
 const styles = StyleSheet.create({
   button: { alignItems: 'center', minHeight: 48, borderRadius: RADIUS.button },
   full: { flexDirection: 'row', gap: 6, paddingHorizontal: 12 },
-  compact: { minWidth: 56, padding: 6 },
+  compact: { minWidth: 56, padding: 5 },
+  compactLabel: { fontSize: 12, lineHeight: 18 },
 });

@@ -62,7 +62,7 @@ function Coverage() {
         {!isSourceWorking(locationStatus) && <SourceRow status={locationStatus} />}
       </ListCard>
       <View style={styles.note}>
-        <InlineMessage message="Drones that send Remote ID over Wi-Fi, including DJI and Parrot models, and aircraft without ADS-B won't appear." />
+        <InlineMessage message="Drones with Wi-Fi Remote ID, including DJI and Parrot models, and aircraft without ADS-B won't appear." />
       </View>
     </View>
   );
@@ -77,6 +77,7 @@ interface NoTrafficProps {
 export function NoTraffic({ missingKind, isWide, onRemoveFilter }: NoTrafficProps) {
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT * useTextScale();
   const hasTrafficSource = useHasTrafficSource();
+  const sentenceSeparator = useIsLargeText() ? ' ' : '\n';
   const hasColumns = isWide && !isTall;
   const showAllAction = { label: 'Show all traffic', onPress: onRemoveFilter };
   return (
@@ -86,7 +87,7 @@ export function NoTraffic({ missingKind, isWide, onRemoveFilter }: NoTrafficProp
           <EmptyState
             illustration={<RadarSweep size={isTall ? 188 : 64} isSweeping={hasTrafficSource} />}
             title={TITLES[missingKind]}
-            message={"Some traffic can't be detected.\nKeep watching the sky."}
+            message={`Some traffic can't be detected.${sentenceSeparator}Keep watching the sky.`}
             action={missingKind === 'all' ? undefined : showAllAction}
           />
         </View>
