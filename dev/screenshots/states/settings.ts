@@ -1,4 +1,4 @@
-import { scrollToHeading, scrollToText } from '../page-actions';
+import { scrollToText } from '../page-actions';
 import type { ScreenshotState } from '../screenshot-state';
 
 export const states: ScreenshotState[] = [
@@ -8,7 +8,7 @@ export const states: ScreenshotState[] = [
     route: '/settings',
     settings: { backgroundMonitoringEnabled: false },
     permissions: { notifications: 'denied' },
-    interact: ({ page }) => scrollToHeading(page, 'Monitoring'),
+    interact: scrollToText('Alerts on the lock screen'),
   },
   {
     name: 'settings-damaged',

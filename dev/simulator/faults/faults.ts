@@ -29,7 +29,7 @@ const FAULT_GROUPS = {
     metarUnavailable: 'METAR unavailable',
     weatherNotCovered: 'No alert or METAR coverage',
   },
-  'Alert device': {
+  skyAlert: {
     alertDeviceDisconnected: 'Disconnected',
     alertDeviceTimeout: 'Write timeout',
     alertDeviceSlowRead: 'Slow read',
@@ -42,7 +42,7 @@ export const FAULT_LABELS = {
   ...FAULT_GROUPS.Traffic,
   ...FAULT_GROUPS.Phone,
   ...FAULT_GROUPS.Server,
-  ...FAULT_GROUPS['Alert device'],
+  ...FAULT_GROUPS.skyAlert,
 };
 
 export type FaultName = keyof typeof FAULT_LABELS;
