@@ -29,7 +29,7 @@ const COVERAGE_NOTES: Record<CoverageStatus, string | null> = {
   expired: 'Airspace data was out of date',
   partial: 'Airspace data was incomplete',
   none: 'Airspace data was missing',
-  sample: 'From sample data, not real airspace',
+  sample: 'From sample data',
 };
 
 export function formatLocalTime(epochMs: number): string {
@@ -63,7 +63,7 @@ function formatAirspace(lines: string[], coverage: CoverageStatus | null): strin
 function formatNearestAirport(surroundings: Surroundings | null): string {
   if (!surroundings?.nearestAirport) return 'Unknown';
   const { name, identifier } = surroundings.nearestAirport;
-  const note = surroundings.coverage === 'sample' ? 'From sample data' : null;
+  const note = surroundings.coverage === 'sample' ? COVERAGE_NOTES.sample : null;
   return joinText([joinText([name, identifier]), note], '\n');
 }
 

@@ -43,7 +43,7 @@ function HistoryOff() {
     <EmptyState
       illustration={<IconTile icon={History} color="stale" size={72} />}
       title="History is off"
-      message={`Turn it on to keep flights for ${formatRetention(historyRetentionDays)}, to replay them and add them to reports.`}
+      message={`When it is on, flights are kept for ${formatRetention(historyRetentionDays)} to replay and report.`}
       action={{ label: 'Turn on history', onPress: enableHistory }}
     />
   );
@@ -56,8 +56,8 @@ function WriteFailureNotice() {
         <ListRow
           icon={CircleAlert}
           iconColor="warning"
-          title="New history is not being saved"
-          subtitle="Free up some storage. Alerts still work."
+          title="History is not being saved"
+          subtitle="Free up storage. Alerts still work."
         />
       </ListCard>
     </View>

@@ -24,20 +24,8 @@ export function RecordRow(props: RecordRowProps) {
   const hasTile = useHasRowTiles();
   const name = identity ? getTargetName(identity) : 'No Remote ID';
   const time = cells ? null : format(props.epochMs, 'h:mm a');
-  const accessibleTexts = [
-    name,
-    alertLevel === 'none' ? null : alertLevel,
-    time,
-    summary,
-    ...(cells ?? []).map((cell) => (cell ? `${cell.value} ${cell.caption}` : 'unknown')),
-    hasSighting ? 'has a sighting' : null,
-  ];
   return (
-    <Touchable
-      aria-label={joinText(accessibleTexts, ', ')}
-      onPress={props.onPress}
-      style={styles.row}
-    >
+    <Touchable onPress={props.onPress} style={styles.row}>
       {hasTile && <RecordTile identity={identity} alertLevel={alertLevel} />}
       <View style={styles.content}>
         <View style={styles.titleLine}>
@@ -46,7 +34,11 @@ export function RecordRow(props: RecordRowProps) {
               {name}
             </Text>
             <AlertLevelBadge alertLevel={alertLevel} />
-            {hasSighting && <Icon icon={NotebookPen} color="accent" size={isLargeText ? 22 : 15} />}
+            {hasSighting && (
+              <View role="img" aria-label="has a sighting">
+                <Icon icon={NotebookPen} color="accent" size={isLargeText ? 22 : 15} />
+              </View>
+            )}
           </View>
           {!isLargeText && (
             <Text variant="caption" color="textSecondary" isNumeric style={styles.time}>

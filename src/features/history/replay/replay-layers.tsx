@@ -42,8 +42,8 @@ const TrackProgress = memo(function TrackProgress({
   );
   return (
     <>
-      <TrackLines segments={segments} color={color} opacity={0.3} />
-      <TrackLines segments={flownSegments} color={color} opacity={0.9} />
+      <TrackLines segments={segments} color={color} opacity={0.45} />
+      <TrackLines segments={flownSegments} color={color} opacity={1} />
     </>
   );
 });

@@ -149,7 +149,7 @@ export function SightingFormScreen() {
 }
 
 export function SightingPositionScreen() {
-  return <PositionPickerScreen title="Where was the drone?" formPath="/sightings/edit" />;
+  return <PositionPickerScreen title="Drone position" formPath="/sightings/edit" />;
 }
 
 const styles = StyleSheet.create({
