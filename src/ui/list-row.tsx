@@ -86,9 +86,8 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
       <Text
         selectable
         weight="medium"
-        align={isRightAligned ? 'right' : 'left'}
         maxFontSizeMultiplier={maxValueScale}
-        style={styles.detailValue}
+        style={[styles.detailValue, isRightAligned && styles.rightAlignedValue]}
       >
         {value}
       </Text>
@@ -110,4 +109,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   detailValue: { maxWidth: '100%' },
+  rightAlignedValue: { flexGrow: 1, textAlign: 'right' },
 });
