@@ -34,11 +34,14 @@ async function publishAirspace({ page, waitUntilSettled }: PreviewPage): Promise
       ceiling: { reference: 'overlyingAirspace' },
     }),
   );
+  // `refreshData` starts no download while one is in progress, and the stopped clock never retries.
+  await page.waitForFunction(() => !window.preview?.runtime?.airspace.sync.getState().isSyncing);
   await page.evaluate((publishedFeatures) => {
     const source = window.preview?.services.airspaceSource as FakeAirspaceSource;
     source.publishFeatures(publishedFeatures);
     return window.preview?.runtime?.airspace.refreshData();
   }, features);
+  await page.getByText('Sample data', { exact: true }).waitFor({ state: 'hidden' });
   await waitUntilSettled();
 }
 

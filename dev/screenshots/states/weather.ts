@@ -1,14 +1,14 @@
-import type { PreviewPage } from '../../automation/preview-page';
 import { clickButton, scrollToHeading } from '../page-actions';
 import { METRIC_UNITS, type ScreenshotState } from '../screenshot-state';
 
-function scrollToMetar({ page }: PreviewPage): Promise<void> {
-  return page.getByRole('link', { name: 'Open-Meteo.com' }).scrollIntoViewIfNeeded();
+function scrollToRow(title: string): ScreenshotState['interact'] {
+  return ({ page }) =>
+    page.getByText(title).evaluate((row) => row.scrollIntoView({ block: 'center' }));
 }
 
 const weatherStates: ScreenshotState[] = [
   { name: 'weather' },
-  { name: 'weather-metar', interact: scrollToMetar },
+  { name: 'weather-metar', interact: ({ page }) => scrollToHeading(page, 'KPAO METAR') },
   { name: 'weather-metric', settings: { units: METRIC_UNITS } },
   { name: 'weather-calm', faults: ['calmWeather'] },
   { name: 'weather-severe', faults: ['severeWeather'] },
@@ -48,9 +48,13 @@ const weatherStates: ScreenshotState[] = [
   {
     name: 'weather-alerts-unavailable',
     faults: ['weatherAlertsUnavailable', 'metarUnavailable'],
-    interact: scrollToMetar,
+    interact: scrollToRow('Weather alerts unavailable'),
   },
-  { name: 'weather-not-covered', faults: ['weatherNotCovered'], interact: scrollToMetar },
+  {
+    name: 'weather-not-covered',
+    faults: ['weatherNotCovered'],
+    interact: scrollToRow('No alert coverage here'),
+  },
 ];
 
 export const states: ScreenshotState[] = weatherStates.map((state) => ({

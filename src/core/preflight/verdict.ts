@@ -17,7 +17,7 @@ export const DISCLAIMER_TEXT = 'This check grants no authorization to fly.';
 export interface Verdict {
   status: VerdictStatus;
   message: string;
-  /** A part of `message` to emphasize. */
+  /** A part of `message`, emphasized at its last occurrence. */
   emphasis?: string;
   /** What the next lower status would have said, where the user needs both. */
   note?: string;

@@ -66,7 +66,7 @@ function VerdictFrame({ color, symbol, title, children }: VerdictFrameProps) {
 }
 
 function VerdictMessage({ message, emphasis = '' }: Verdict) {
-  const emphasisIndex = message.indexOf(emphasis);
+  const emphasisIndex = message.lastIndexOf(emphasis);
   return (
     <Text>
       {message.slice(0, emphasisIndex)}

@@ -131,10 +131,11 @@ export function useWeatherNotice(options: WeatherNoticeOptions): WeatherNotice |
   if (snapshot === null || name === 'forecastUnavailable') return notice;
 
   const fetchedAtEpochMs = Date.parse(snapshot.fetchedAt);
+  const updateTime = formatClockTime(fetchedAtEpochMs, nowEpochMs);
   const age = formatDuration(Math.max(millisecondsInMinute, nowEpochMs - fetchedAtEpochMs));
   return {
     ...notice,
-    title: `${notice.title}; last updated ${formatClockTime(fetchedAtEpochMs, nowEpochMs)}`,
+    title: name === 'offline' ? `${notice.title}; last updated ${updateTime}` : notice.title,
     message: `This report is ${age} old${formatPositionSuffix(snapshot, position, units)}.`,
   };
 }
