@@ -6,23 +6,21 @@ import { sql, type Insertable } from 'kysely';
 
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
-import { listFeatureTexts, readCellRows, type CellRow } from './cell-features';
+import { declareCellCursor, fetchCellRows, listFeatureTexts, type CellRow } from './cell-features';
 import { createPackageArchive } from './package-archive';
 
 /** A paused download can resume for this long with the catalog that it started from. */
 const SUPERSEDED_RETENTION = '7 days';
-/** Two batches are in memory at a time, and a dense cell has several megabytes of text. */
-const CELLS_PER_BATCH = 5;
 
 type PackageRow = Insertable<Tables['airspace_package']>;
 
 async function buildPackageRows(cellRows: CellRow[]): Promise<PackageRow[]> {
   const packageRows: PackageRow[] = [];
-  for (const cellId of new Set(cellRows.map((row) => row.cellId))) {
+  for (const cellRow of cellRows) {
     // Compression is synchronous. Queries and HTTP requests proceed between cells.
     await yieldToEventLoop();
-    const rows = cellRows.filter((row) => row.cellId === cellId);
-    const files = assembleAirspacePackage(cellId, (layer) => listFeatureTexts(rows, layer));
+    const { cellId } = cellRow;
+    const files = assembleAirspacePackage(cellId, (layer) => listFeatureTexts(cellRow, layer));
     const { archive, unpackedSizeBytes } = createPackageArchive(files);
     const md5 = hash('md5', archive);
     packageRows.push({ md5, cell_id: cellId, archive, unpacked_size_bytes: unpackedSizeBytes });
@@ -31,7 +29,6 @@ async function buildPackageRows(cellRows: CellRow[]): Promise<PackageRow[]> {
 }
 
 async function insertPackages(transaction: Database, rows: PackageRow[]): Promise<void> {
-  if (rows.length === 0) return;
   await transaction
     .insertInto('airspace_package')
     .values(rows)
@@ -56,19 +53,19 @@ export async function rebuildPackages(
     .where('cell_id', '=', sql<string>`ANY(${cellIds})`)
     .execute();
 
-  const readBatch = (startIndex: number) =>
-    readCellRows(transaction, cellIds.slice(startIndex, startIndex + CELLS_PER_BATCH));
-  let cellRows = await readBatch(0);
-  for (let startIndex = 0; startIndex < cellIds.length; startIndex += CELLS_PER_BATCH) {
-    const endIndex = Math.min(startIndex + CELLS_PER_BATCH, cellIds.length);
+  await declareCellCursor(transaction, cellIds);
+  let packagedCellCount = 0;
+  let cellRows = await fetchCellRows(transaction);
+  while (cellRows.length > 0) {
     // PostgreSQL reads the next batch while this one is compressed.
     const [nextCellRows, packageRows] = await Promise.all([
-      readBatch(endIndex),
+      fetchCellRows(transaction),
       buildPackageRows(cellRows),
     ]);
     await insertPackages(transaction, packageRows);
     cellRows = nextCellRows;
-    onProgress(endIndex);
+    packagedCellCount += packageRows.length;
+    onProgress(packagedCellCount);
   }
 }
 

@@ -18,7 +18,7 @@ export interface LoadContext {
 }
 
 /** Lets the parser work ahead while PostgreSQL stores rows. With the default, they take turns. */
-const COPY_BUFFER_BYTES = 1024 * 1024;
+const COPY_BUFFER_BYTES = 4 * 1024 * 1024;
 
 export function getPartitionName(dataset: DatasetName): string {
   return `feature_${dataset.replaceAll('-', '_')}`;
