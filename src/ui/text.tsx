@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { attachSuffixes } from './attach-suffixes';
 import { useTheme } from './theme';
 import { FONT_FAMILIES, MAX_TEXT_SCALE, TEXT_VARIANTS, type ColorName } from './tokens';
 
@@ -19,6 +20,7 @@ export function Text({
   align,
   isNumeric = false,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
@@ -33,6 +35,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? attachSuffixes(children) : children}
+    </NativeText>
   );
 }

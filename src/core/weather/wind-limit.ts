@@ -20,7 +20,7 @@ export function getPeakGustKt({ gustKt, windKt }: WeatherConditions): number | n
 
 /** Formats an hour, with its weekday unless it falls on the day of `referenceHour`. */
 function formatHour({ time }: HourlyForecast, referenceHour: HourlyForecast): string {
-  return format(time, isSameDay(time, referenceHour.time) ? 'h\u00a0a' : 'h\u00a0a EEE');
+  return format(time, isSameDay(time, referenceHour.time) ? 'h a' : 'h a EEE');
 }
 
 /** Describes the first period over the limit in `hours`, which start with the current hour. */

@@ -13,7 +13,6 @@ import { capitalizeText } from '../../../core/descriptions/join-text';
 import { useServices } from '../../../providers/app-context';
 import { useOpenUrl } from '../../../providers/use-open-url';
 import { Button, InlineMessage, ListRow, RaisedCard, Text } from '../../../ui';
-import { attachSuffixes } from '../attach-suffixes';
 import { useTfrAge } from '../status/use-data-issues';
 import { DetailList } from './detail-list';
 import { LimitMetrics } from './limit-metrics';
@@ -42,7 +41,7 @@ export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
         <ListRow
           icon={Timer}
           iconColor={isTfrActive(properties.schedules, nowEpochMs) ? 'restriction' : 'caution'}
-          title={attachSuffixes(formatTfrWindow(properties, nowEpochMs))}
+          title={formatTfrWindow(properties, nowEpochMs)}
           subtitle={properties.title}
         />
       </RaisedCard>

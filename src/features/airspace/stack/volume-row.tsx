@@ -8,7 +8,6 @@ import { getVolumeType, isTfr, type Volume } from '../../../core/airspace/volume
 import { useServices } from '../../../providers/app-context';
 import { useUnits } from '../../../providers/use-runtime-state';
 import { Icon, RADIUS, Text, Touchable, useTheme } from '../../../ui';
-import { attachSuffixes } from '../attach-suffixes';
 import { getVolumeStyle } from '../volume-style';
 
 /** Returns what the name and the limits leave unsaid. */
@@ -36,13 +35,13 @@ export function VolumeRow({ volume, isSelected, onPress }: VolumeRowProps) {
       style={[styles.row, isSelected && { backgroundColor: colors.surfaceRaised }]}
     >
       <View style={styles.texts}>
-        <Text weight="semibold">{attachSuffixes(formatVolumeName(volume))}</Text>
+        <Text weight="semibold">{formatVolumeName(volume)}</Text>
         <Text variant="caption" color="textSecondary">
-          {attachSuffixes(formatLimits(volume.properties, useUnits()))}
+          {formatLimits(volume.properties, useUnits())}
         </Text>
         {qualifier !== null && (
           <Text variant="caption" weight="medium" color={getVolumeStyle(volume).color}>
-            {attachSuffixes(qualifier)}
+            {qualifier}
           </Text>
         )}
       </View>
