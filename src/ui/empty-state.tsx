@@ -1,22 +1,35 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from './button';
 import { Text } from './text';
 import { useLayoutClass } from './use-layout';
+
+const CENTERED_HEIGHT_FRACTION = 0.55;
 
 interface EmptyStateProps {
   illustration: ReactNode;
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Stays at the top, to leave room for other content or the keyboard. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  isCompact = false,
+}: EmptyStateProps) {
+  const { height } = useWindowDimensions();
   // In landscape, the illustration would push the action off the screen.
   const hasIllustration = useLayoutClass() !== 'landscape' || action === undefined;
   return (
-    <View style={styles.container}>
+    <View
+      style={[styles.container, !isCompact && { minHeight: height * CENTERED_HEIGHT_FRACTION }]}
+    >
       {hasIllustration && <View style={styles.illustration}>{illustration}</View>}
       <Text role="heading" variant="heading" align="center">
         {title}
@@ -30,7 +43,13 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 24 },
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 24,
+  },
   illustration: { marginBottom: 12 },
   action: { marginTop: 12, paddingHorizontal: 24 },
 });

@@ -14,6 +14,7 @@ function LocationStatus() {
   const { onPress: requestLocation } = usePermissionAction('location');
   return isDenied ? (
     <EmptyState
+      isCompact
       illustration={<IconTile icon={LocateOff} color="caution" size={72} />}
       title="Where will you fly?"
       message="Allow precise location to check where you stand, or choose a spot."
@@ -21,6 +22,7 @@ function LocationStatus() {
     />
   ) : (
     <EmptyState
+      isCompact
       illustration={<IconTile icon={Locate} size={72} />}
       title="Finding your position"
       message="A clear view of the sky helps. You can also choose a spot."

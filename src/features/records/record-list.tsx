@@ -115,6 +115,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     if (!isEmpty) return null;
     return (
       <EmptyState
+        isCompact
         illustration={<IconTile icon={SearchX} color="stale" size={56} />}
         title="No matches"
         message={`Nothing in your ${subject} matches “${appliedSearchText.trim()}”.`}

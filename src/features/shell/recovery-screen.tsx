@@ -15,6 +15,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps) {
         <Screen header={null} hasBottomInset>
           <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
             <EmptyState
+              isCompact
               illustration={<IconTile icon={TriangleAlert} color="caution" size={64} />}
               title="This screen stopped working"
               message="Traffic is still being monitored, and alerts will still sound."

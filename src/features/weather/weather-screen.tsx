@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatClockTime } from '../../core/units/format-time';
@@ -88,15 +88,11 @@ export function WeatherScreen() {
 }
 
 function MissingWeather({ icon, color, ...content }: Notice) {
-  const { height } = useWindowDimensions();
   return (
-    <View style={[styles.missingWeather, { minHeight: height * 0.6 }]}>
-      <EmptyState {...content} illustration={<IconTile icon={icon} color={color} size={72} />} />
-    </View>
+    <EmptyState {...content} illustration={<IconTile icon={icon} color={color} size={72} />} />
   );
 }
 
 const styles = StyleSheet.create({
-  missingWeather: { justifyContent: 'center' },
   updateTime: { flexShrink: 1 },
 });

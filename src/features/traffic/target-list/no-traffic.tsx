@@ -85,6 +85,7 @@ export function NoTraffic({ missingKind, isWide, onRemoveFilter }: NoTrafficProp
       <View style={hasColumns ? styles.columns : styles.singleColumn}>
         <View style={hasColumns && styles.column}>
           <EmptyState
+            isCompact
             illustration={<RadarSweep size={isTall ? 188 : 64} isSweeping={hasTrafficSource} />}
             title={TITLES[missingKind]}
             message={`Some traffic can't be detected.${sentenceSeparator}Keep watching the sky.`}
