@@ -31,7 +31,7 @@ describe('createAlertSettingsSchema', () => {
     [{ warningRangeNm: '3' }, 'Warning range must be smaller than the caution range (3.0 NM).'],
     [
       { warningAltFt: '1501' },
-      "Warning altitude can't be more than the caution altitude (1,500 ft).",
+      'Warning altitude can’t be more than the caution altitude (1,500 ft).',
     ],
     [{ rangeRingSpacingNm: '0' }, 'Ring spacing must be from 0.25 to 5.0 NM.'],
     [{ plannedHeightFt: '-5' }, 'Planned height must be from 0 to 5,000 ft.'],

@@ -62,7 +62,7 @@ function createAltitudeBandSchemas(units: Units) {
       if (!cautionAltFt.isValidSync(caution, { strict: true })) return schema;
       return createQuantitySchema(warningRule, caution).test(
         'withinCaution',
-        `Warning altitude can't be more than the caution altitude (${formatInputQuantity(caution, unit)}).`,
+        `Warning altitude can’t be more than the caution altitude (${formatInputQuantity(caution, unit)}).`,
         (warning) => warning <= caution,
       );
     },

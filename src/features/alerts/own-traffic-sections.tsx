@@ -24,14 +24,14 @@ export function OwnDronesSection() {
           inputName="newDroneId"
           inputLabel="Serial number"
           addLabel="Add drone"
-          description="Your own drone won't alert you, but traffic near it will. Add its Remote ID serial number."
+          description="Your own drone won’t alert you, but traffic near it will. Add its Remote ID serial number."
           normalizeText={normalizeIdentifier}
           describeIdentifier={(uasId) => ({ title: uasId })}
         />
         <AlertQuantityRow
           name="plannedHeightFt"
           title="Planned height"
-          subtitle="Extends alerts upward, for a drone that isn't detected"
+          subtitle="Extends alerts upward, for a drone that isn’t detected"
           placeholder="0"
           unit={getLengthInputUnit(units)}
         />
@@ -50,7 +50,7 @@ export function OwnAircraftSection() {
           inputName="newAircraftAddress"
           inputLabel="Tail number"
           addLabel="Add aircraft"
-          description="Your own aircraft isn't shown as traffic. Add its tail number or, outside the US, its ICAO address."
+          description="Your own aircraft isn’t shown as traffic. Add its tail number or, outside the US, its ICAO address."
           normalizeText={normalizeAircraftAddress}
           describeIdentifier={describeAircraft}
         />

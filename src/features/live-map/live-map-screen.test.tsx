@@ -92,7 +92,7 @@ describe('traffic', () => {
   it('does not report an absence of traffic while no source works', async () => {
     await renderMap({ permissions: { bluetooth: 'denied' } });
 
-    expect(screen.getByText("Traffic can't be detected")).toBeVisible();
+    expect(screen.getByText('Traffic can’t be detected')).toBeVisible();
   });
 
   it('shows the list beside the map on a tablet', async () => {

@@ -22,7 +22,7 @@ describe('Onboarding', () => {
 
     expect(screen.getByText(/^Advisory only/)).toBeOnTheScreen();
     expect(screen.getByText(/You need one to see aircraft/)).toBeOnTheScreen();
-    expect(screen.getByText(/Wi-Fi Remote ID, such as DJI's, won't appear/)).toBeOnTheScreen();
+    expect(screen.getByText(/Wi-Fi Remote ID, such as DJI’s, won’t appear/)).toBeOnTheScreen();
   });
 
   it('opens in place of a linked screen', async () => {

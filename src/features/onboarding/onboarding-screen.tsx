@@ -36,7 +36,7 @@ function SourceList() {
         icon={Bluetooth}
         iconColor="drone"
         title="Bluetooth"
-        subtitle="Detects nearby drones. Those with Wi-Fi Remote ID, such as DJI's, won't appear."
+        subtitle="Detects nearby drones. Those with Wi-Fi Remote ID, such as DJI’s, won’t appear."
       />
       <ListRow
         icon={RadioTower}

@@ -30,7 +30,7 @@ function describeLinkProblem({ socketState, linkState }: ReceiverStatus, port: n
     return `Another app is using port ${port}. Close other aviation apps, and this one connects by itself.`;
   }
   if (socketState === 'failed') {
-    return `Can't listen on port ${port}. Check that Wi-Fi is on. The app keeps trying.`;
+    return `Can’t listen on port ${port}. Check that Wi-Fi is on. The app keeps trying.`;
   }
   if (linkState === 'lost') {
     return 'Aircraft are not updating. Check that the receiver is on and you are on its Wi-Fi.';

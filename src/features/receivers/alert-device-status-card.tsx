@@ -62,7 +62,7 @@ export function AlertDeviceStatusCard() {
       {connection === 'unsupportedDevice' && (
         <InlineMessage
           kind="error"
-          message="The device on this Wi-Fi isn't a skyAlert, so the app won't change it. Join your skyAlert's network."
+          message="The device on this Wi-Fi isn’t a skyAlert, so the app won’t change it. Join your skyAlert’s network."
         />
       )}
     </Card>

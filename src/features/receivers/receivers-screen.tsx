@@ -25,7 +25,7 @@ function TargetLimitNotice() {
     <Card>
       <InlineMessage
         kind="caution"
-        message={`More than ${formatInteger(MAX_TARGET_COUNT)} targets are in range. Those without a position are left out first, then the farthest that aren't alerting.`}
+        message={`More than ${formatInteger(MAX_TARGET_COUNT)} targets are in range. Those without a position are left out first, then the farthest that aren’t alerting.`}
       />
     </Card>
   );

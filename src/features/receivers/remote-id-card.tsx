@@ -22,15 +22,15 @@ import { AgeMetric } from './age-metric';
 const SCAN_STATES: Record<ScanStatus['state'], { subtitle: string; color: ColorName }> = {
   scanning: { subtitle: 'Scanning over Bluetooth', color: 'success' },
   starting: { subtitle: 'Starting Bluetooth', color: 'accent' },
-  disabled: { subtitle: "Off. Drones can't be detected.", color: 'stale' },
-  poweredOff: { subtitle: "Bluetooth is off. Drones can't be detected.", color: 'warning' },
-  denied: { subtitle: "Bluetooth isn't allowed. Drones can't be detected.", color: 'warning' },
-  unsupported: { subtitle: "This device can't scan for drones.", color: 'warning' },
+  disabled: { subtitle: 'Off. Drones can’t be detected.', color: 'stale' },
+  poweredOff: { subtitle: 'Bluetooth is off. Drones can’t be detected.', color: 'warning' },
+  denied: { subtitle: 'Bluetooth isn’t allowed. Drones can’t be detected.', color: 'warning' },
+  unsupported: { subtitle: 'This device can’t scan for drones.', color: 'warning' },
   failed: { subtitle: 'The scan stopped. Trying again.', color: 'warning' },
 };
 
 const WIFI_LIMITATION =
-  "The app receives Bluetooth broadcasts only. Drones that use Wi-Fi Remote ID, such as DJI and Parrot, won't appear.";
+  'The app receives Bluetooth broadcasts only. Drones that use Wi-Fi Remote ID, such as DJI and Parrot, won’t appear.';
 
 const COVERAGE_MESSAGE =
   Platform.OS === 'ios'

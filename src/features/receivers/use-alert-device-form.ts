@@ -8,7 +8,7 @@ import { ALERT_DEVICE_FIELDS, formatDeviceValue, listChangedFields } from './ale
 
 const FAILURE_MESSAGES: Record<AlertDeviceFailure, string> = {
   rejected: 'The device refused these values and kept its old ones. Try other values.',
-  timeout: "The device didn't answer in 5 seconds. Write again once it is connected.",
+  timeout: 'The device didn’t answer in 5 seconds. Write again once it is connected.',
   unreachable: 'The connection dropped before the device confirmed. Write again once it is back.',
   unsupportedDevice: 'Another kind of device answered, so nothing was written.',
 };

@@ -57,7 +57,7 @@ function AdvisoryCard() {
         icon={Eye}
         iconColor="caution"
         title="Advisory only"
-        subtitle="Not everything that flies broadcasts, and data can be late or wrong. This app isn't certified for navigation or collision avoidance, and doesn't authorize a flight. Seeing and avoiding traffic is up to you."
+        subtitle="Not everything that flies broadcasts, and data can be late or wrong. This app isn’t certified for navigation or collision avoidance, and doesn’t authorize a flight. Seeing and avoiding traffic is up to you."
       />
     </ListCard>
   );

@@ -41,7 +41,7 @@ function createReceiversAction(label: string): Action {
 const SCAN_FAILURE = {
   icon: BluetoothOff,
   color: 'warning',
-  message: "Drones can't be detected",
+  message: 'Drones can’t be detected',
 } as const;
 const SCAN_ACTIVE = { icon: Bluetooth, message: 'Bluetooth Remote ID' } as const;
 
@@ -109,8 +109,8 @@ export function useAdsbStatus(): SourceStatus {
     return { ...failure, shortLabel: 'Lost', title: 'Receiver lost', message: lossMessage };
   }
   if (socketState === 'failed') {
-    const message = "Aircraft can't be detected";
-    return { ...failure, shortLabel: 'Failed', title: "Can't listen for a receiver", message };
+    const message = 'Aircraft can’t be detected';
+    return { ...failure, shortLabel: 'Failed', title: 'Can’t listen for a receiver', message };
   }
   return {
     icon: RadioTower,

@@ -37,7 +37,7 @@ export function NearestThreatCard({ isSpaceLimited }: { isSpaceLimited: boolean 
   const target = useTraffic(({ targets }) =>
     targets.find(({ exemption, separation }) => exemption === null && separation !== null),
   );
-  const emptySummary = useHasTrafficSource() ? 'No traffic detected' : "Traffic can't be detected";
+  const emptySummary = useHasTrafficSource() ? 'No traffic detected' : 'Traffic can’t be detected';
   const summary = useTraffic(({ targets }) =>
     targets.length === 0 ? emptySummary : formatTargetCounts(targets),
   );

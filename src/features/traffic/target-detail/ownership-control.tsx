@@ -46,7 +46,7 @@ function OwnAircraftButton({ icao, name }: { icao: string; name: string }) {
       title: `Is ${name} your aircraft?`,
       message:
         'It will no longer be shown or cause alerts. You can undo this in Settings, under Alerts.',
-      confirmLabel: "It's mine",
+      confirmLabel: 'It’s mine',
       cancelLabel: 'Cancel',
       isDestructive: false,
     });

@@ -62,7 +62,7 @@ function Coverage() {
         {!isSourceWorking(locationStatus) && <SourceRow status={locationStatus} />}
       </ListCard>
       <View style={styles.note}>
-        <InlineMessage message="Drones with Wi-Fi Remote ID, including DJI and Parrot models, and aircraft without ADS-B won't appear." />
+        <InlineMessage message="Drones with Wi-Fi Remote ID, including DJI and Parrot models, and aircraft without ADS-B won’t appear." />
       </View>
     </View>
   );
@@ -88,7 +88,7 @@ export function NoTraffic({ missingKind, isWide, onRemoveFilter }: NoTrafficProp
             isCompact
             illustration={<RadarSweep size={isTall ? 188 : 64} isSweeping={hasTrafficSource} />}
             title={TITLES[missingKind]}
-            message={`Some traffic can't be detected.${sentenceSeparator}Keep watching the sky.`}
+            message={`Some traffic can’t be detected.${sentenceSeparator}Keep watching the sky.`}
             action={missingKind === 'all' ? undefined : showAllAction}
           />
         </View>
