@@ -54,6 +54,7 @@ export function PointPicker({
   const [footerHeight, setFooterHeight] = useState(0);
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const marginBottom = insets.bottom + SCREEN_MARGIN;
   // The map extends over the side safe areas, which `Screen` pads.
   const mapStyle = { flex: 1, marginLeft: -insets.left, marginRight: -insets.right };
 
@@ -61,7 +62,7 @@ export function PointPicker({
     <>
       <Pin />
       <View
-        style={[styles.footer, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
+        style={[styles.footer, { marginBottom }]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ConfirmationCard {...confirmProps} />
@@ -71,7 +72,11 @@ export function PointPicker({
   return (
     <Screen header={<BackHeader title={title} />} maxContentWidth={width}>
       <View style={mapStyle}>
-        <BaseMap initialCamera={initialCamera} attributionInset={footerHeight} overlay={overlay}>
+        <BaseMap
+          initialCamera={initialCamera}
+          attributionInset={footerHeight + marginBottom}
+          overlay={overlay}
+        >
           {children}
           <OwnshipLayer />
         </BaseMap>

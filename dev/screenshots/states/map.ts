@@ -9,10 +9,8 @@ async function zoomInOnOwnship({
   waitUntilSettled,
 }: PreviewPage): Promise<void> {
   await page.getByLabel('Your position', { exact: true }).hover({ force: true });
-  for (let stepCount = 0; stepCount < 2; stepCount += 1) {
-    await page.mouse.wheel(0, -2000);
-    await waitUntilSettled();
-  }
+  await page.mouse.wheel(0, -2000);
+  await waitUntilSettled();
   await advanceTime(1000);
 }
 

@@ -12,7 +12,7 @@ export interface LiveMapState {
   isFramingSelection: boolean;
   followedKey: string | null;
   isFollowingCenter: boolean;
-  /** Null while the zoom fits the caution ring. */
+  /** Null while the zoom is automatic. */
   userZoom: number | null;
   /** The part of the map that no banner, card or sheet covers; null before the first layout. */
   freeArea: Rect | null;

@@ -1,6 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import { buildOwnship, buildTarget, buildTrafficSnapshot } from '../../../../test/builders/traffic';
+import {
+  buildOwnship,
+  buildSeparation,
+  buildTarget,
+  buildTrafficSnapshot,
+} from '../../../../test/builders/traffic';
 import { computeDestination } from '../../../core/geo/geodesy';
 import { projectCoordinate } from '../../../core/geo/projection';
 import { DEFAULT_SETTINGS } from '../../../core/settings/settings';
@@ -249,4 +254,50 @@ it('does not move after it is stopped', () => {
   publishSnapshot({ alertCenter: NORTH });
 
   expect(moveCamera).not.toHaveBeenCalled();
+});
+
+describe('during a warning', () => {
+  const buildWarning = (distanceNm) =>
+    buildTarget({ alertLevel: 'warning', separation: buildSeparation({ distanceNm }) });
+
+  it.each([
+    [0.8, 1.25],
+    [1.4, 1.75],
+  ])('fits a target at %d NM with a radius of %d NM', (distanceNm, expectedRadiusNm) => {
+    const alerts = { ...DEFAULT_SETTINGS.alerts, cautionRangeNm: 5 };
+    const { projectToScreen, publishSnapshot } = startController({ alerts });
+
+    publishSnapshot({ targets: [buildWarning(distanceNm)] });
+
+    expect(projectToScreen(computeDestination(CENTER, expectedRadiusNm, 90))).toEqual([376, 400]);
+  });
+
+  it.each([
+    [9999, 1.25],
+    [10_000, 3],
+  ])('has, %d ms after the last warning, a radius of %d NM', (delayMs, expectedRadiusNm) => {
+    const { projectToScreen, publishSnapshot } = startController();
+    publishSnapshot({ targets: [buildWarning(0.8)] });
+
+    publishSnapshot({ targets: [] }, delayMs);
+
+    expect(projectToScreen(computeDestination(CENTER, expectedRadiusNm, 90))).toEqual([376, 400]);
+  });
+
+  it('keeps the caution ring in view when the warning is already legible', () => {
+    const { moveCamera, publishSnapshot } = startController();
+
+    publishSnapshot({ targets: [buildWarning(2)] });
+
+    expect(moveCamera).not.toHaveBeenCalled();
+  });
+
+  it('keeps the zoom of the user', () => {
+    const { getCamera, publishSnapshot, reportZoom } = startController();
+    reportZoom(10);
+
+    publishSnapshot({ targets: [buildWarning(0.8)] });
+
+    expect(getCamera().zoom).toBe(10);
+  });
 });

@@ -9,11 +9,14 @@ import type { Runtime } from '../../../runtime/create-runtime';
 import type { Clock, Unsubscribe } from '../../../services/system';
 import type { LiveMapStore } from '../live-map-store';
 import { computeCamera, findMapCenter } from './compute-camera';
+import { computeWarningRadiusNm } from './warning-radius';
 
 const MOVE_DURATION_MS = 400;
 /** A map can finish an animation late, or end it slightly off the requested camera. */
 const MOVE_TIMEOUT_MS = 1500;
 const GESTURE_PAUSE_MS = 500;
+/** The zoom outlasts a warning, so that a target on the threshold does not make it oscillate. */
+const WARNING_ZOOM_HOLD_MS = 10_000;
 /** Smaller changes are GPS and compass noise. */
 const MOVE_TOLERANCE: CameraTolerance = { distance: 2, zoom: 0.05, headingDeg: 2 };
 /** A larger zoom change is not animated. */
@@ -40,6 +43,7 @@ export function startCameraController({
   let gesturePauseEndMs = -Infinity;
   let baselineZoom = map.state.getState().liveViewport.camera.zoom;
   let framedLayout: unknown[] = [];
+  let warningZoom = { radiusNm: 0, deadlineMs: -Infinity };
 
   /** Returns the viewport at the end of the move in progress. */
   function getExpectedViewport(): Viewport {
@@ -60,7 +64,8 @@ export function startCameraController({
   }
 
   function updateCamera(): void {
-    if (clock.getMonotonicMs() < gesturePauseEndMs) return;
+    const nowMs = clock.getMonotonicMs();
+    if (nowMs < gesturePauseEndMs) return;
     const viewport = getExpectedViewport();
     const snapshot = traffic.snapshot.getState();
     const state = liveMap.state.getState();
@@ -69,6 +74,8 @@ export function startCameraController({
       snapshot.ownship,
       traffic.compassHeadingDeg.getState(),
     );
+    const radiusNm = computeWarningRadiusNm(snapshot.targets, alerts.warningRangeNm);
+    if (radiusNm !== null) warningZoom = { radiusNm, deadlineMs: nowMs + WARNING_ZOOM_HOLD_MS };
     const layout = [
       state.selectedKey,
       state.isFramingSelection,
@@ -82,6 +89,7 @@ export function startCameraController({
       snapshot,
       liveMap: state,
       cautionRangeNm: alerts.cautionRangeNm,
+      warningRadiusNm: nowMs < warningZoom.deadlineMs ? warningZoom.radiusNm : null,
       trackUpHeadingDeg: mapOrientation === 'trackUp' ? headingDeg : null,
       isFrameOutdated: !shallow(layout, framedLayout),
     });

@@ -21,6 +21,8 @@ import { framePosition, frameTarget, type Frame, type FrameFit } from './frames'
 const RING_MARGIN = 24;
 /** Between the caution ring and the controls. */
 const CONTROLS_GAP = 6;
+/** In points. A warning that already has this radius on the screen causes no zoom. */
+const LEGIBLE_WARNING_RADIUS = 90;
 const MIN_FRAME_MARGIN = 64;
 const FRAME_MARGIN_RATIO = 0.2;
 /** A framed position that drifts this close to the edge causes a new frame. */
@@ -31,6 +33,8 @@ interface CameraInputs {
   liveMap: LiveMapState;
   snapshot: TrafficSnapshot;
   cautionRangeNm: number;
+  /** The radius to show during a warning, and otherwise null. */
+  warningRadiusNm: number | null;
   /** Null in north-up. */
   trackUpHeadingDeg: number | null;
   /** True when the selection or the layout has changed since the last frame. */
@@ -111,6 +115,16 @@ function computeRingArea(inputs: CameraInputs): Rect {
   return createSquare({ x: fitsBesideControls ? Math.min(x, maxX) : x, y }, radius);
 }
 
+function selectFitRadiusNm(
+  { cautionRangeNm, warningRadiusNm }: CameraInputs,
+  ringArea: Rect,
+): number {
+  if (warningRadiusNm === null) return cautionRangeNm;
+  const pointsPerNm = getShorterSide(ringArea) / 2 / cautionRangeNm;
+  const isLegible = warningRadiusNm * pointsPerNm >= LEGIBLE_WARNING_RADIUS;
+  return isLegible ? cautionRangeNm : Math.min(warningRadiusNm, cautionRangeNm);
+}
+
 /** Returns where the Map's camera should be. */
 export function computeCamera(inputs: CameraInputs): MapCamera {
   const { viewport, liveMap, snapshot } = inputs;
@@ -132,7 +146,8 @@ export function computeCamera(inputs: CameraInputs): MapCamera {
   const center = findMapCenter(snapshot);
   if (center && liveMap.isFollowingCenter) {
     const ringArea = computeRingArea(inputs);
-    const zoom = liveMap.userZoom ?? computeCircleFitZoom(center, inputs.cautionRangeNm, ringArea);
+    const radiusNm = selectFitRadiusNm(inputs, ringArea);
+    const zoom = liveMap.userZoom ?? computeCircleFitZoom(center, radiusNm, ringArea);
     return centerPosition(center, zoom, ringArea, inputs);
   }
 

@@ -13,13 +13,13 @@ import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import { openTarget } from '../../traffic/open-target';
 import { TRAFFIC_LAYERS } from '../layers/layer-definitions';
 import {
-  selectReferencePositions,
   sortByTargetKey,
   type BearinglessMarker,
   type TargetMarker,
 } from '../layers/select-markers';
 import { useAlertRingLabels } from '../layers/use-rings';
 import { useVisibleArea } from '../live-map-context';
+import { useReferencePositions } from '../use-reference-positions';
 import type { LabelCandidate } from './label-candidates';
 import { layOutLabels } from './lay-out-labels';
 import { getTargetLabelContent } from './target-label-content';
@@ -36,7 +36,7 @@ export function LabelLayer({ markers, bearinglessMarkers }: LabelLayerProps) {
   const { targetLabels, ringLabels, hiddenFixedLabelIds } = layOutLabels({
     viewport: useViewport(),
     visibleArea: useVisibleArea(),
-    referencePositions: selectReferencePositions(snapshot),
+    referencePositions: useReferencePositions(),
     targets: snapshot.targets,
     markers,
     bearinglessMarkers,

@@ -8,7 +8,6 @@ import {
   type Point,
 } from '../../../core/geo/screen-geometry';
 import type { Target } from '../../../core/traffic/target';
-import type { TrafficSnapshot } from '../../../core/traffic/traffic-snapshot';
 
 const MAX_MARKER_COUNT = 150;
 /** Above this many markers, only the highest priorities and the warnings keep their full size. */
@@ -82,11 +81,6 @@ export function selectBearinglessMarkers(
       ? { target, center, radiusNm: target.separation.distanceNm }
       : [],
   );
-}
-
-/** Returns the positions of the ownship and the fixed site, which no label or pointer covers. */
-export function selectReferencePositions({ ownship, alertCenter }: TrafficSnapshot): Coordinate[] {
-  return [ownship?.position ?? null, alertCenter].filter((position) => position !== null);
 }
 
 /** Native markers flicker when their order changes, so they are mounted in the order of their keys. */

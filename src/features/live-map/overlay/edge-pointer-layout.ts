@@ -23,6 +23,8 @@ const EDGE_MARGIN = 26;
 const MIN_SPACING = 38;
 /** To leave a covered area, a pointer moves inward in steps of this many points. */
 const STEP_LENGTH = 4;
+/** Farther from the edge, a pointer could appear on the wrong side of the ownship. */
+const MAX_INWARD_RATIO = 0.6;
 /** To clear a symbol, a pointer moves along the edge by one of these angles about the center. */
 const SHIFT_ANGLES_DEG = [0, -8, 8, -16, 16, -24, 24];
 
@@ -52,7 +54,7 @@ function findUncoveredPoint(start: Point, { bounds, coveredRects }: VisibleArea)
   const edgePoint = clampPointToRect(expandRect(bounds, -EDGE_MARGIN), start);
   const center = getRectCenter(bounds);
   const lineLength = computePointDistance(edgePoint, center);
-  for (let distance = 0; distance < lineLength; distance += STEP_LENGTH) {
+  for (let distance = 0; distance < lineLength * MAX_INWARD_RATIO; distance += STEP_LENGTH) {
     const fraction = distance / lineLength;
     const point = {
       x: edgePoint.x + (center.x - edgePoint.x) * fraction,

@@ -8,8 +8,8 @@ import { getTargetColor } from '../../../map/target-appearance';
 import { useTraffic, useUnits } from '../../../providers/use-runtime-state';
 import { CenteredSvg, Touchable, useTheme, type ColorName } from '../../../ui';
 import { openTarget } from '../../traffic/open-target';
-import { selectReferencePositions } from '../layers/select-markers';
 import { useVisibleArea } from '../live-map-context';
+import { useReferencePositions } from '../use-reference-positions';
 import { layOutEdgePointers, type EdgePointerLayout } from './edge-pointer-layout';
 
 const POINTER_SIZE = 48;
@@ -54,7 +54,7 @@ export function EdgePointers() {
   const pointers = layOutEdgePointers(threats, {
     viewport: useMapState((state) => state.liveViewport),
     visibleArea: useVisibleArea(),
-    referencePositions: useTraffic(useShallow(selectReferencePositions)),
+    referencePositions: useReferencePositions(),
   });
   return pointers.map((pointer) => <EdgePointer key={pointer.target.key} {...pointer} />);
 }
