@@ -33,7 +33,7 @@ export function startBackgroundOperation({
       dialogs.showToast(
         isEnabled
           ? 'Background alerts failed. Keep the app open.'
-          : 'Background alerts still on. Close the app to end them.',
+          : 'Alerts are still running. Close the app to stop.',
         'error',
       );
     }
