@@ -93,7 +93,7 @@ describe('details', () => {
 
     await pressButton(/R-5206/);
 
-    expect(screen.getByText('0600 - 2400, MON - FRI')).toBeOnTheScreen();
+    expect(screen.getByText('0600–2400, Mon–Fri')).toBeOnTheScreen();
   });
 
   it("give a TFR's NOTAM number", async () => {

@@ -12,6 +12,7 @@ import { useServices } from '../../../providers/app-context';
 import { ListRow, RaisedCard, Text } from '../../../ui';
 import { DetailList } from './detail-list';
 import { getDroneRule } from './drone-rules';
+import { formatTimesOfUse } from './format-times-of-use';
 import { LimitMetrics } from './limit-metrics';
 import { TfrDetails } from './tfr-details';
 
@@ -25,7 +26,7 @@ const CLASS_E_KINDS: Record<ClassESubtype, string> = {
 };
 
 function formatHours({ type, isContinuous, timesOfUse }: AirspaceProperties): string {
-  if (timesOfUse !== null) return timesOfUse;
+  if (timesOfUse !== null) return formatTimesOfUse(timesOfUse);
   if (isContinuous) return 'Continuous';
   if (type === 'stadium') return 'Check the venue’s schedule';
   return type.startsWith('class') ? 'See the Chart Supplement' : 'See NOTAMs';
