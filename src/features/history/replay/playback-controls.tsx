@@ -4,10 +4,15 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton, Text, Touchable, useTheme } from '../../../ui';
+import { IconButton, MIN_TOUCH_SIZE, Text, Touchable, useTheme } from '../../../ui';
 import type { Playback } from './playback';
 
-export function PlaybackControls({ playback }: { playback: Playback }) {
+interface PlaybackControlsProps {
+  playback: Playback;
+  isCompact: boolean;
+}
+
+export function PlaybackControls({ playback, isCompact }: PlaybackControlsProps) {
   const { colors } = useTheme();
   const isPlaying = useStore(playback.state, (state) => state.isPlaying);
   const speed = useStore(playback.state, (state) => state.speed);
@@ -23,7 +28,11 @@ export function PlaybackControls({ playback }: { playback: Playback }) {
       <Touchable
         aria-label={isPlaying ? 'Pause' : 'Play'}
         onPress={playback.togglePlayback}
-        style={[styles.playButton, { backgroundColor: colors.text }]}
+        style={[
+          styles.playButton,
+          isCompact && styles.compactPlayButton,
+          { backgroundColor: colors.text },
+        ]}
       >
         <PlayIcon color={colors.surface} fill={colors.surface} size={22} />
       </Touchable>
@@ -39,4 +48,5 @@ export function PlaybackControls({ playback }: { playback: Playback }) {
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 20 },
   playButton: { width: 52, height: 52, borderRadius: 26, alignItems: 'center' },
+  compactPlayButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });

@@ -1,17 +1,19 @@
 import { memo } from 'react';
 
-import type { Rect } from '../../../core/geo/screen-geometry';
 import { AirspaceShapes } from '../../airspace/map-layers/airspace-layers';
 import { AirportMarker } from '../../airspace/map-layers/point-markers';
 import { useMapScene, useSceneViewport } from '../../airspace/map-layers/use-map-scene';
 
-/** Omits the facility map and obstructions, whose numbers would read as heights of the track. */
-export const ReplayAirspace = memo(function ReplayAirspace({ freeArea }: { freeArea: Rect }) {
-  const scene = useMapScene(useSceneViewport(), freeArea);
+/** Omits altitude labels, the facility map and obstructions, which would read as track heights. */
+export const ReplayAirspace = memo(function ReplayAirspace() {
+  const scene = useMapScene(useSceneViewport());
   if (scene === null) return null;
   return (
     <>
-      <AirspaceShapes scene={{ ...scene, facilityPatches: [] }} selectedVolumeId={null} />
+      <AirspaceShapes
+        scene={{ ...scene, labels: [], facilityPatches: [] }}
+        selectedVolumeId={null}
+      />
       {scene.airports.map((airport) => (
         <AirportMarker key={airport.id} airport={airport} />
       ))}

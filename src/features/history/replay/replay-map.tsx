@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { MapCamera } from '../../../core/geo/coordinate';
-import { expandRect } from '../../../core/geo/screen-geometry';
 import { formatDay } from '../../../core/history/describe-entry';
 import { listDrawnSegments } from '../../../core/history/track';
 import { fitTrackCamera } from '../../../core/history/track-camera';
@@ -20,8 +19,8 @@ import type { ReplayProps } from './use-playback';
 
 const TIME_BAR_HEIGHT = 46;
 const TIME_BAR_MARGIN = 8;
-/** Leaves room for the target's symbol and label. */
-const TRACK_MARGIN = 48;
+/** How far the target's label extends from its position. */
+const TRACK_MARGIN = { x: 60, y: 44 };
 
 interface ReplayMapProps extends ReplayProps {
   /** How far a side panel extends from the left edge of the window. */
@@ -65,18 +64,17 @@ export function ReplayMap({ left, bottom, ...replayProps }: ReplayMapProps) {
   const { width, height } = useWindowDimensions();
   const { top, right } = useSafeAreaInsets();
   const [hasPanned, setHasPanned] = useState(false);
-  const { freeArea, camera } = useMemo(() => {
+  const camera = useMemo(() => {
     const size = { width: width - left, height };
     const area = {
-      left: 0,
-      top: top + TIME_BAR_MARGIN + TIME_BAR_HEIGHT,
-      right: size.width - right,
-      bottom: height - bottom,
+      left: TRACK_MARGIN.x,
+      top: top + TIME_BAR_MARGIN + TIME_BAR_HEIGHT + TRACK_MARGIN.y,
+      right: size.width - right - TRACK_MARGIN.x,
+      bottom: height - bottom - TRACK_MARGIN.y,
     };
-    const view = { size, area: expandRect(area, -TRACK_MARGIN), maxZoom: 19 };
     const observation = createTrackObservation(track, getKeyElapsedMs(track));
     const points = listDrawnSegments(track.points).flat();
-    return { freeArea: area, camera: fitTrackCamera(points, observation, view) };
+    return fitTrackCamera(points, observation, { size, area, maxZoom: 19 });
   }, [track, width, height, left, top, right, bottom]);
   if (camera === null) return null;
 
@@ -88,7 +86,7 @@ export function ReplayMap({ left, bottom, ...replayProps }: ReplayMapProps) {
       overlay={<TimeBar {...replayProps} hasBackButton={left === 0} />}
     >
       {!hasPanned && <CameraController camera={camera} />}
-      <ReplayAirspace freeArea={freeArea} />
+      <ReplayAirspace />
       <ReplayLayers {...replayProps} />
     </BaseMap>
   );

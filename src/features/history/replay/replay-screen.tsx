@@ -78,13 +78,17 @@ function Replay(props: EntryProps) {
       <ReplayMap track={track} playback={playback} left={left} bottom={bottom} />
       <SheetFrame initialHeight={bottom} header={isSidePanel && <PanelHeader track={track} />}>
         <View
-          style={[styles.player, !isSidePanel && { marginBottom: insets.bottom }]}
+          style={[
+            styles.player,
+            !hasRoomForMetrics && styles.compactPlayer,
+            !isSidePanel && { marginBottom: insets.bottom },
+          ]}
           onLayout={(event) => setPlayerHeight(Math.round(event.nativeEvent.layout.height))}
         >
           {!isSidePanel && <EntryHeading track={track} />}
           {hasMetricsInPlayer && <EntryMetrics entry={track.entry} />}
           <Scrubber track={track} playback={playback} />
-          <PlaybackControls playback={playback} />
+          <PlaybackControls playback={playback} isCompact={!hasRoomForMetrics} />
           <PrimaryActions {...props} getElapsedMs={() => playback.state.getState().elapsedMs} />
         </View>
         {!hasMetricsInPlayer && <EntryMetrics entry={track.entry} />}
@@ -98,6 +102,7 @@ function Replay(props: EntryProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   player: { gap: 12 },
+  compactPlayer: { gap: 8 },
   panelHeader: {
     flexDirection: 'row',
     paddingLeft: 8,
