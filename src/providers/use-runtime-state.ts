@@ -31,3 +31,8 @@ export function useReceiverStatus<Value>(selector: (status: ReceiverStatus) => V
 export function useScanStatus<Value>(selector: (status: ScanStatus) => Value): Value {
   return useLiveStore(useRuntime().traffic.scanStatus, selector);
 }
+
+export function useHasWarning(): boolean {
+  // Targets are sorted by alert level.
+  return useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');
+}

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { TONE_SETS, type ToneSet } from '../../core/alerts/alert-settings';
 import { useRuntime, useServices } from '../../providers/app-context';
-import { useTraffic } from '../../providers/use-runtime-state';
+import { useHasWarning } from '../../providers/use-runtime-state';
 import { Button, ListCard, SectionHeader, SegmentedRow } from '../../ui';
 import { useAlertForm } from './alert-form';
 import { AlertSwitchRow } from './alert-form-rows';
@@ -47,7 +47,7 @@ export function SoundSection() {
 function TestAlertButton() {
   const { traffic } = useRuntime();
   const { getValues } = useAlertForm();
-  const hasWarning = useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');
+  const hasWarning = useHasWarning();
   return (
     <Button
       label="Test alert"

@@ -6,6 +6,7 @@ import { BaseMap } from '../../map/base-map';
 import { createInitialCamera } from '../../map/initial-camera';
 import { OwnshipLayer } from '../../map/ownship-marker';
 import { useRuntime } from '../../providers/app-context';
+import { useHasWarning } from '../../providers/use-runtime-state';
 import { useLayoutClass, useSidePanelWidth, useTheme } from '../../ui';
 import { AirspaceLayers } from '../airspace/map-layers/airspace-layers';
 import { TrafficScreen } from '../traffic/traffic-screen';
@@ -46,9 +47,11 @@ function TrafficPanel() {
 /** Each layer subscribes to its own data, so that a traffic update renders no other layer. */
 const MapLayers = memo(function MapLayers() {
   const freeArea = useLiveMapState((state) => state.freeArea);
+  // Beside a threat, the facility map's ceilings would read as its altitude.
+  const hasWarning = useHasWarning();
   return (
     <>
-      <AirspaceLayers freeArea={freeArea} />
+      <AirspaceLayers freeArea={freeArea} isFacilityMapHidden={hasWarning} />
       <RingLayer />
       <OwnshipLayer />
       <TrafficLayer />

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { hasBannerTarget } from '../../core/alerts/banner-target';
 import { useServices } from '../../providers/app-context';
-import { useTraffic } from '../../providers/use-runtime-state';
+import { useHasWarning, useTraffic } from '../../providers/use-runtime-state';
 import { MAX_TWO_COLUMN_WIDTH, SCREEN_MARGIN } from '../../ui';
 import { AlertBanner } from '../traffic/alert-banner/alert-banner';
 import { useAlertAnnouncements } from '../traffic/alert-banner/use-alert-announcements';
@@ -25,7 +25,7 @@ export function AlertBannerFrame({ isAlwaysDocked = false, children }: AlertBann
   const { StatusBar } = useServices();
   const isMapBannerVisible = useMapExposure() === 'full' && !isAlwaysDocked;
   const isDocked = useTraffic(({ targets }) => hasBannerTarget(targets)) && !isMapBannerVisible;
-  const hasWarning = useTraffic(({ targets }) => targets[0]?.alertLevel === 'warning');
+  const hasWarning = useHasWarning();
 
   const insets = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(0);

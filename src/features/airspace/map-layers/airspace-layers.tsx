@@ -40,11 +40,15 @@ export function AirspaceShapes({ scene, selectedVolumeId }: AirspaceShapesProps)
 
 interface AirspaceLayersProps {
   /** The part of the map that no card or sheet covers. Altitude labels stay inside it. */
-  freeArea?: Rect | null;
+  freeArea: Rect | null;
+  isFacilityMapHidden: boolean;
 }
 
 /** Airspace, TFRs, the facility map, airports and obstructions, as children of a `BaseMap`. */
-export const AirspaceLayers = memo(function AirspaceLayers({ freeArea }: AirspaceLayersProps) {
+export const AirspaceLayers = memo(function AirspaceLayers({
+  freeArea,
+  isFacilityMapHidden,
+}: AirspaceLayersProps) {
   const viewport = useSceneViewport();
   const scene = useMapScene(viewport, freeArea);
   const { position, featureId } = useAirspaceSelection();
@@ -56,7 +60,10 @@ export const AirspaceLayers = memo(function AirspaceLayers({ freeArea }: Airspac
   );
   return (
     <>
-      <AirspaceShapes scene={scene} selectedVolumeId={featureId} />
+      <AirspaceShapes
+        scene={isFacilityMapHidden ? { ...scene, facilityPatches: [] } : scene}
+        selectedVolumeId={featureId}
+      />
       {scene.airports.map((airport) => (
         <AirportMarker key={airport.id} airport={airport} />
       ))}
