@@ -49,7 +49,7 @@ it('serves a restricted area with its limits and hours', async () => {
       type: 'restricted',
       floor: { reference: 'surface' },
       ceiling: { reference: 'msl', valueFt: 5_000 },
-      timesOfUse: '0600 - 2200; OTHER TIMES BY NOTAM',
+      timesOfUse: '0600 - 2200\nOTHER TIMES BY NOTAM',
     },
   ]);
 });

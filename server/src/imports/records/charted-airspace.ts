@@ -30,8 +30,9 @@ function readTimesOfUse(record: SourceRecord): string | null {
     case 'NOTAM':
       return 'PART TIME; SEE CHART SUPPLEMENT OR NOTAM';
     default:
+      // `%` marks a line break, which can fall inside a phrase.
       return (
-        readText(record, 'TIMESOFUSE')?.replace(/\s*%\s*/g, '; ') ?? readText(record, 'WKHR_RMK')
+        readText(record, 'TIMESOFUSE')?.replace(/\s*%\s*/g, '\n') ?? readText(record, 'WKHR_RMK')
       );
   }
 }
