@@ -12,6 +12,10 @@ import { useIsLargeText } from './use-layout';
 /** Matches a word, such as a drone ID, that is wider than a phone at `MAX_TEXT_SCALE`. */
 const LONG_WORD_PATTERN = /\S{15}/;
 
+function getMaxTextScale(text: string): number {
+  return LONG_WORD_PATTERN.test(text) ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
+}
+
 export interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -62,7 +66,12 @@ export function ListRow({
             </View>
           )}
           <View style={styles.fill}>
-            <Text weight={icon ? 'semibold' : 'medium'}>{title}</Text>
+            <Text
+              weight={icon ? 'semibold' : 'medium'}
+              maxFontSizeMultiplier={getMaxTextScale(title)}
+            >
+              {title}
+            </Text>
             {!isLargeText && subtitleText}
           </View>
         </View>
@@ -79,14 +88,13 @@ export function ListRow({
 /** A read-only label and its value, which moves below the label when both do not fit. */
 export function DetailRow({ label, value }: { label: string; value: string }) {
   const isRightAligned = !useIsLargeText() && value.includes('\n');
-  const maxValueScale = LONG_WORD_PATTERN.test(value) ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
   return (
     <View style={styles.detailRow}>
       <Text color="textSecondary">{label}</Text>
       <Text
         selectable
         weight="medium"
-        maxFontSizeMultiplier={maxValueScale}
+        maxFontSizeMultiplier={getMaxTextScale(value)}
         style={[styles.detailValue, isRightAligned && styles.rightAlignedValue]}
       >
         {value}
