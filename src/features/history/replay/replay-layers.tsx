@@ -10,7 +10,8 @@ import {
   listDrawnSegments,
   type TrackPoint,
 } from '../../../core/history/track';
-import { formatDistance, formatLength } from '../../../core/units/format-quantity';
+import { formatLength } from '../../../core/units/format-quantity';
+import { formatInputQuantity, getDistanceInputUnit } from '../../../core/units/quantity-input';
 import { useMapState } from '../../../map/map-context';
 import { MapLabel } from '../../../map/map-label';
 import { RingShape } from '../../../map/ring-shape';
@@ -68,7 +69,7 @@ function WarningRing({ center, radiusNm, targetPosition }: WarningRingProps) {
           coordinate={labelPosition}
           zIndex={MARKER_Z_INDEX.ringLabel}
           name={null}
-          value={formatDistance(radiusNm, units)}
+          value={formatInputQuantity(radiusNm, getDistanceInputUnit(units))}
           trend={null}
           color="warning"
         />
