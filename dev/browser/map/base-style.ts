@@ -15,6 +15,9 @@ export const RASTER_ANCHOR_IDS = {
   aboveTiles: 'above-tiles-anchor',
 };
 
+/** Below this zoom, state borders replace the Bay Area's roads and places. */
+const MIN_DETAIL_ZOOM = 6;
+
 const PALETTES = {
   dark: { land: '#1A2029', water: '#091522', road: '#333D4B', label: '#7F8C9D' },
   light: { land: '#F1F0EA', water: '#BFD9EE', road: '#D4D2C8', label: '#5F6B7A' },
@@ -23,7 +26,7 @@ const PALETTES = {
 type Palette = typeof PALETTES.dark;
 
 function createFileSource(name: string) {
-  return { type: 'geojson', data: `${location.origin}/basemap/bay-${name}.geojson` } as const;
+  return { type: 'geojson', data: `${location.origin}/basemap/${name}.geojson` } as const;
 }
 
 export function createInitialStyle(): StyleSpecification {
@@ -32,10 +35,11 @@ export function createInitialStyle(): StyleSpecification {
     transition: { duration: 0 },
     sources: {
       coverage: { type: 'geojson', data: bboxPolygon([-123.1, 36.9, -121.5, 38.35]) },
-      land: createFileSource('land'),
-      roads: createFileSource('roads-approximate'),
-      runways: createFileSource('runways'),
-      places: createFileSource('places'),
+      land: createFileSource('bay-land'),
+      roads: createFileSource('bay-roads-approximate'),
+      runways: createFileSource('bay-runways'),
+      places: createFileSource('bay-places'),
+      states: createFileSource('us-states'),
     },
     layers: [BASE_ANCHOR_ID, ...Object.values(RASTER_ANCHOR_IDS)].map((id) => ({
       id,
@@ -76,9 +80,17 @@ function createGroundLayers(palette: Palette, isImagery: boolean): LayerSpecific
 function createAnnotationLayers(palette: Palette): LayerSpecification[] {
   return [
     {
+      id: 'states',
+      type: 'line',
+      source: 'states',
+      maxzoom: MIN_DETAIL_ZOOM,
+      paint: { 'line-color': palette.label, 'line-opacity': 0.5 },
+    },
+    {
       id: 'roads',
       type: 'line',
       source: 'roads',
+      minzoom: MIN_DETAIL_ZOOM,
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: {
         'line-color': palette.road,
@@ -89,6 +101,7 @@ function createAnnotationLayers(palette: Palette): LayerSpecification[] {
       id: 'places',
       type: 'symbol',
       source: 'places',
+      minzoom: MIN_DETAIL_ZOOM,
       filter: [
         '>=',
         ['get', 'population'],
