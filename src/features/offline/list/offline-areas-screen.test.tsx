@@ -67,6 +67,15 @@ describe('Offline areas', () => {
     expect(screen.getByText('No offline areas yet')).toBeOnTheScreen();
   });
 
+  it('reads the free space again when a download finds the storage full', async () => {
+    const app = await renderList();
+    app.services.files.setCapacityBytes(0);
+
+    await addArea(app, { name: 'Detailed', maxZoom: 13 });
+
+    expect(screen.getByText('0 MB free')).toBeOnTheScreen();
+  });
+
   it('names full storage as the reason of a failure, and resumes once there is space', async () => {
     const app = await renderApp({ initialUrl: LIST_URL });
     app.services.files.setCapacityBytes(1_000_000);
