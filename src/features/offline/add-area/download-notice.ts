@@ -1,5 +1,6 @@
 import { MIN_TILE_ZOOM } from '@drone-airspace/contract';
 
+import { preventLineBreaks } from '../../../core/descriptions/join-text';
 import { MAX_AREA_SIDE_KM } from '../../../core/offline/area-selection';
 import { RESERVED_BYTES } from '../../../core/offline/download-size';
 import type { CoverageLevel } from '../../../core/offline/offline-area';
@@ -27,7 +28,8 @@ function findError(conditions: DownloadConditions): string | null {
   const { isTooLarge, hasFreeSpace, serverFailure, airspaceCoverage, isTopoMissing } = conditions;
   if (serverFailure === 'notConfigured') return 'This build has no server to download from.';
   if (isTooLarge) {
-    return `Zoom in. The limit is ${MAX_AREA_SIDE_KM} × ${MAX_AREA_SIDE_KM} km.`;
+    const maxSizeText = preventLineBreaks(`${MAX_AREA_SIDE_KM} × ${MAX_AREA_SIDE_KM} km`);
+    return `Zoom in. The limit is ${maxSizeText}.`;
   }
   if (airspaceCoverage === 'none' && isTopoMissing) {
     return 'No topo map or airspace data here. Move the map to another place.';

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { joinPhrases, joinText } from '../../../core/descriptions/join-text';
+import { joinPhrases, joinText, preventLineBreaks } from '../../../core/descriptions/join-text';
 import {
   isAreaStale,
   type AreaContents,
@@ -30,7 +30,7 @@ const FAILURE_TEXTS: Record<DownloadFailure, { reason: string; hint: string }> =
 };
 
 function formatDate(date: number | string, nowEpochMs: number): string {
-  return format(date, isSameYear(date, nowEpochMs) ? 'MMM d' : 'MMM d, yyyy');
+  return preventLineBreaks(format(date, isSameYear(date, nowEpochMs) ? 'MMM d' : 'MMM d, yyyy'));
 }
 
 function formatStoredSize({ storedBytes, totalBytes }: DownloadProgress): string {
