@@ -4,10 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Circle, Path } from 'react-native-svg';
 
+import { describeRelativePosition, SAME_POSITION_NM } from '../core/descriptions/relative-position';
 import type { Coordinate } from '../core/geo/coordinate';
+import { computeDistanceNm } from '../core/geo/geodesy';
 import { formatCoordinate } from '../core/units/format-direction';
 import { useRuntime } from '../providers/app-context';
-import { useTraffic } from '../providers/use-runtime-state';
+import { useTraffic, useUnits } from '../providers/use-runtime-state';
 import {
   BackHeader,
   Button,
@@ -105,6 +107,11 @@ function ConfirmationCard({
   const { moveCamera } = useMapControl();
   const center = useMapState((state) => state.liveViewport.camera.center);
   const ownshipPosition = useTraffic((snapshot) => snapshot.ownship?.position);
+  const units = useUnits();
+  const caption =
+    ownshipPosition && computeDistanceNm(ownshipPosition, center) >= SAME_POSITION_NM
+      ? describeRelativePosition(ownshipPosition, center, units, 'name')
+      : 'Move the map to place the pin';
   return (
     <FloatingCard style={styles.card}>
       <View style={styles.positionRow}>
@@ -117,7 +124,7 @@ function ConfirmationCard({
             color="textSecondary"
             maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
           >
-            Move the map to place the pin
+            {caption}
           </Text>
         </View>
         {ownshipPosition && (

@@ -5,7 +5,7 @@ import { formatDistance } from '../units/format-quantity';
 import type { Units } from '../units/units';
 
 /** About 60 ft, within which a direction is GPS noise. */
-const SAME_POSITION_NM = 0.01;
+export const SAME_POSITION_NM = 0.01;
 
 /** Returns a phrase such as "2.6 NM E of you" or "at your position". */
 export function describeRelativePosition(
