@@ -37,7 +37,7 @@ describe('the Map', () => {
   it('leads from an empty Topo style to Offline areas', async () => {
     const app = await renderApp({ settings: { mapStyle: 'topo' } });
 
-    await pressButton('Offline areas');
+    await pressButton('Download a topo map');
 
     expect(app.getPathname()).toBe(LIST_URL);
   });

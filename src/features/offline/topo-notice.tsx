@@ -1,7 +1,7 @@
 import Mountain from 'lucide-react-native/icons/mountain';
 import { useStore } from 'zustand';
 
-import { MapNotice } from '../../map/map-notice';
+import { MapChip } from '../../map/map-chip';
 import { useRuntime } from '../../providers/app-context';
 import { useSettings } from '../../providers/use-runtime-state';
 import { openOfflineAreas } from './offline-routes';
@@ -15,12 +15,11 @@ export function TopoNotice() {
   );
   if (!isTopoStyle || !hasNoArea) return null;
   return (
-    <MapNotice
+    <MapChip
       icon={Mountain}
       color="accent"
-      title="No topo map yet"
-      message="Download an area to see it"
-      action={{ label: 'Areas', accessibilityLabel: 'Offline areas', onPress: openOfflineAreas }}
+      label="Download a topo map"
+      onPress={openOfflineAreas}
     />
   );
 }

@@ -8,6 +8,7 @@ import { MapChip } from '../../../map/map-chip';
 import { useSettings, useTraffic } from '../../../providers/use-runtime-state';
 import { useLayoutClass } from '../../../ui';
 import { AirspaceNotice } from '../../airspace/status/airspace-notice';
+import { TopoNotice } from '../../offline/topo-notice';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
 import { ALERT_SETTINGS_ACTION, type LiveMapNotice } from './use-map-notices';
 
@@ -21,6 +22,7 @@ export function MapChips({ notices }: { notices: readonly LiveMapNotice[] }) {
       <DisabledKindChip />
       <FollowChip />
       <AirspaceNotice />
+      <TopoNotice />
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { MapNotice, MapNoticeGroup } from '../../../map/map-notice';
 import { RADIUS } from '../../../ui';
-import { TopoNotice } from '../../offline/topo-notice';
 import { PermissionPrompt } from '../../onboarding/permission-prompt';
 import { useLiveMap, useLiveMapState } from '../live-map-context';
 import { MapChips } from './map-chips';
@@ -28,12 +27,7 @@ export function MapNotices({ maxRowCount }: { maxRowCount: number }) {
         ) : (
           rowNotices[0] && <MapNotice {...rowNotices[0]} />
         )}
-        {notices.length < maxRowCount && (
-          <>
-            <TopoNotice />
-            <PermissionPrompt />
-          </>
-        )}
+        {notices.length < maxRowCount && <PermissionPrompt />}
       </ScrollView>
       <MapChips notices={notices.slice(maxRowCount)} />
     </>
