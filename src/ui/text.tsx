@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { attachSuffixes } from './attach-suffixes';
@@ -36,7 +37,9 @@ export function Text({
       ]}
       {...props}
     >
-      {typeof children === 'string' ? attachSuffixes(children) : children}
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? attachSuffixes(child) : child,
+      )}
     </NativeText>
   );
 }

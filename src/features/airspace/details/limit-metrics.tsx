@@ -3,7 +3,7 @@ import type { AltitudeLimit } from '@drone-airspace/contract';
 import { formatChartLimit } from '../../../core/airspace/format-limits';
 import { toLengthQuantity } from '../../../core/units/format-quantity';
 import { useUnits } from '../../../providers/use-runtime-state';
-import { Metric, MetricRow } from '../../../ui';
+import { Metric, MetricRow, useIsLargeText } from '../../../ui';
 
 function LimitMetric({ label, limit }: { label: string; limit: AltitudeLimit }) {
   const units = useUnits();
@@ -42,10 +42,17 @@ function LimitMetric({ label, limit }: { label: string; limit: AltitudeLimit }) 
 }
 
 export function LimitMetrics({ floor, ceiling }: { floor: AltitudeLimit; ceiling: AltitudeLimit }) {
-  return (
+  const floorMetric = <LimitMetric label="Floor" limit={floor} />;
+  const ceilingMetric = <LimitMetric label="Ceiling" limit={ceiling} />;
+  return useIsLargeText() ? (
+    <>
+      <MetricRow>{floorMetric}</MetricRow>
+      <MetricRow>{ceilingMetric}</MetricRow>
+    </>
+  ) : (
     <MetricRow>
-      <LimitMetric label="Floor" limit={floor} />
-      <LimitMetric label="Ceiling" limit={ceiling} />
+      {floorMetric}
+      {ceilingMetric}
     </MetricRow>
   );
 }

@@ -28,15 +28,19 @@ function formatDateTime(isoTime: string | null): string | null {
   return isoTime && format(isoTime, 'MMM d, yyyy, h:mm a');
 }
 
-export function TfrDetails({ tfr: { properties } }: { tfr: TfrFeature }) {
+export function TfrDetails({ tfr: { properties, geometry } }: { tfr: TfrFeature }) {
   const openUrl = useOpenUrl();
   const tfrAge = useTfrAge();
   const nowEpochMs = useServices().clock.getEpochMs();
   const warning = DETAIL_WARNINGS[properties.detailStatus];
+  const { floor, ceiling } = properties;
+  const hasLimit = [floor, ceiling].some(
+    (limit) => limit.reference !== 'unknown' || limit.valueFt !== undefined,
+  );
   return (
     <>
       {warning !== null && <InlineMessage kind="caution" message={warning} />}
-      <LimitMetrics floor={properties.floor} ceiling={properties.ceiling} />
+      {(geometry !== null || hasLimit) && <LimitMetrics floor={floor} ceiling={ceiling} />}
       <RaisedCard>
         <ListRow
           icon={Timer}
