@@ -61,6 +61,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of each platform transforms every route.
   testTimeout: 240_000,
+  // Each screen test file enlarges its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject(
       'unit',
