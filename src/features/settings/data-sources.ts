@@ -34,9 +34,8 @@ export const DATA_SOURCES: readonly DataSource[] = [
     url: 'https://pirateweather.net/',
   },
   {
-    title: 'Weather alerts, METARs and Kp index',
-    attribution:
-      'NOAA National Weather Service, Aviation Weather Center and Space Weather Prediction Center.',
+    title: 'Weather alerts and METARs',
+    attribution: 'NOAA National Weather Service and Aviation Weather Center.',
     url: 'https://www.weather.gov/',
   },
   {
