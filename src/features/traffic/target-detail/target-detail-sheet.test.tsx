@@ -92,6 +92,18 @@ describe('a drone', () => {
     expect(screen.getByText('None (your drone)')).toBeVisible();
   });
 
+  it.each([
+    ['stale', 11_000],
+    ['removed', 62_000],
+  ])('names Bluetooth as the cause when it is %s', async (_description, elapsedMs) => {
+    const app = await openDrone();
+
+    await app.sendInput(() => app.services.remoteIdScanner.setState('poweredOff'));
+    await app.advanceTime(elapsedMs);
+
+    expect(screen.getByText('Bluetooth is off. Drones can’t be detected.')).toBeVisible();
+  });
+
   it('keeps its last known fields after it is removed', async () => {
     const app = await openDrone();
 

@@ -22,6 +22,7 @@ import { TargetTile, ThreatBadge } from '../target-tile';
 import { useMuteCountdown } from '../use-target-mute';
 import { isOwnDroneCandidate } from './own-drone-candidate';
 import { OwnershipControl } from './ownership-control';
+import { SourceFailure } from './source-failure';
 import { RemovedTargetActions, TargetActions, type FollowProps } from './target-actions';
 import { TargetFields } from './target-fields';
 import {
@@ -81,7 +82,10 @@ function LiveContent({ target, entryId, ...followProps }: FollowProps & LoggedTa
       <TargetActions target={target} entryId={entryId} {...followProps} />
       {muteCountdown !== null && <InlineMessage message={`Muted for another ${muteCountdown}`} />}
       {target.isStale && (
-        <InlineMessage kind="caution" message="Signal lost. These are its last known values." />
+        <>
+          <SourceFailure source={target.source} />
+          <InlineMessage kind="caution" message="Signal lost. These are its last known values." />
+        </>
       )}
       {isOwnershipFirst && <OwnershipControl target={target} />}
       <TargetMetrics target={target} />
@@ -106,6 +110,7 @@ interface RemovedContentProps {
 function RemovedContent({ lastKnownTarget, entryId }: RemovedContentProps) {
   return (
     <>
+      {lastKnownTarget && <SourceFailure source={lastKnownTarget.source} />}
       <Text color="textSecondary">
         It may have landed, moved out of range or stopped broadcasting. It could still be nearby.
       </Text>
