@@ -47,11 +47,12 @@ function TrafficPanel() {
 /** Each layer subscribes to its own data, so that a traffic update renders no other layer. */
 const MapLayers = memo(function MapLayers() {
   const freeArea = useLiveMapState((state) => state.freeArea);
-  // Beside a threat, the facility map's ceilings would read as its altitude.
+  // Beside a target, the facility map's ceilings would read as its altitude.
   const hasWarning = useHasWarning();
+  const hasSelectedTarget = useLiveMapState((state) => state.selectedKey !== null);
   return (
     <>
-      <AirspaceLayers freeArea={freeArea} isFacilityMapHidden={hasWarning} />
+      <AirspaceLayers freeArea={freeArea} isFacilityMapHidden={hasWarning || hasSelectedTarget} />
       <RingLayer />
       <OwnshipLayer />
       <TrafficLayer />
