@@ -59,3 +59,9 @@ export function formatSpeed(speedKt: number, units: Units): string {
 export function formatDistance(distanceNm: number, units: Units): string {
   return formatQuantity(toDistanceQuantity(distanceNm, units));
 }
+
+/** The radius of a ring on the map, without trailing zeros. */
+export function toRadiusQuantity(radiusNm: number, units: Units): Quantity {
+  const { symbol, factor } = getDistanceUnit(units);
+  return { value: String(Number((radiusNm * factor).toFixed(2))), unit: symbol };
+}

@@ -10,8 +10,11 @@ import {
   listDrawnSegments,
   type TrackPoint,
 } from '../../../core/history/track';
-import { formatLength } from '../../../core/units/format-quantity';
-import { formatInputQuantity, getDistanceInputUnit } from '../../../core/units/quantity-input';
+import {
+  formatLength,
+  formatQuantity,
+  toRadiusQuantity,
+} from '../../../core/units/format-quantity';
 import { useMapState } from '../../../map/map-context';
 import { MapLabel } from '../../../map/map-label';
 import { RingShape } from '../../../map/ring-shape';
@@ -69,7 +72,7 @@ function WarningRing({ center, radiusNm, targetPosition }: WarningRingProps) {
           coordinate={labelPosition}
           zIndex={MARKER_Z_INDEX.ringLabel}
           name={null}
-          value={formatInputQuantity(radiusNm, getDistanceInputUnit(units))}
+          value={formatQuantity(toRadiusQuantity(radiusNm, units))}
           trend={null}
           color="warning"
         />

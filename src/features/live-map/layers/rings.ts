@@ -1,5 +1,6 @@
 import type { AlertSettings } from '../../../core/alerts/alert-settings';
-import { getDistanceUnit, type Units } from '../../../core/units/units';
+import { formatQuantity, toRadiusQuantity } from '../../../core/units/format-quantity';
+import type { Units } from '../../../core/units/units';
 
 /** Range rings end at the caution ring, unless that leaves fewer than this many. */
 const MIN_RANGE_RING_COUNT = 3;
@@ -18,13 +19,11 @@ type RingSettings = Pick<AlertSettings, 'cautionRangeNm' | 'warningRangeNm' | 'r
 /** Returns the two alert rings, then the range rings that are legible at `pointsPerNm`. */
 export function listRings(settings: RingSettings, pointsPerNm: number, units: Units): Ring[] {
   const { cautionRangeNm, warningRangeNm, rangeRingSpacingNm } = settings;
-  const { symbol, factor } = getDistanceUnit(units);
-  const formatRadius = (radiusNm: number) => String(Number((radiusNm * factor).toFixed(2)));
   const isLegible = (gapNm: number) => Math.abs(gapNm) * pointsPerNm >= MIN_RING_GAP;
   const createAlertRing = (kind: Ring['kind'], radiusNm: number, gapNm: number): Ring => ({
     kind,
     radiusNm,
-    label: isLegible(gapNm) ? `${formatRadius(radiusNm)} ${symbol}` : null,
+    label: isLegible(gapNm) ? formatQuantity(toRadiusQuantity(radiusNm, units)) : null,
   });
 
   const ringCount = Math.max(MIN_RANGE_RING_COUNT, Math.floor(cautionRangeNm / rangeRingSpacingNm));
@@ -35,7 +34,11 @@ export function listRings(settings: RingSettings, pointsPerNm: number, units: Un
     .filter((radiusNm) =>
       [rangeRingSpacingNm, radiusNm - warningRangeNm, radiusNm - cautionRangeNm].every(isLegible),
     )
-    .map((radiusNm): Ring => ({ kind: 'range', radiusNm, label: formatRadius(radiusNm) }));
+    .map((radiusNm): Ring => ({
+      kind: 'range',
+      radiusNm,
+      label: toRadiusQuantity(radiusNm, units).value,
+    }));
 
   return [
     createAlertRing('warning', warningRangeNm, warningRangeNm),
