@@ -18,7 +18,7 @@ export class DownloadError extends Error {
   }
 }
 
-export interface DownloadOptions {
+interface DownloadOptions {
   signal?: AbortSignal;
   /** `totalBytes` is null when the response has no Content-Length. */
   onProgress?: (receivedBytes: number, totalBytes: number | null) => void;
