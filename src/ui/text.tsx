@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { attachSuffixes } from './attach-suffixes';
@@ -12,6 +12,10 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Uses tabular figures, so that a changing number keeps its width. */
   isNumeric?: boolean;
+}
+
+function formatChild(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? attachSuffixes(child) : child;
 }
 
 export function Text({
@@ -37,9 +41,7 @@ export function Text({
       ]}
       {...props}
     >
-      {Children.map(children, (child) =>
-        typeof child === 'string' ? attachSuffixes(child) : child,
-      )}
+      {Array.isArray(children) ? Children.map(children, formatChild) : formatChild(children)}
     </NativeText>
   );
 }
