@@ -9,6 +9,7 @@ import {
   ListRow,
   Text,
   Touchable,
+  useHasShortLines,
   useIsLargeText,
   useIsNarrowWindow,
   type ColorName,
@@ -25,11 +26,10 @@ export interface Notice {
 
 /** A state that the user should know about, with the action that resolves it. */
 export function NoticeRow({ icon, color, title, message, action }: Notice) {
-  const isNarrow = useIsNarrowWindow();
-  const isLargeText = useIsLargeText();
+  const hasShortLines = useHasShortLines();
   return (
     <ListRow
-      icon={(isNarrow || isLargeText) && action ? undefined : icon}
+      icon={hasShortLines && action ? undefined : icon}
       iconColor={color}
       title={title}
       subtitle={message}

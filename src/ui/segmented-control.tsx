@@ -4,7 +4,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { MAX_COMPACT_TEXT_SCALE, RADIUS } from './tokens';
 import { Touchable } from './touchable';
-import { useIsLargeText, useIsNarrowWindow } from './use-layout';
+import { useHasShortLines } from './use-layout';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -21,9 +21,8 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const { name: themeName, colors } = useTheme();
   const selectedColor = themeName === 'dark' ? colors.border : colors.surface;
-  const isNarrow = useIsNarrowWindow();
-  const isLargeText = useIsLargeText();
-  const widthStyle = isNarrow || isLargeText ? styles.proportionalWidth : styles.equalWidth;
+  const hasShortLines = useHasShortLines();
+  const widthStyle = hasShortLines ? styles.proportionalWidth : styles.equalWidth;
   return (
     <View
       role="radiogroup"

@@ -19,7 +19,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { MAX_COMPACT_TEXT_SCALE, RADIUS, SCREEN_MARGIN } from './tokens';
 import { Touchable } from './touchable';
-import { useIsLargeText, useIsNarrowWindow, useLayoutClass, useSidePanelWidth } from './use-layout';
+import { useHasShortLines, useLayoutClass, useSidePanelWidth } from './use-layout';
 
 const INITIAL_HEIGHT_RATIO = 0.6;
 
@@ -60,8 +60,7 @@ export function Sheet({ children, ...headerProps }: SheetProps) {
 
 function SheetHeader({ title, subtitle, onBack, leading, badge }: Omit<SheetProps, 'children'>) {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowWindow();
-  const isLargeText = useIsLargeText();
+  const hasShortLines = useHasShortLines();
   return (
     <View style={styles.header}>
       {onBack && (
@@ -72,7 +71,7 @@ function SheetHeader({ title, subtitle, onBack, leading, badge }: Omit<SheetProp
           style={styles.backButton}
         />
       )}
-      {!isNarrow && !isLargeText && leading}
+      {!hasShortLines && leading}
       <View style={styles.titles}>
         <View style={styles.titleRow}>
           <Text

@@ -33,6 +33,13 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
 }
 
+/** Returns true where a line holds few words: on the narrowest phones and at large text sizes. */
+export function useHasShortLines(): boolean {
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  return isNarrow || isLargeText;
+}
+
 /** Returns the width of a panel at the left edge, including the safe area. */
 export function useSidePanelWidth(): number {
   const { width } = useWindowDimensions();

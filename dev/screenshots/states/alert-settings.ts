@@ -1,5 +1,5 @@
 import { clickButton, scrollToHeading, scrollToText } from '../page-actions';
-import type { ScreenshotState } from '../screenshot-state';
+import { METRIC_UNITS, type ScreenshotState } from '../screenshot-state';
 
 const route = '/settings/alerts';
 
@@ -19,7 +19,7 @@ export const states: ScreenshotState[] = [
     name: 'alerts-well-clear-metric',
     route,
     settings: {
-      units: { length: 'm', speed: 'kmh' },
+      units: METRIC_UNITS,
       alerts: { warningRangeNm: 0.3, warningAltFt: 200, plannedHeightFt: 400 },
     },
     interact: scrollToText('Well clear'),

@@ -1,6 +1,6 @@
 import type { PreviewPage } from '../../automation/preview-page';
 import { clickButton } from '../page-actions';
-import type { ScreenshotState } from '../screenshot-state';
+import { METRIC_UNITS, type ScreenshotState } from '../screenshot-state';
 
 const RECEIVERS_ROUTE = '/settings/receivers';
 const DEVICE_ROUTE = '/settings/alert-device';
@@ -57,7 +57,7 @@ export const states: ScreenshotState[] = [
     name: 'alert-device-lost-metric',
     route: DEVICE_ROUTE,
     scenario: 'noTraffic',
-    settings: { units: { length: 'm', speed: 'kmh' } },
+    settings: { units: METRIC_UNITS },
     async interact({ setFaultActive, advanceTime }) {
       await setFaultActive('alertDeviceDisconnected', true);
       await advanceTime(10_000);

@@ -10,7 +10,15 @@ import {
 import { formatLength } from '../../core/units/format-quantity';
 import { getDistanceInputUnit, getLengthInputUnit } from '../../core/units/quantity-input';
 import { useUnits } from '../../providers/use-runtime-state';
-import { Card, QuantityField, RowMessage, Text, useColumnWidth, useTextScale } from '../../ui';
+import {
+  Card,
+  MAX_COMPACT_TEXT_SCALE,
+  QuantityField,
+  RowMessage,
+  Text,
+  useColumnWidth,
+  useTextScale,
+} from '../../ui';
 import { useAlertForm, useEditedAlertSettings } from './alert-form';
 import { FieldErrorMessage, useQuantityFieldWidth } from './alert-form-rows';
 
@@ -32,7 +40,11 @@ function FieldColumn({ label, children }: { label: string | null; children?: Rea
   return (
     <View style={[styles.fieldColumn, { minWidth: useQuantityFieldWidth() }]}>
       {label !== null && (
-        <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="overline"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        >
           {label}
         </Text>
       )}

@@ -10,14 +10,7 @@ import {
   useSettings,
   useTraffic,
 } from '../../providers/use-runtime-state';
-import {
-  Button,
-  FloatingCard,
-  IconButton,
-  ListRow,
-  useIsLargeText,
-  useIsNarrowWindow,
-} from '../../ui';
+import { Button, FloatingCard, IconButton, ListRow, useHasShortLines } from '../../ui';
 import { PERMISSION_DESCRIPTIONS } from './permission-row';
 
 /** Returns the first optional permission that is useful now and that the user has not answered. */
@@ -41,8 +34,7 @@ function useNeededPermission(): OptionalPermission | undefined {
 export function PermissionPrompt() {
   const { device, settings } = useRuntime();
   const name = useNeededPermission();
-  const isNarrow = useIsNarrowWindow();
-  const isLargeText = useIsLargeText();
+  const hasShortLines = useHasShortLines();
   const isAlerting = useTraffic(({ targets }) => hasBannerTarget(targets));
   if (name === undefined || isAlerting) return null;
   const { icon, title, reason } = PERMISSION_DESCRIPTIONS[name];
@@ -76,7 +68,7 @@ export function PermissionPrompt() {
   return (
     <FloatingCard style={styles.card}>
       <ListRow
-        icon={isNarrow || isLargeText ? undefined : icon}
+        icon={hasShortLines ? undefined : icon}
         title={title}
         subtitle={reason}
         trailing={actions}

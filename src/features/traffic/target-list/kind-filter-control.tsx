@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable, useTheme } from '../../../ui';
+import { MAX_COMPACT_TEXT_SCALE, Text, Touchable, useTheme } from '../../../ui';
 import type { KindFilter } from './group-targets';
 
 const OPTIONS: readonly { value: KindFilter; label: string }[] = [
@@ -33,7 +33,7 @@ export function KindFilterControl({ filter, onChange }: KindFilterControlProps) 
                 variant="caption"
                 weight="semibold"
                 color={isSelected ? 'onAccent' : 'text'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
               >
                 {label}
               </Text>

@@ -9,8 +9,8 @@ import {
   MAX_CONTENT_WIDTH,
   RadarSweep,
   ScreenScrollView,
+  useHasShortLines,
   useIsLargeText,
-  useIsNarrowWindow,
   useTextScale,
 } from '../../../ui';
 import {
@@ -34,10 +34,9 @@ const TITLES: Record<KindFilter, string> = {
 
 /** A source that is not working opens its fix, from a chevron where a button has no room. */
 function SourceRow({ status }: { status: SourceStatus }) {
-  const isNarrow = useIsNarrowWindow();
-  const isLargeText = useIsLargeText();
+  const hasShortLines = useHasShortLines();
   const action = isSourceWorking(status) ? undefined : status.action;
-  if (!isNarrow && !isLargeText) return <NoticeRow {...status} action={action} />;
+  if (!hasShortLines) return <NoticeRow {...status} action={action} />;
   return (
     <ListRow
       icon={status.icon}
